@@ -1,0 +1,9 @@
+/**
+ * Unencrypted storage for small values, in the shape that redux-persist expects.
+ * Android cannot read back a value above about 2 MB.
+ */
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
