@@ -1,0 +1,13 @@
+/** Applies the normalization that the server applies to searchText: NFKD, no diacritics, lowercase. */
+export function normalizeSearchText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .replace(/\p{Mn}/gu, '')
+    .toLowerCase();
+}
+
+/** Splits query into distinct normalized terms. A row matches when its searchText contains every term. */
+export function parseSearchTerms(query: string): string[] {
+  const terms = normalizeSearchText(query).split(/\s+/);
+  return [...new Set(terms)].filter(term => term !== '');
+}
