@@ -1,0 +1,51 @@
+import type {Product, Sku} from '../api/types';
+
+type Attributes = Product['attributes'];
+type Variant = Pick<Sku, 'combo'>;
+
+export type AttributeOption<T> = {
+  value: string;
+  /** The SKU that choosing value selects, or null when the combination has none. */
+  sku: T | null;
+};
+
+/** Sorts skus by the order of each attribute's values, first attribute first. */
+export function sortVariants<T extends Variant>(skus: readonly T[], attributes: Attributes): T[] {
+  return [...skus].sort((first, second) => {
+    const attribute = attributes.find(({name}) => first.combo[name] !== second.combo[name]);
+    if (attribute === undefined) {
+      return 0;
+    }
+    const getValueIndex = (sku: T) => attribute.values.indexOf(sku.combo[attribute.name] ?? '');
+    return getValueIndex(first) - getValueIndex(second);
+  });
+}
+
+function hasSameValues(first: Variant, second: Variant, attributes: Attributes): boolean {
+  return attributes.every(({name}) => first.combo[name] === second.combo[name]);
+}
+
+/**
+ * Lists the options of each attribute, given selectedSku.
+ * Only the preceding attributes constrain an option. If all did, a product with just Red/S and
+ * Blue/L would have every other option disabled, and one SKU would be unreachable.
+ */
+export function listAttributeOptions<T extends Variant>(
+  attributes: Attributes,
+  skus: readonly T[],
+  selectedSku: T,
+): {name: string; options: AttributeOption<T>[]}[] {
+  return attributes.map(({name, values}, index) => {
+    const precedingAttributes = attributes.slice(0, index);
+    const followingAttributes = attributes.slice(index + 1);
+    const reachableSkus = skus.filter(sku => hasSameValues(sku, selectedSku, precedingAttributes));
+    const options = values.map(value => {
+      const candidates = reachableSkus.filter(sku => sku.combo[name] === value);
+      const exactMatch = candidates.find(sku =>
+        hasSameValues(sku, selectedSku, followingAttributes),
+      );
+      return {value, sku: exactMatch ?? candidates[0] ?? null};
+    });
+    return {name, options};
+  });
+}
