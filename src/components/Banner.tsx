@@ -1,0 +1,53 @@
+import {clsx} from 'clsx';
+import {Pressable, View} from 'react-native';
+
+import type {Tone} from '../theme/tokens';
+import {useTheme} from '../theme/useTheme';
+import {Icon, type IconName} from './Icon';
+import {Text} from './Text';
+
+type Props = {
+  message: string;
+  icon?: IconName;
+  tone?: Tone;
+  action?: {label: string; onPress: () => void};
+  /** For a banner inside padded content. By default it spans the screen. */
+  rounded?: boolean;
+};
+
+export function Banner({
+  message,
+  icon = 'information-circle-outline',
+  tone = 'amber',
+  action,
+  rounded = false,
+}: Props) {
+  const {colors} = useTheme();
+
+  return (
+    <View
+      className={clsx('flex-row items-center gap-2', rounded ? 'rounded-input px-3' : 'px-4')}
+      style={{backgroundColor: colors[`${tone}Soft`]}}>
+      <Icon name={icon} size={18} color={tone} />
+      <Text
+        role="alert"
+        aria-live="polite"
+        variant="caption"
+        weight="semibold"
+        color={tone}
+        className="flex-1 py-2.5">
+        {message}
+      </Text>
+      {action && (
+        <Pressable
+          role="button"
+          className="min-h-11 min-w-11 items-end justify-center active:opacity-60"
+          onPress={action.onPress}>
+          <Text variant="caption" weight="bold" color={tone} className="underline">
+            {action.label}
+          </Text>
+        </Pressable>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,76 @@
+import {clsx} from 'clsx';
+import type {ReactNode} from 'react';
+import {Pressable, View, type AccessibilityProps} from 'react-native';
+
+import type {ColorName} from '../theme/tokens';
+import {Icon} from './Icon';
+import {Text} from './Text';
+
+type Props = AccessibilityProps & {
+  title: string;
+  titleColor?: ColorName;
+  subtitle?: string;
+  /** Muted text at the trailing edge. */
+  value?: string;
+  leading?: ReactNode;
+  /** Replaces the chevron of a pressable row; `null` removes it. */
+  trailing?: ReactNode;
+  selected?: boolean;
+  onPress?: () => void;
+};
+
+export function Row({
+  title,
+  titleColor,
+  subtitle,
+  value,
+  leading,
+  onPress,
+  trailing = onPress && <Icon name="chevron-forward" size={18} color="textMuted" />,
+  selected = false,
+  ...props
+}: Props) {
+  const className = clsx(
+    'min-h-12 flex-row items-center gap-3 px-3.5 py-3',
+    selected ? 'bg-accent-soft' : 'bg-surface',
+  );
+  const mutedColor = selected ? 'gray' : 'textMuted';
+  const content = (
+    <>
+      {leading}
+      <View className="flex-1">
+        <Text weight="semibold" color={titleColor} numberOfLines={2}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" color={mutedColor}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {value ? (
+        <Text variant="caption" color={mutedColor} className="max-w-[45%] text-right">
+          {value}
+        </Text>
+      ) : null}
+      {trailing}
+    </>
+  );
+
+  if (onPress === undefined) {
+    return (
+      <View className={className} {...props}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Pressable
+      role="button"
+      className={clsx(className, 'active:bg-surface-raised')}
+      onPress={onPress}
+      {...props}>
+      {content}
+    </Pressable>
+  );
+}

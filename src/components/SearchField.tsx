@@ -1,0 +1,73 @@
+import {clsx} from 'clsx';
+import {useImperativeHandle, useRef, useState, type Ref} from 'react';
+import {useTranslation} from 'react-i18next';
+import {TextInput, View, type TextInputProps} from 'react-native';
+
+import {useTheme} from '../theme/useTheme';
+import {Icon} from './Icon';
+import {IconButton} from './IconButton';
+
+const variants = {
+  header: {className: 'bg-brand-field', textColor: 'onBrand', hintColor: 'onBrand'},
+  surface: {className: 'bg-surface-raised', textColor: 'text', hintColor: 'gray'},
+} as const;
+
+export type SearchFieldHandle = {clear: () => void; focus: () => void};
+
+type Props = Omit<TextInputProps, 'value'> & {
+  placeholder: string;
+  onChangeText: (text: string) => void;
+  variant?: keyof typeof variants;
+  ref?: Ref<SearchFieldHandle>;
+};
+
+/** Fills its row. Uncontrolled, because `value` interrupts Pinyin composition on iOS. */
+export function SearchField({variant = 'header', onChangeText, ref, ...props}: Props) {
+  const {t} = useTranslation();
+  const {colors} = useTheme();
+  const inputRef = useRef<TextInput>(null);
+  const [hasText, setHasText] = useState(Boolean(props.defaultValue));
+  const {className, textColor, hintColor} = variants[variant];
+
+  function handleChangeText(text: string) {
+    setHasText(text !== '');
+    onChangeText(text);
+  }
+
+  function clearText() {
+    inputRef.current?.clear();
+    handleChangeText('');
+  }
+
+  useImperativeHandle(ref, () => ({clear: clearText, focus: () => inputRef.current?.focus()}));
+
+  return (
+    <View className={clsx('flex-1 flex-row items-center rounded-input pl-3', className)}>
+      <Icon name="search-outline" size={18} color={hintColor} />
+      <TextInput
+        ref={inputRef}
+        role="searchbox"
+        aria-label={props.placeholder}
+        autoCapitalize="none"
+        autoCorrect={false}
+        returnKeyType="search"
+        maxFontSizeMultiplier={2}
+        placeholderTextColor={colors[hintColor]}
+        cursorColor={colors[textColor]}
+        className="min-h-11 min-w-0 flex-1 px-2 py-2 text-large"
+        style={{color: colors[textColor]}}
+        onChangeText={handleChangeText}
+        {...props}
+      />
+      {hasText && (
+        <IconButton
+          icon="close-circle"
+          label={t('common.clearSearch')}
+          size={18}
+          color={hintColor}
+          onPress={clearText}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,62 @@
+import {clsx} from 'clsx';
+import {useState, type ReactNode, type Ref} from 'react';
+import {TextInput, View, type TextInputProps} from 'react-native';
+
+import {useTheme} from '../theme/useTheme';
+import {Field, type FieldProps} from './Field';
+
+export type TextFieldProps = TextInputProps &
+  FieldProps & {trailing?: ReactNode; ref?: Ref<TextInput>};
+
+/**
+ * For text that may be Chinese, pass `defaultValue`: `value` and `maxLength` interrupt Pinyin
+ * composition on iOS.
+ */
+export function TextField({
+  label,
+  hint,
+  error,
+  className,
+  trailing,
+  onFocus,
+  onBlur,
+  ...props
+}: TextFieldProps) {
+  const {colors, scheme} = useTheme();
+  const [isFocused, setIsFocused] = useState(false);
+  const borderClassName = isFocused ? 'border-accent' : 'border-border';
+
+  return (
+    <Field label={label} hint={hint} error={error} className={className}>
+      <View
+        className={clsx(
+          'flex-row items-center rounded-input border bg-background',
+          error ? 'border-rose' : borderClassName,
+          props.editable === false && 'opacity-50',
+        )}>
+        <TextInput
+          aria-label={label}
+          keyboardAppearance={scheme}
+          maxFontSizeMultiplier={2}
+          placeholderTextColor={colors.textMuted}
+          cursorColor={colors.accent}
+          textAlignVertical={props.multiline ? 'top' : 'center'}
+          className={clsx(
+            'min-w-0 flex-1 px-3.5 py-3 text-large text-text',
+            props.multiline ? 'min-h-28' : 'min-h-[50px]',
+          )}
+          onFocus={event => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={event => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          {...props}
+        />
+        {trailing}
+      </View>
+    </Field>
+  );
+}

@@ -1,0 +1,20 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+
+/** Hidden field keys that the user chose to show, by client id. Never persisted. */
+type RevealedFieldsState = Record<string, string[]>;
+
+const initialState: RevealedFieldsState = {};
+
+export const revealedFieldsSlice = createSlice({
+  name: 'revealedFields',
+  initialState,
+  reducers: {
+    toggleRevealedField(state, action: PayloadAction<{clientId: string; key: string}>) {
+      const {clientId, key} = action.payload;
+      const keys = state[clientId] ?? [];
+      state[clientId] = keys.includes(key) ? keys.filter(other => other !== key) : [...keys, key];
+    },
+  },
+});
+
+export const {toggleRevealedField} = revealedFieldsSlice.actions;

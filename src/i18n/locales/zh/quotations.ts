@@ -1,0 +1,3 @@
+import type {quotations as english} from '../en/quotations';
+
+export const quotations: typeof english = {};

@@ -1,0 +1,41 @@
+import type {
+  NativeStackNavigationOptions,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import type {ComponentType} from 'react';
+
+export type RootStackParamList = {
+  SignIn: undefined;
+  ForgotPassword: undefined;
+  FirstSync: undefined;
+  Home: undefined;
+  Sync: undefined;
+  Settings: undefined;
+  ScannerSettings: undefined;
+  Catalog: undefined;
+  Product: {productId: string};
+  Slideshow: {categoryId?: string; tagId?: string};
+  CameraScanner: undefined;
+  Cart: undefined;
+  Signature: {quotationId: string};
+  QuotationPreview: {quotationId: string};
+  Quotations: undefined;
+  QuotationDetail: {quotationId: string};
+  Clients: undefined;
+  Client: {clientId: string};
+  ClientForm: {clientId?: string};
+  Library: {folder?: string};
+  Document: {documentId: string};
+};
+
+export type RouteName = keyof RootStackParamList;
+
+export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<RootStackParamList, Name>;
+
+export type RouteDefinition = {
+  [Name in RouteName]: {
+    name: Name;
+    component: ComponentType<ScreenProps<Name>>;
+    options?: NativeStackNavigationOptions;
+  };
+}[RouteName];
