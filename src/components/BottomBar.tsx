@@ -1,5 +1,6 @@
 import {useState, type PropsWithChildren, type ReactNode} from 'react';
 import {View} from 'react-native';
+import {KeyboardStickyView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useToastOffset} from '../features/toast/useToastOffset';
@@ -9,23 +10,30 @@ const MIN_BOTTOM_PADDING = 12;
 type Props = PropsWithChildren<{
   /** Content above the row of buttons, such as totals. */
   summary?: ReactNode;
+  /** Moves the bar above the keyboard, for a bar that holds a field or submits a form. */
+  avoidsKeyboard?: boolean;
 }>;
 
 /** Holds a screen's main actions in a row, above the home indicator. */
-export function BottomBar({summary, children}: Props) {
+export function BottomBar({summary, avoidsKeyboard = false, children}: Props) {
   const insets = useSafeAreaInsets();
   const [height, setHeight] = useState(0);
+  const paddingBottom = Math.max(insets.bottom, MIN_BOTTOM_PADDING);
   useToastOffset(height);
 
   return (
-    <View
-      className="border-t border-border bg-surface pt-3"
-      style={{paddingBottom: Math.max(insets.bottom, MIN_BOTTOM_PADDING)}}
-      onLayout={event => setHeight(event.nativeEvent.layout.height)}>
-      <View className="w-full max-w-content gap-3 self-center px-4">
-        {summary}
-        <View className="flex-row items-center gap-3">{children}</View>
+    <KeyboardStickyView
+      enabled={avoidsKeyboard}
+      offset={{opened: paddingBottom - MIN_BOTTOM_PADDING}}>
+      <View
+        className="border-t border-border bg-surface pt-3"
+        style={{paddingBottom}}
+        onLayout={event => setHeight(event.nativeEvent.layout.height)}>
+        <View className="w-full max-w-content gap-3 self-center px-4">
+          {summary}
+          <View className="flex-row items-center gap-3">{children}</View>
+        </View>
       </View>
-    </View>
+    </KeyboardStickyView>
   );
 }

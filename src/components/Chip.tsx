@@ -41,7 +41,11 @@ export function Chip({
     <Pressable
       role="button"
       aria-selected={selected}
-      className={clsx('max-w-full py-1 active:opacity-60', props.disabled && 'opacity-40', className)}
+      className={clsx(
+        'max-w-full py-1 active:opacity-60',
+        props.disabled && 'opacity-40',
+        className,
+      )}
       {...props}>
       <View
         className={clsx(
@@ -52,7 +56,12 @@ export function Chip({
           <View className="h-2 w-2 rounded-full" style={{backgroundColor: dotColor}} />
         ) : null}
         {icon && <Icon name={icon} size={16} color={color} />}
-        <Text variant="caption" weight="semibold" color={color} numberOfLines={1} className="shrink">
+        <Text
+          variant="caption"
+          weight="semibold"
+          color={color}
+          numberOfLines={1}
+          className="shrink">
           {label}
         </Text>
         {trailingIcon && <Icon name={trailingIcon} size={14} color={color} />}

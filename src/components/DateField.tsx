@@ -1,50 +1,93 @@
-import {format, isValid, parseISO} from 'date-fns';
+import {format} from 'date-fns';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {Keyboard} from 'react-native';
 
+import {isCalendarDate} from '../domain/calendarDate';
 import {useFormatters} from '../hooks/useFormatters';
+import {useLanguage} from '../hooks/useLanguage';
 import {useServices} from '../services/ServicesContext';
+import {useTheme} from '../theme/useTheme';
+import {Button} from './Button';
 import type {FieldProps} from './Field';
 import {PickerField} from './PickerField';
+import {Sheet} from './Sheet';
+
+type PickerProps = {
+  title: string;
+  initialValue: string;
+  onSelect: (value: string) => void;
+  onClose: () => void;
+};
+
+function DatePickerModal({title, initialValue, onSelect, onClose}: PickerProps) {
+  const {t} = useTranslation();
+  const {colors, scheme} = useTheme();
+  const language = useLanguage();
+  const {DatePicker, datePickerPresentation} = useServices().views;
+  const [value, setValue] = useState(initialValue);
+  const isDialog = datePickerPresentation === 'dialog';
+  const picker = (
+    <DatePicker
+      value={value}
+      languageCode={language}
+      colorScheme={scheme}
+      accentColor={colors.accent}
+      onChange={isDialog ? onSelect : setValue}
+      onDismiss={onClose}
+    />
+  );
+
+  if (isDialog) {
+    return picker;
+  }
+  return (
+    <Sheet
+      title={title}
+      footer={
+        <Button label={t('common.done')} className="flex-1" onPress={() => onSelect(value)} />
+      }
+      onClose={onClose}>
+      {picker}
+    </Sheet>
+  );
+}
 
 type Props = FieldProps & {
   /** A day as `yyyy-MM-dd`, or empty. Any other text is displayed unchanged. */
   value: string;
-  minimumDate?: Date;
   onChange: (value: string) => void;
   onClear?: () => void;
 };
 
-export function DateField({value, minimumDate, onChange, className, ...props}: Props) {
+export function DateField({value, onChange, ...props}: Props) {
   const {t} = useTranslation();
   const {formatDate} = useFormatters();
-  const {DatePicker} = useServices();
   const [isOpen, setIsOpen] = useState(false);
-  const date = parseISO(value);
-
-  function selectDate(selectedDate: Date) {
-    setIsOpen(false);
-    onChange(format(selectedDate, 'yyyy-MM-dd'));
-  }
 
   return (
-    <View className={className}>
+    <>
       <PickerField
-        text={isValid(date) ? formatDate(date) : value}
+        text={isCalendarDate(value) ? formatDate(value) : value}
         placeholder={t('common.chooseDate')}
         icon="calendar-outline"
-        onPress={() => setIsOpen(!isOpen)}
+        onPress={() => {
+          Keyboard.dismiss();
+          setIsOpen(true);
+        }}
         {...props}
       />
       {isOpen && (
-        <DatePicker
-          value={isValid(date) ? date : new Date()}
-          minimumDate={minimumDate}
-          onSelect={selectDate}
-          onDismiss={() => setIsOpen(false)}
+        <DatePickerModal
+          title={props.label}
+          initialValue={isCalendarDate(value) ? value : format(new Date(), 'yyyy-MM-dd')}
+          onSelect={selectedValue => {
+            setIsOpen(false);
+            onChange(selectedValue);
+          }}
+          onClose={() => setIsOpen(false)}
         />
       )}
-    </View>
+    </>
   );
 }

@@ -9,7 +9,11 @@ type Props<Values extends FieldValues> = TextFieldProps & {
 };
 
 /** An uncontrolled `TextField` that reports to react-hook-form and shows the field's error. */
-export function FormTextField<Values extends FieldValues>({control, name, ...props}: Props<Values>) {
+export function FormTextField<Values extends FieldValues>({
+  control,
+  name,
+  ...props
+}: Props<Values>) {
   const {field, fieldState} = useController({control, name});
   const [initialValue] = useState<string>(field.value);
 

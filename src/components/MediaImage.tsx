@@ -20,7 +20,8 @@ export function MediaImage({url, size, label, className, ...imageProps}: Props) 
   const [failedUri, setFailedUri] = useState<string | null>(null);
 
   return (
-    <View className={clsx('items-center justify-center overflow-hidden bg-surface-raised', className)}>
+    <View
+      className={clsx('items-center justify-center overflow-hidden bg-surface-raised', className)}>
       {uri === null || uri === failedUri ? (
         <Icon name="image-outline" size={24} color="textMuted" />
       ) : (

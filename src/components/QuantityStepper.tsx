@@ -1,8 +1,19 @@
+import Big from 'big.js';
 import {clsx} from 'clsx';
-import {useState} from 'react';
+import {useImperativeHandle, useState, type Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, TextInput, useWindowDimensions, View} from 'react-native';
 
+import {parseNumberInput} from '../domain/numberInput';
+import {
+  addQuantities,
+  formatQuantity,
+  isQuantityWithinLimit,
+  QUANTITY_LIMIT,
+  roundUpToBatch,
+  subtractQuantity,
+} from '../domain/quantity';
+import {useToast} from '../features/toast/useToast';
 import {Icon, type IconName} from './Icon';
 
 const DIGIT_WIDTH = 10.5;
@@ -26,55 +37,88 @@ function StepButton({icon, label, disabled, onPress}: StepButtonProps) {
   );
 }
 
+export type QuantityStepperHandle = {
+  /**
+   * Applies text that is still being typed, since a press on another control does not blur the
+   * field. Returns the resulting quantity, or null when the text is refused.
+   */
+  commitText: () => string | null;
+};
+
 type Props = {
   /** The product's name, for the accessibility labels. */
   name: string;
-  quantity: string;
-  canDecrement?: boolean;
+  value: string;
+  minBatch: string;
+  allowZero?: boolean;
   disabled?: boolean;
-  onIncrement: () => void;
-  onDecrement: () => void;
-  /** Receives the unparsed text when the user leaves the field after typing. */
-  onCommitText: (text: string) => void;
-  /** Receives each keystroke. Pressing a button elsewhere does not blur the field on a phone. */
-  onChangeText?: (text: string) => void;
+  /** Receives a multiple of `minBatch` below the quantity limit. */
+  onChange: (value: string) => void;
+  ref?: Ref<QuantityStepperHandle>;
 };
 
 export function QuantityStepper({
   name,
-  quantity,
-  canDecrement = true,
+  value,
+  minBatch,
+  allowZero = false,
   disabled = false,
-  onIncrement,
-  onDecrement,
-  onCommitText,
-  onChangeText,
+  onChange,
+  ref,
 }: Props) {
   const {t} = useTranslation();
+  const {showToast} = useToast();
   const {fontScale} = useWindowDimensions();
   const [typedText, setTypedText] = useState<string | null>(null);
-  const text = typedText ?? quantity;
+  const text = typedText ?? new Big(value).toFixed();
   const textWidth = (text.length + 1) * DIGIT_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+  const displayedQty = parseNumberInput(text) ?? value;
+  const decrementedQty = subtractQuantity(displayedQty, minBatch);
 
-  function commitText() {
-    if (typedText !== null) {
-      setTypedText(null);
-      onCommitText(typedText);
-    }
-  }
-
-  function applyStep(onStep: () => void) {
+  function applyQuantity(requestedQty: string | null): string | null {
     setTypedText(null);
-    onStep();
+    if (requestedQty === null) {
+      showToast({type: 'warning', title: t('common.quantity.invalid')});
+      return null;
+    }
+    const {qty, wasRounded} =
+      allowZero && requestedQty === '0'
+        ? {qty: '0', wasRounded: false}
+        : roundUpToBatch(requestedQty, minBatch);
+    if (!isQuantityWithinLimit(qty)) {
+      const limit = formatQuantity(QUANTITY_LIMIT);
+      showToast({type: 'warning', title: t('common.quantity.tooLarge', {limit})});
+      return null;
+    }
+    if (wasRounded) {
+      showToast({
+        type: 'info',
+        title: t('common.quantity.rounded', {qty: formatQuantity(qty)}),
+        message: t('common.quantity.batch', {minBatch: formatQuantity(minBatch)}),
+      });
+    }
+    if (!new Big(qty).eq(value)) {
+      onChange(qty);
+    }
+    return qty;
   }
+
+  function commitText(): string | null {
+    if (typedText === null) {
+      return value;
+    }
+    return applyQuantity(allowZero && typedText === '' ? '0' : parseNumberInput(typedText));
+  }
+
+  useImperativeHandle(ref, () => ({commitText}));
 
   return (
     <View className="flex-row items-center rounded-[14px] bg-accent-soft">
       <StepButton
         icon="remove"
         label={t('common.quantity.decrease', {name})}
-        disabled={disabled || !canDecrement}
-        onPress={() => applyStep(onDecrement)}
+        disabled={disabled || (allowZero ? displayedQty : decrementedQty) === '0'}
+        onPress={() => applyQuantity(decrementedQty)}
       />
       <TextInput
         aria-label={t('common.quantity.label', {name})}
@@ -87,17 +131,14 @@ export function QuantityStepper({
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         className="h-11 p-0 text-center text-large font-bold text-text"
         style={{width: Math.max(MIN_INPUT_WIDTH, textWidth)}}
-        onChangeText={newText => {
-          setTypedText(newText);
-          onChangeText?.(newText);
-        }}
+        onChangeText={setTypedText}
         onBlur={commitText}
       />
       <StepButton
         icon="add"
         label={t('common.quantity.increase', {name})}
         disabled={disabled}
-        onPress={() => applyStep(onIncrement)}
+        onPress={() => applyQuantity(addQuantities(displayedQty, minBatch))}
       />
     </View>
   );

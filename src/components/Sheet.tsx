@@ -23,7 +23,14 @@ type Props = PropsWithChildren<{
 }>;
 
 /** A bottom sheet on a phone and a centered panel in the wide layout. */
-export function Sheet({visible = true, title, footer, scrollable = true, onClose, children}: Props) {
+export function Sheet({
+  visible = true,
+  title,
+  footer,
+  scrollable = true,
+  onClose,
+  children,
+}: Props) {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
@@ -34,7 +41,10 @@ export function Sheet({visible = true, title, footer, scrollable = true, onClose
   return (
     <Overlay position={isWide ? 'center' : 'bottom'} maxWidth={MAX_WIDTH} onClose={onClose}>
       <View
-        className={clsx('shrink overflow-hidden rounded-t-3xl bg-surface', isWide && 'rounded-b-3xl')}
+        className={clsx(
+          'shrink overflow-hidden rounded-t-3xl bg-surface',
+          isWide && 'rounded-b-3xl',
+        )}
         style={!isWide && {paddingBottom: insets.bottom}}>
         <View className="flex-row items-center py-2 pl-4 pr-1.5">
           <Text role="heading" variant="heading" numberOfLines={2} className="flex-1">

@@ -27,7 +27,14 @@ type Props = TextProps & {
   color?: ColorName;
 };
 
-export function Text({variant = 'body', weight, color = 'text', className, style, ...props}: Props) {
+export function Text({
+  variant = 'body',
+  weight,
+  color = 'text',
+  className,
+  style,
+  ...props
+}: Props) {
   const {colors} = useTheme();
   const defaults = variants[variant];
 

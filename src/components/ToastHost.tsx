@@ -27,7 +27,10 @@ function ToastCard({toast: {title, message, type = 'success', action}}: {toast: 
     <View className="rounded-button bg-surface shadow-lg shadow-black/20">
       <View className="flex-row items-center overflow-hidden rounded-button border border-border">
         <View className="w-1 self-stretch" style={{backgroundColor: colors[tone]}} />
-        <Pressable role="alert" className="flex-1 flex-row items-center gap-3 p-3" onPress={hideToast}>
+        <Pressable
+          role="alert"
+          className="flex-1 flex-row items-center gap-3 p-3"
+          onPress={hideToast}>
           <IconBox icon={icon} tone={tone} />
           <View className="flex-1">
             <Text weight="semibold">{title}</Text>
@@ -73,7 +76,10 @@ export function ToastHost({position}: {position: 'top' | 'bottom'}) {
       : {bottom: Math.max(insets.bottom, bottomBarHeight, keyboardHeight)};
 
   return (
-    <View pointerEvents="box-none" className="absolute inset-x-0 items-center px-4 py-3" style={offset}>
+    <View
+      pointerEvents="box-none"
+      className="absolute inset-x-0 items-center px-4 py-3"
+      style={offset}>
       <FadeIn offset={12} style={styles.toast}>
         <ToastCard toast={toast} />
       </FadeIn>

@@ -1,10 +1,4 @@
-import {
-  differenceInMinutes,
-  format,
-  isToday,
-  isYesterday,
-  parseISO,
-} from 'date-fns';
+import {differenceInMinutes, format, isToday, isYesterday, parseISO} from 'date-fns';
 
 import {i18n} from './i18n';
 import type {Language} from './languages';

@@ -1,5 +1,7 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
+import {startPresentation} from '../presentation/presentationSlice';
+
 /** Hidden field keys that the user chose to show, by client id. Never persisted. */
 type RevealedFieldsState = Record<string, string[]>;
 
@@ -15,6 +17,7 @@ export const revealedFieldsSlice = createSlice({
       state[clientId] = keys.includes(key) ? keys.filter(other => other !== key) : [...keys, key];
     },
   },
+  extraReducers: builder => builder.addCase(startPresentation, () => initialState),
 });
 
 export const {toggleRevealedField} = revealedFieldsSlice.actions;

@@ -9,4 +9,15 @@ import {quotations} from './en/quotations';
 import {settings} from './en/settings';
 import {sync} from './en/sync';
 
-export const en = {account, catalog, clients, common, home, library, pdf, quotations, settings, sync};
+export const en = {
+  account,
+  catalog,
+  clients,
+  common,
+  home,
+  library,
+  pdf,
+  quotations,
+  settings,
+  sync,
+};

@@ -9,4 +9,15 @@ import {quotations} from './zh/quotations';
 import {settings} from './zh/settings';
 import {sync} from './zh/sync';
 
-export const zh = {account, catalog, clients, common, home, library, pdf, quotations, settings, sync};
+export const zh = {
+  account,
+  catalog,
+  clients,
+  common,
+  home,
+  library,
+  pdf,
+  quotations,
+  settings,
+  sync,
+};

@@ -28,6 +28,10 @@ export const common = {
   quantity: {
     label: 'Quantity of {{name}}',
     increase: 'Increase quantity of {{name}}',
+    rounded: 'Rounded up to {{qty}}',
+    batch: 'This product is sold in multiples of {{minBatch}}.',
+    invalid: 'Enter the quantity as a number',
+    tooLarge: 'The quantity must be below {{limit}}',
     decrease: 'Decrease quantity of {{name}}',
   },
   discard: {

@@ -30,6 +30,10 @@ export const common: typeof english = {
   quantity: {
     label: '{{name}}的数量',
     increase: '增加{{name}}的数量',
+    rounded: '已向上取整为 {{qty}}',
+    batch: '该产品按 {{minBatch}} 的倍数销售。',
+    invalid: '请输入数字作为数量',
+    tooLarge: '数量必须小于 {{limit}}',
     decrease: '减少{{name}}的数量',
   },
   discard: {

@@ -1,0 +1,6 @@
+import {isValid, parseISO} from 'date-fns';
+
+/** Whether `text` is an existing day in the form `yyyy-MM-dd`. */
+export function isCalendarDate(text: string): boolean {
+  return /^\d{4}-\d{2}-\d{2}$/.test(text) && isValid(parseISO(text));
+}
