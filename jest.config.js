@@ -1,0 +1,33 @@
+// Name prefixes of the packages that ship ES modules, JSX or Flow.
+const untranspiledPackages = [
+  'react-native',
+  '@react-native',
+  '@react-navigation',
+  '@reduxjs',
+  '@shopify',
+  'immer',
+  'kysely',
+  'nativewind',
+  'react-error-boundary',
+  'react-redux',
+  'standard-navigation',
+  'uuid',
+];
+
+module.exports = {
+  preset: '@react-native/jest-preset',
+  roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev'],
+  testMatch: ['**/*.test.{ts,tsx}'],
+  testTimeout: 60000,
+  resolver: 'react-native-reanimated/jest/resolver',
+  testEnvironment: './test/setup/environment.js',
+  globalSetup: './test/setup/compileStyles.js',
+  setupFiles: [
+    'react-native-gesture-handler/jestSetup',
+    '@shopify/flash-list/jestSetup',
+    '@shopify/react-native-skia/jestSetup',
+    './test/setup/mockNativeModules.js',
+  ],
+  setupFilesAfterEnv: ['./test/setup/configureRendering.js'],
+  transformIgnorePatterns: [`node_modules/(?!(${untranspiledPackages.join('|')}))`],
+};
