@@ -1,0 +1,39 @@
+import type {ShareRequest, ShareService} from '../../src/services/ShareService';
+import type {Unsubscribe} from '../../src/services/Unsubscribe';
+import {Emitter} from './Emitter';
+import type {MemoryFiles} from './MemoryFiles';
+
+export type SharedFile = ShareRequest & {content: Blob};
+
+/** Records what the app passes to the share sheet and to the system viewer. */
+export class FakeShare implements ShareService {
+  sharedFiles: SharedFile[] = [];
+  viewedFiles: {path: string; contentType: string}[] = [];
+  hasSystemViewer = true;
+
+  private readonly shareEmitter = new Emitter<SharedFile>();
+  private readonly files: MemoryFiles;
+
+  constructor(files: MemoryFiles) {
+    this.files = files;
+  }
+
+  async shareFile(request: ShareRequest): Promise<void> {
+    const content = new Blob([this.files.readBlob(request.path)], {type: request.contentType});
+    const sharedFile = {...request, content};
+    this.sharedFiles.push(sharedFile);
+    this.shareEmitter.emit(sharedFile);
+  }
+
+  async openInSystemViewer(path: string, contentType: string): Promise<'opened' | 'noViewer'> {
+    if (!this.hasSystemViewer) {
+      return 'noViewer';
+    }
+    this.viewedFiles.push({path, contentType});
+    return 'opened';
+  }
+
+  onShare(listener: (sharedFile: SharedFile) => void): Unsubscribe {
+    return this.shareEmitter.subscribe(listener);
+  }
+}
