@@ -1,0 +1,25 @@
+import {getCompany} from '../../database/company';
+import type {Database} from '../../database/schema';
+import type {AppDispatch} from '../../store';
+import type {SyncListener} from '../../sync/SyncContext';
+import {localApi} from '../localApi';
+import {MEDIA_DOWNLOAD_TAG} from '../media/mediaApi';
+import {companyChanged, userChanged} from '../session/sessionSlice';
+import {pullCompleted, syncStatusChanged} from './syncSlice';
+
+/** Connects the sync engine's events to the store. */
+export function createSyncListener(db: Database, dispatch: AppDispatch): SyncListener {
+  return {
+    onStatusChange: change => dispatch(syncStatusChanged(change)),
+    onUserReceive: user => dispatch(userChanged(user)),
+    onPullComplete: tableNames => dispatch(pullCompleted(tableNames)),
+    onMediaDownload: () => dispatch(localApi.util.invalidateTags([MEDIA_DOWNLOAD_TAG])),
+    async onTablesChange(tableNames) {
+      // The company changes first, because the invalidated endpoints read it from the state.
+      if (tableNames.includes('company')) {
+        dispatch(companyChanged(await getCompany(db)));
+      }
+      dispatch(localApi.util.invalidateTags(tableNames));
+    },
+  };
+}

@@ -1,0 +1,69 @@
+import {createAction, createSelector, createSlice, type PayloadAction} from '@reduxjs/toolkit';
+
+import type {SyncTableName} from '../../api/types';
+import {INITIAL_SYNC_STATUS, type FileProgress, type SyncStatus} from '../../sync/status';
+import {accountOpened, signedOut} from '../session/sessionSlice';
+
+export type SyncState = SyncStatus & {
+  /** The device has a link. Whether the server answers shows in `error`. */
+  isOnline: boolean;
+};
+
+/** `partial`: the catalog's rows are on the device, but some images or attachments are not. */
+export type OfflineReadiness = 'notReady' | 'partial' | 'ready';
+
+const initialState: SyncState = {...INITIAL_SYNC_STATUS, isOnline: true};
+
+function isComplete(progress: FileProgress): boolean {
+  return progress.completedCount === progress.totalCount;
+}
+
+export const syncSlice = createSlice({
+  name: 'sync',
+  initialState,
+  reducers: {
+    syncStatusChanged(state, action: PayloadAction<Partial<SyncStatus>>) {
+      Object.assign(state, action.payload);
+    },
+    connectivityChanged(state, action: PayloadAction<boolean>) {
+      state.isOnline = action.payload;
+    },
+  },
+  extraReducers: builder => {
+    builder.addCase(accountOpened, (state, action) => {
+      state.lastSyncAt = action.payload.lastSyncAt;
+    });
+    builder.addCase(signedOut, state => ({...initialState, isOnline: state.isOnline}));
+  },
+  selectors: {
+    selectSyncStatus: state => state,
+    selectIsOnline: state => state.isOnline,
+    selectLastSyncAt: state => state.lastSyncAt,
+    selectIsSyncing: state => state.phase !== 'idle' || state.isDownloading,
+    selectSyncFailures: createSelector(
+      (state: SyncState) => state.pushFailures,
+      (state: SyncState) => state.downloadFailures,
+      (pushFailures, downloadFailures) => [...pushFailures, ...downloadFailures],
+    ),
+    selectOfflineReadiness(state): OfflineReadiness {
+      if (state.lastSyncAt === null) {
+        return 'notReady';
+      }
+      return isComplete(state.images) && isComplete(state.attachments) ? 'ready' : 'partial';
+    },
+  },
+});
+
+/** Dispatched when a pull is complete, with the tables that it changed. */
+export const pullCompleted = createAction<SyncTableName[]>('sync/pullCompleted');
+
+export const {syncStatusChanged, connectivityChanged} = syncSlice.actions;
+
+export const {
+  selectSyncStatus,
+  selectIsOnline,
+  selectLastSyncAt,
+  selectIsSyncing,
+  selectSyncFailures,
+  selectOfflineReadiness,
+} = syncSlice.selectors;

@@ -1,0 +1,6 @@
+import {useAppSelector} from '../hooks';
+import {selectIsOnline} from './syncSlice';
+
+export function useIsOnline(): boolean {
+  return useAppSelector(selectIsOnline);
+}

@@ -1,0 +1,70 @@
+import {sql, type RawBuilder} from 'kysely';
+
+import type {SyncResponse, SyncTableName} from '../api/types';
+import type {Database} from '../database/schema';
+
+type TableDescriptor<Name extends SyncTableName> = {
+  /** The server's fields, apart from `id`. A pull leaves every other column as it is. */
+  columns: (keyof SyncResponse['tables'][Name]['rows'][number])[];
+  /** Selects the existing rows that a pull may update or remove. By default, all. */
+  writableCondition?: RawBuilder<boolean>;
+  /** Runs in the transaction of each page of the table's first pull. */
+  afterInitialPage?: (db: Database) => Promise<unknown>;
+};
+
+// prettier-ignore
+export const SYNC_TABLES: {[Name in SyncTableName]: TableDescriptor<Name>} = {
+  company: {
+    columns: [
+      'name', 'address', 'contact', 'timeZone', 'logoUrl', 'bgImageUrl', 'musicUrl',
+      'primaryColor', 'buttonColor', 'allowDiscountEdit', 'baseCurrency', 'currencies',
+      'quotationTerms', 'quotationValidDays', 'clientFieldDefs', 'updatedAt',
+    ],
+  },
+  categories: {columns: ['parentId', 'name', 'sort', 'updatedAt']},
+  tags: {columns: ['name', 'color', 'updatedAt']},
+  promotions: {
+    columns: ['name', 'productIds', 'type', 'value', 'currency', 'startAt', 'endAt', 'updatedAt'],
+  },
+  products: {
+    columns: [
+      'categoryId', 'code', 'name', 'secondaryName', 'description', 'unit', 'minBatch',
+      'imageUrls', 'tagIds', 'relatedIds', 'attachmentIds', 'attributes', 'active', 'searchText',
+      'sortName', 'listPrices', 'createdAt', 'updatedAt',
+    ],
+  },
+  skus: {
+    columns: [
+      'productId', 'code', 'name', 'combo', 'barcode', 'prices', 'rangePrices', 'sort', 'updatedAt',
+    ],
+  },
+  media: {columns: ['contentType', 'originalSize', 'largeSize', 'thumbnailSize', 'updatedAt']},
+  documents: {
+    columns: [
+      'folder', 'title', 'fileName', 'fileType', 'contentType', 'url', 'size', 'version',
+      'createdAt', 'updatedAt',
+    ],
+    // The documents that exist at the first sync get no badge and no notification.
+    afterInitialPage: db =>
+      sql`UPDATE documents SET seenVersion = version, notifiedVersion = version`.execute(db),
+  },
+  clients: {
+    columns: [
+      'companyId', 'ownerId', 'name', 'contact', 'important', 'active', 'custom', 'hiddenKeys',
+      'notes', 'searchText', 'updatedAt',
+    ],
+    // A skipped change is not lost: the result of the client's push carries the current row.
+    writableCondition: sql`clients.syncState = 'synced'`,
+  },
+  quotations: {
+    columns: [
+      'number', 'originalNumber', 'status', 'ownerId', 'ownerName', 'clientId', 'clientSnapshot',
+      'currency', 'lines', 'orderDiscountPct', 'subtotal', 'total', 'notes', 'terms', 'validUntil',
+      'signerName', 'signedAt', 'signatureUrl', 'pdfLanguage', 'pdfUrl', 'copyRecipientEmail',
+      'rejectionReason', 'trackingNumber', 'statusHistory', 'reviewFlags', 'createdAt',
+      'submittedAt', 'updatedAt',
+    ],
+  },
+};
+
+export const SYNC_TABLE_NAMES = Object.keys(SYNC_TABLES) as SyncTableName[];
