@@ -1,4 +1,4 @@
-import {listAttributeOptions, sortVariants} from './variants';
+import {listAttributeOptions} from './variants';
 
 const attributes = [
   {name: 'Color', values: ['Red', 'Blue']},
@@ -8,15 +8,6 @@ const redSmall = {combo: {Color: 'Red', Size: 'S'}};
 const redLarge = {combo: {Color: 'Red', Size: 'L'}};
 const blueSmall = {combo: {Color: 'Blue', Size: 'S'}};
 const blueLarge = {combo: {Color: 'Blue', Size: 'L'}};
-
-test('sortVariants follows the order of the attribute values', () => {
-  expect(sortVariants([blueLarge, redLarge, blueSmall, redSmall], attributes)).toEqual([
-    redSmall,
-    redLarge,
-    blueSmall,
-    blueLarge,
-  ]);
-});
 
 describe('listAttributeOptions', () => {
   test('keeps the other values when the combination exists', () => {

@@ -9,18 +9,6 @@ export type AttributeOption<T> = {
   sku: T | null;
 };
 
-/** Sorts skus by the order of each attribute's values, first attribute first. */
-export function sortVariants<T extends Variant>(skus: readonly T[], attributes: Attributes): T[] {
-  return [...skus].sort((first, second) => {
-    const attribute = attributes.find(({name}) => first.combo[name] !== second.combo[name]);
-    if (attribute === undefined) {
-      return 0;
-    }
-    const getValueIndex = (sku: T) => attribute.values.indexOf(sku.combo[attribute.name] ?? '');
-    return getValueIndex(first) - getValueIndex(second);
-  });
-}
-
 function hasSameValues(first: Variant, second: Variant, attributes: Attributes): boolean {
   return attributes.every(({name}) => first.combo[name] === second.combo[name]);
 }

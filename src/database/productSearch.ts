@@ -1,0 +1,89 @@
+import {type RawBuilder, sql} from 'kysely';
+
+import {parseSearchTerms} from '../domain/searchText';
+import {type JsonText, parseJson} from './columns';
+import type {Database} from './schema';
+
+export const PRODUCT_SORT_ORDERS = [
+  'name',
+  'lowestPrice',
+  'highestPrice',
+  'newest',
+  'code',
+] as const;
+export type ProductSortOrder = (typeof PRODUCT_SORT_ORDERS)[number];
+
+export type ProductFilter = {
+  query?: string;
+  /** Includes the category's descendants. */
+  categoryId?: string | null;
+  /** A product must have all of them. */
+  tagIds?: readonly string[];
+  requiresImage?: boolean;
+};
+
+export type ProductSearch = ProductFilter & {
+  sortOrder: ProductSortOrder;
+  /** The currency of the price orders. */
+  currency: string;
+};
+
+function buildCondition({
+  query = '',
+  categoryId,
+  tagIds = [],
+  requiresImage,
+}: ProductFilter): RawBuilder<unknown> {
+  // Unlike LIKE, instr() has no wildcards to escape.
+  const conditions = [
+    sql`true`,
+    ...parseSearchTerms(query).map(term => sql`instr(searchText, ${term})`),
+    ...tagIds.map(tagId => sql`instr(tagIds, ${JSON.stringify(tagId)})`),
+  ];
+  if (categoryId) {
+    conditions.push(sql`categoryId IN (
+      WITH RECURSIVE subtree(id) AS (
+        SELECT ${categoryId}
+        UNION SELECT categories.id FROM categories JOIN subtree ON categories.parentId = subtree.id
+      )
+      SELECT id FROM subtree
+    )`);
+  }
+  if (requiresImage) {
+    conditions.push(sql`json_array_length(imageUrls) > 0`);
+  }
+  return sql.join(conditions, sql` AND `);
+}
+
+function buildOrdering({sortOrder, currency}: ProductSearch): RawBuilder<unknown> {
+  const listPrice = sql`CAST(listPrices ->> ${currency} AS REAL)`;
+  const orderings = {
+    name: sql`sortName`,
+    lowestPrice: sql`${listPrice} ASC NULLS LAST, sortName`,
+    highestPrice: sql`${listPrice} DESC NULLS LAST, sortName`,
+    newest: sql`createdAt DESC, sortName`,
+    code: sql`code COLLATE NOCASE`,
+  };
+  return orderings[sortOrder];
+}
+
+/**
+ * Returns the rowid of every matching product, in order, from one scan of the covering index.
+ * The rowids cross the native boundary as one JSON value instead of one row each.
+ */
+export async function searchProductRowIds(db: Database, search: ProductSearch): Promise<number[]> {
+  const {rows} = await sql<{rowIds: JsonText<number[]>}>`
+    SELECT json_group_array(rowid) AS rowIds FROM (
+      SELECT rowid FROM products INDEXED BY products_search
+      WHERE ${buildCondition(search)}
+      ORDER BY ${buildOrdering(search)}
+    )`.execute(db);
+  return rows[0] === undefined ? [] : parseJson(rows[0].rowIds);
+}
+
+export async function hasMatchingProduct(db: Database, filter: ProductFilter): Promise<boolean> {
+  const {rows} = await sql`SELECT 1 FROM products WHERE ${buildCondition(filter)} LIMIT 1`.execute(
+    db,
+  );
+  return rows.length > 0;
+}
