@@ -29,10 +29,15 @@ export function getCurrencyPrefix(currency: string): string {
   return CURRENCY_SYMBOLS[currency] ?? `${currency}\u00A0`;
 }
 
-/** Formats amount without hiding a significant decimal: "$1,080.00", "$0.0295", "JP¥1,200". */
+/** Formats a non-negative amount without its currency, and without hiding a significant decimal. */
+export function formatAmount(amount: string, currency: string): string {
+  const omitsDecimals = ZERO_DECIMAL_CURRENCIES.has(currency) && new Big(amount).mod(1).eq(0);
+  return formatDecimal(amount, omitsDecimals ? 0 : 2);
+}
+
+/** Formats amount with its currency: "$1,080.00", "$0.0295", "JP¥1,200". */
 export function formatMoney(amount: string, currency: string): string {
   const value = new Big(amount);
-  const omitsDecimals = ZERO_DECIMAL_CURRENCIES.has(currency) && value.mod(1).eq(0);
-  const digits = formatDecimal(value.abs(), omitsDecimals ? 0 : 2);
-  return `${value.lt(0) ? '−' : ''}${getCurrencyPrefix(currency)}${digits}`;
+  const sign = value.lt(0) ? '−' : '';
+  return `${sign}${getCurrencyPrefix(currency)}${formatAmount(value.abs().toFixed(), currency)}`;
 }
