@@ -1,0 +1,9 @@
+<vector xmlns:android="http://schemas.android.com/apk/res/android"
+    android:width="108dp"
+    android:height="108dp"
+    android:viewportWidth="108"
+    android:viewportHeight="108">
+    <group android:scaleX="1.75" android:scaleY="1.75" android:translateX="33" android:translateY="32.5">
+        <path android:fillColor="#FFFFFF" android:pathData="@string/logo_path" />
+    </group>
+</vector>

@@ -1,0 +1,7 @@
+module.exports = {
+  dependencies: {
+    // iOS offers serial Bluetooth to MFi accessories only, and this module crashes there at launch
+    // unless Info.plist lists one. Scanners work in keyboard mode on iOS.
+    'react-native-bluetooth-classic': {platforms: {ios: null}},
+  },
+};
