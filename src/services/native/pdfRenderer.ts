@@ -1,0 +1,37 @@
+import pLimit from 'p-limit';
+import {generatePDF} from 'react-native-html-to-pdf';
+
+import type {PdfRenderer} from '../PdfRenderer';
+import {getAbsolutePath, moveFile} from './fileSystem';
+
+const A4_SIZE_POINTS = {width: 595, height: 842};
+// Longer than the library's own 30 s limit on Android. On iOS it has none.
+const RENDER_TIMEOUT_MS = 60_000;
+
+export function createPdfRenderer(): PdfRenderer {
+  // Android rejects a concurrent call, and iOS loses the earlier call's promise.
+  const runExclusively = pLimit(1);
+  let renderCount = 0;
+
+  return {
+    renderPdf: (html, path) =>
+      runExclusively(async () => {
+        renderCount += 1;
+        const temporaryPath = await printToTemporaryFile(html, `render-${renderCount}`);
+        await moveFile(temporaryPath, getAbsolutePath(path));
+      }),
+  };
+}
+
+function printToTemporaryFile(html: string, fileName: string): Promise<string> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(
+      () => reject(new Error(`generatePDF did not finish in ${RENDER_TIMEOUT_MS} ms`)),
+      RENDER_TIMEOUT_MS,
+    );
+    // By default, iOS pads each page and fills it with beige.
+    generatePDF({html, fileName, ...A4_SIZE_POINTS, padding: 0, bgColor: '#FFFFFF'})
+      .finally(() => clearTimeout(timer))
+      .then(({filePath}) => resolve(filePath), reject);
+  });
+}
