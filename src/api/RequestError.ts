@@ -4,6 +4,9 @@ import type {ApiError} from './types';
 export type RequestErrorCode =
   ApiError['code'] | 'network' | 'timeout' | 'cancelled' | 'invalid_response' | 'size_mismatch';
 
+/** A proxy answers with one of these when it cannot reach the server. */
+const GATEWAY_STATUS_CODES = [502, 503, 504];
+
 /** A failed request, download or upload. */
 export class RequestError extends Error {
   readonly code: RequestErrorCode;
@@ -38,8 +41,17 @@ export function createResponseError(statusCode: number, body: unknown): RequestE
     return new RequestError(body.code, statusCode, body);
   }
   if (statusCode === 413) {
-    return new RequestError('limit_exceeded', statusCode);
+    const code = 'limit_exceeded';
+    return new RequestError(code, statusCode, {code, message: 'Request too large', details: {}});
   }
-  const isServerError = statusCode >= 500 && statusCode <= 504;
-  return new RequestError(isServerError ? 'internal_error' : 'invalid_response', statusCode);
+  if (GATEWAY_STATUS_CODES.includes(statusCode)) {
+    return new RequestError('network', statusCode);
+  }
+  return new RequestError(statusCode === 500 ? 'internal_error' : 'invalid_response', statusCode);
+}
+
+/** Returns the reason if the server refused the request's content, which a retry cannot change. */
+export function getRefusal(error: unknown): ApiError | null {
+  const isRefusal = error instanceof RequestError && [413, 422].includes(error.statusCode ?? 0);
+  return isRefusal ? error.apiError : null;
 }

@@ -14,13 +14,13 @@ export type SyncListener = {
   onUserReceive(user: User): void;
 };
 
-/** What each step of a sync works with. */
-export type SyncContext = {
+export type AccountResources = {
   db: Database;
   api: ApiSession;
   services: Pick<Services, 'crashReporter' | 'files' | 'network'>;
   /** The `FileService` directory of the account. */
   directory: string;
-  listener: SyncListener;
-  signal: AbortSignal;
 };
+
+/** What each step of a sync works with. */
+export type SyncContext = AccountResources & {listener: SyncListener; signal: AbortSignal};

@@ -4,7 +4,7 @@ import type {CrashReporter} from '../services/CrashReporter';
 /** `device_error` is any other failure on the device, such as an I/O error or a missing file. */
 export type FailureReason = RequestErrorCode | 'storage_full' | 'device_error';
 
-/** An item that the last sync could not transfer. The next sync tries it again. */
+/** An item that the last sync could not transfer. */
 export type SyncFailure = {
   kind: 'client' | 'quotation' | 'pdf' | 'image' | 'branding' | 'attachment';
   /** Unique within `kind`. For a client, quotation or PDF, the record's id. */
@@ -14,6 +14,8 @@ export type SyncFailure = {
   /** For an image, its position in the product's gallery, from 1. */
   photoNumber?: number;
   reason: FailureReason;
+  /** The server refused the record's content, so the user has to open it. */
+  isRefused?: boolean;
 };
 
 // The messages of SQLite, Android and iOS.
@@ -30,6 +32,15 @@ const CONNECTION_REASONS: FailureReason[] = [
   'cancelled',
 ];
 
+/** These can pass without any action by the user. */
+const TEMPORARY_REASONS: FailureReason[] = [
+  'network',
+  'timeout',
+  'invalid_response',
+  'rate_limited',
+  'internal_error',
+];
+
 export function getFailureReason(error: unknown): FailureReason {
   if (error instanceof RequestError) {
     return error.code;
@@ -39,6 +50,10 @@ export function getFailureReason(error: unknown): FailureReason {
 
 export function isConnectionFailure(reason: FailureReason): boolean {
   return CONNECTION_REASONS.includes(reason);
+}
+
+export function isTemporaryFailure(reason: FailureReason): boolean {
+  return TEMPORARY_REASONS.includes(reason);
 }
 
 /**

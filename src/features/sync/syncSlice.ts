@@ -18,6 +18,10 @@ function isComplete(progress: FileProgress): boolean {
   return progress.completedCount === progress.totalCount;
 }
 
+function isSyncing(state: SyncState): boolean {
+  return state.phase !== 'idle' || state.isDownloading;
+}
+
 export const syncSlice = createSlice({
   name: 'sync',
   initialState,
@@ -39,7 +43,7 @@ export const syncSlice = createSlice({
     selectSyncStatus: state => state,
     selectIsOnline: state => state.isOnline,
     selectLastSyncAt: state => state.lastSyncAt,
-    selectIsSyncing: state => state.phase !== 'idle' || state.isDownloading,
+    selectIsSyncing: isSyncing,
     selectSyncFailures: createSelector(
       (state: SyncState) => state.pushFailures,
       (state: SyncState) => state.downloadFailures,
@@ -49,7 +53,10 @@ export const syncSlice = createSlice({
       if (state.lastSyncAt === null) {
         return 'notReady';
       }
-      return isComplete(state.images) && isComplete(state.attachments) ? 'ready' : 'partial';
+      // At the end of the first pull, the files have not been counted yet.
+      const isCounting = state.images.totalCount === 0 && isSyncing(state);
+      const hasAllFiles = isComplete(state.images) && isComplete(state.attachments);
+      return hasAllFiles && !isCounting ? 'ready' : 'partial';
     },
   },
 });

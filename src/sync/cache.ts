@@ -1,0 +1,103 @@
+import {sql} from 'kysely';
+
+import type {FileService} from '../services/FileService';
+import {listUnreferencedMediaFiles} from './requiredFiles';
+import type {AccountResources} from './SyncContext';
+
+/** Downloads leave this much free, so that quotations can still be signed and saved. */
+const RESERVED_BYTE_COUNT = 50_000_000;
+
+export type StorageUsage = {
+  imageByteCount: number;
+  documentByteCount: number;
+  /** The database, signatures and signed PDFs, which `removeCachedFiles` keeps. */
+  recordByteCount: number;
+  freeByteCount: number;
+};
+
+export function getMediaDirectory({directory}: AccountResources): string {
+  return `${directory}/media`;
+}
+
+export function getDocumentDirectory({directory}: AccountResources): string {
+  return `${directory}/documents`;
+}
+
+/** Returns the space that downloads may use. */
+export async function getAvailableByteCount(files: FileService): Promise<number> {
+  return Math.max(0, (await files.getFreeByteCount()) - RESERVED_BYTE_COUNT);
+}
+
+export async function getStorageUsage(account: AccountResources): Promise<StorageUsage> {
+  const {files} = account.services;
+  const [totalByteCount, imageByteCount, documentByteCount, freeByteCount] = await Promise.all([
+    files.getByteCount(account.directory),
+    files.getByteCount(getMediaDirectory(account)),
+    files.getByteCount(getDocumentDirectory(account)),
+    files.getFreeByteCount(),
+  ]);
+  const {rows} = await sql<{byteCount: number}>`
+    SELECT page_count * page_size AS byteCount FROM pragma_page_count, pragma_page_size
+  `.execute(account.db);
+  const quotationByteCount = Math.max(0, totalByteCount - imageByteCount - documentByteCount);
+  const recordByteCount = rows[0].byteCount + quotationByteCount;
+  return {imageByteCount, documentByteCount, recordByteCount, freeByteCount};
+}
+
+async function reconcileMediaFiles(account: AccountResources): Promise<void> {
+  const {db, services} = account;
+  // A device backup contains the database but not the downloads.
+  if (!(await services.files.exists(getMediaDirectory(account)))) {
+    await db.deleteFrom('mediaFiles').execute();
+  }
+  // The rows go first: after an interruption, a row without its file would never be repaired.
+  const paths = (await listUnreferencedMediaFiles(db)).map(mediaFile => mediaFile.path);
+  await db
+    .deleteFrom('mediaFiles')
+    .where('path', 'in', sql<string>`(SELECT value FROM json_each(${JSON.stringify(paths)}))`)
+    .execute();
+  for (const path of paths) {
+    await services.files.remove(path);
+  }
+}
+
+async function reconcileDocumentFiles(account: AccountResources): Promise<void> {
+  const {db, services} = account;
+  const directory = getDocumentDirectory(account);
+  const documents = await db.selectFrom('documents').select(['id', 'localPath']).execute();
+  const entries = await services.files.listFiles(directory);
+  const paths = entries.map(entry => `${directory}/${entry.name}`);
+
+  for (const {localPath} of documents) {
+    if (localPath !== null && !paths.includes(localPath)) {
+      await db
+        .updateTable('documents')
+        .set({localPath: null, localVersion: null})
+        .where('localPath', '=', localPath)
+        .execute();
+    }
+  }
+  // Matching by id spares the file of a download that is still in progress.
+  for (const path of paths) {
+    if (!documents.some(document => path.includes(document.id))) {
+      await services.files.remove(path);
+    }
+  }
+}
+
+/** Deletes the files that nothing refers to, and the references to files that are gone. */
+export async function reconcileCachedFiles(account: AccountResources): Promise<void> {
+  await reconcileMediaFiles(account);
+  await reconcileDocumentFiles(account);
+}
+
+/** Deletes every downloaded image and document. */
+export async function removeCachedFiles(account: AccountResources): Promise<void> {
+  const {db, services} = account;
+  // The files go first, because on a full disk the database cannot be written until they are gone.
+  // After an interruption, `reconcileCachedFiles` removes the remaining references.
+  await services.files.remove(getMediaDirectory(account));
+  await services.files.remove(getDocumentDirectory(account));
+  await db.deleteFrom('mediaFiles').execute();
+  await reconcileDocumentFiles(account);
+}
