@@ -17,6 +17,7 @@ import {
 } from 'redux-persist';
 
 import {cartSlice} from './features/cart/cartSlice';
+import {createRepricingMiddleware} from './features/cart/repricingMiddleware';
 import {catalogSlice} from './features/catalog/catalogSlice';
 import {revealedFieldsSlice} from './features/clients/revealedFieldsSlice';
 import {localApi} from './features/localApi';
@@ -61,7 +62,10 @@ function createRootReducer(storage: KeyValueStorage) {
     sync: persistSlice('sync', syncSlice.reducer, ['images', 'attachments']),
     settings: persistSlice('settings', settingsSlice.reducer),
     scanner: persistSlice('scanner', scannerSlice.reducer),
-    cart: persistSlice('cart', resetOnSignOut(cartSlice.reducer)),
+    cart: persistSlice('cart', resetOnSignOut(cartSlice.reducer), [
+      'activeQuotationId',
+      'preferredCurrency',
+    ]),
     catalog: persistSlice('catalog', resetOnSignOut(catalogSlice.reducer)),
     presentation: persistSlice('presentation', resetOnSignOut(presentationSlice.reducer)),
     revealedFields: resetOnSignOut(revealedFieldsSlice.reducer),
@@ -81,7 +85,7 @@ export function createAppStore(services: Services): AppStore {
         thunk: {extraArgument},
         immutableCheck: {ignoredPaths},
         serializableCheck: {ignoredPaths, ignoredActions: [FLUSH, PERSIST, REHYDRATE]},
-      }).concat(localApi.middleware),
+      }).concat(localApi.middleware, createRepricingMiddleware()),
   });
 
   const persistor = persistStore(store);

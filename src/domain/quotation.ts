@@ -31,12 +31,7 @@ export type DraftNotice =
 
 /** Fields that get a value when a client is chosen, at signing, or on the server. */
 type DeferredField =
-  | 'clientId'
-  | 'clientSnapshot'
-  | 'signerName'
-  | 'signedAt'
-  | 'signatureUrl'
-  | 'submittedAt';
+  'clientId' | 'clientSnapshot' | 'signerName' | 'signedAt' | 'signatureUrl' | 'submittedAt';
 
 /** A quotation on the device, in any status. */
 export type LocalQuotation = Omit<Quotation, DeferredField | 'status' | 'lines'> & {
@@ -47,9 +42,8 @@ export type LocalQuotation = Omit<Quotation, DeferredField | 'status' | 'lines'>
   notices: DraftNotice[];
   /** A FileService path. Null for a draft and for a quotation signed on another device. */
   signaturePath: string | null;
-  /** The FileService path of the signed PDF. */
+  /** The FileService path of the signed PDF, if this device rendered it. */
   pdfPath: string | null;
-  pdfUploaded: boolean;
   /** The reason for which the server refused the submission. */
   submitError: ApiError | null;
 };

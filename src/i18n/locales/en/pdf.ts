@@ -1,1 +1,22 @@
-export const pdf = {};
+export const pdf = {
+  title: 'Quotation',
+  draftNotice: 'Draft. This quotation is not signed, and its prices may change.',
+  preparedFor: 'Prepared for',
+  date: 'Date',
+  validUntil: 'Valid until',
+  currency: 'Currency',
+  item: 'Item',
+  qty: 'Qty',
+  price: 'Price',
+  discount: 'Discount',
+  amount: 'Amount',
+  agreedPrice: 'Agreed {{price}}',
+  subtotal: 'Subtotal',
+  orderDiscount: 'Order discount',
+  total: 'Total',
+  notes: 'Notes',
+  terms: 'Terms',
+  signature: 'Signature',
+  signedAt: 'Signed {{date}}, {{time}}',
+  pageNumber: 'Page {{page}} of {{pages}}',
+};

@@ -1,0 +1,65 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import type {QuotationSummary} from '../database/quotationList';
+import {formatMoney} from '../domain/money';
+import {useDraftActions} from '../features/cart/useDraftActions';
+import {useCurrentUser} from '../features/session/useCurrentUser';
+import {useFormatters} from '../hooks/useFormatters';
+import {useAppNavigation} from '../navigation/useAppNavigation';
+import {Badge} from './Badge';
+import {Row} from './Row';
+import {StatusBadge} from './StatusBadge';
+import {Text} from './Text';
+
+type Props = {
+  quotation: QuotationSummary;
+  /** `client` leads with the number, for a list of one client's quotations. */
+  variant?: 'default' | 'client';
+  selected?: boolean;
+  /** By default, a draft opens in the cart and any other quotation in its detail screen. */
+  onPress?: () => void;
+};
+
+export function QuotationRow({quotation, variant = 'default', selected, onPress}: Props) {
+  const {t} = useTranslation();
+  const {formatDay} = useFormatters();
+  const {openDraft} = useDraftActions();
+  const navigation = useAppNavigation();
+  const user = useCurrentUser();
+  const {id, number, status, ownerId, ownerName} = quotation;
+  const labels =
+    variant === 'client'
+      ? {title: number, subtitle: formatDay(quotation.createdAt)}
+      : {
+          title: quotation.clientName ?? t('quotations.noClient'),
+          subtitle: ownerId === user.id ? number : `${number} · ${ownerName}`,
+        };
+
+  function openQuotation() {
+    if (status === 'draft') {
+      openDraft(id);
+    } else {
+      navigation.navigate('QuotationDetail', {quotationId: id});
+    }
+  }
+
+  return (
+    <Row
+      {...labels}
+      selected={selected}
+      aria-selected={selected}
+      trailing={
+        <View className="items-end gap-0.5">
+          <Text weight="bold">{formatMoney(quotation.total, quotation.currency)}</Text>
+          {quotation.isRefused ? (
+            <Badge label={t('quotations.list.refused')} tone="rose" />
+          ) : (
+            <StatusBadge status={status} />
+          )}
+        </View>
+      }
+      onPress={onPress ?? openQuotation}
+    />
+  );
+}

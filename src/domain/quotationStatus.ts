@@ -1,0 +1,80 @@
+import {type LocalQuotation, QuotationError, type QuotationStatus} from './quotation';
+
+export const SERVER_STATUSES: readonly QuotationStatus[] = [
+  'submitted',
+  'accepted',
+  'shipped',
+  'rejected',
+];
+
+/** A refused quotation has the status `signed`. */
+export const UNSENT_STATUSES: readonly QuotationStatus[] = ['signed', 'queued'];
+
+export const QUOTATION_STATUSES: readonly QuotationStatus[] = [
+  'draft',
+  ...UNSENT_STATUSES,
+  ...SERVER_STATUSES,
+];
+
+export type SigningBlocker = 'noLines' | 'blockedLines' | 'noClient';
+
+type Signature = {signerName: string; signaturePath: string; signedAt: string};
+
+function assertStatus(quotation: LocalQuotation, expectedStatus: QuotationStatus): void {
+  if (quotation.status !== expectedStatus) {
+    throw new QuotationError(
+      'invalidStatus',
+      `status of quotationId=${quotation.id} must be ${expectedStatus}, got ${quotation.status}`,
+    );
+  }
+}
+
+export function findSigningBlocker(draft: LocalQuotation): SigningBlocker | null {
+  if (draft.lines.length === 0) {
+    return 'noLines';
+  }
+  if (draft.lines.some(line => line.blockedReason)) {
+    return 'blockedLines';
+  }
+  return draft.clientId === null ? 'noClient' : null;
+}
+
+export function signDraft(draft: LocalQuotation, signature: Signature): LocalQuotation {
+  assertStatus(draft, 'draft');
+  const blocker = findSigningBlocker(draft);
+  if (blocker !== null) {
+    throw new QuotationError('invalidStatus', `quotationId=${draft.id} has blocker=${blocker}`);
+  }
+  return {
+    ...draft,
+    ...signature,
+    status: 'signed',
+    lines: draft.lines.map(line => ({...line, catalogState: undefined})),
+    notices: [],
+  };
+}
+
+/** Returns a signed quotation to draft, without its signature and PDF. */
+export function clearSignature(quotation: LocalQuotation): LocalQuotation {
+  assertStatus(quotation, 'signed');
+  return {
+    ...quotation,
+    status: 'draft',
+    signerName: null,
+    signedAt: null,
+    signaturePath: null,
+    pdfPath: null,
+    submitError: null,
+  };
+}
+
+export function queueQuotation(
+  quotation: LocalQuotation,
+  copyRecipientEmail: string | null,
+): LocalQuotation {
+  assertStatus(quotation, 'signed');
+  if (quotation.pdfPath === null) {
+    throw new QuotationError('invalidStatus', `quotationId=${quotation.id} has no pdfPath`);
+  }
+  return {...quotation, status: 'queued', copyRecipientEmail, submitError: null};
+}

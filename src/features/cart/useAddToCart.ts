@@ -1,0 +1,62 @@
+import type {TFunction} from 'i18next';
+import {useCallback} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import type {CartItem} from '../../domain/draftLines';
+import {formatQuantity} from '../../domain/quantity';
+import {useAppSelector} from '../hooks';
+import {selectIsPresenting} from '../presentation/presentationSlice';
+import {useRunMutation} from '../quotations/useRunMutation';
+import {useToast} from '../toast/useToast';
+import {cartApi} from './cartApi';
+import type {CartAddition} from './draftOperations';
+
+function describeAddition(
+  {addedItems, lines, clientName}: CartAddition,
+  t: TFunction,
+): {title: string; message: string} {
+  const [item] = addedItems;
+  const [line] = lines;
+  const clientText = clientName && t('quotations.cart.addedForClient', {client: clientName});
+  if (addedItems.length > 1 || item === undefined || line === undefined) {
+    const title = t('quotations.cart.addedMany', {itemCount: addedItems.length});
+    return {title, message: clientText ?? ''};
+  }
+  const lineQtyText =
+    line.qty !== item.qty && t('quotations.cart.lineQty', {qty: formatQuantity(line.qty)});
+  const blockedText =
+    line.blockedReason && t(`quotations.blocked.${line.blockedReason}`, {currency: item.currency});
+  return {
+    title: t('quotations.cart.added', {qty: formatQuantity(item.qty), name: line.name}),
+    message: [clientText, lineQtyText, blockedText].filter(Boolean).join(' · '),
+  };
+}
+
+/** Returns a function that adds items, shows a toast with Undo, and resolves to true on success. */
+export function useAddToCart(): (items: CartItem[]) => Promise<boolean> {
+  const {t} = useTranslation();
+  const {showToast} = useToast();
+  const runMutation = useRunMutation();
+  const isPresenting = useAppSelector(selectIsPresenting);
+
+  return useCallback(
+    async items => {
+      const result = await runMutation(cartApi.endpoints.addCartItems, items);
+      if (result === null) {
+        return false;
+      }
+      const {quotationId, addedItems} = result.data;
+      const undoAddition = () =>
+        runMutation(cartApi.endpoints.editDraft, {
+          quotationId,
+          edit: {type: 'undoAddedItems', addedItems},
+        });
+      showToast({
+        ...describeAddition(isPresenting ? {...result.data, clientName: null} : result.data, t),
+        action: {label: t('common.undo'), onPress: undoAddition},
+      });
+      return true;
+    },
+    [isPresenting, runMutation, showToast, t],
+  );
+}

@@ -1,0 +1,29 @@
+import {
+  countQuotations,
+  listQuotations,
+  type QuotationCounts,
+  type QuotationFilter,
+  type QuotationSummary,
+} from '../../database/quotationList';
+import {findQuotationDetails, type QuotationDetails} from '../../database/quotations';
+import {localApi, withAccount} from '../localApi';
+
+export const quotationsApi = localApi.injectEndpoints({
+  endpoints: builder => ({
+    getQuotation: builder.query<QuotationDetails | null, string>({
+      queryFn: withAccount(({db}, quotationId) => findQuotationDetails(db, quotationId)),
+      providesTags: ['quotations', 'clients'],
+    }),
+    listQuotations: builder.query<QuotationSummary[], QuotationFilter>({
+      queryFn: withAccount(({db}, filter) => listQuotations(db, filter)),
+      providesTags: ['quotations', 'clients'],
+    }),
+    countQuotations: builder.query<QuotationCounts, {search: string} | void>({
+      queryFn: withAccount(({db}, filter) => countQuotations(db, filter?.search ?? '')),
+      providesTags: ['quotations', 'clients'],
+    }),
+  }),
+});
+
+export const {useGetQuotationQuery, useListQuotationsQuery, useCountQuotationsQuery} =
+  quotationsApi;
