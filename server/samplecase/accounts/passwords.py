@@ -1,0 +1,67 @@
+"""Password hashes, credential revocation and one-time password links."""
+
+from datetime import timedelta
+from uuid import UUID
+
+from flask import current_app
+from itsdangerous import BadData, URLSafeTimedSerializer
+from passlib.context import CryptContext
+from sqlalchemy import delete
+
+from samplecase.accounts.models import DeviceSession, User
+from samplecase.database import db
+from samplecase.errors import InvalidValueError
+
+MIN_PASSWORD_LENGTH = 8
+MAX_PASSWORD_LENGTH = 1024
+PASSWORD_LINK_LIFETIME = timedelta(days=3)
+
+password_context = CryptContext(schemes=["argon2"])
+
+
+def hash_password(password: str) -> str:
+    if not MIN_PASSWORD_LENGTH <= len(password) <= MAX_PASSWORD_LENGTH:
+        raise InvalidValueError(
+            f"password must have {MIN_PASSWORD_LENGTH} to {MAX_PASSWORD_LENGTH} characters",
+            field="password",
+        )
+    return password_context.hash(password)
+
+
+def verify_password(password: str, password_hash: str | None) -> bool:
+    """Takes as long for password_hash=None, so that timing does not reveal which emails exist."""
+    return len(password) <= MAX_PASSWORD_LENGTH and password_context.verify(password, password_hash)
+
+
+def revoke_credentials(user: User) -> None:
+    """Invalidates the user's app tokens, back-office cookies and password links."""
+    user.credentials_version += 1
+    db.session.execute(delete(DeviceSession).where(DeviceSession.user_id == user.id))
+
+
+def set_password(user: User, password: str) -> None:
+    user.password_hash = hash_password(password)
+    revoke_credentials(user)
+
+
+def create_token_serializer() -> URLSafeTimedSerializer:
+    return URLSafeTimedSerializer(current_app.config["SECRET_KEY"], salt="password-link")
+
+
+def create_password_link(user: User) -> str:
+    """Returns the address of the page on which the user sets a password, once."""
+    token = create_token_serializer().dumps([user.id.hex, user.credentials_version])
+    return f"{current_app.config['PUBLIC_URL']}/admin/password/{token}"
+
+
+def find_user_by_password_token(token: str) -> User | None:
+    """Returns None when token is invalid, expired or used, or its user is deactivated."""
+    max_age = int(PASSWORD_LINK_LIFETIME.total_seconds())
+    try:
+        user_id, credentials_version = create_token_serializer().loads(token, max_age=max_age)
+    except BadData:
+        return None
+    user = db.session.get(User, UUID(user_id))
+    if user and user.active and user.credentials_version == credentials_version:
+        return user
+    return None

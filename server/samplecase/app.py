@@ -1,0 +1,81 @@
+"""The application factory."""
+
+import os
+from collections.abc import Mapping
+from importlib.metadata import version
+from pathlib import Path
+from typing import Any
+
+from apiflask import APIFlask
+from flask import Response
+from flask_compress import Compress
+from flask_migrate import Migrate
+from werkzeug.middleware.proxy_fix import ProxyFix
+
+from samplecase.accounts import commands as account_commands
+from samplecase.accounts import routes as account_routes
+from samplecase.accounts.authentication import jwt
+from samplecase.accounts.rate_limits import limiter
+from samplecase.clients import routes as client_routes
+from samplecase.config import load_config
+from samplecase.database import db
+from samplecase.error_handlers import init_error_handlers
+from samplecase.health import routes as health_routes
+from samplecase.jobs import init_jobs
+from samplecase.logs import init_logs
+from samplecase.mail import commands as mail_commands
+from samplecase.mail.tasks import mail
+from samplecase.media import routes as media_routes
+from samplecase.openapi import init_openapi
+from samplecase.quotations import routes as quotation_routes
+from samplecase.sync import routes as sync_routes
+
+MIGRATIONS_DIRECTORY = Path(__file__).parent / "migrations"
+
+BLUEPRINTS = (
+    account_routes.blueprint,
+    sync_routes.blueprint,
+    client_routes.blueprint,
+    quotation_routes.blueprint,
+    media_routes.blueprint,
+    health_routes.blueprint,
+    account_commands.blueprint,
+    mail_commands.blueprint,
+)
+
+
+def add_security_headers(response: Response) -> Response:
+    response.headers["X-Content-Type-Options"] = "nosniff"
+    response.headers.setdefault("Cache-Control", "no-store")
+    return response
+
+
+def create_app(config: Mapping[str, Any] | None = None) -> APIFlask:
+    """config defaults to load_config(os.environ)."""
+    app = APIFlask(
+        "samplecase",
+        title="Samplecase API",
+        version=version("samplecase"),
+        spec_path=None,
+        docs_path=None,
+        static_folder=None,  # type: ignore[arg-type]
+    )
+    app.config.update(config or load_config(os.environ))
+    proxy_count = app.config["PROXY_COUNT"]
+    app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
+
+    init_logs(app)
+    init_error_handlers(app)
+    init_openapi(app)
+    init_jobs(app)
+    db.init_app(app)
+    jwt.init_app(app)
+    limiter.init_app(app)
+    mail.init_app(app)
+    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
+    Compress(app)
+    app.after_request(add_security_headers)
+
+    for blueprint in BLUEPRINTS:
+        app.register_blueprint(blueprint)
+    return app

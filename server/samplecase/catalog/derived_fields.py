@@ -1,0 +1,44 @@
+from collections.abc import Mapping
+from decimal import Decimal
+from typing import TypedDict
+from uuid import UUID
+
+from samplecase.catalog.drafts import ProductDraft
+from samplecase.schemas import format_decimal
+from samplecase.search_text import build_search_text, build_sort_name
+
+# Keeps an entry of the sort_name index below PostgreSQL's limit of 2,704 bytes.
+MAX_SORT_NAME_LENGTH = 200
+
+
+class DerivedFields(TypedDict):
+    search_text: str
+    sort_name: str
+    list_prices: dict[str, str]
+
+
+def find_list_prices(product: ProductDraft) -> dict[str, str]:
+    lowest_amounts: dict[str, Decimal] = {}
+    for sku in product.skus:
+        for price in sku.prices:
+            lowest_amounts[price.currency] = min(
+                lowest_amounts.get(price.currency, price.amount), price.amount
+            )
+    return {currency: format_decimal(amount) for currency, amount in lowest_amounts.items()}
+
+
+def derive_product_fields(product: ProductDraft, tag_names: Mapping[UUID, str]) -> DerivedFields:
+    """Returns the values with which a device searches and sorts without reading SKUs or tags."""
+    searched_values = [
+        product.name,
+        product.secondary_name,
+        product.code,
+        *(tag_names[tag_id] for tag_id in product.tag_ids if tag_id in tag_names),
+        *(sku.code for sku in product.skus),
+        *(sku.name for sku in product.skus),
+    ]
+    return DerivedFields(
+        search_text=build_search_text(searched_values),
+        sort_name=build_sort_name(product.name)[:MAX_SORT_NAME_LENGTH],
+        list_prices=find_list_prices(product),
+    )

@@ -1,0 +1,41 @@
+"""The editable content of a product, as the back office and the import pass it to save_products."""
+
+from decimal import Decimal
+from uuid import UUID
+
+from pydantic import Field
+
+from samplecase.catalog.schemas import Price, ProductAttribute, RangePrice
+from samplecase.database import generate_id
+from samplecase.schemas import Code, Name, Quantity, Schema, Text
+
+
+class SkuDraft(Schema):
+    id: UUID = Field(default_factory=generate_id)
+    code: Code
+    name: Name
+    combo: dict[Text, Text] = Field(default_factory=dict)
+    barcode: Code | None = None
+    prices: list[Price] = Field(default_factory=list)
+    range_prices: list[RangePrice] = Field(default_factory=list)
+
+
+class ProductDraft(Schema):
+    """ProductDraft.model_validate(product) gives the draft of a stored product."""
+
+    id: UUID = Field(default_factory=generate_id)
+    category_id: UUID | None = None
+    code: Code
+    name: Name
+    secondary_name: Text = ""
+    description: Text = ""
+    unit: Text = ""
+    min_batch: Quantity = Decimal(1)
+    image_ids: list[UUID] = Field(default_factory=list)
+    tag_ids: list[UUID] = Field(default_factory=list)
+    related_ids: list[UUID] = Field(default_factory=list)
+    attachment_ids: list[UUID] = Field(default_factory=list)
+    attributes: list[ProductAttribute] = Field(default_factory=list)
+    active: bool = True
+    skus: list[SkuDraft]
+    """In display order. A stored SKU whose id is absent is deleted."""

@@ -1,0 +1,83 @@
+from enum import StrEnum
+from uuid import UUID
+
+from pydantic import Field
+
+from samplecase.limits import MAX_CLIENTS_PER_PUSH
+from samplecase.schemas import ApiError, Schema, Text, Timestamp
+
+
+class ClientNoteKind(StrEnum):
+    VISIT = "visit"
+    CONFLICT_COPY = "conflictCopy"
+
+
+class ClientPushStatus(StrEnum):
+    APPLIED = "applied"
+    CONFLICT = "conflict"
+    REJECTED = "rejected"
+
+
+class ClientFieldValues(Schema):
+    """The fields on which two edits of a client can conflict."""
+
+    name: Text
+    contact: Text
+    important: bool
+    active: bool
+    custom: dict[Text, Text]
+    """Values by ClientFieldDef key. Numbers are decimal strings and dates are YYYY-MM-DD."""
+
+
+class ClientNote(Schema):
+    id: UUID
+    kind: ClientNoteKind
+    text: Text
+    field_values: ClientFieldValues | None
+    """The losing edit, when kind is conflictCopy."""
+    author_name: Text
+    created_at: Timestamp
+
+
+class ClientContent(ClientFieldValues):
+    id: UUID
+    hidden_keys: list[Text]
+    notes: list[ClientNote]
+
+
+class ClientSchema(ClientContent):
+    company_id: UUID
+    owner_id: UUID
+    search_text: str
+    """The name, contact, visible field values and pinyin, normalized like a product's."""
+    updated_at: Timestamp
+
+
+class ClientMutation(ClientContent):
+    mutation_id: UUID
+    """The idempotency key of this edit."""
+    base_updated_at: Timestamp | None
+    """The server's updatedAt that the edit started from, verbatim; null for a new client."""
+    notes_only: bool = Field(default_factory=bool)
+    """True when the edit only added notes. Its other fields are then ignored."""
+
+
+class ClientPushRequest(Schema):
+    clients: list[ClientMutation] = Field(max_length=MAX_CLIENTS_PER_PUSH)
+
+
+class ClientPushResult(Schema):
+    id: UUID
+    mutation_id: UUID
+    status: ClientPushStatus
+    """On conflict, the server keeps differing values as a conflictCopy note with id mutationId."""
+    client: ClientSchema | None
+    """The current row. Null when the sender does not own it: a removal, unless rejected."""
+    applied_updated_at: Timestamp | None
+    """When applied, the updatedAt that this mutation produced: a later edit's baseUpdatedAt."""
+    error: ApiError | None
+    """Set when status is rejected."""
+
+
+class ClientPushResponse(Schema):
+    results: list[ClientPushResult]

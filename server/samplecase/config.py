@@ -1,0 +1,72 @@
+"""Translates environment variables into Flask's configuration."""
+
+from collections.abc import Mapping
+from datetime import timedelta
+from pathlib import Path
+from typing import Any
+
+from sqlalchemy import make_url
+
+from samplecase.limits import MAX_JSON_BYTES
+
+REQUIRED_VARIABLES = ("DATABASE_URL", "SECRET_KEY")
+# In seconds. Short, because requests continue without Redis.
+REDIS_TIMEOUTS = {"socket_connect_timeout": 1, "socket_timeout": 1}
+
+
+class ConfigurationError(Exception):
+    pass
+
+
+def load_config(environment: Mapping[str, str]) -> dict[str, Any]:
+    missing_names = [name for name in REQUIRED_VARIABLES if not environment.get(name)]
+    if missing_names:
+        raise ConfigurationError(f"{' and '.join(missing_names)} must be set in the environment")
+
+    public_url = environment.get("PUBLIC_URL", "").rstrip("/")
+    redis_url = environment.get("REDIS_URL") or None
+    mail_security = environment.get("MAIL_SECURITY", "none")
+    if mail_security not in ("none", "starttls", "tls"):
+        raise ConfigurationError(
+            f"MAIL_SECURITY must be none, starttls or tls, got {mail_security!r}"
+        )
+    uses_https = not public_url.startswith("http://")
+
+    return {
+        "SECRET_KEY": environment["SECRET_KEY"],
+        "PUBLIC_URL": public_url or "http://localhost:8000",
+        "MEDIA_DIRECTORY": Path(environment.get("MEDIA_DIRECTORY", "media")).resolve(),
+        "REDIS_URL": redis_url,
+        "PROXY_COUNT": int(environment.get("PROXY_COUNT", "0")),
+        # A view that accepts a file raises request.max_content_length for its own request.
+        "MAX_CONTENT_LENGTH": MAX_JSON_BYTES,
+        "SQLALCHEMY_DATABASE_URI": make_url(environment["DATABASE_URL"]).set(
+            drivername="postgresql+psycopg"
+        ),
+        "SQLALCHEMY_ENGINE_OPTIONS": {
+            "pool_pre_ping": True,
+            # Keeps clients' data out of logged exceptions.
+            "hide_parameters": True,
+            "connect_args": {"options": "-c timezone=UTC", "connect_timeout": 10},
+        },
+        "JWT_ACCESS_TOKEN_EXPIRES": timedelta(hours=1),
+        "JWT_REFRESH_TOKEN_EXPIRES": timedelta(days=30),
+        # Two regions' clocks differ slightly, and each accepts the other's new tokens.
+        "JWT_DECODE_LEEWAY": 60,
+        "SESSION_COOKIE_SECURE": uses_https,
+        "SESSION_COOKIE_SAMESITE": "Lax",
+        "REMEMBER_COOKIE_SECURE": uses_https,
+        "REMEMBER_COOKIE_SAMESITE": "Lax",
+        "COMPRESS_ALGORITHM": "gzip",
+        "COMPRESS_LEVEL": 4,
+        "RATELIMIT_STORAGE_URI": redis_url or "memory://",
+        "RATELIMIT_STORAGE_OPTIONS": REDIS_TIMEOUTS,
+        "RATELIMIT_IN_MEMORY_FALLBACK_ENABLED": True,
+        "MAIL_SERVER": environment.get("MAIL_SERVER", "localhost"),
+        "MAIL_PORT": int(environment.get("MAIL_PORT", "25")),
+        "MAIL_USE_TLS": mail_security == "starttls",
+        "MAIL_USE_SSL": mail_security == "tls",
+        "MAIL_USERNAME": environment.get("MAIL_USERNAME"),
+        "MAIL_PASSWORD": environment.get("MAIL_PASSWORD"),
+        "MAIL_DEFAULT_SENDER": environment.get("MAIL_SENDER", "samplecase@localhost"),
+    }

@@ -1,0 +1,68 @@
+"""Delivers the outbox. A failed email stays in it and is retried with backoff."""
+
+import logging
+from datetime import UTC, datetime, timedelta
+from smtplib import SMTPDataError, SMTPRecipientsRefused
+
+from celery import shared_task
+from flask_mail import Mail, Message
+from sqlalchemy import func, select
+
+from samplecase.database import db
+from samplecase.mail.models import OutgoingEmail
+from samplecase.media.storage import resolve_path
+
+MAX_RETRY_DELAY_MINUTES = 30
+
+logger = logging.getLogger(__name__)
+mail = Mail()
+
+
+def build_message(email: OutgoingEmail) -> Message:
+    message = Message(
+        email.subject, recipients=[email.recipient], body=email.body, reply_to=email.reply_to
+    )
+    if email.pdf_path:
+        message.attach(
+            email.pdf_file_name, "application/pdf", resolve_path(email.pdf_path).read_bytes()
+        )
+    return message
+
+
+def is_permanent_failure(error: Exception) -> bool:
+    """Returns whether the address or the message itself was refused, so that no retry can work."""
+    if isinstance(error, SMTPRecipientsRefused):
+        return all(code >= 500 for code, _ in error.recipients.values())
+    if isinstance(error, SMTPDataError):
+        return error.smtp_code >= 500
+    return isinstance(error, UnicodeError)
+
+
+def deliver_email(email: OutgoingEmail) -> None:
+    try:
+        mail.send(build_message(email))
+    except Exception as error:
+        # The error's message can contain the recipient, so only its type is logged.
+        logger.warning("email_id=%s was not sent: %s", email.id, type(error).__name__)
+        if not is_permanent_failure(error):
+            delay_minutes = min(2**email.failure_count, MAX_RETRY_DELAY_MINUTES)
+            email.failure_count += 1
+            email.next_attempt_at = datetime.now(UTC) + timedelta(minutes=delay_minutes)
+            return
+    db.session.delete(email)
+
+
+# Flask-Mail sets no socket timeout; the time limit frees a worker from an unresponsive server.
+@shared_task(soft_time_limit=300, time_limit=360)
+def send_due_emails() -> None:
+    # The row lock keeps concurrent runs from sending the same email.
+    query = (
+        select(OutgoingEmail)
+        .where(OutgoingEmail.next_attempt_at <= func.now())
+        .order_by(OutgoingEmail.next_attempt_at)
+        .limit(1)
+        .with_for_update(skip_locked=True)
+    )
+    while email := db.session.scalar(query):
+        deliver_email(email)
+        db.session.commit()

@@ -1,0 +1,53 @@
+"""Decodes uploaded images and encodes them in the formats that every device displays."""
+
+from pathlib import Path
+
+from PIL import Image, ImageOps
+
+from samplecase.errors import LimitExceededError, UnsupportedFileError
+from samplecase.limits import MAX_IMAGE_PIXELS
+
+SUPPORTED_FORMATS = ("JPEG", "PNG", "WEBP", "GIF", "BMP", "TIFF")
+JPEG_QUALITY = 85
+
+Image.MAX_IMAGE_PIXELS = MAX_IMAGE_PIXELS
+
+
+def decode_image(path: Path) -> Image.Image:
+    """Returns the upright image without EXIF data: RGBA if it has a transparent pixel, else RGB."""
+    try:
+        with Image.open(path, formats=SUPPORTED_FORMATS) as source:
+            # Pillow itself only warns below twice its limit.
+            if source.width * source.height > MAX_IMAGE_PIXELS:
+                raise Image.DecompressionBombError
+            return convert_color_mode(ImageOps.exif_transpose(source))
+    except Image.DecompressionBombError as error:
+        raise LimitExceededError("image_pixels", limit=MAX_IMAGE_PIXELS) from error
+    except (OSError, SyntaxError, ValueError) as error:
+        raise UnsupportedFileError(
+            f"the file must be a complete image in one of {', '.join(SUPPORTED_FORMATS)}"
+        ) from error
+
+
+def convert_color_mode(source: Image.Image) -> Image.Image:
+    # A CMYK or grayscale profile does not describe the converted pixels.
+    icc_profile = source.info.get("icc_profile") if source.mode in ("RGB", "RGBA") else None
+    if source.mode.startswith("I;16"):
+        # convert() clips 16-bit values instead of scaling them.
+        source = source.point(lambda value: value / 256)
+    image = source.convert("RGBA" if source.has_transparency_data else "RGB")
+    if image.mode == "RGBA" and image.getchannel("A").getextrema() == (255, 255):
+        image = image.convert("RGB")
+    image.info = {"icc_profile": icc_profile}
+    return image
+
+
+def get_content_type(image: Image.Image) -> str:
+    return "image/png" if image.mode == "RGBA" else "image/jpeg"
+
+
+def encode_image(image: Image.Image, path: Path) -> None:
+    if image.mode == "RGBA":
+        image.save(path, "PNG")
+    else:
+        image.save(path, "JPEG", quality=JPEG_QUALITY, icc_profile=image.info["icc_profile"])

@@ -1,0 +1,126 @@
+"""Stores media in two steps, so that slow file work never holds the catalog lock.
+
+A prepare function writes the files and returns an unsaved Media, or the company's existing row
+for the same content. save_media then inserts the rows.
+"""
+
+from collections.abc import Mapping, Sequence
+from pathlib import PurePath
+from typing import IO
+from uuid import UUID
+
+from samplecase.database import db, matches_any, select_records
+from samplecase.errors import UnsupportedFileError
+from samplecase.limits import MAX_AUDIO_BYTES, MAX_IMAGE_BYTES
+from samplecase.media.images import decode_image, encode_image, get_content_type
+from samplecase.media.models import Media, MediaKind
+from samplecase.media.schemas import MediaSize
+from samplecase.media.storage import (
+    build_relative_path,
+    create_temporary_path,
+    move_into_storage,
+    receive_file,
+)
+from samplecase.sync.clock import lock_sync_groups
+from samplecase.sync.models import SyncGroup
+
+# The longest edge in pixels. Largest first, because each size is reduced from the previous one.
+IMAGE_EDGES = {MediaSize.ORIGINAL: 4096, MediaSize.LARGE: 1600, MediaSize.THUMBNAIL: 480}
+AUDIO_CONTENT_TYPES = {
+    "mp3": "audio/mpeg",
+    "m4a": "audio/mp4",
+    "aac": "audio/aac",
+    "wav": "audio/wav",
+}
+
+
+def get_media_path(media: Media, size: MediaSize = MediaSize.ORIGINAL) -> str:
+    """Returns the file's path relative to MEDIA_DIRECTORY. Only an image has several sizes."""
+    path = build_relative_path(media.company_id, media.kind, media.content_hash)
+    return f"{path}-{size}" if media.kind == MediaKind.IMAGE else path
+
+
+def get_file_extension(file_name: str) -> str:
+    return PurePath(file_name).suffix.removeprefix(".").lower()
+
+
+def prepare_image(company_id: UUID, stream: IO[bytes]) -> Media:
+    with receive_file(stream, max_bytes=MAX_IMAGE_BYTES) as file:
+        query = select_records(Media, company_id).where(
+            Media.kind == MediaKind.IMAGE, Media.content_hash == file.content_hash
+        )
+        if existing_media := db.session.scalar(query):
+            return existing_media
+        image = decode_image(file.temporary_path)
+
+    media = Media(
+        company_id=company_id,
+        kind=MediaKind.IMAGE,
+        content_hash=file.content_hash,
+        content_type=get_content_type(image),
+    )
+    byte_counts: dict[MediaSize, int] = {}
+    for size, edge in IMAGE_EDGES.items():
+        image.thumbnail((edge, edge))
+        with create_temporary_path() as path:
+            encode_image(image, path)
+            byte_counts[size] = path.stat().st_size
+            move_into_storage(path, get_media_path(media, size))
+    media.original_size = byte_counts[MediaSize.ORIGINAL]
+    media.large_size = byte_counts[MediaSize.LARGE]
+    media.thumbnail_size = byte_counts[MediaSize.THUMBNAIL]
+    return media
+
+
+def prepare_file(
+    company_id: UUID,
+    stream: IO[bytes],
+    *,
+    file_name: str,
+    kind: MediaKind,
+    content_types: Mapping[str, str],
+    max_bytes: int,
+) -> Media:
+    """Stores stream unchanged. content_types maps each accepted file extension to its type."""
+    extension = get_file_extension(file_name)
+    if extension not in content_types:
+        raise UnsupportedFileError(
+            f"the file extension must be one of {', '.join(content_types)}, got {extension!r}"
+        )
+    with receive_file(stream, max_bytes=max_bytes) as file:
+        if file.size == 0:
+            raise UnsupportedFileError("the file is empty")
+        media = Media(
+            company_id=company_id,
+            kind=kind,
+            content_hash=file.content_hash,
+            content_type=content_types[extension],
+            original_size=file.size,
+        )
+        move_into_storage(file.temporary_path, get_media_path(media))
+    return media
+
+
+def prepare_audio(company_id: UUID, stream: IO[bytes], *, file_name: str) -> Media:
+    return prepare_file(
+        company_id,
+        stream,
+        file_name=file_name,
+        kind=MediaKind.AUDIO,
+        content_types=AUDIO_CONTENT_TYPES,
+        max_bytes=MAX_AUDIO_BYTES,
+    )
+
+
+def save_media(company_id: UUID, prepared_media: Sequence[Media]) -> list[Media]:
+    """Returns the stored row for each of prepared_media, in order. Equal content shares a row."""
+    lock_sync_groups(company_id, SyncGroup.CATALOG)
+    content_hashes = [media.content_hash for media in prepared_media]
+    query = select_records(Media, company_id).where(matches_any(Media.content_hash, content_hashes))
+    rows = {(media.kind, media.content_hash): media for media in db.session.scalars(query)}
+    saved_media = [
+        rows.setdefault((media.kind, media.content_hash), media) for media in prepared_media
+    ]
+    db.session.add_all(saved_media)
+    db.session.flush()
+    return saved_media

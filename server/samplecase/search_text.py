@@ -1,0 +1,35 @@
+"""Text normalization for search and sorting. The app normalizes query terms the same way."""
+
+import re
+import unicodedata
+from collections.abc import Iterable
+from functools import lru_cache
+
+from pypinyin import lazy_pinyin
+
+COMBINING_DIACRITICS = re.compile(r"[\u0300-\u036f]")
+CHINESE_PHRASE = re.compile(r"[\u3400-\u9fff]+")
+
+
+def normalize_text(text: str) -> str:
+    return COMBINING_DIACRITICS.sub("", unicodedata.normalize("NFKD", text)).lower()
+
+
+@lru_cache(maxsize=10_000)
+def get_syllables(phrase: str) -> tuple[str, ...]:
+    return tuple(lazy_pinyin(phrase))
+
+
+def build_search_text(values: Iterable[str]) -> str:
+    """Returns the distinct words of values, then each Chinese phrase's pinyin and its initials."""
+    text = normalize_text(" ".join(values))
+    words = text.split()
+    for phrase in CHINESE_PHRASE.findall(text):
+        syllables = get_syllables(phrase)
+        words += ["".join(syllables), "".join(syllable[0] for syllable in syllables)]
+    return " ".join(dict.fromkeys(words))
+
+
+def build_sort_name(name: str) -> str:
+    """Returns the normalized name with Chinese characters as pinyin syllables."""
+    return CHINESE_PHRASE.sub(lambda match: " ".join(get_syllables(match[0])), normalize_text(name))
