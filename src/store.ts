@@ -9,6 +9,7 @@ import {
 } from '@reduxjs/toolkit';
 import {
   FLUSH,
+  PAUSE,
   PERSIST,
   persistReducer,
   persistStore,
@@ -84,7 +85,7 @@ export function createAppStore(services: Services): AppStore {
       getDefaultMiddleware({
         thunk: {extraArgument},
         immutableCheck: {ignoredPaths},
-        serializableCheck: {ignoredPaths, ignoredActions: [FLUSH, PERSIST, REHYDRATE]},
+        serializableCheck: {ignoredPaths, ignoredActions: [FLUSH, PAUSE, PERSIST, REHYDRATE]},
       }).concat(localApi.middleware, createRepricingMiddleware()),
   });
 

@@ -23,6 +23,11 @@ export function getDocumentDirectory({directory}: AccountResources): string {
   return `${directory}/documents`;
 }
 
+/** Holds copies of the PDFs that were signed on other devices. */
+export function getDownloadedPdfDirectory({directory}: AccountResources): string {
+  return `${directory}/quotations/downloads`;
+}
+
 /** Returns the space that downloads may use. */
 export async function getAvailableByteCount(files: FileService): Promise<number> {
   return Math.max(0, (await files.getFreeByteCount()) - RESERVED_BYTE_COUNT);
@@ -98,6 +103,7 @@ export async function removeCachedFiles(account: AccountResources): Promise<void
   // After an interruption, `reconcileCachedFiles` removes the remaining references.
   await services.files.remove(getMediaDirectory(account));
   await services.files.remove(getDocumentDirectory(account));
+  await services.files.remove(getDownloadedPdfDirectory(account));
   await db.deleteFrom('mediaFiles').execute();
   await reconcileDocumentFiles(account);
 }

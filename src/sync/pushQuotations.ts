@@ -3,8 +3,9 @@ import type {NotNull} from 'kysely';
 import {getRefusal, hasErrorCode, RequestError} from '../api/RequestError';
 import type {ApiError, Quotation, QuotationSubmission} from '../api/types';
 import {parseJson, serializeJson} from '../database/columns';
+import {takeNextNumber} from '../database/quotations';
 import type {Database} from '../database/schema';
-import {getNextQuotationNumber, getNumberPrefix} from '../domain/quotationNumber';
+import {getNumberPrefix} from '../domain/quotationNumber';
 import {reportFailure, type SyncFailure} from './failures';
 import type {PushReport} from './PushReport';
 import {upsertServerRow} from './serverRows';
@@ -43,17 +44,11 @@ async function loadSubmission(
 /** Takes the next sequence, and keeps the number that the client saw in `originalNumber`. */
 function renumberQuotation(db: Database, submission: QuotationSubmission): Promise<void> {
   return db.transaction().execute(async transaction => {
-    const prefix = getNumberPrefix(submission.number);
-    const rows = await transaction
-      .selectFrom('quotations')
-      .select('number')
-      .where('number', '>=', prefix)
-      .execute();
-    const usedNumbers = rows.map(row => row.number);
+    const number = await takeNextNumber(transaction, getNumberPrefix(submission.number));
     await transaction
       .updateTable('quotations')
       .set({
-        number: getNextQuotationNumber(prefix, usedNumbers),
+        number,
         originalNumber: submission.originalNumber ?? submission.number,
       })
       .where('id', '=', submission.id)

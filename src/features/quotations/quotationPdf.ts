@@ -1,10 +1,12 @@
 import pLimit from 'p-limit';
 import {v7 as createUuid} from 'uuid';
 
+import {downloadFile} from '../../api/transfers';
 import {getCompany} from '../../database/company';
 import {getQuotation, setPdfPath} from '../../database/quotations';
 import {renderQuotationPdf} from '../../pdf/renderQuotationPdf';
 import type {AppThunk} from '../../store';
+import {getDownloadedPdfDirectory} from '../../sync/cache';
 import {requireAccount, type ThunkExtra} from '../session/account';
 
 /** Prevents a second caller from rendering a signed PDF that is still being rendered. */
@@ -17,7 +19,8 @@ export function getQuotationDirectory(accountDirectory: string, quotationId: str
 
 async function findOrCreatePdf(extra: ThunkExtra, quotationId: string): Promise<string | null> {
   const {services} = extra;
-  const {db, api, directory} = requireAccount(extra);
+  const account = {...requireAccount(extra), services};
+  const {db, directory} = account;
   const quotation = await getQuotation(db, quotationId);
   const context = {db, services, company: await getCompany(db)};
 
@@ -40,9 +43,9 @@ async function findOrCreatePdf(extra: ThunkExtra, quotationId: string): Promise<
   if (quotation.pdfUrl === null) {
     return null;
   }
-  const path = `${directory}/quotations/downloads/${quotationId}.pdf`;
+  const path = `${getDownloadedPdfDirectory(account)}/${quotationId}.pdf`;
   if (!(await services.files.exists(path))) {
-    await api.downloadFile({url: quotation.pdfUrl, path});
+    await downloadFile(account, {url: quotation.pdfUrl, path});
   }
   return path;
 }

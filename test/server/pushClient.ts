@@ -1,0 +1,95 @@
+import {isDeepStrictEqual} from 'node:util';
+
+import type {ApiError, Client, ClientMutation, ClientPushResult, User} from '../../src/api/types';
+import {normalizeSearchText} from '../../src/domain/searchText';
+import {buildClient, buildClientNote} from '../factories';
+import type {ServerData} from './ServerData';
+
+/** The `appliedUpdatedAt` of each processed `mutationId`; null after a conflict. */
+export type MutationOutcomes = Map<string, string | null>;
+
+function getFieldValues({name, contact, important, active, custom}: Client | ClientMutation) {
+  return {name, contact, important, active, custom: {...custom}};
+}
+
+function mergeMutation(client: Client, mutation: ClientMutation, user: User) {
+  if (mutation.notesOnly) {
+    return {client, isApplied: true};
+  }
+  const fieldValues = getFieldValues(mutation);
+  if (client.updatedAt === mutation.baseUpdatedAt && client.ownerId === user.id) {
+    return {client: {...client, ...fieldValues, hiddenKeys: mutation.hiddenKeys}, isApplied: true};
+  }
+  const hiddenKeys = [...new Set([...client.hiddenKeys, ...mutation.hiddenKeys])];
+  if (isDeepStrictEqual(fieldValues, getFieldValues(client))) {
+    return {
+      client: {...client, hiddenKeys},
+      isApplied: hiddenKeys.length === mutation.hiddenKeys.length,
+    };
+  }
+  const conflictCopy = buildClientNote({
+    id: mutation.mutationId,
+    kind: 'conflictCopy',
+    text: '',
+    fieldValues,
+    authorName: user.name,
+  });
+  return {
+    client: {...client, hiddenKeys, notes: [...client.notes, conflictCopy]},
+    isApplied: false,
+  };
+}
+
+function applyMutation(data: ServerData, mutation: ClientMutation, user: User) {
+  const {id, hiddenKeys} = mutation;
+  const storedClient =
+    data.findRow('clients', id) ??
+    buildClient({...getFieldValues(mutation), id, hiddenKeys, ownerId: user.id});
+  const {client, isApplied} = mergeMutation(storedClient, mutation, user);
+  const newNotes = mutation.notes.filter(
+    note => !client.notes.some(stored => stored.id === note.id),
+  );
+  const visibleValues = Object.entries(client.custom)
+    .filter(([key]) => !client.hiddenKeys.includes(key))
+    .map(([, value]) => value);
+  const {updatedAt} = data.saveRow('clients', {
+    ...client,
+    notes: [...client.notes, ...newNotes],
+    searchText: normalizeSearchText([client.name, client.contact, ...visibleValues].join(' ')),
+  });
+  return isApplied ? updatedAt : null;
+}
+
+function validateMutation(data: ServerData, mutation: ClientMutation, user: User): ApiError | null {
+  if (data.findRow('clients', mutation.id) && !data.hasOwnedClient(user.id, mutation.id)) {
+    return {code: 'client_not_found', message: `Unknown id=${mutation.id}`, details: {}};
+  }
+  if (mutation.name.trim() === '') {
+    return {code: 'validation_failed', message: 'name must not be empty', details: {}};
+  }
+  return null;
+}
+
+export function pushClient(
+  data: ServerData,
+  outcomes: MutationOutcomes,
+  mutation: ClientMutation,
+  user: User,
+): ClientPushResult {
+  const {id, mutationId} = mutation;
+  const error = validateMutation(data, mutation, user);
+  if (error === null && !outcomes.has(mutationId)) {
+    outcomes.set(mutationId, applyMutation(data, mutation, user));
+  }
+  const appliedUpdatedAt = outcomes.get(mutationId) ?? null;
+  const status = appliedUpdatedAt === null ? 'conflict' : 'applied';
+  const client = data.findRow('clients', id);
+  return {
+    id,
+    mutationId,
+    status: error === null ? status : 'rejected',
+    client: client?.ownerId === user.id ? client : null,
+    appliedUpdatedAt,
+    error,
+  };
+}
