@@ -1,15 +1,86 @@
 """Development commands: python -m dev --help."""
 
+import getpass
 import json
+import logging
+import shutil
 
 import click
+import psycopg
+from flask_migrate import upgrade
+from sqlalchemy import select
+from werkzeug import run_simple
 
-from dev.app import REPOSITORY_DIRECTORY, create_development_app
+from dev.app import (
+    DEFAULT_PORT,
+    REPOSITORY_DIRECTORY,
+    create_development_app,
+    get_database_url,
+    get_default_media_directory,
+)
+from dev.databases import create_database, drop_database
+from dev.seed.company import seed_demo
+from samplecase.accounts.models import Company
+from samplecase.database import db
 
 
 @click.group()
 def cli() -> None:
     """Run the server with development defaults."""
+
+
+@cli.command("prepare")
+@click.option("--seed/--no-seed", default=True, help="Add the demo company to an empty database.")
+def prepare_database(seed: bool) -> None:
+    """Create and migrate the database at DATABASE_URL."""
+    try:
+        create_database(get_database_url())
+    except psycopg.OperationalError as error:
+        reason = str(error).splitlines()[0].rpartition("failed: ")[2]
+        raise click.ClickException(
+            f"Cannot connect to PostgreSQL ({reason}). Start it and create your role with "
+            f"`sudo -u postgres createuser --createdb {getpass.getuser()}`, or set DATABASE_URL."
+        ) from error
+    except psycopg.errors.InsufficientPrivilege as error:
+        raise click.ClickException(
+            "Your PostgreSQL role cannot create databases. Grant it CREATEDB, or set DATABASE_URL."
+        ) from error
+
+    with create_development_app().app_context():
+        upgrade()
+        if seed and db.session.scalar(select(Company.id).limit(1)) is None:
+            click.echo("Adding the demo company...")
+            seed_demo()
+            db.session.commit()
+
+
+@cli.command("serve")
+@click.option("--host", default="127.0.0.1", envvar="SERVER_HOST", show_envvar=True)
+@click.option("--port", default=DEFAULT_PORT)
+def serve_app(host: str, port: int) -> None:
+    """Serve the API and the back office."""
+    # The application logs each request itself.
+    logging.getLogger("werkzeug").setLevel(logging.WARNING)
+    run_simple(host, port, create_development_app(port), threaded=True)
+
+
+@cli.command("worker")
+def run_worker() -> None:
+    """Run the Celery worker and its schedule. Requires REDIS_URL."""
+    app = create_development_app()
+    media_directory = app.config["MEDIA_DIRECTORY"]
+    media_directory.mkdir(parents=True, exist_ok=True)
+    schedule_option = f"--schedule={media_directory / 'celerybeat-schedule'}"
+    app.extensions["celery"].worker_main(
+        ["--quiet", "worker", "--concurrency=2", "--beat", schedule_option]
+    )
+
+
+@cli.command("drop")
+def delete_data() -> None:
+    """Drop the database at DATABASE_URL and delete its default media directory."""
+    drop_database(get_database_url())
+    shutil.rmtree(get_default_media_directory(), ignore_errors=True)
 
 
 @cli.command("openapi")
@@ -19,4 +90,5 @@ def write_openapi() -> None:
     (REPOSITORY_DIRECTORY / "server" / "openapi.json").write_text(f"{spec_json}\n", "utf-8")
 
 
-cli()
+if __name__ == "__main__":
+    cli()

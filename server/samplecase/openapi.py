@@ -19,6 +19,10 @@ def describe_file(content_type: str, description: str) -> dict[str, Any]:
     return {"description": description, "content": {content_type: {"schema": schema}}}
 
 
+def describe_download(content_type: str, description: str) -> dict[int | str, dict[str, Any]]:
+    return {200: describe_file(content_type, description)}
+
+
 def get_public_name(component_name: str) -> str:
     """Maps "SyncResponse.SkuSchema" to "Sku": APIFlask names a nested model once per parent."""
     if component_name in ("HTTPError", "ValidationError"):

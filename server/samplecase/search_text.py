@@ -7,12 +7,12 @@ from functools import lru_cache
 
 from pypinyin import lazy_pinyin
 
-COMBINING_DIACRITICS = re.compile(r"[\u0300-\u036f]")
 CHINESE_PHRASE = re.compile(r"[\u3400-\u9fff]+")
 
 
 def normalize_text(text: str) -> str:
-    return COMBINING_DIACRITICS.sub("", unicodedata.normalize("NFKD", text)).lower()
+    characters = unicodedata.normalize("NFKD", text)
+    return "".join(char for char in characters if unicodedata.category(char) != "Mn").lower()
 
 
 @lru_cache(maxsize=10_000)

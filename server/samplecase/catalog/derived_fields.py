@@ -1,9 +1,11 @@
+from collections import defaultdict
 from collections.abc import Mapping
 from decimal import Decimal
 from typing import TypedDict
 from uuid import UUID
 
 from samplecase.catalog.drafts import ProductDraft
+from samplecase.pricing import find_base_price
 from samplecase.schemas import format_decimal
 from samplecase.search_text import build_search_text, build_sort_name
 
@@ -18,13 +20,15 @@ class DerivedFields(TypedDict):
 
 
 def find_list_prices(product: ProductDraft) -> dict[str, str]:
-    lowest_amounts: dict[str, Decimal] = {}
+    amounts: defaultdict[str, list[Decimal]] = defaultdict(list)
     for sku in product.skus:
-        for price in sku.prices:
-            lowest_amounts[price.currency] = min(
-                lowest_amounts.get(price.currency, price.amount), price.amount
-            )
-    return {currency: format_decimal(amount) for currency, amount in lowest_amounts.items()}
+        currencies = {price.currency for price in sku.prices}
+        currencies |= {price.currency for price in sku.range_prices}
+        for currency in currencies:
+            amount = find_base_price(sku, product.min_batch, currency)
+            if amount is not None:
+                amounts[currency].append(amount)
+    return {currency: format_decimal(min(values)) for currency, values in amounts.items()}
 
 
 def derive_product_fields(product: ProductDraft, tag_names: Mapping[UUID, str]) -> DerivedFields:

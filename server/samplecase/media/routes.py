@@ -7,7 +7,7 @@ from samplecase.database import get_record
 from samplecase.media.models import Media
 from samplecase.media.responses import send_media
 from samplecase.media.schemas import MediaQuery
-from samplecase.openapi import ACCESS_TOKEN, describe_file
+from samplecase.openapi import ACCESS_TOKEN, describe_download
 
 blueprint = create_authenticated_blueprint("media", __name__)
 
@@ -17,12 +17,12 @@ blueprint = create_authenticated_blueprint("media", __name__)
 @blueprint.doc(
     operation_id="downloadMedia",
     security=ACCESS_TOKEN,
-    responses={
-        200: describe_file("*/*", "The file"),
-        206: describe_file("*/*", "The bytes that the Range header names"),
-    },
+    responses=describe_download("*/*", "The file"),
 )
 def download_media(id: UUID, query: MediaQuery) -> Response:
-    """Download an image, a branding file or a document"""
+    """Download an image, a branding file or a document
+
+    A request with a Range header gets 206 and those bytes.
+    """
     media = get_record(Media, id, company_id=get_api_user().company_id)
     return send_media(media, query.size)

@@ -10,7 +10,7 @@ from samplecase.catalog.models import Promotion, Sku
 from samplecase.clients.models import Client
 from samplecase.database import db, matches_any, select_records
 from samplecase.errors import ErrorCode, ServiceError
-from samplecase.quotations.pricing import calculate_unit_price
+from samplecase.pricing import calculate_unit_price
 from samplecase.quotations.schemas import QuotationSubmission, ReviewFlag, ReviewFlagType
 
 

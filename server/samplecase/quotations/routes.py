@@ -5,29 +5,26 @@ from flask import Response, request
 from samplecase.accounts.authentication import create_authenticated_blueprint, get_api_user
 from samplecase.database import db
 from samplecase.limits import MAX_QUOTATION_PDF_BYTES
-from samplecase.openapi import ACCESS_TOKEN, describe_file
+from samplecase.openapi import ACCESS_TOKEN, describe_download, describe_file
 from samplecase.quotations.files import send_pdf, send_signature
-from samplecase.quotations.models import Quotation
 from samplecase.quotations.schemas import QuotationSchema, QuotationSubmission
 from samplecase.quotations.services import attach_pdf, get_readable_quotation, submit_quotation
 
 blueprint = create_authenticated_blueprint("quotations", __name__)
-
-SIGNED_PDF = describe_file("application/pdf", "The signed PDF")
 
 
 @blueprint.post("/quotations")
 @blueprint.input(QuotationSubmission, arg_name="body")
 @blueprint.output(QuotationSchema)
 @blueprint.doc(operation_id="submitQuotation", security=ACCESS_TOKEN, responses=[409, 413])
-def create_quotation(body: QuotationSubmission) -> Quotation:
+def create_quotation(body: QuotationSubmission) -> QuotationSchema:
     """Submit a signed quotation
 
     A repeated request with the same id returns the stored quotation.
     """
     quotation = submit_quotation(body, get_api_user())
     db.session.commit()
-    return quotation
+    return QuotationSchema.model_validate(quotation)
 
 
 @blueprint.put("/quotations/<uuid:id>/pdf")
@@ -36,9 +33,9 @@ def create_quotation(body: QuotationSubmission) -> Quotation:
     operation_id="uploadQuotationPdf",
     security=ACCESS_TOKEN,
     responses=[413, 422],
-    extensions={"x-request-body": SIGNED_PDF},
+    extensions={"x-request-body": describe_file("application/pdf", "The signed PDF")},
 )
-def upload_pdf(id: UUID) -> Quotation:
+def upload_pdf(id: UUID) -> QuotationSchema:
     """Upload the signed PDF
 
     The first upload is kept; a later one returns the stored quotation.
@@ -48,12 +45,14 @@ def upload_pdf(id: UUID) -> Quotation:
         id, request.stream, expected_size=request.content_length, sender=get_api_user()
     )
     db.session.commit()
-    return quotation
+    return QuotationSchema.model_validate(quotation)
 
 
 @blueprint.get("/quotations/<uuid:id>/pdf")
 @blueprint.doc(
-    operation_id="downloadQuotationPdf", security=ACCESS_TOKEN, responses={200: SIGNED_PDF}
+    operation_id="downloadQuotationPdf",
+    security=ACCESS_TOKEN,
+    responses=describe_download("application/pdf", "The signed PDF"),
 )
 def download_pdf(id: UUID) -> Response:
     """Download the signed PDF"""
@@ -64,7 +63,7 @@ def download_pdf(id: UUID) -> Response:
 @blueprint.doc(
     operation_id="downloadQuotationSignature",
     security=ACCESS_TOKEN,
-    responses={200: describe_file("image/png", "The signature")},
+    responses=describe_download("image/png", "The signature"),
 )
 def download_signature(id: UUID) -> Response:
     """Download the signature"""

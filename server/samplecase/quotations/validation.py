@@ -8,7 +8,7 @@ from PIL import Image
 
 from samplecase.errors import ErrorCode, InvalidValueError, LimitExceededError, ServiceError
 from samplecase.limits import MAX_SIGNATURE_PIXELS
-from samplecase.quotations.pricing import calculate_line_total, calculate_total
+from samplecase.pricing import calculate_line_total, calculate_total
 from samplecase.quotations.schemas import QuotationSubmission, QuoteLineSchema
 
 

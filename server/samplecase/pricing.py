@@ -4,6 +4,7 @@ from collections.abc import Iterable
 from datetime import datetime
 from decimal import ROUND_HALF_UP, Context, Decimal, localcontext
 
+from samplecase.catalog.drafts import SkuDraft
 from samplecase.catalog.models import Promotion, Sku
 from samplecase.catalog.schemas import PromotionType
 
@@ -19,7 +20,7 @@ def subtract_percentage(amount: Decimal, percentage: Decimal, precision: Decimal
         return (amount * (100 - percentage) / 100).quantize(precision)
 
 
-def find_base_price(sku: Sku, qty: Decimal, currency: str) -> Decimal | None:
+def find_base_price(sku: Sku | SkuDraft, qty: Decimal, currency: str) -> Decimal | None:
     """Returns the price before promotions, or None when the SKU has no price in currency."""
     range_prices = [
         price for price in sku.range_prices if price.currency == currency and price.min_qty <= qty
