@@ -1,5 +1,6 @@
 import Big from 'big.js';
 
+import type {Promotion} from '../api/types';
 import {formatDecimal} from './decimal';
 
 /** Each symbol identifies one currency. Any other currency is prefixed with its ISO 4217 code. */
@@ -40,4 +41,9 @@ export function formatMoney(amount: string, currency: string): string {
   const value = new Big(amount);
   const sign = value.lt(0) ? '−' : '';
   return `${sign}${getCurrencyPrefix(currency)}${formatAmount(value.abs().toFixed(), currency)}`;
+}
+
+/** Formats what promotion takes off a price in currency: "15%" or "$1.25". */
+export function formatReduction({type, value}: Promotion, currency: string): string {
+  return type === 'percent' ? `${formatDecimal(value, 0)}%` : formatMoney(value, currency);
 }

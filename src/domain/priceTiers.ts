@@ -42,3 +42,9 @@ export function findNextPriceBreak(tiers: readonly PriceTier[], qty: string): Pr
   );
   return nextTier ?? null;
 }
+
+/** Returns the whole percentage by which unitPrice is below basePrice, never overstated. */
+export function calculateSavingPercent(basePrice: string, unitPrice: string): number {
+  const saving = new Big(basePrice).minus(unitPrice);
+  return saving.gt(0) ? saving.times(100).div(basePrice).round(0, Big.roundDown).toNumber() : 0;
+}

@@ -37,3 +37,8 @@ export function listAttributeOptions<T extends Variant>(
     return {name, options};
   });
 }
+
+/** Returns the SKU's attribute values, such as "Oat / 650 ml". Empty without attributes. */
+export function getVariantName(sku: Variant, attributes: Attributes): string {
+  return attributes.flatMap(({name}) => sku.combo[name] ?? []).join(' / ');
+}

@@ -14,7 +14,8 @@ export type RootStackParamList = {
   ScannerSettings: undefined;
   Catalog: undefined;
   Product: {productId: string};
-  Slideshow: {categoryId?: string; tagId?: string};
+  ProductPhotos: {productId: string; imageIndex: number};
+  Slideshow: {categoryId?: string; tagIds?: string[]};
   CameraScanner: undefined;
   Cart: undefined;
   Signature: {quotationId: string};

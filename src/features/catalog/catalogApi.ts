@@ -10,8 +10,13 @@ import {localApi, withAccount} from '../localApi';
 
 export const PAGE_SIZE = 50;
 
-/** `firstPage` arrives with `rowIds`, so that no skeleton flashes between two keystrokes. */
-export type SearchResults = {rowIds: number[]; firstPage: ProductSummary[]};
+export type SearchResults = {
+  /** The search that these results answer. They stay on screen while the next one runs. */
+  search: ProductSearch;
+  rowIds: number[];
+  /** Read together with rowIds, so that no skeleton flashes between two keystrokes. */
+  firstPage: ProductSummary[];
+};
 
 const PRODUCT_TABLES = ['products', 'skus', 'promotions'] as const;
 
@@ -36,7 +41,7 @@ const catalogApi = localApi.injectEndpoints({
       queryFn: withAccount(async ({db}, search) => {
         const rowIds = await searchProductRowIds(db, search);
         const firstPage = await listProductSummaries(db, 'rowid', rowIds.slice(0, PAGE_SIZE));
-        return {rowIds, firstPage};
+        return {search, rowIds, firstPage};
       }),
       providesTags: [...PRODUCT_TABLES, 'categories'],
       keepUnusedDataFor: UNUSED_PAGE_LIFETIME_SECONDS,

@@ -1,0 +1,61 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import type {SkuDetails} from '../../database/skus';
+import {useAddToCart} from '../cart/useAddToCart';
+import {useAppDispatch} from '../hooks';
+import {useToast} from '../toast/useToast';
+import {type Scan, scanApi} from './scanApi';
+
+export type AmbiguousScan = {code: string; matches: SkuDetails[]};
+
+export type ScanHandler = {
+  /** Adds one batch of the matching SKU. Resolves to false when the text is an ordinary search. */
+  handleScan: (scan: Scan) => Promise<boolean>;
+  /** The oldest scan that waits for the user to choose among its matches. */
+  ambiguousScan: AmbiguousScan | undefined;
+  /** Adds skuId for ambiguousScan, or discards that scan when skuId is null. */
+  resolveAmbiguousScan: (skuId: string | null) => void;
+};
+
+/** The one handler behind the serial scanner, the keyboard-mode scanner and the camera. */
+export function useScanHandler(): ScanHandler {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const {showToast} = useToast();
+  const addToCart = useAddToCart();
+  const [ambiguousScans, setAmbiguousScans] = useState<AmbiguousScan[]>([]);
+
+  async function handleScan(scan: Scan): Promise<boolean> {
+    const {code} = scan;
+    const {data: lookup} = await dispatch(
+      scanApi.endpoints.lookUpScan.initiate(scan, {track: false}),
+    );
+    if (lookup === undefined) {
+      const title = t('catalog.scanner.lookupFailed', {code});
+      showToast({type: 'error', title, message: t('catalog.scanner.lookupFailedHint')});
+      return true;
+    }
+    if (lookup.isSearch) {
+      return false;
+    }
+    const {matches} = lookup;
+    if (matches.length === 0) {
+      showToast({type: 'error', title: t('catalog.scanner.unknownCode', {code})});
+    } else if (matches.length === 1) {
+      addToCart(matches.map(({sku}) => ({skuId: sku.id})));
+    } else {
+      setAmbiguousScans(scans => [...scans, {code, matches}]);
+    }
+    return true;
+  }
+
+  function resolveAmbiguousScan(skuId: string | null) {
+    setAmbiguousScans(scans => scans.slice(1));
+    if (skuId !== null) {
+      addToCart([{skuId}]);
+    }
+  }
+
+  return {handleScan, ambiguousScan: ambiguousScans[0], resolveAmbiguousScan};
+}

@@ -1,0 +1,92 @@
+import {useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Pressable, ScrollView, View} from 'react-native';
+
+import {Icon} from '../../../components/Icon';
+import {Sheet} from '../../../components/Sheet';
+import {Text} from '../../../components/Text';
+import type {CategoryNode} from '../../../domain/categoryTree';
+import {formatDecimal} from '../../../domain/decimal';
+import {useIsWideLayout} from '../../../hooks/useIsWideLayout';
+import {CategoryTree} from './CategoryTree';
+
+const SEGMENT_CLASS = 'min-h-11 min-w-11 flex-row items-center gap-1.5 pr-1.5 active:opacity-60';
+
+type Props = {
+  tree: CategoryNode[];
+  path: CategoryNode[];
+  productCount: number | undefined;
+  onSelect: (categoryId: string | null) => void;
+};
+
+/** The path to the selected category. On a phone, its last segment opens the tree in a sheet. */
+export function Breadcrumb({tree, path, productCount, onSelect}: Props) {
+  const {t} = useTranslation();
+  const isWide = useIsWideLayout();
+  const scrollRef = useRef<ScrollView>(null);
+  const [isTreeOpen, setIsTreeOpen] = useState(false);
+  const canOpenTree = !isWide && tree.length > 0;
+  const name = path.at(-1)?.name ?? t('catalog.categories.all');
+  const ancestors = [{id: null, name: t('common.all')}, ...path].slice(0, -1);
+
+  function handleTreeSelect(categoryId: string | null) {
+    setIsTreeOpen(false);
+    onSelect(categoryId);
+  }
+
+  return (
+    <View className="flex-row items-center gap-3 px-4">
+      <ScrollView
+        ref={scrollRef}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        onLayout={() => scrollRef.current?.scrollToEnd({animated: false})}
+        onContentSizeChange={() => scrollRef.current?.scrollToEnd({animated: false})}>
+        {ancestors.map(ancestor => (
+          <Pressable
+            key={ancestor.id ?? 'root'}
+            role="link"
+            className={SEGMENT_CLASS}
+            onPress={() => onSelect(ancestor.id)}>
+            <Text
+              variant="caption"
+              weight="semibold"
+              color="accent"
+              numberOfLines={1}
+              className="max-w-48">
+              {ancestor.name}
+            </Text>
+            <Icon name="chevron-forward" size={14} color="textMuted" />
+          </Pressable>
+        ))}
+        <Pressable
+          role={canOpenTree ? 'button' : 'heading'}
+          aria-label={t('catalog.categories.choose', {name})}
+          disabled={!canOpenTree}
+          className={SEGMENT_CLASS}
+          onPress={() => setIsTreeOpen(true)}>
+          <Text variant="caption" weight="semibold" numberOfLines={1} className="max-w-48">
+            {name}
+          </Text>
+          {canOpenTree && <Icon name="chevron-down" size={14} />}
+        </Pressable>
+      </ScrollView>
+      {productCount !== undefined && (
+        <Text aria-live="polite" variant="caption" color="textMuted" className="shrink-0">
+          {t('catalog.productCount', {
+            count: productCount,
+            formattedCount: formatDecimal(productCount, 0),
+          })}
+        </Text>
+      )}
+      <Sheet
+        visible={isTreeOpen}
+        scrollable={false}
+        title={t('catalog.categories.title')}
+        onClose={() => setIsTreeOpen(false)}>
+        <CategoryTree tree={tree} path={path} onSelect={handleTreeSelect} />
+      </Sheet>
+    </View>
+  );
+}

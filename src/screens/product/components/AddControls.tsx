@@ -1,0 +1,50 @@
+import {useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
+
+import {Button} from '../../../components/Button';
+import {QuantityStepper, type QuantityStepperHandle} from '../../../components/QuantityStepper';
+import {formatMoney} from '../../../domain/money';
+import {useAddToCart} from '../../../features/cart/useAddToCart';
+import type {SkuSelection} from '../useSkuSelection';
+
+type Props = {selection: SkuSelection; onAdded?: () => void};
+
+/** The quantity stepper and the Add button, for a row. */
+export function AddControls({
+  selection: {product, sku, qty, setQty, total, currency},
+  onAdded,
+}: Props) {
+  const {t} = useTranslation();
+  const addToCart = useAddToCart();
+  const stepperRef = useRef<QuantityStepperHandle>(null);
+
+  async function handleAdd() {
+    const committedQty = stepperRef.current?.commitText();
+    if (committedQty && (await addToCart([{skuId: sku.id, qty: committedQty}]))) {
+      Keyboard.dismiss();
+      onAdded?.();
+    }
+  }
+
+  return (
+    <>
+      <QuantityStepper
+        ref={stepperRef}
+        name={product.name}
+        value={qty}
+        minBatch={product.minBatch}
+        onChange={setQty}
+      />
+      <Button
+        className="flex-1"
+        label={
+          total === null
+            ? t('catalog.product.addUnpriced')
+            : t('catalog.product.add', {total: formatMoney(total, currency)})
+        }
+        onPress={handleAdd}
+      />
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {RegularPrice} from '../../../components/RegularPrice';
+import {Text} from '../../../components/Text';
+import {formatMoney} from '../../../domain/money';
+import {describeSalesUnit} from '../describeSalesUnit';
+import type {SkuSelection} from '../useSkuSelection';
+
+export function UnitPrice({
+  selection: {product, currentTier, currency},
+}: {
+  selection: SkuSelection;
+}) {
+  const {t} = useTranslation();
+
+  return (
+    <View className="max-w-full items-end">
+      {currentTier === null ? (
+        <Text weight="semibold" color="amber" className="py-1">
+          {t('catalog.price.missing', {currency})}
+        </Text>
+      ) : (
+        <View className="flex-row items-baseline gap-1.5">
+          {currentTier.promotion && (
+            <RegularPrice price={formatMoney(currentTier.regularPrice, currency)} />
+          )}
+          <Text variant="title" color={currentTier.promotion ? 'rose' : 'text'}>
+            {formatMoney(currentTier.unitPrice, currency)}
+          </Text>
+        </View>
+      )}
+      <Text variant="caption" color="textMuted">
+        {describeSalesUnit(product, t)}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,55 @@
+import {useEffect, useRef, useState} from 'react';
+import {Platform, TextInput} from 'react-native';
+
+import {KeyboardScanBuffer} from '../../../domain/KeyboardScanBuffer';
+
+/** No event reports that another field lost the focus while a hardware keyboard is attached. */
+const FOCUS_POLL_INTERVAL_MS = 400;
+
+/** These keyboard types bypass a Chinese input method, which would compose the scanner's keys. */
+const ASCII_KEYBOARD_TYPE = Platform.OS === 'android' ? 'visible-password' : 'ascii-capable';
+
+/** An invisible field that takes a keyboard-mode scanner's keys when no other field is focused. */
+export function KeyboardCapture({onScan}: {onScan: (code: string) => void}) {
+  const inputRef = useRef<TextInput>(null);
+  const [buffer] = useState(() => new KeyboardScanBuffer());
+
+  useEffect(() => {
+    function claimFocus() {
+      if (!TextInput.State.currentlyFocusedInput()) {
+        inputRef.current?.focus();
+      }
+    }
+    claimFocus();
+    const timer = setInterval(claimFocus, FOCUS_POLL_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, []);
+
+  function handleSubmit(fieldText: string) {
+    const code = buffer.submitText(fieldText);
+    inputRef.current?.clear();
+    if (code !== '') {
+      onScan(code);
+    }
+  }
+
+  return (
+    <TextInput
+      ref={inputRef}
+      testID="keyboard-capture"
+      aria-hidden
+      autoCapitalize="none"
+      autoComplete="off"
+      autoCorrect={false}
+      caretHidden
+      disableKeyboardShortcuts
+      keyboardType={ASCII_KEYBOARD_TYPE}
+      showSoftInputOnFocus={false}
+      submitBehavior="submit"
+      blurOnSubmit={false}
+      className="absolute left-0 top-0 h-px w-px p-0 opacity-0"
+      onChangeText={fieldText => buffer.recordChange(fieldText)}
+      onSubmitEditing={event => handleSubmit(event.nativeEvent.text)}
+    />
+  );
+}

@@ -1,0 +1,49 @@
+import {type PropsWithChildren, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {Button} from '../../../components/Button';
+import {Text} from '../../../components/Text';
+import {useToastOffset} from '../../../features/toast/useToastOffset';
+
+const CORNER_CLASSES = [
+  'left-0 top-0 rounded-tl-card border-l-4 border-t-4',
+  'right-0 top-0 rounded-tr-card border-r-4 border-t-4',
+  'bottom-0 left-0 rounded-bl-card border-b-4 border-l-4',
+  'bottom-0 right-0 rounded-br-card border-b-4 border-r-4',
+];
+
+/** Draws an aiming frame over the camera view in `children`, with the instructions below it. */
+export function Viewfinder({onDone, children}: PropsWithChildren<{onDone: () => void}>) {
+  const {t} = useTranslation();
+  const insets = useSafeAreaInsets();
+  const [footerHeight, setFooterHeight] = useState(0);
+  useToastOffset(footerHeight + insets.bottom);
+
+  return (
+    <>
+      <View className="flex-1 overflow-hidden rounded-3xl">
+        {children}
+        <View pointerEvents="none" className="absolute inset-0 items-center justify-center">
+          <View className="h-44 w-3/4 max-w-form">
+            {CORNER_CLASSES.map(cornerClass => (
+              <View
+                key={cornerClass}
+                className={`absolute h-10 w-10 border-white ${cornerClass}`}
+              />
+            ))}
+          </View>
+        </View>
+      </View>
+      <View
+        className="w-full max-w-form gap-4 self-center p-4"
+        onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>
+        <Text color="gray" className="text-center">
+          {t('catalog.camera.hint')}
+        </Text>
+        <Button label={t('common.done')} onPress={onDone} />
+      </View>
+    </>
+  );
+}

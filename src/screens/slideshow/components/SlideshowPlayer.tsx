@@ -1,0 +1,65 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {Pressable, View} from 'react-native';
+
+import {Icon} from '../../../components/Icon';
+import {Text} from '../../../components/Text';
+import type {SearchResults} from '../../../features/catalog/catalogApi';
+import {selectCatalogPreferences} from '../../../features/catalog/catalogSlice';
+import {useCompany} from '../../../features/company/useCompany';
+import {useAppSelector} from '../../../features/hooks';
+import {useMediaUri} from '../../../features/media/useMediaUri';
+import {useServices} from '../../../services/ServicesContext';
+import {useSlides} from '../useSlides';
+import {SlideshowControls} from './SlideshowControls';
+import {SlideView} from './SlideView';
+
+export function SlideshowPlayer({results}: {results: SearchResults}) {
+  const {t} = useTranslation();
+  const {views} = useServices();
+  const musicUri = useMediaUri(useCompany().musicUrl, 'original');
+  const {slideIntervalSeconds, isMusicMuted} = useAppSelector(selectCatalogPreferences);
+  const [isPaused, setIsPaused] = useState(false);
+  const {previous, current, next} = useSlides(
+    results,
+    isPaused ? null : slideIntervalSeconds * 1000,
+  );
+  const togglePause = () => setIsPaused(!isPaused);
+
+  return (
+    <>
+      <Pressable testID="slide-area" accessible={false} className="flex-1" onPress={togglePause}>
+        {/* The current slide fades in over the previous one, while the next one decodes unseen. */}
+        {[previous, current, next].map(
+          slide =>
+            slide && (
+              <SlideView
+                key={slide.sequence}
+                slide={slide}
+                isVisible={slide !== next}
+                isCurrent={slide === current}
+              />
+            ),
+        )}
+        {isPaused && (
+          <View className="absolute top-3 flex-row items-center gap-1.5 self-center rounded-full bg-surface px-3 py-1.5">
+            <Icon name="pause" size={14} />
+            <Text variant="caption" weight="semibold">
+              {t('catalog.slideshow.paused')}
+            </Text>
+          </View>
+        )}
+      </Pressable>
+      <SlideshowControls
+        isPaused={isPaused}
+        hasMusic={musicUri !== null}
+        productNumber={(current?.productIndex ?? 0) + 1}
+        productCount={results.rowIds.length}
+        onTogglePause={togglePause}
+      />
+      {musicUri !== null && (
+        <views.MusicPlayer uri={musicUri} isPaused={isPaused || isMusicMuted} />
+      )}
+    </>
+  );
+}
