@@ -8,7 +8,7 @@ export type SharedFile = ShareRequest & {content: Blob};
 /** Records what the app passes to the share sheet and to the system viewer. */
 export class FakeShare implements ShareService {
   sharedFiles: SharedFile[] = [];
-  viewedFiles: {path: string; contentType: string}[] = [];
+  viewedFiles: SharedFile[] = [];
   hasSystemViewer = true;
 
   private readonly shareEmitter = new Emitter<SharedFile>();
@@ -19,21 +19,26 @@ export class FakeShare implements ShareService {
   }
 
   async shareFile(request: ShareRequest): Promise<void> {
-    const content = new Blob([this.files.readBlob(request.path)], {type: request.contentType});
-    const sharedFile = {...request, content};
-    this.sharedFiles.push(sharedFile);
-    this.shareEmitter.emit(sharedFile);
+    this.sharedFiles.push(this.emitFile(request));
   }
 
   async openInSystemViewer(path: string, contentType: string): Promise<'opened' | 'noViewer'> {
     if (!this.hasSystemViewer) {
       return 'noViewer';
     }
-    this.viewedFiles.push({path, contentType});
+    const fileName = path.slice(path.lastIndexOf('/') + 1);
+    this.viewedFiles.push(this.emitFile({path, fileName, contentType}));
     return 'opened';
   }
 
   onShare(listener: (sharedFile: SharedFile) => void): Unsubscribe {
     return this.shareEmitter.subscribe(listener);
+  }
+
+  private emitFile(request: ShareRequest): SharedFile {
+    const content = new Blob([this.files.readBlob(request.path)], {type: request.contentType});
+    const sharedFile = {...request, content};
+    this.shareEmitter.emit(sharedFile);
+    return sharedFile;
   }
 }

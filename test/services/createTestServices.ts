@@ -10,6 +10,7 @@ import {FakePdfRenderer} from './FakePdfRenderer';
 import {FakeSystem} from './FakeSystem';
 import {MemorySqlite} from './MemorySqlite';
 import {MemoryKeychain, MemoryKeyValueStorage} from './memoryStorage';
+import {testFonts} from './testFonts';
 import {testViews} from './testViews';
 
 export type TestServices = ReturnType<typeof createTestServices>;
@@ -31,6 +32,7 @@ export function createTestServices({fetch = rejectRequest}: {fetch?: Fetch} = {}
     },
     crashReporter: {captureError: jest.fn()},
     files,
+    fonts: testFonts,
     keychain: new MemoryKeychain(),
     keyValueStorage: new MemoryKeyValueStorage(),
     network,

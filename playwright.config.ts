@@ -1,0 +1,20 @@
+import {defineConfig} from '@playwright/test';
+
+import {getScreenSize} from './dev/frame/screenSizes';
+import {getLaunchOptions} from './dev/scripts/chromium.mts';
+
+export default defineConfig({
+  testDir: 'test/e2e',
+  outputDir: 'out/playwright',
+  globalSetup: './test/e2e/support/globalSetup.ts',
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 120_000,
+  expect: {timeout: 20_000},
+  use: {
+    launchOptions: getLaunchOptions(),
+    viewport: getScreenSize('phone', 'portrait'),
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+  },
+});

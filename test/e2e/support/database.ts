@@ -1,0 +1,34 @@
+import {execFileSync} from 'node:child_process';
+import {randomUUID} from 'node:crypto';
+
+/** Selects the PostgreSQL server. The tests never open the database that this URL names. */
+const clusterUrl = process.env.DATABASE_URL ?? 'postgresql:///postgres';
+const maintenanceUrl = getDatabaseUrl('postgres');
+
+function runSql(databaseUrl: string, sql: string) {
+  const options = ['--no-psqlrc', '--quiet', '--tuples-only', '--no-align'];
+  return execFileSync('psql', [...options, '--command', sql, databaseUrl], {encoding: 'utf8'});
+}
+
+export function createDatabaseName() {
+  return `samplecase_e2e_${randomUUID().slice(0, 8)}`;
+}
+
+export function getDatabaseUrl(databaseName: string) {
+  const url = new URL(clusterUrl);
+  url.pathname = `/${databaseName}`;
+  return url.href;
+}
+
+export function copyDatabase(sourceName: string, databaseName: string) {
+  runSql(maintenanceUrl, `CREATE DATABASE ${databaseName} TEMPLATE ${sourceName}`);
+}
+
+export function dropDatabase(databaseName: string) {
+  runSql(maintenanceUrl, `DROP DATABASE ${databaseName} WITH (FORCE)`);
+}
+
+export function queryRows(databaseName: string, sql: string): Record<string, unknown>[] {
+  const jsonSql = `SELECT coalesce(json_agg(result), '[]') FROM (${sql}) AS result`;
+  return JSON.parse(runSql(getDatabaseUrl(databaseName), jsonSql));
+}

@@ -1,0 +1,72 @@
+import {cp, rm} from 'node:fs/promises';
+
+import {test as base, expect} from '@playwright/test';
+import getPort from 'get-port';
+
+import {pythonPath, serverDirectory} from '../../../dev/scripts/settings.mts';
+import {copyDatabase, createDatabaseName, dropDatabase, queryRows} from './database';
+import {DevicePage} from './DevicePage';
+import {getServerEnvironment, startServer, vitePath} from './processes';
+
+type Fixtures = {
+  /** This test's own copy of the demo company. */
+  database: {name: string; queryRows: (sql: string) => Record<string, unknown>[]};
+  /** The real server on that database. The back office is at `${serverUrl}/admin`. */
+  serverUrl: string;
+  previewUrl: string;
+  /** A new device that shows the sign-in screen. An uncaught error in the app fails the test. */
+  device: DevicePage;
+};
+
+export const test = base.extend<Fixtures>({
+  async database({}, runTest) {
+    const templateName = process.env.TEMPLATE_DATABASE_NAME!;
+    const name = createDatabaseName();
+    const mediaDirectory = getServerEnvironment(name).MEDIA_DIRECTORY;
+    copyDatabase(templateName, name);
+    await cp(getServerEnvironment(templateName).MEDIA_DIRECTORY, mediaDirectory, {recursive: true});
+
+    await runTest({name, queryRows: sql => queryRows(name, sql)});
+
+    dropDatabase(name);
+    await rm(mediaDirectory, {recursive: true});
+  },
+
+  async serverUrl({database}, runTest, testInfo) {
+    const port = await getPort();
+    const url = `http://127.0.0.1:${port}`;
+    const stopServer = await startServer(pythonPath, ['-m', 'dev', 'serve', `--port=${port}`], {
+      cwd: serverDirectory,
+      env: getServerEnvironment(database.name),
+      readyUrl: `${url}/health`,
+      logPath: testInfo.outputPath('server.log'),
+    });
+    await runTest(url);
+    await stopServer();
+  },
+
+  async previewUrl({serverUrl}, runTest, testInfo) {
+    const port = await getPort();
+    const url = `http://localhost:${port}`;
+    const stopServer = await startServer(vitePath, ['preview', 'dev'], {
+      env: {...process.env, PREVIEW_PORT: String(port), SERVER_PORT: new URL(serverUrl).port},
+      readyUrl: url,
+      logPath: testInfo.outputPath('preview.log'),
+    });
+    await runTest(url);
+    await stopServer();
+  },
+
+  async device({page, previewUrl}, runTest) {
+    const uncaughtErrors: Error[] = [];
+    page.on('pageerror', error => uncaughtErrors.push(error));
+    const device = new DevicePage(page);
+    await device.open(previewUrl);
+
+    await runTest(device);
+
+    expect(uncaughtErrors).toEqual([]);
+  },
+});
+
+export {expect};

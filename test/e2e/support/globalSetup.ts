@@ -1,0 +1,24 @@
+import {execFile} from 'node:child_process';
+import {rm} from 'node:fs/promises';
+import {promisify} from 'node:util';
+
+import {pythonPath, serverDirectory} from '../../../dev/scripts/settings.mts';
+import {createDatabaseName, dropDatabase} from './database';
+import {getServerEnvironment, vitePath} from './processes';
+
+const runCommand = promisify(execFile);
+
+/** Builds the preview and seeds the demo company once. Each test gets a copy of that data. */
+export default async function globalSetup() {
+  const databaseName = createDatabaseName();
+  const env = getServerEnvironment(databaseName);
+  process.env.TEMPLATE_DATABASE_NAME = databaseName;
+
+  await runCommand(vitePath, ['build', 'dev']);
+  await runCommand(pythonPath, ['-m', 'dev', 'prepare'], {cwd: serverDirectory, env});
+
+  return async function globalTeardown() {
+    dropDatabase(databaseName);
+    await rm(env.MEDIA_DIRECTORY, {recursive: true});
+  };
+}
