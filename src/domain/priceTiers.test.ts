@@ -1,4 +1,9 @@
-import {findCurrentPriceTier, findNextPriceBreak, listPriceTiers} from './priceTiers';
+import {
+  calculateSavingPercent,
+  findCurrentPriceTier,
+  findNextPriceBreak,
+  listPriceTiers,
+} from './priceTiers';
 
 function createTiers({skuPrice = '10', ranges, minBatch = '1'}) {
   const sku = {
@@ -65,4 +70,13 @@ describe('findNextPriceBreak', () => {
 
     expect(findNextPriceBreak(tiers, '150')).toBeNull();
   });
+});
+
+test.each([
+  ['10', '8', 20],
+  ['9.20', '7.40', 19],
+  ['10', '11', 0],
+  ['0', '0', 0],
+])('calculateSavingPercent(%s, %s) is %d', (basePrice, unitPrice, expected) => {
+  expect(calculateSavingPercent(basePrice, unitPrice)).toBe(expected);
 });

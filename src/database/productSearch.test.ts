@@ -1,0 +1,91 @@
+import {buildCategory} from '../../test/factories';
+import {TestServer} from '../../test/server/TestServer';
+import {createSyncedDevice} from '../../test/TestDevice';
+import {searchProductRowIds} from './productSearch';
+import {listProductSummaries} from './productSummaries';
+
+async function searchNames(search, server = new TestServer()) {
+  const {db} = await createSyncedDevice(server);
+  const rowIds = await searchProductRowIds(db, {sortOrder: 'name', currency: 'USD', ...search});
+  const products = await listProductSummaries(db, 'rowid', rowIds);
+  return products.map(product => product.name);
+}
+
+describe('query', () => {
+  test.each([
+    ['a substring', 'veryd'],
+    ['words in any order and case', 'MUG everyday'],
+    ['a product code', 'mg-101'],
+    ['a SKU code', '101-fjord'],
+    ['a tag', 'bestsell'],
+    ['one Chinese character', '杯'],
+    ['two Chinese characters', '马克'],
+    ['pinyin', 'makebei'],
+    ['pinyin initials', 'mkb'],
+  ])('matches %s', async (_name, query) => {
+    expect(await searchNames({query})).toEqual(['Everyday Mug']);
+  });
+
+  test('requires every word', async () => {
+    expect(await searchNames({query: 'everyday teapot'})).toEqual([]);
+  });
+
+  test.each(['creme', 'CRÉME'])('ignores accents in "%s"', async query => {
+    const server = new TestServer();
+    server.addProduct({name: 'Crème Jug'});
+
+    expect(await searchNames({query}, server)).toEqual(['Crème Jug']);
+  });
+
+  test.each(['%', '_', "'", '"', '\\'])('treats %s as an ordinary character', async query => {
+    const server = new TestServer();
+    const {name} = server.addProduct({name: `Chef's 9" 100% a_b\\c`});
+
+    expect(await searchNames({query}, server)).toEqual([name]);
+  });
+
+  test('accepts a pasted text of 2,000 words', async () => {
+    const query = Array.from({length: 2000}, (_, index) => `word${index}`).join(' ');
+
+    expect(await searchNames({query})).toEqual([]);
+  });
+});
+
+describe('filters', () => {
+  test('a category includes its descendants at any depth', async () => {
+    const server = new TestServer();
+    const root = server.saveRow('categories', buildCategory());
+    let parentId = root.id;
+    for (let depth = 1; depth < 12; depth += 1) {
+      parentId = server.saveRow('categories', buildCategory({parentId})).id;
+    }
+    server.addProduct({name: 'Deep Bowl', categoryId: parentId});
+
+    expect(await searchNames({categoryId: root.id}, server)).toEqual(['Deep Bowl']);
+  });
+
+  test('a product must have every selected tag', async () => {
+    const server = new TestServer();
+    const tagIds = [server.seed.tags.bestseller.id, server.seed.tags.handmade.id];
+    server.addProduct({name: 'Thrown Bowl', tagIds});
+
+    expect(await searchNames({tagIds}, server)).toEqual(['Thrown Bowl']);
+  });
+});
+
+describe('sortOrder', () => {
+  test.each([
+    ['name', ['Everyday Mug', 'Hearth Teapot', 'Moon Vase', 'Washed Linen']],
+    ['newest', ['Moon Vase', 'Hearth Teapot', 'Washed Linen', 'Everyday Mug']],
+    ['code', ['Everyday Mug', 'Hearth Teapot', 'Washed Linen', 'Moon Vase']],
+  ])('sorts by %s', async (sortOrder, expected) => {
+    expect(await searchNames({sortOrder})).toEqual(expected);
+  });
+
+  test.each([
+    ['lowestPrice', ['Everyday Mug', 'Hearth Teapot', 'Moon Vase', 'Washed Linen']],
+    ['highestPrice', ['Moon Vase', 'Hearth Teapot', 'Everyday Mug', 'Washed Linen']],
+  ])('%s compares numbers and puts unpriced products last', async (sortOrder, expected) => {
+    expect(await searchNames({sortOrder, currency: 'CNY'})).toEqual(expected);
+  });
+});
