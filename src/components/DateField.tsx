@@ -1,9 +1,8 @@
-import {format} from 'date-fns';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 
-import {isCalendarDate} from '../domain/calendarDate';
+import {formatCalendarDate, isCalendarDate} from '../domain/calendarDate';
 import {useFormatters} from '../hooks/useFormatters';
 import {useLanguage} from '../hooks/useLanguage';
 import {useServices} from '../services/ServicesContext';
@@ -80,7 +79,7 @@ export function DateField({value, onChange, ...props}: Props) {
       {isOpen && (
         <DatePickerModal
           title={props.label}
-          initialValue={isCalendarDate(value) ? value : format(new Date(), 'yyyy-MM-dd')}
+          initialValue={isCalendarDate(value) ? value : formatCalendarDate(new Date())}
           onSelect={selectedValue => {
             setIsOpen(false);
             onChange(selectedValue);

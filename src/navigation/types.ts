@@ -6,7 +6,8 @@ import type {ComponentType} from 'react';
 
 export type RootStackParamList = {
   SignIn: undefined;
-  ForgotPassword: undefined;
+  ForgotPassword: {email: string};
+  RenewSession: undefined;
   FirstSync: undefined;
   Home: undefined;
   Sync: undefined;

@@ -1,1 +1,41 @@
-export const account = {};
+export const account = {
+  appName: 'Samplecase',
+  tagline: 'Your catalog and quotes, online or not',
+  email: 'Email',
+  invalidEmail: 'Enter your work email address',
+  password: 'Password',
+  passwordRequired: 'Enter your password',
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
+  region: 'Region',
+  regions: {domestic: 'Domestic', overseas: 'Overseas'},
+  signIn: 'Sign in',
+  signOut: 'Sign out',
+  switchLanguage: '切换为中文',
+  errors: {
+    credentials: 'Wrong email or password.',
+    offline: 'Sign-in needs a connection.',
+    unreachable: 'The server didn’t answer. Check your connection, or try the other region.',
+    rateLimited: 'Too many attempts. Wait a few minutes, then try again.',
+    storageFull: 'This device is out of storage. Free some space, then try again.',
+    unknown: 'Something went wrong. Try again in a moment.',
+  },
+  reset: {
+    link: 'Forgot password?',
+    title: 'Reset your password',
+    message: 'We’ll email you a link to choose a new one.',
+    submit: 'Send reset link',
+    offline: 'Sending the link needs a connection.',
+    sentTitle: 'Check your email',
+    sentMessage: 'If {{email}} has an account, a link to choose a new password is on its way.',
+    back: 'Back to sign-in',
+  },
+  expired: {
+    banner: 'Your sign-in has expired. You can keep working; sign in to sync.',
+    title: 'Sign in again',
+    message: 'Everything on this device is kept, and unsent work goes out once you’re in.',
+    later: 'Not now',
+  },
+  restoreFailed:
+    'Your data on this device couldn’t be opened. Check the free storage and try again.',
+};

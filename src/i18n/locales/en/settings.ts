@@ -1,1 +1,58 @@
-export const settings = {};
+export const settings = {
+  title: 'Settings',
+  roles: {salesperson: 'Salesperson', admin: 'Administrator'},
+  preferences: 'Preferences',
+  language: 'Language',
+  appearance: 'Appearance',
+  system: 'Same as device',
+  light: 'Light',
+  dark: 'Dark',
+  regionHints: {
+    domestic: 'Fastest in your company’s home country',
+    overseas: 'Fastest when you’re abroad',
+  },
+  device: 'This device',
+  scanner: 'Barcode scanner',
+  notifications: {
+    title: 'Notifications',
+    hint: 'New and updated documents',
+    deniedHint: 'The Library still marks new documents',
+    granted: 'On',
+    denied: 'Off',
+    undetermined: 'Turn on',
+  },
+  storage: {
+    title: 'Storage',
+    images: 'Images',
+    documents: 'Documents',
+    records: 'Catalog, clients and quotations',
+    used: '{{size}} used',
+    free: '{{size}} free',
+  },
+  clearCache: {
+    action: 'Clear cache',
+    title: 'Clear the cache?',
+    message:
+      'This removes downloaded images and documents. Your clients and quotations stay, and images return with the next sync.',
+    offlineMessage:
+      'You’re offline, so the catalog will have no images until you can sync again. Your clients and quotations stay.',
+    done: 'Cache cleared',
+    failed: 'The cache couldn’t be cleared',
+  },
+  signOut: {
+    title: 'Sign out?',
+    message: 'You’ll need a connection to sign in again. Your drafts stay on this device.',
+    unsentMessage:
+      'Not sent yet: {{summary}}. That work stays on this device, and can only be sent after you sign in here again.',
+    separator: ', ',
+    clients_one: '{{count}} client',
+    clients_other: '{{count}} clients',
+    quotations_one: '{{count}} quotation',
+    quotations_other: '{{count}} quotations',
+    pdfs_one: '{{count}} signed PDF',
+    pdfs_other: '{{count}} signed PDFs',
+    confirm: 'Sign out now',
+    confirmUnsent: 'Sign out anyway',
+  },
+  version: 'Samplecase {{version}}',
+};

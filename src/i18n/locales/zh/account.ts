@@ -1,3 +1,42 @@
 import type {account as english} from '../en/account';
 
-export const account: typeof english = {};
+export const account: typeof english = {
+  appName: 'Samplecase',
+  tagline: '产品目录与报价，有网没网都能用',
+  email: '邮箱',
+  invalidEmail: '请输入工作邮箱',
+  password: '密码',
+  passwordRequired: '请输入密码',
+  showPassword: '显示密码',
+  hidePassword: '隐藏密码',
+  region: '服务区域',
+  regions: {domestic: '国内', overseas: '海外'},
+  signIn: '登录',
+  signOut: '退出登录',
+  switchLanguage: 'Switch to English',
+  errors: {
+    credentials: '邮箱或密码不正确。',
+    offline: '登录需要联网。',
+    unreachable: '服务器没有响应。请检查网络，或换一个区域再试。',
+    rateLimited: '尝试次数过多，请几分钟后再试。',
+    storageFull: '本机存储空间已满，请清理后再试。',
+    unknown: '出了点问题，请稍后再试。',
+  },
+  reset: {
+    link: '忘记密码？',
+    title: '重置密码',
+    message: '我们会把设置新密码的链接发到你的邮箱。',
+    submit: '发送重置链接',
+    offline: '发送链接需要联网。',
+    sentTitle: '请查收邮件',
+    sentMessage: '如果 {{email}} 已开通账号，设置新密码的链接很快就会送达。',
+    back: '返回登录',
+  },
+  expired: {
+    banner: '登录已过期。你可以继续使用，重新登录后即可同步。',
+    title: '重新登录',
+    message: '本机的内容都会保留，登录后将自动发送未发送的内容。',
+    later: '以后再说',
+  },
+  restoreFailed: '无法打开本机的数据。请检查存储空间后重试。',
+};

@@ -1,0 +1,77 @@
+import type {Client, ClientFieldDef, ClientSnapshot} from '../api/types';
+
+type ClientFieldValues = Pick<Client, 'custom' | 'hiddenKeys'>;
+
+export type ClientField = ClientFieldDef & {value: string; isHidden: boolean};
+
+const EMAIL_PATTERN = /^[^\s@?&,;]+@[^\s@?&,;]+\.[^\s@?&,;]+$/;
+const PHONE_LABEL_PATTERN = /phone|mobile|\btel\b|whatsapp|电话|手机/i;
+const PHONE_NUMBER_PATTERN = /\+?\d[\d\s().-]{3,}\d/;
+
+/**
+ * Lists the company's fields with the client's values, empty ones included. A value whose
+ * definition was removed follows as a text field that is labelled with its key.
+ */
+export function listClientFields(
+  client: ClientFieldValues,
+  definitions: ClientFieldDef[],
+): ClientField[] {
+  const removedDefinitions = Object.keys(client.custom)
+    .filter(key => !definitions.some(definition => definition.key === key))
+    .map((key): ClientFieldDef => ({key, label: key, type: 'text', options: [], hideable: true}));
+
+  return [...definitions, ...removedDefinitions].map(definition => ({
+    ...definition,
+    value: client.custom[definition.key] ?? '',
+    isHidden: client.hiddenKeys.includes(definition.key),
+  }));
+}
+
+/** The fields that may leave the device in a quotation: defined, filled in and not hidden. */
+function listPrintableFields(
+  client: ClientFieldValues,
+  definitions: ClientFieldDef[],
+): ClientSnapshot['fields'] {
+  return definitions
+    .map(({key, label}) => ({key, label, value: client.custom[key] ?? ''}))
+    .filter(({key, value}) => value !== '' && !client.hiddenKeys.includes(key));
+}
+
+export function createClientSnapshot(
+  client: ClientFieldValues & Pick<Client, 'name' | 'contact'>,
+  definitions: ClientFieldDef[],
+): ClientSnapshot {
+  return {
+    name: client.name,
+    contact: client.contact,
+    fields: listPrintableFields(client, definitions),
+  };
+}
+
+/** Returns the first email address in a field that is not hidden, or null. */
+export function getClientEmail(
+  client: ClientFieldValues,
+  definitions: ClientFieldDef[],
+): string | null {
+  const fields = listPrintableFields(client, definitions);
+  return fields.find(field => EMAIL_PATTERN.test(field.value))?.value ?? null;
+}
+
+export type ContactLink = {type: 'email' | 'phone'; url: string};
+
+/** A phone field is recognized by its key or label, since a tax number has the same digits. */
+export function getContactLink({
+  key,
+  label,
+  value,
+}: Pick<ClientField, 'key' | 'label' | 'value'>): ContactLink | null {
+  if (EMAIL_PATTERN.test(value)) {
+    return {type: 'email', url: `mailto:${encodeURI(value)}`};
+  }
+  // "(0)" marks a trunk prefix that is not dialed after a country code.
+  const phoneNumber = value.normalize('NFKC').replace('(0)', '').match(PHONE_NUMBER_PATTERN)?.[0];
+  if (phoneNumber !== undefined && PHONE_LABEL_PATTERN.test(`${key} ${label}`)) {
+    return {type: 'phone', url: `tel:${phoneNumber.replace(/[^\d+]/g, '')}`};
+  }
+  return null;
+}

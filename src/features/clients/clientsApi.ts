@@ -1,0 +1,59 @@
+import {
+  appendVisitNote,
+  countActiveClients,
+  deleteClient,
+  getClient,
+  insertClient,
+  listClients,
+  updateClient,
+  type ClientSummary,
+  type LocalClient,
+} from '../../database/clients';
+import type {ClientEdit} from '../../domain/client';
+import {localApi, withAccount, type AccountContext} from '../localApi';
+import {requestSync} from '../sync/syncThunks';
+
+export const clientsApi = localApi.injectEndpoints({
+  endpoints: build => {
+    /** Defines a mutation that runs `write` in a transaction and then starts a sync. */
+    function defineWrite<Result, Argument>(
+      write: (context: AccountContext, argument: Argument) => Promise<Result>,
+    ) {
+      return build.mutation<Result, Argument>({
+        queryFn: withAccount(async (context, argument) => {
+          const result = await context.db
+            .transaction()
+            .execute(db => write({...context, db}, argument));
+          context.dispatch(requestSync());
+          return result;
+        }),
+        invalidatesTags: ['clients', 'quotations'],
+      });
+    }
+
+    return {
+      listClients: build.query<ClientSummary[], string>({
+        queryFn: withAccount(({db}, language) => listClients(db, language)),
+        providesTags: ['clients'],
+      }),
+      countActiveClients: build.query<number, void>({
+        queryFn: withAccount(({db}) => countActiveClients(db)),
+        providesTags: ['clients'],
+      }),
+      getClient: build.query<LocalClient | null, string>({
+        queryFn: withAccount(({db}, clientId) => getClient(db, clientId)),
+        providesTags: ['clients', 'quotations'],
+      }),
+      createClient: defineWrite(({db, user}, edit: ClientEdit) => insertClient(db, user, edit)),
+      updateClient: defineWrite(({db, company}, {id, edit}: {id: string; edit: ClientEdit}) =>
+        updateClient(db, id, edit, company.clientFieldDefs),
+      ),
+      addVisitNote: defineWrite(({db, user}, {id, text}: {id: string; text: string}) =>
+        appendVisitNote(db, id, {text, authorName: user.name}),
+      ),
+      deleteClient: defineWrite(({db}, id: string) => deleteClient(db, id)),
+    };
+  },
+});
+
+export const {useListClientsQuery, useCountActiveClientsQuery, useGetClientQuery} = clientsApi;

@@ -1,0 +1,3 @@
+import type {Region} from '../../api/types';
+
+export const REGIONS: readonly Region[] = ['domestic', 'overseas'];

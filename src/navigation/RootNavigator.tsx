@@ -1,0 +1,103 @@
+import {
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import {createNativeStackNavigator} from '@react-navigation/native-stack';
+import {useEffect, useMemo, type ComponentType} from 'react';
+import {useTranslation} from 'react-i18next';
+
+import {ErrorState} from '../components/ErrorState';
+import {Screen} from '../components/Screen';
+import {useAppDispatch, useAppSelector} from '../features/hooks';
+import {selectIsPresenting} from '../features/presentation/presentationSlice';
+import {selectSessionStatus, selectUser} from '../features/session/sessionSlice';
+import {restoreSession} from '../features/session/sessionThunks';
+import {selectLastSyncAt} from '../features/sync/syncSlice';
+import type {RootState} from '../store';
+import {useTheme} from '../theme/useTheme';
+import {renewSessionRoutes, signInRoutes} from './routes/account';
+import {catalogRoutes} from './routes/catalog';
+import {clientRoutes} from './routes/clients';
+import {firstSyncRoutes, homeRoutes} from './routes/home';
+import {libraryRoutes} from './routes/library';
+import {quotationRoutes} from './routes/quotations';
+import type {RootStackParamList, RouteDefinition} from './types';
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+const signedInRoutes = [
+  ...homeRoutes,
+  ...catalogRoutes,
+  ...quotationRoutes,
+  ...clientRoutes,
+  ...libraryRoutes,
+  ...renewSessionRoutes,
+];
+
+/** The first route of each set is its initial screen. */
+function selectRoutes(state: RootState): RouteDefinition[] {
+  if (selectSessionStatus(state) !== 'signedIn') {
+    return signInRoutes;
+  }
+  if (selectLastSyncAt(state) === null) {
+    return firstSyncRoutes;
+  }
+  return selectIsPresenting(state) ? catalogRoutes : signedInRoutes;
+}
+
+export function RootNavigator() {
+  const {t} = useTranslation();
+  const {scheme, colors} = useTheme();
+  const dispatch = useAppDispatch();
+  const navigationRef = useNavigationContainerRef();
+  const sessionStatus = useAppSelector(selectSessionStatus);
+  const userId = useAppSelector(selectUser)?.id;
+  const routes = useAppSelector(selectRoutes);
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: scheme === 'dark',
+      colors: {...DefaultTheme.colors, background: colors.background},
+    }),
+    [scheme, colors.background],
+  );
+
+  // Presentation mode drops Home from the stack. Afterwards, Back must lead there again.
+  useEffect(() => {
+    const openRoutes = navigationRef.isReady() ? navigationRef.getRootState().routes : null;
+    if (routes === signedInRoutes && openRoutes !== null && openRoutes[0]?.name !== 'Home') {
+      const keptRoutes = openRoutes.map(({key, name, params}) => ({key, name, params}));
+      navigationRef.reset({routes: [{name: 'Home'}, ...keptRoutes]});
+    }
+  }, [navigationRef, routes]);
+
+  if (sessionStatus === 'restoring') {
+    return <Screen />;
+  }
+  if (sessionStatus === 'restoreFailed') {
+    return (
+      <Screen>
+        <ErrorState
+          message={t('account.restoreFailed')}
+          onRetry={() => dispatch(restoreSession())}
+        />
+      </Screen>
+    );
+  }
+  // The key discards the stack and every screen's state when the user changes.
+  return (
+    <NavigationContainer key={userId} ref={navigationRef} theme={theme}>
+      <Stack.Navigator screenOptions={{headerShown: false}}>
+        {routes.map(({name, component, options}) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            component={component as ComponentType}
+            options={options}
+          />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

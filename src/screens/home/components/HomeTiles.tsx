@@ -1,0 +1,141 @@
+import {useTranslation} from 'react-i18next';
+
+import {formatMoney} from '../../../domain/money';
+import {useCart} from '../../../features/cart/useCart';
+import {useCountProductsQuery} from '../../../features/catalog/catalogApi';
+import {useCountActiveClientsQuery} from '../../../features/clients/clientsApi';
+import {useAppSelector} from '../../../features/hooks';
+import {useCountQuotationsQuery} from '../../../features/quotations/quotationsApi';
+import {useCurrentUser} from '../../../features/session/useCurrentUser';
+import {useGetUnsentCountsQuery} from '../../../features/sync/syncApi';
+import {
+  selectIsSyncing,
+  selectLastSyncAt,
+  selectSyncFailures,
+  selectSyncStatus,
+} from '../../../features/sync/syncSlice';
+import {useCurrentTime} from '../../../hooks/useCurrentTime';
+import {useFormatters} from '../../../hooks/useFormatters';
+import {useAppNavigation} from '../../../navigation/useAppNavigation';
+import {Tile} from './Tile';
+
+export function CatalogTile() {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const {data: count} = useCountProductsQuery();
+
+  return (
+    <Tile
+      icon="grid-outline"
+      tone="accent"
+      title={t('home.catalog')}
+      subtitle={count === undefined ? undefined : t('home.productCount', {count})}
+      onPress={() => navigation.navigate('Catalog')}
+    />
+  );
+}
+
+export function CartTile() {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const cart = useCart();
+  const subtitle =
+    cart === null || cart.lines.length === 0
+      ? t('home.emptyCart')
+      : t('home.cartSummary', {
+          count: cart.lines.length,
+          total: formatMoney(cart.total, cart.currency),
+        });
+
+  return (
+    <Tile
+      icon="cart-outline"
+      tone="amber"
+      title={t('home.cart')}
+      subtitle={subtitle}
+      onPress={() => navigation.navigate('Cart')}
+    />
+  );
+}
+
+export function QuotationsTile() {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const isAdmin = useCurrentUser().role === 'admin';
+  const {data: counts} = useCountQuotationsQuery();
+  const unsentCount = useGetUnsentCountsQuery().data?.quotations ?? 0;
+  const totalCount = Object.values<number>(counts ?? {}).reduce((sum, count) => sum + count, 0);
+  const subtitle = counts?.draft
+    ? t('home.draftCount', {count: counts.draft})
+    : t('home.quotationCount', {count: totalCount});
+
+  return (
+    <Tile
+      icon="document-text-outline"
+      tone="blue"
+      title={isAdmin ? t('home.submittedQuotations') : t('home.quotations')}
+      subtitle={counts && subtitle}
+      badge={
+        unsentCount > 0
+          ? {label: t('home.unsentCount', {count: unsentCount}), tone: 'amber'}
+          : undefined
+      }
+      onPress={() => navigation.navigate('Quotations')}
+    />
+  );
+}
+
+export function ClientsTile() {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const {data: count} = useCountActiveClientsQuery();
+
+  return (
+    <Tile
+      icon="people-outline"
+      tone="violet"
+      title={t('clients.title')}
+      subtitle={count === undefined ? undefined : t('home.clientCount', {count})}
+      onPress={() => navigation.navigate('Clients')}
+    />
+  );
+}
+
+function useSyncBadge() {
+  const {t} = useTranslation();
+  const failureCount = useAppSelector(selectSyncFailures).length;
+  const isPaused = useAppSelector(state => {
+    const {error, downloadBlock} = selectSyncStatus(state);
+    return error !== null || downloadBlock !== null;
+  });
+
+  if (failureCount > 0) {
+    return {label: t('home.failureCount', {count: failureCount}), tone: 'rose'} as const;
+  }
+  return isPaused ? ({label: t('home.paused'), tone: 'amber'} as const) : undefined;
+}
+
+export function SyncTile() {
+  const {t} = useTranslation();
+  const {formatRelativeTime} = useFormatters();
+  const navigation = useAppNavigation();
+  const now = useCurrentTime();
+  const isSyncing = useAppSelector(selectIsSyncing);
+  const lastSyncAt = useAppSelector(selectLastSyncAt);
+  const badge = useSyncBadge();
+  const lastSyncText =
+    lastSyncAt === null
+      ? undefined
+      : t('home.syncedAt', {time: formatRelativeTime(lastSyncAt, now)});
+
+  return (
+    <Tile
+      icon="sync-outline"
+      tone="green"
+      title={t('sync.title')}
+      subtitle={isSyncing ? t('sync.syncing') : lastSyncText}
+      badge={badge}
+      onPress={() => navigation.navigate('Sync')}
+    />
+  );
+}

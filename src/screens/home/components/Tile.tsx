@@ -1,0 +1,51 @@
+import {clsx} from 'clsx';
+import {Pressable, View} from 'react-native';
+
+import {Badge} from '../../../components/Badge';
+import type {IconName} from '../../../components/Icon';
+import {IconBox} from '../../../components/IconBox';
+import {Skeleton} from '../../../components/Skeleton';
+import {Text} from '../../../components/Text';
+import {useIsWideLayout} from '../../../hooks/useIsWideLayout';
+import type {Tone} from '../../../theme/tokens';
+
+type Props = {
+  icon: IconName;
+  tone: Tone;
+  title: string;
+  /** Undefined while it loads. */
+  subtitle: string | undefined;
+  badge?: {label: string; tone: Tone};
+  onPress: () => void;
+};
+
+export function Tile({icon, tone, title, subtitle, badge, onPress}: Props) {
+  const isWide = useIsWideLayout();
+
+  return (
+    <Pressable
+      role="button"
+      className={clsx(
+        'grow rounded-card border border-border bg-surface active:bg-surface-raised',
+        isWide ? 'w-[30%] p-5' : 'w-2/5 p-3.5',
+      )}
+      onPress={onPress}>
+      <IconBox icon={icon} tone={tone} />
+      <Text variant="large" weight="bold" className="mt-2.5">
+        {title}
+      </Text>
+      {subtitle === undefined ? (
+        <Skeleton className="my-[3px] h-3 w-20 rounded-full" />
+      ) : (
+        <Text variant="caption" color="textMuted">
+          {subtitle}
+        </Text>
+      )}
+      {badge && (
+        <View className="absolute left-14 right-2.5 top-3.5 items-end">
+          <Badge {...badge} className="max-w-full" />
+        </View>
+      )}
+    </Pressable>
+  );
+}

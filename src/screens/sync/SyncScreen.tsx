@@ -1,0 +1,79 @@
+import {useTranslation} from 'react-i18next';
+
+import {Banner} from '../../components/Banner';
+import {BottomBar} from '../../components/BottomBar';
+import {Button} from '../../components/Button';
+import {Header} from '../../components/Header';
+import {OfflineBanner} from '../../components/OfflineBanner';
+import {RowGroup} from '../../components/RowGroup';
+import {Screen} from '../../components/Screen';
+import {ScrollContent} from '../../components/ScrollContent';
+import {SectionLabel} from '../../components/SectionLabel';
+import {SessionExpiredBanner} from '../../components/SessionExpiredBanner';
+import {useAppDispatch, useAppSelector} from '../../features/hooks';
+import {selectIsSessionExpired} from '../../features/session/sessionSlice';
+import {describeFailureReason} from '../../features/sync/describeFailureReason';
+import {selectSyncStatus} from '../../features/sync/syncSlice';
+import {requestSync} from '../../features/sync/syncThunks';
+import {DownloadBlockCard} from './components/DownloadBlockCard';
+import {FailureSection} from './components/FailureSection';
+import {ReadinessCard} from './components/ReadinessCard';
+import {ReceivedTableRow} from './components/TableRows';
+import {UploadSection} from './components/UploadSection';
+
+const DISPLAYED_TABLE_NAMES = [
+  'categories',
+  'products',
+  'skus',
+  'promotions',
+  'tags',
+  'documents',
+  'clients',
+  'quotations',
+  'company',
+] as const;
+
+export function SyncScreen() {
+  const {t} = useTranslation();
+  const dispatch = useAppDispatch();
+  const {isOnline, phase, error, downloadBlock} = useAppSelector(selectSyncStatus);
+  const isExpired = useAppSelector(selectIsSessionExpired);
+  const canSync = isOnline && !isExpired;
+  const isRunning = phase !== 'idle';
+
+  function startSync() {
+    dispatch(requestSync());
+  }
+
+  return (
+    <Screen header={<Header title={t('sync.title')} />}>
+      <OfflineBanner message={t('sync.offline')} />
+      <SessionExpiredBanner />
+      {canSync && error !== null && (
+        <Banner message={t('sync.stopped', {reason: describeFailureReason(error, t)})} />
+      )}
+      <ScrollContent>
+        <ReadinessCard />
+        {isOnline && downloadBlock && <DownloadBlockCard block={downloadBlock} />}
+        <FailureSection canRetry={canSync && !isRunning} onRetry={startSync} />
+        <UploadSection />
+        <SectionLabel title={t('sync.downloads')} />
+        <RowGroup>
+          {DISPLAYED_TABLE_NAMES.map(tableName => (
+            <ReceivedTableRow key={tableName} tableName={tableName} />
+          ))}
+        </RowGroup>
+      </ScrollContent>
+      <BottomBar>
+        <Button
+          label={isRunning ? t('sync.syncing') : t('sync.syncNow')}
+          icon="sync-outline"
+          loading={isRunning}
+          disabled={!canSync}
+          className="flex-1"
+          onPress={startSync}
+        />
+      </BottomBar>
+    </Screen>
+  );
+}

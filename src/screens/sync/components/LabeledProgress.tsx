@@ -1,0 +1,27 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {ProgressBar} from '../../../components/ProgressBar';
+import {Text} from '../../../components/Text';
+import type {FileProgress} from '../../../sync/status';
+
+export function LabeledProgress({label, progress}: {label: string; progress: FileProgress}) {
+  const {t} = useTranslation();
+  const {completedCount, totalCount} = progress;
+
+  return (
+    <View className="gap-1.5">
+      <View className="flex-row justify-between gap-3">
+        <Text variant="caption" color="textMuted" className="shrink">
+          {label}
+        </Text>
+        {totalCount > 0 && (
+          <Text variant="caption" color="textMuted">
+            {t('sync.progress', {completedCount, totalCount})}
+          </Text>
+        )}
+      </View>
+      <ProgressBar label={label} progress={totalCount > 0 ? completedCount / totalCount : 0} />
+    </View>
+  );
+}
