@@ -6,8 +6,6 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {formatMoney} from '../domain/money';
 import type {LocalQuotation} from '../domain/quotation';
 import {useCart} from '../features/cart/useCart';
-import {useAppSelector} from '../features/hooks';
-import {selectIsPresenting} from '../features/presentation/presentationSlice';
 import {useToastOffset} from '../features/toast/useToastOffset';
 import {useIsWideLayout} from '../hooks/useIsWideLayout';
 import {useAppNavigation} from '../navigation/useAppNavigation';
@@ -24,7 +22,6 @@ function FloatingPill({cart}: {cart: LocalQuotation}) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const isWide = useIsWideLayout();
-  const isPresenting = useAppSelector(selectIsPresenting);
   const bottom = Math.max(useSafeAreaInsets().bottom, MIN_BOTTOM_MARGIN);
   useToastOffset(bottom + PILL_HEIGHT);
   const lineCount = cart.lines.length;
@@ -39,19 +36,18 @@ function FloatingPill({cart}: {cart: LocalQuotation}) {
       style={{bottom, minHeight: PILL_HEIGHT}}>
       <View className="flex-1">
         <Text variant="caption" color="textMuted" numberOfLines={1}>
-          {isPresenting ? t('quotations.itemCount', {count: lineCount}) : clientName}
+          {clientName}
         </Text>
         <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit>
           {formatMoney(cart.total, cart.currency)}
         </Text>
       </View>
-      {!isPresenting && (
-        <Button
-          label={t('quotations.cart.pill', {lineCount})}
-          trailingIcon="chevron-forward"
-          onPress={() => navigation.navigate('Cart', undefined, {pop: true})}
-        />
-      )}
+
+      <Button
+        label={t('quotations.cart.pill', {lineCount})}
+        trailingIcon="chevron-forward"
+        onPress={() => navigation.navigate('Cart', undefined, {pop: true})}
+      />
     </View>
   );
 }

@@ -1,11 +1,14 @@
 import Big from 'big.js';
 
 import type {QuoteLine} from '../api/types';
+import {parseNumberInput} from './numberInput';
 import {PRICE_DECIMAL_PLACES} from './pricing';
 
 const PERCENT_DECIMAL_PLACES = 2;
 
 export type LineDiscount = Pick<QuoteLine, 'lineDiscountPct' | 'agreedUnitPrice'>;
+
+export type DiscountKind = keyof LineDiscount;
 
 export const NO_DISCOUNT: LineDiscount = {lineDiscountPct: '0', agreedUnitPrice: null};
 
@@ -46,4 +49,24 @@ export function findDiscountedUnitPrice(
   }
   const price = new Big(100).minus(line.lineDiscountPct).times(line.unitPrice).div(100);
   return price.round(PRICE_DECIMAL_PLACES).eq(price) ? price.toFixed() : null;
+}
+
+/** Parses a typed percentage. Blank text is 0, and invalid text is null. */
+export function parseDiscountPct(text: string): string | null {
+  const discountPct = text.trim() === '' ? '0' : parseNumberInput(text);
+  return discountPct !== null && isValidDiscountPct(discountPct) ? discountPct : null;
+}
+
+/** Parses a typed line discount. Blank text is no discount, and invalid text is null. */
+export function parseLineDiscount(
+  kind: DiscountKind,
+  text: string,
+  unitPrice: string,
+): LineDiscount | null {
+  if (text.trim() === '') {
+    return NO_DISCOUNT;
+  }
+  const value = parseNumberInput(text);
+  const discount = {...NO_DISCOUNT, [kind]: value};
+  return value !== null && isValidLineDiscount(discount, unitPrice) ? discount : null;
 }

@@ -5,7 +5,6 @@ import {
   type AddedItem,
   adjustLineQty,
   type RemovedLine,
-  removeLines,
   restoreLine,
   setLineDiscountAndNote,
   setLineQty,
@@ -21,7 +20,6 @@ export type DraftEdit =
   | {type: 'setLineQty'; skuId: string; qty: string}
   | {type: 'adjustLineQty'; skuId: string; qtyDelta: string}
   | {type: 'setLineDiscountAndNote'; skuId: string; discount: LineDiscount; note: string}
-  | {type: 'removeLines'; skuIds: string[]}
   | {type: 'restoreLines'; removedLines: RemovedLine[]}
   | {type: 'undoAddedItems'; addedItems: AddedItem[]}
   | {type: 'setOrderDiscount'; orderDiscountPct: string}
@@ -72,8 +70,6 @@ export function applyEdit(
       return adjustLineQty(draft, edit.skuId, edit.qtyDelta, catalog);
     case 'setLineDiscountAndNote':
       return setLineDiscountAndNote(draft, edit.skuId, {...edit.discount, note: edit.note});
-    case 'removeLines':
-      return removeLines(draft, edit.skuIds);
     case 'restoreLines':
       return edit.removedLines.reduce((result, line) => restoreLine(result, line, catalog), draft);
     case 'undoAddedItems':

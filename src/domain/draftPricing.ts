@@ -1,12 +1,13 @@
 import Big from 'big.js';
 
 import type {Product, Promotion, QuoteLine, Sku} from '../api/types';
-import {NO_DISCOUNT} from './discounts';
+import {findDiscountedUnitPrice, NO_DISCOUNT} from './discounts';
 import {mergeNotices} from './draftNotices';
 import {findNextPriceBreak, listPriceTiers} from './priceTiers';
 import {calculateLineTotal, calculateOrderTotals, resolvePrice} from './pricing';
 import {isQuantityWithinLimit, roundUpToBatch, subtractQuantity} from './quantity';
-import type {DraftNotice, LocalLine, LocalQuotation} from './quotation';
+import type {DraftNotice, LocalLine, LocalQuotation, PriceBreak} from './quotation';
+import {getVariantName} from './variants';
 
 const BLOCKED_LINE_TOTAL = '0.00';
 
@@ -26,7 +27,7 @@ function describeLine({sku, product}: CatalogEntry): LineDescription {
     code: sku.code,
     name: sku.name,
     productName: product.name,
-    variantName: product.attributes.flatMap(({name}) => sku.combo[name] ?? []).join(' / '),
+    variantName: getVariantName(sku, product.attributes),
     secondaryName: product.secondaryName,
     unit: product.unit,
     imageUrl: product.imageUrls[0] ?? null,
@@ -140,4 +141,20 @@ export function mapLines(
     changes.map(({current}) => current),
     changes.flatMap(({previous, current}) => listNotices(previous, current)),
   );
+}
+
+/**
+ * Returns the next price break with the line's percentage applied, or null when there is none or
+ * the line's agreed price is already as low.
+ */
+export function findUsefulPriceBreak(line: LocalLine): PriceBreak | null {
+  const priceBreak = line.catalogState?.nextPriceBreak ?? null;
+  if (priceBreak === null) {
+    return null;
+  }
+  if (line.agreedUnitPrice !== null) {
+    return new Big(priceBreak.unitPrice).lt(line.agreedUnitPrice) ? priceBreak : null;
+  }
+  const discountedPrice = findDiscountedUnitPrice({...line, unitPrice: priceBreak.unitPrice});
+  return {...priceBreak, unitPrice: discountedPrice ?? priceBreak.unitPrice};
 }

@@ -4,12 +4,14 @@ export const MAX_LINE_COUNT = 2000;
 
 export type QuotationStatus = 'draft' | 'signed' | 'queued' | Quotation['status'];
 
+export type PriceBreak = {minQty: string; unitPrice: string};
+
 /** What the catalog said about a draft's line when the line was last priced. */
 export type LineCatalogState = {
   productId: string;
   minBatch: string;
   promotionName: string | null;
-  nextPriceBreak: {minQty: string; unitPrice: string} | null;
+  nextPriceBreak: PriceBreak | null;
 };
 
 /** The optional fields exist only in a draft. Signing removes them. */

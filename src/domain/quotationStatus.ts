@@ -64,6 +64,7 @@ export function clearSignature(quotation: LocalQuotation): LocalQuotation {
     signedAt: null,
     signaturePath: null,
     pdfPath: null,
+    copyRecipientEmail: null,
     submitError: null,
   };
 }

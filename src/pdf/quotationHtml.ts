@@ -4,6 +4,7 @@ import type {TFunction} from 'i18next';
 import type {Company} from '../api/types';
 import {formatDecimal} from '../domain/decimal';
 import {findDiscountedUnitPrice, hasLineDiscount, isZero} from '../domain/discounts';
+import {joinDetails} from '../domain/joinDetails';
 import {formatAmount} from '../domain/money';
 import {calculateOrderTotals} from '../domain/pricing';
 import {formatQuantity} from '../domain/quantity';
@@ -92,7 +93,7 @@ function renderItem(line: LocalLine, photoIndex: number | undefined): SafeHtml {
       <div class="photo ${photoIndex !== undefined && `photo-${photoIndex}`}"></div>
       <div class="fill">
         <p><strong>${line.productName}</strong> ${line.secondaryName}</p>
-        <p class="muted">${[line.code, line.variantName].filter(Boolean).join(' · ')}</p>
+        <p class="muted">${joinDetails(line.code, line.variantName)}</p>
         ${line.note && html`<p class="line-note multiline">${line.note}</p>`}
       </div>
     </div>
@@ -196,10 +197,10 @@ export function renderQuotationHtml(document: QuotationDocument): string {
   const {quotation, company, photoDataUris} = document;
   const t = i18n.getFixedT(quotation.pdfLanguage);
   const context = {...document, t, formatDate: createFormatters(quotation.pdfLanguage).formatDate};
-  const draftLabel = quotation.status === 'draft' ? [t('common.status.draft')] : [];
+  const draftLabel = quotation.status === 'draft' && t('common.status.draft');
   const styles = renderQuotationStyles({
     colors: createThemeColors('light', company),
-    footerText: [company.name, quotation.number, ...draftLabel].join(' · '),
+    footerText: joinDetails(company.name, quotation.number, draftLabel),
     pageNumberText: t('pdf.pageNumber', {page: '[page]', pages: '[pages]'}),
     photoDataUris: [...photoDataUris.values()],
   });

@@ -6,6 +6,7 @@ import {
   editDraft,
   refreshAllDrafts,
   refreshDraft,
+  removeDraftLines,
   setCartClient,
   startDraft,
 } from './draftOperations';
@@ -29,6 +30,7 @@ export const cartApi = localApi.injectEndpoints({
       addCartItems: defineTransaction(addCartItems),
       setCartClient: defineTransaction(setCartClient),
       editDraft: defineTransaction(editDraft),
+      removeDraftLines: defineTransaction(removeDraftLines),
       duplicateQuotation: defineTransaction(duplicateQuotation),
       refreshDraft: defineTransaction(refreshDraft),
       refreshAllDrafts: defineTransaction(refreshAllDrafts),

@@ -15,7 +15,13 @@ import {listSkuDetails} from '../../database/skus';
 import {createClientSnapshot} from '../../domain/clientFields';
 import {copyIntoDraft, createDraft, repriceDraft, resolveDefaultCurrency} from '../../domain/draft';
 import {applyEdit, type DraftEdit, listRepricedSkuIds} from '../../domain/draftEdits';
-import {type AddedItem, addItems, type CartItem} from '../../domain/draftLines';
+import {
+  type AddedItem,
+  addItems,
+  type CartItem,
+  type RemovedLine,
+  removeLines,
+} from '../../domain/draftLines';
 import type {CatalogSnapshot} from '../../domain/draftPricing';
 import type {LocalLine, LocalQuotation} from '../../domain/quotation';
 import {createNumberPrefix} from '../../domain/quotationNumber';
@@ -126,6 +132,18 @@ export async function editDraft(
   await saveQuotation(db, applyEdit(draft, edit, company, catalog));
 }
 
+/** Returns what the edit `restoreLines` needs to undo the removal. */
+export async function removeDraftLines(
+  {db}: AccountContext,
+  {quotationId, skuIds}: {quotationId: string; skuIds: string[]},
+): Promise<RemovedLine[]> {
+  const draft = await getEditableDraft(db, quotationId);
+  await saveQuotation(db, removeLines(draft, skuIds));
+  return draft.lines
+    .map((line, index) => ({line, index, currency: draft.currency}))
+    .filter(({line}) => skuIds.includes(line.skuId));
+}
+
 /** Makes a copy of the quotation the cart, and reports whether today's catalog changed it. */
 export async function duplicateQuotation(
   context: AccountContext,
@@ -139,14 +157,17 @@ export async function duplicateQuotation(
 }
 
 /**
- * Applies the current catalog, company settings and client record. Returns true when that changed
- * the total or added a notice.
+ * Applies the current catalog, company settings and client record. hasChanges is true when that
+ * changed the total or added a notice.
  */
-export async function refreshDraft(context: AccountContext, quotationId: string): Promise<boolean> {
+export async function refreshDraft(
+  context: AccountContext,
+  quotationId: string,
+): Promise<{hasChanges: boolean}> {
   const {db, company, getState} = context;
   const storedDraft = await findEditableDraft(db, quotationId);
   if (storedDraft === null || quotationId === selectSigningQuotationId(getState())) {
-    return false;
+    return {hasChanges: false};
   }
   const catalog = await loadCatalog(db, listSkuIds(storedDraft.lines));
   const repricedDraft = repriceDraft(storedDraft, company, catalog);
@@ -154,7 +175,8 @@ export async function refreshDraft(context: AccountContext, quotationId: string)
   if (JSON.stringify(draft) !== JSON.stringify(storedDraft)) {
     await saveQuotation(db, draft);
   }
-  return draft.total !== storedDraft.total || draft.notices.length > storedDraft.notices.length;
+  const hasNewNotice = draft.notices.length > storedDraft.notices.length;
+  return {hasChanges: hasNewNotice || draft.total !== storedDraft.total};
 }
 
 export async function refreshAllDrafts(context: AccountContext): Promise<void> {

@@ -3,6 +3,7 @@ import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import type {CartItem} from '../../domain/draftLines';
+import {joinDetails} from '../../domain/joinDetails';
 import {formatQuantity} from '../../domain/quantity';
 import {useAppSelector} from '../hooks';
 import {selectIsPresenting} from '../presentation/presentationSlice';
@@ -28,7 +29,7 @@ function describeAddition(
     line.blockedReason && t(`quotations.blocked.${line.blockedReason}`, {currency: item.currency});
   return {
     title: t('quotations.cart.added', {qty: formatQuantity(item.qty), name: line.name}),
-    message: [clientText, lineQtyText, blockedText].filter(Boolean).join(' · '),
+    message: joinDetails(clientText, lineQtyText, blockedText),
   };
 }
 

@@ -5,7 +5,7 @@ import {cartClosed} from '../cart/cartSlice';
 import {attachClient, refreshDraft} from '../cart/draftOperations';
 import {type AccountContext, localApi, withAccount} from '../localApi';
 import {requestSync} from '../sync/syncThunks';
-import {getQuotationDirectory} from './quotationPdf';
+import {getQuotationDirectory, prepareQuotationPdf} from './quotationPdf';
 
 type SigningRequest = {
   /** The draft as the client saw it. */
@@ -15,7 +15,7 @@ type SigningRequest = {
   signaturePng: string;
 };
 
-type SubmissionRequest = {quotationId: string; copyRecipientEmail: string | null};
+export type SubmissionRequest = {quotationId: string; copyRecipientEmail: string | null};
 
 async function signQuotation(context: AccountContext, request: SigningRequest): Promise<void> {
   const {draft, signerName, signaturePng} = request;
@@ -40,6 +40,7 @@ async function reopenQuotation(context: AccountContext, quotationId: string): Pr
 }
 
 async function submitQuotation(context: AccountContext, request: SubmissionRequest): Promise<void> {
+  await context.dispatch(prepareQuotationPdf(request.quotationId));
   await context.db.transaction().execute(async db => {
     const quotation = await getQuotation(db, request.quotationId);
     await saveQuotation(db, queueQuotation(quotation, request.copyRecipientEmail));

@@ -6,16 +6,14 @@ import {QUANTITY_LIMIT} from '../../domain/quantity';
 import {MAX_LINE_COUNT, QUOTATION_ERROR_CODES} from '../../domain/quotation';
 import type {AppThunk} from '../../store';
 import {useAppDispatch} from '../hooks';
+import type {LocalError} from '../localApi';
 import {useToast} from '../toast/useToast';
-
-type MutationOutcome<Result> =
-  {data: Result; error?: undefined} | {data?: undefined; error: {code?: string}};
 
 type MutationEndpoint<Result, Argument> = {
   initiate: (
     argument: Argument,
     options: {track: boolean},
-  ) => AppThunk<Promise<MutationOutcome<Result>>>;
+  ) => AppThunk<{unwrap: () => Promise<Result>}>;
 };
 
 type RunMutation = <Result, Argument>(
@@ -39,17 +37,17 @@ export function useRunMutation(): RunMutation {
 
   return useCallback(
     async (endpoint, argument) => {
-      const outcome = await dispatch(endpoint.initiate(argument, {track: false}));
-      if (outcome.error === undefined) {
-        return outcome;
+      try {
+        return {data: await dispatch(endpoint.initiate(argument, {track: false})).unwrap()};
+      } catch (error) {
+        const ruleCode = QUOTATION_ERROR_CODES.find(code => code === (error as LocalError).code);
+        showToast(
+          ruleCode
+            ? {type: 'warning', title: t(`quotations.errors.${ruleCode}`, LIMITS)}
+            : {type: 'error', title: t('common.saveFailed'), message: t('common.saveFailedHint')},
+        );
+        return null;
       }
-      const ruleCode = QUOTATION_ERROR_CODES.find(code => code === outcome.error.code);
-      showToast(
-        ruleCode
-          ? {type: 'warning', title: t(`quotations.errors.${ruleCode}`, LIMITS)}
-          : {type: 'error', title: t('common.saveFailed'), message: t('common.saveFailedHint')},
-      );
-      return null;
     },
     [dispatch, showToast, t],
   );

@@ -1,0 +1,46 @@
+import {buildQuotation} from '../../test/factories';
+import {TestServer} from '../../test/server/TestServer';
+import {createSyncedDevice} from '../../test/TestDevice';
+import {countQuotations, listQuotations} from './quotationList';
+
+async function createDatabase() {
+  const server = new TestServer();
+  const client = server.addClient({name: '云栖酒店', searchText: '云栖酒店 yunqijiudian'});
+  const addQuotation = (name: string, values) =>
+    server.saveRow(
+      'quotations',
+      buildQuotation({clientSnapshot: {name, contact: '', fields: []}, ...values}),
+    );
+  addQuotation('Café Öresund', {
+    number: 'LW-20260301-002',
+    originalNumber: 'LW-20260301-001',
+    status: 'shipped',
+  });
+  addQuotation('云栖酒店', {
+    number: 'LW-20260302-007',
+    clientId: client.id,
+    createdAt: '2026-03-02T08:00:00Z',
+  });
+  return (await createSyncedDevice(server)).db;
+}
+
+test.each([
+  ['', ['云栖酒店', 'Café Öresund']],
+  ['cafe ORESUND', ['Café Öresund']],
+  ['lw-20260301-001', ['Café Öresund']],
+  ['007', ['云栖酒店']],
+  ['酒店', ['云栖酒店']],
+  ['yunqi', ['云栖酒店']],
+  ['%', []],
+])('search=%j lists %j', async (search, expectedNames) => {
+  const quotations = await listQuotations(await createDatabase(), {search});
+
+  expect(quotations.map(quotation => quotation.clientName)).toEqual(expectedNames);
+});
+
+test('counts the matching quotations of each status', async () => {
+  expect(await countQuotations(await createDatabase(), 'cafe')).toMatchObject({
+    shipped: 1,
+    submitted: 0,
+  });
+});

@@ -1,0 +1,38 @@
+import {buildDraft} from '../../test/drafts';
+import {buildQuoteLine} from '../../test/factories';
+import {clearSignature, queueQuotation, signDraft} from './quotationStatus';
+
+const signature = {
+  signerName: 'Marta',
+  signaturePath: 'signature.png',
+  signedAt: '2027-03-15T12:00:00Z',
+};
+const signedQuotation = signDraft(buildDraft({lines: [buildQuoteLine()]}), signature);
+
+test.each([
+  ['noLines', {}],
+  ['noClient', {lines: [buildQuoteLine()], clientId: null}],
+  ['blockedLines', {lines: [{...buildQuoteLine(), blockedReason: 'noPrice'}]}],
+])('signDraft refuses a draft with blocker=%s', (blocker, overrides) => {
+  expect(() => signDraft(buildDraft(overrides), signature)).toThrow(`blocker=${blocker}`);
+});
+
+test('signDraft keeps only the API fields of a line', () => {
+  const draft = buildDraft({lines: [{...buildQuoteLine(), catalogState: {minBatch: '12'}}]});
+
+  expect(signDraft(draft, signature).lines).toEqual([buildQuoteLine()]);
+});
+
+test('queueQuotation needs a signature', () => {
+  expect(() => queueQuotation(buildDraft(), null)).toThrow('must be signed, got draft');
+});
+
+test('queueQuotation needs the signed PDF', () => {
+  expect(() => queueQuotation(signedQuotation, null)).toThrow('has no pdfPath');
+});
+
+test('clearSignature refuses a queued quotation', () => {
+  const queuedQuotation = queueQuotation({...signedQuotation, pdfPath: 'signed.pdf'}, null);
+
+  expect(() => clearSignature(queuedQuotation)).toThrow('must be signed, got queued');
+});

@@ -1,0 +1,113 @@
+import {memo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {ConfirmDialog} from '../../../components/ConfirmDialog';
+import {Header} from '../../../components/Header';
+import {HeaderButton} from '../../../components/HeaderButton';
+import {type Option, OptionSheet} from '../../../components/OptionSheet';
+import {cartApi} from '../../../features/cart/cartApi';
+import {useDraftActions} from '../../../features/cart/useDraftActions';
+import {useRunMutation} from '../../../features/quotations/useRunMutation';
+import {useToast} from '../../../features/toast/useToast';
+import {useAppNavigation} from '../../../navigation/useAppNavigation';
+import {DraftSwitcher} from './DraftSwitcher';
+
+type MenuProps = {quotationId: string; number: string; hasLines: boolean};
+
+function DraftMenu({quotationId, number, hasLines}: MenuProps) {
+  const {t} = useTranslation();
+  const {showToast} = useToast();
+  const {startDraft, duplicateQuotation} = useDraftActions();
+  const navigation = useAppNavigation();
+  const runMutation = useRunMutation();
+  const [openModal, setOpenModal] = useState<'menu' | 'deleteDialog' | null>(null);
+
+  const actions = {
+    preview: () => navigation.navigate('QuotationPreview', {quotationId}),
+    duplicate: () => duplicateQuotation(quotationId),
+    start: () => startDraft(),
+    delete: () => setOpenModal('deleteDialog'),
+  };
+  const lineOptions: Option<keyof typeof actions>[] = [
+    {
+      value: 'preview',
+      icon: 'document-text-outline',
+      label: t('quotations.cart.previewDraft'),
+      description: t('quotations.cart.previewDraftHint'),
+    },
+    {
+      value: 'duplicate',
+      icon: 'copy-outline',
+      label: t('quotations.duplicate'),
+      description: t('quotations.duplicateHint'),
+    },
+  ];
+  const options: Option<keyof typeof actions>[] = [
+    ...(hasLines ? lineOptions : []),
+    {value: 'start', icon: 'add', label: t('quotations.newQuotation')},
+    {
+      value: 'delete',
+      icon: 'trash-outline',
+      label: t('quotations.drafts.delete'),
+      destructive: true,
+    },
+  ];
+
+  async function deleteDraft() {
+    setOpenModal(null);
+    if (await runMutation(cartApi.endpoints.deleteDraft, quotationId)) {
+      showToast({title: t('quotations.drafts.deleted')});
+    }
+  }
+
+  return (
+    <>
+      <HeaderButton
+        icon="ellipsis-vertical"
+        label={t('common.more')}
+        onPress={() => setOpenModal('menu')}
+      />
+      <OptionSheet
+        visible={openModal === 'menu'}
+        title={number}
+        options={options}
+        onSelect={action => actions[action]()}
+        onClose={() => setOpenModal(null)}
+      />
+      <ConfirmDialog
+        visible={openModal === 'deleteDialog'}
+        destructive
+        title={t('quotations.drafts.deleteTitle')}
+        message={t('quotations.drafts.deleteMessage', {number})}
+        confirmLabel={t('common.delete')}
+        onConfirm={deleteDraft}
+        onCancel={() => setOpenModal(null)}
+      />
+    </>
+  );
+}
+
+export const CartHeader = memo(function CartHeaderView({
+  quotationId,
+  number,
+  hasLines = false,
+}: Partial<MenuProps>) {
+  const {t} = useTranslation();
+
+  return (
+    <Header
+      title={t('quotations.cart.title')}
+      actions={
+        <>
+          <DraftSwitcher />
+          {quotationId && number ? (
+            <DraftMenu quotationId={quotationId} number={number} hasLines={hasLines} />
+          ) : (
+            <View className="w-2.5" />
+          )}
+        </>
+      }
+    />
+  );
+});

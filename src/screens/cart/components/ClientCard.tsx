@@ -1,0 +1,72 @@
+import {memo, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import {Avatar} from '../../../components/Avatar';
+import {Card} from '../../../components/Card';
+import {Chip} from '../../../components/Chip';
+import {IconBox} from '../../../components/IconBox';
+import {OptionSheet} from '../../../components/OptionSheet';
+import {Row} from '../../../components/Row';
+import {useCartCurrency} from '../../../features/cart/useCart';
+import {useSetCartCurrency} from '../../../features/cart/useSetCartCurrency';
+import {useCompany} from '../../../features/company/useCompany';
+
+type Props = {clientName?: string; quotationNumber?: string; onChooseClient: () => void};
+
+function CurrencyChip() {
+  const {t} = useTranslation();
+  const {currencies} = useCompany();
+  const currency = useCartCurrency();
+  const setCartCurrency = useSetCartCurrency();
+  const [isOpen, setIsOpen] = useState(false);
+
+  return (
+    <>
+      <Chip
+        label={currency}
+        aria-label={t('quotations.cart.changeCurrency', {currency})}
+        trailingIcon="chevron-down"
+        onPress={() => setIsOpen(true)}
+      />
+      <OptionSheet
+        visible={isOpen}
+        title={t('quotations.cart.currency')}
+        options={currencies.map(code => ({value: code, label: code}))}
+        value={currency}
+        onSelect={setCartCurrency}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+}
+
+export const ClientCard = memo(function ClientCardView({
+  clientName,
+  quotationNumber,
+  onChooseClient,
+}: Props) {
+  const {t} = useTranslation();
+  const chooseLabel = t('quotations.cart.chooseClient');
+
+  return (
+    <Card className="flex-row items-center pr-3.5">
+      <View className="flex-1">
+        <Row
+          title={clientName ?? chooseLabel}
+          titleColor={clientName ? 'text' : 'accent'}
+          subtitle={quotationNumber}
+          aria-label={
+            clientName ? t('quotations.cart.changeClient', {client: clientName}) : chooseLabel
+          }
+          leading={
+            clientName ? <Avatar name={clientName} /> : <IconBox icon="person-add-outline" />
+          }
+          trailing={null}
+          onPress={onChooseClient}
+        />
+      </View>
+      <CurrencyChip />
+    </Card>
+  );
+});

@@ -1,0 +1,99 @@
+import {clsx} from 'clsx';
+import {useState} from 'react';
+import {useForm} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {useWindowDimensions, View} from 'react-native';
+import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
+
+import {BottomBar} from '../../../components/BottomBar';
+import {Button} from '../../../components/Button';
+import {DiscardChangesGuard} from '../../../components/DiscardChangesGuard';
+import {FormTextField} from '../../../components/FormTextField';
+import type {LocalQuotation} from '../../../domain/quotation';
+import {isSignatureDrawn, SIGNATURE_SIZE, type Stroke} from '../../../domain/signature';
+import {signingApi} from '../../../features/quotations/signingApi';
+import {useRunMutation} from '../../../features/quotations/useRunMutation';
+import {encodeSignaturePng} from '../encodeSignaturePng';
+import {SignaturePad} from './SignaturePad';
+import {SigningSummary} from './SigningSummary';
+
+const KEYBOARD_OFFSET = 48;
+
+/** The pad's largest share of the window's height, so that it fits between the two bars. */
+const MAX_PAD_HEIGHT_RATIO = 0.52;
+
+export function SigningForm({draft}: {draft: LocalQuotation}) {
+  const {t} = useTranslation();
+  const runMutation = useRunMutation();
+  const {width, height} = useWindowDimensions();
+  const isLandscape = width > height;
+  const maxPadWidth =
+    (height * MAX_PAD_HEIGHT_RATIO * SIGNATURE_SIZE.width) / SIGNATURE_SIZE.height;
+  const [strokes, setStrokes] = useState<Stroke[]>([]);
+  const {control, handleSubmit, setError, formState} = useForm({
+    defaultValues: {signerName: draft.clientSnapshot?.contact ?? ''},
+  });
+
+  const acceptSignature = handleSubmit(async values => {
+    const signerName = values.signerName.trim();
+    if (signerName === '') {
+      const message = t('quotations.signature.signerNameRequired');
+      setError('signerName', {message}, {shouldFocus: true});
+      return;
+    }
+    const signaturePng = encodeSignaturePng(strokes);
+    await runMutation(signingApi.endpoints.signQuotation, {draft, signerName, signaturePng});
+  });
+
+  const pad = (
+    <View className="w-full self-center" style={{maxWidth: maxPadWidth}}>
+      <SignaturePad
+        strokes={strokes}
+        onStrokeEnd={stroke => setStrokes(previousStrokes => [...previousStrokes, stroke])}
+      />
+    </View>
+  );
+
+  return (
+    <>
+      <KeyboardAwareScrollView bottomOffset={KEYBOARD_OFFSET} keyboardShouldPersistTaps="handled">
+        <View
+          className={clsx(
+            'w-full flex-row gap-4 self-center p-4',
+            !isLandscape && 'max-w-content',
+          )}>
+          <View className="flex-[2] gap-4">
+            <SigningSummary draft={draft} />
+            {!isLandscape && pad}
+            <FormTextField
+              control={control}
+              name="signerName"
+              label={t('quotations.signature.signerName')}
+              autoCapitalize="words"
+              autoCorrect={false}
+              returnKeyType="done"
+            />
+          </View>
+          {isLandscape && <View className="flex-[3]">{pad}</View>}
+        </View>
+      </KeyboardAwareScrollView>
+      <BottomBar>
+        <Button
+          variant="secondary"
+          label={t('common.clear')}
+          disabled={strokes.length === 0}
+          onPress={() => setStrokes([])}
+        />
+        <Button
+          icon="checkmark"
+          label={t('quotations.signature.accept')}
+          disabled={!isSignatureDrawn(strokes)}
+          loading={formState.isSubmitting}
+          className="flex-1"
+          onPress={() => acceptSignature()}
+        />
+      </BottomBar>
+      <DiscardChangesGuard hasChanges={isSignatureDrawn(strokes)} />
+    </>
+  );
+}

@@ -1,0 +1,179 @@
+import {screen, userEvent} from '@testing-library/react-native';
+
+import {SAGE_MUG_ID} from '../factories';
+import {fillField, pressButton, renderCart, SAGE_MUG_NAME} from '../quotationSteps';
+import {TestServer} from '../server/TestServer';
+import {OTHER_SALESPERSON} from '../server/users';
+
+const MUG_QUANTITY = `Quantity of ${SAGE_MUG_NAME}`;
+const MUG_DISCOUNT = `Discount, ${SAGE_MUG_NAME}`;
+
+async function applyDiscount(buttonName: string | RegExp, percent: string) {
+  await pressButton(buttonName);
+  await fillField('Discount (%)', percent);
+  await pressButton('Apply');
+}
+
+describe('discounts', () => {
+  test('a line discount applies to the range price of the typed quantity', async () => {
+    const server = new TestServer();
+    server.updateRow('products', server.seed.mug.id, {minBatch: '1'});
+    await renderCart({server});
+
+    await fillField(MUG_QUANTITY, '150');
+    expect(await screen.findByText('Sage · $8.00 / pc')).toBeOnTheScreen();
+    await applyDiscount(MUG_DISCOUNT, '10');
+
+    expect(await screen.findByLabelText('Total $1,080.00')).toBeOnTheScreen();
+  });
+
+  test('an order discount lowers the total and not the subtotal', async () => {
+    const server = new TestServer();
+    await renderCart({server, items: [{skuId: server.seed.teapot.skus[0].id, qty: '40'}]});
+
+    await applyDiscount(/^Order discount/, '5');
+
+    expect(
+      await screen.findByRole('button', {name: /^Order discount.*5%.*−\$50.00/}),
+    ).toBeOnTheScreen();
+    expect(screen.getByLabelText('Subtotal $1,000.00')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Total $950.00')).toBeOnTheScreen();
+  });
+
+  test('an agreed price is accepted only up to the unit price', async () => {
+    await renderCart();
+    await pressButton(MUG_DISCOUNT);
+    await userEvent.press(screen.getByRole('radio', {name: 'Agreed price'}));
+
+    await fillField('Agreed price (USD)', '10.01');
+    await pressButton('Apply');
+    expect(screen.getByText('Enter at most $10.00, with up to 4 decimals.')).toBeOnTheScreen();
+    await fillField('Agreed price (USD)', '9,25');
+    await pressButton('Apply');
+
+    expect(await screen.findByLabelText('Total $111.00')).toBeOnTheScreen();
+  });
+
+  test('turning discounts off locks the fields and resets an open draft, with a notice', async () => {
+    const app = await renderCart();
+    await applyDiscount(MUG_DISCOUNT, '10');
+    await applyDiscount(/^Order discount/, '5');
+
+    app.server.updateCompany({allowDiscountEdit: false});
+    await app.sync();
+
+    expect(await screen.findByText(/Your company turned discounts off/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', {name: MUG_DISCOUNT})).toBeDisabled();
+    expect(screen.getByRole('button', {name: /^Order discount/})).toBeDisabled();
+    expect(screen.getByLabelText('Subtotal $120.00')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Total $120.00')).toBeOnTheScreen();
+  });
+});
+
+describe('lines', () => {
+  test('the price break hint raises the quantity in one tap', async () => {
+    await renderCart();
+
+    await pressButton('Add 96 more for $8.00 each');
+
+    expect(await screen.findByLabelText('Total $864.00')).toBeOnTheScreen();
+  });
+
+  test('Undo restores a removed line with its discount', async () => {
+    await renderCart();
+    await applyDiscount(MUG_DISCOUNT, '10');
+    await pressButton(`10% off, ${SAGE_MUG_NAME}`);
+    await pressButton('Remove');
+    await screen.findByText('The cart is empty');
+
+    await pressButton('Undo');
+
+    expect(await screen.findByLabelText('Total $108.00')).toBeOnTheScreen();
+  });
+
+  test('closing a line with a typed note asks first', async () => {
+    await renderCart();
+    await pressButton(MUG_DISCOUNT);
+    await fillField('Note on this item', 'Gift boxes');
+
+    await pressButton('Close');
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  test('a line without a price in the currency prevents signing until it is removed', async () => {
+    const server = new TestServer();
+    await renderCart({
+      server,
+      items: [{skuId: SAGE_MUG_ID}, {skuId: server.seed.linen.skus[0].id}],
+    });
+
+    await pressButton('Currency, USD');
+    await userEvent.press(screen.getByRole('radio', {name: 'CNY'}));
+
+    expect(await screen.findByText('No price in CNY')).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Total .*¥864.00/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', {name: 'Review and sign'})).toBeDisabled();
+    await pressButton('Remove, Washed Linen');
+    expect(
+      await screen.findByRole('button', {name: 'Review and sign', disabled: false}),
+    ).toBeOnTheScreen();
+  });
+
+  test('a synced price change reprices the draft, with a notice', async () => {
+    const app = await renderCart();
+
+    app.server.updateRow('skus', SAGE_MUG_ID, {prices: [{currency: 'USD', amount: '11.00'}]});
+    await app.sync();
+
+    expect(await screen.findByText(`${SAGE_MUG_NAME}: $10.00 → $11.00`)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Total $132.00')).toBeOnTheScreen();
+  });
+
+  test('a failed save is shown and leaves the draft unchanged', async () => {
+    const app = await renderCart();
+    app.services.sqlite.failStatements(/replace into "quotations"/);
+
+    await pressButton(`Increase quantity of ${SAGE_MUG_NAME}`);
+
+    expect(await screen.findByText('Couldn’t save')).toBeOnTheScreen();
+    expect(screen.getByLabelText(MUG_QUANTITY)).toHaveDisplayValue('12');
+  });
+});
+
+describe('drafts', () => {
+  test('a change survives a restart without a save', async () => {
+    const app = await renderCart();
+    await pressButton(`Increase quantity of ${SAGE_MUG_NAME}`);
+    await screen.findByLabelText('Total $240.00');
+
+    await app.restart();
+    await pressButton(/^Quote cart/);
+
+    expect(await screen.findByLabelText('Total $240.00')).toBeOnTheScreen();
+  });
+
+  test('two taps switch to another open draft', async () => {
+    await renderCart();
+    await pressButton('1 open');
+    await pressButton('New quotation');
+    await screen.findByText('The cart is empty');
+
+    await pressButton('2 open');
+    await pressButton(/^Harbor Hotel/);
+
+    expect(await screen.findByLabelText('Total $120.00')).toBeOnTheScreen();
+  });
+
+  test('the draft of a reassigned client is read-only, and its duplicate has no client', async () => {
+    const app = await renderCart();
+
+    app.server.assignClient(app.server.listRows('clients')[0].id, OTHER_SALESPERSON.id);
+    await app.sync();
+
+    expect(await screen.findByText(/the draft is read-only/)).toBeOnTheScreen();
+    expect(screen.queryByLabelText(MUG_QUANTITY)).toBeNull();
+    await pressButton('Duplicate');
+    expect(await screen.findByRole('button', {name: 'Choose client'})).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,218 @@
+import {act, fireEvent, screen, userEvent} from '@testing-library/react-native';
+
+import {SAGE_MUG_ID} from '../factories';
+import {
+  drawSignature,
+  fillField,
+  pressButton,
+  renderCart,
+  SAGE_MUG_NAME,
+  signCart,
+  submitQuotation,
+} from '../quotationSteps';
+import {renderApp} from '../renderApp';
+
+async function syncNewMugPrice(app) {
+  app.server.updateRow('skus', SAGE_MUG_ID, {prices: [{currency: 'USD', amount: '11.00'}]});
+  await app.sync();
+}
+
+describe('signing', () => {
+  test('Accept is disabled while the canvas is empty', async () => {
+    await renderCart();
+    await pressButton('Review and sign');
+    await drawSignature();
+    expect(screen.getByRole('button', {name: 'Accept'})).toBeEnabled();
+
+    await pressButton('Clear');
+
+    expect(screen.getByRole('button', {name: 'Accept'})).toBeDisabled();
+  });
+
+  test('Accept asks for the name of the signer', async () => {
+    await renderCart({client: {contact: ''}});
+    await pressButton('Review and sign');
+    await drawSignature();
+
+    await pressButton('Accept');
+
+    expect(await screen.findByText('Enter the name of the person signing.')).toBeOnTheScreen();
+  });
+
+  test('a quantity that is still being typed is part of what is signed', async () => {
+    await renderCart();
+    fireEvent.changeText(screen.getByLabelText(`Quantity of ${SAGE_MUG_NAME}`), '36');
+
+    await pressButton('Review and sign');
+    await screen.findByLabelText('Signature area');
+
+    expect(await screen.findByText('$360.00')).toBeOnTheScreen();
+  });
+
+  test('a price that syncs while the client signs does not change the quotation', async () => {
+    const app = await renderCart();
+    await pressButton('Review and sign');
+    await drawSignature();
+
+    await syncNewMugPrice(app);
+    await pressButton('Accept');
+    await submitQuotation();
+    await app.sync();
+
+    expect(app.server.listRows('quotations')).toMatchObject([{total: '120.00'}]);
+  });
+
+  test('leaving Signature applies a price that synced meanwhile', async () => {
+    const app = await renderCart();
+    await pressButton('Review and sign');
+    await screen.findByLabelText('Signature area');
+    await syncNewMugPrice(app);
+
+    await pressButton('Back');
+
+    expect(await screen.findByLabelText('Total $132.00')).toBeOnTheScreen();
+  });
+
+  test('editing a signed quotation asks, then deletes the signature and the PDF', async () => {
+    const app = await renderCart();
+    await signCart();
+
+    await pressButton('Edit');
+    await pressButton('Clear signature and edit');
+
+    expect(await screen.findByRole('button', {name: 'Review and sign'})).toBeOnTheScreen();
+    expect(app.services.files.listPaths().filter(path => path.includes('/quotations/'))).toEqual(
+      [],
+    );
+  });
+});
+
+describe('the PDF', () => {
+  test('of a draft is shared under its number, in the chosen language', async () => {
+    const {services} = await renderCart();
+    await pressButton('More');
+    await pressButton(/^Preview PDF/);
+    await pressButton('PDF language, English');
+    await userEvent.press(screen.getByRole('radio', {name: '中文'}));
+    await screen.findByRole('button', {name: 'PDF language, 中文'});
+    await screen.findByTestId('pdf-view');
+
+    await pressButton('Share');
+
+    const [sharedFile] = services.share.sharedFiles;
+    expect(sharedFile.fileName).toMatch(/^LW-\d{8}-001\.pdf$/);
+    expect(await sharedFile.content.text()).toContain('草稿');
+  });
+
+  test('of a signed quotation is rendered once', async () => {
+    const {services} = await renderCart();
+    await signCart();
+    await submitQuotation();
+
+    await pressButton(/^Harbor Hotel/);
+    await pressButton('View PDF');
+    await screen.findByTestId('pdf-view');
+
+    expect(services.pdfRenderer.renderedDocuments).toHaveLength(1);
+  });
+
+  test('is rendered on retry after a failure, without signing again', async () => {
+    const {services} = await renderCart();
+    services.pdfRenderer.error = new Error('Conversion timed out');
+    await pressButton('Review and sign');
+    await drawSignature();
+    await pressButton('Accept');
+    await screen.findByText('The PDF couldn’t be prepared. The quotation is saved.');
+
+    services.pdfRenderer.error = null;
+    await pressButton('Try again');
+
+    expect(await screen.findByTestId('pdf-view')).toBeOnTheScreen();
+  });
+});
+
+describe('submitting', () => {
+  test('an offline submission is queued, and is submitted after reconnecting', async () => {
+    const app = await renderCart();
+    await app.goOffline();
+    await signCart();
+
+    await submitQuotation();
+    expect(await screen.findByText('Queued')).toBeOnTheScreen();
+    await app.goOnline();
+
+    expect(await screen.findByText('Submitted')).toBeOnTheScreen();
+    expect(app.server.listRows('quotations')).toMatchObject([
+      {total: '120.00', signerName: 'Maria Silva', pdfUrl: expect.any(String)},
+    ]);
+  });
+
+  test.each([
+    ['the visible address', [], 'maria@harbor.example'],
+    ['no hidden address', ['email'], null],
+  ])('the email copy goes to %s of the client', async (_name, hiddenKeys, copyRecipientEmail) => {
+    const app = await renderCart({client: {custom: {email: 'maria@harbor.example'}, hiddenKeys}});
+    await signCart();
+
+    await submitQuotation();
+    await app.sync();
+
+    expect(app.server.listRows('quotations')).toMatchObject([{copyRecipientEmail}]);
+  });
+
+  test('an invalid address for the email copy is refused', async () => {
+    await renderCart({client: {custom: {email: 'maria@harbor.example'}}});
+    await signCart();
+    await pressButton('Submit');
+
+    await fillField('Client’s email', 'maria@harbor');
+    await pressButton('Submit quotation');
+
+    expect(await screen.findByText(/^Enter one email address/)).toBeOnTheScreen();
+  });
+
+  test('a refused quotation shows the reason, and Retry submits it', async () => {
+    const app = await renderCart();
+    await pressButton(/^Order discount/);
+    await pressButton('5%');
+    await pressButton('Apply');
+    await signCart();
+    app.server.updateCompany({allowDiscountEdit: false});
+    await submitQuotation();
+    await pressButton(/^Harbor Hotel.*Not sent/);
+    expect(await screen.findByText(/^Not sent\..*discounts/)).toBeOnTheScreen();
+
+    app.server.updateCompany({allowDiscountEdit: true});
+    await pressButton('Retry');
+    await app.sync();
+
+    expect(app.server.listRows('quotations')).toMatchObject([{total: '114.00'}]);
+  });
+});
+
+test('a new client with three scanned products is signed and queued in 10 taps or fewer', async () => {
+  const app = await renderApp();
+  await app.goOffline();
+  const pressSpy = jest.spyOn(userEvent, 'press');
+
+  await pressButton(/^Quote cart/);
+  await pressButton('Scan');
+  const camera = await screen.findByTestId('camera-view');
+  for (const barcode of ['2000001010013', '2000001220016', '2000004010010']) {
+    await act(async () => fireEvent(camera, 'scan', barcode));
+  }
+  await pressButton('Cart (3)');
+  await pressButton('Review and sign');
+  await fillField('Search, or type a new name', 'Casa Oliva');
+  await pressButton(/^Create/);
+  await drawSignature();
+  await fillField('Signer name', 'Ana Oliva');
+  await pressButton('Accept');
+  await submitQuotation();
+
+  expect(
+    await screen.findByRole('button', {name: /^Casa Oliva.*\$256.00.*Queued/}),
+  ).toBeOnTheScreen();
+  expect(pressSpy.mock.calls.length).toBeLessThanOrEqual(10);
+  pressSpy.mockRestore();
+});
