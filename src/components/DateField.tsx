@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard} from 'react-native';
 
 import {formatCalendarDate, isCalendarDate} from '../domain/calendarDate';
 import {useFormatters} from '../hooks/useFormatters';
@@ -70,10 +69,7 @@ export function DateField({value, onChange, ...props}: Props) {
         text={isCalendarDate(value) ? formatDate(value) : value}
         placeholder={t('common.chooseDate')}
         icon="calendar-outline"
-        onPress={() => {
-          Keyboard.dismiss();
-          setIsOpen(true);
-        }}
+        onPress={() => setIsOpen(true)}
         {...props}
       />
       {isOpen && (

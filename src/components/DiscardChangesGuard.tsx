@@ -1,12 +1,10 @@
 import {useNavigation, usePreventRemove, type NavigationAction} from '@react-navigation/native';
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 
-import {ConfirmDialog} from './ConfirmDialog';
+import {DiscardChangesDialog} from './DiscardChangesDialog';
 
 /** Asks before the screen is left by the back button or gesture while `hasChanges` is true. */
 export function DiscardChangesGuard({hasChanges}: {hasChanges: boolean}) {
-  const {t} = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
@@ -16,17 +14,12 @@ export function DiscardChangesGuard({hasChanges}: {hasChanges: boolean}) {
     return null;
   }
   return (
-    <ConfirmDialog
-      destructive
-      title={t('common.discard.title')}
-      message={t('common.discard.message')}
-      confirmLabel={t('common.discard.confirm')}
-      cancelLabel={t('common.discard.cancel')}
-      onConfirm={() => {
+    <DiscardChangesDialog
+      onDiscard={() => {
         setBlockedAction(null);
         navigation.dispatch(blockedAction);
       }}
-      onCancel={() => setBlockedAction(null)}
+      onKeepEditing={() => setBlockedAction(null)}
     />
   );
 }

@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {Pressable, View} from 'react-native';
+import {Keyboard, Pressable, View} from 'react-native';
 
 import {Field, type FieldProps} from './Field';
 import {Icon, type IconName} from './Icon';
@@ -9,14 +9,23 @@ import {Text} from './Text';
 type Props = FieldProps & {
   /** The displayed value; empty when nothing is chosen. */
   text: string;
-  placeholder: string;
+  placeholder?: string;
+  accessibilityLabel?: string;
   icon: IconName;
   onPress: () => void;
   onClear?: () => void;
 };
 
 /** Looks like a text field and opens a picker. */
-export function PickerField({text, placeholder, icon, onPress, onClear, ...fieldProps}: Props) {
+export function PickerField({
+  text,
+  placeholder,
+  accessibilityLabel,
+  icon,
+  onPress,
+  onClear,
+  ...fieldProps
+}: Props) {
   const {t} = useTranslation();
   const isClearable = text !== '' && onClear !== undefined;
 
@@ -25,10 +34,13 @@ export function PickerField({text, placeholder, icon, onPress, onClear, ...field
       <View className="flex-row items-center rounded-input border border-border bg-background">
         <Pressable
           role="button"
-          aria-label={fieldProps.label}
+          aria-label={accessibilityLabel ?? fieldProps.label}
           aria-valuetext={text}
           className="min-h-[50px] flex-1 flex-row items-center gap-2 px-3.5 py-3 active:opacity-60"
-          onPress={onPress}>
+          onPress={() => {
+            Keyboard.dismiss();
+            onPress();
+          }}>
           <Text variant="large" color={text ? 'text' : 'textMuted'} className="flex-1">
             {text || placeholder}
           </Text>

@@ -14,6 +14,7 @@ export type TextFieldProps = TextInputProps &
  */
 export function TextField({
   label,
+  labelAction,
   hint,
   error,
   className,
@@ -27,7 +28,7 @@ export function TextField({
   const borderClassName = isFocused ? 'border-accent' : 'border-border';
 
   return (
-    <Field label={label} hint={hint} error={error} className={className}>
+    <Field label={label} labelAction={labelAction} hint={hint} error={error} className={className}>
       <View
         className={clsx(
           'flex-row items-center rounded-input border bg-background',

@@ -5,6 +5,7 @@ type ClientFieldValues = Pick<Client, 'custom' | 'hiddenKeys'>;
 export type ClientField = ClientFieldDef & {value: string; isHidden: boolean};
 
 const EMAIL_PATTERN = /^[^\s@?&,;]+@[^\s@?&,;]+\.[^\s@?&,;]+$/;
+const EMAIL_LABEL_PATTERN = /e-?mail|邮箱|邮件/i;
 const PHONE_LABEL_PATTERN = /phone|mobile|\btel\b|whatsapp|电话|手机/i;
 const PHONE_NUMBER_PATTERN = /\+?\d[\d\s().-]{3,}\d/;
 
@@ -57,9 +58,17 @@ export function getClientEmail(
   return fields.find(field => EMAIL_PATTERN.test(field.value))?.value ?? null;
 }
 
+export function isEmailField({key, label}: Pick<ClientField, 'key' | 'label'>): boolean {
+  return EMAIL_LABEL_PATTERN.test(`${key} ${label}`);
+}
+
+/** Goes by the key or label, since a tax number has the same digits as a phone number. */
+export function isPhoneField({key, label}: Pick<ClientField, 'key' | 'label'>): boolean {
+  return PHONE_LABEL_PATTERN.test(`${key} ${label}`);
+}
+
 export type ContactLink = {type: 'email' | 'phone'; url: string};
 
-/** A phone field is recognized by its key or label, since a tax number has the same digits. */
 export function getContactLink({
   key,
   label,
@@ -70,7 +79,7 @@ export function getContactLink({
   }
   // "(0)" marks a trunk prefix that is not dialed after a country code.
   const phoneNumber = value.normalize('NFKC').replace('(0)', '').match(PHONE_NUMBER_PATTERN)?.[0];
-  if (phoneNumber !== undefined && PHONE_LABEL_PATTERN.test(`${key} ${label}`)) {
+  if (phoneNumber !== undefined && isPhoneField({key, label})) {
     return {type: 'phone', url: `tel:${phoneNumber.replace(/[^\d+]/g, '')}`};
   }
   return null;

@@ -65,8 +65,8 @@ export function RootNavigator() {
 
   // Presentation mode drops Home from the stack. Afterwards, Back must lead there again.
   useEffect(() => {
-    const openRoutes = navigationRef.isReady() ? navigationRef.getRootState().routes : null;
-    if (routes === signedInRoutes && openRoutes !== null && openRoutes[0]?.name !== 'Home') {
+    const openRoutes = navigationRef.isReady() ? navigationRef.getRootState()?.routes : undefined;
+    if (routes === signedInRoutes && openRoutes && openRoutes[0]?.name !== 'Home') {
       const keptRoutes = openRoutes.map(({key, name, params}) => ({key, name, params}));
       navigationRef.reset({routes: [{name: 'Home'}, ...keptRoutes]});
     }

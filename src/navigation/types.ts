@@ -23,9 +23,9 @@ export type RootStackParamList = {
   QuotationPreview: {quotationId: string};
   Quotations: undefined;
   QuotationDetail: {quotationId: string};
-  Clients: undefined;
+  Clients: {selectedClientId?: string} | undefined;
   Client: {clientId: string};
-  ClientForm: {clientId?: string};
+  ClientForm: {clientId?: string; initialName?: string};
   Library: {folder?: string};
   Document: {documentId: string};
 };

@@ -30,6 +30,7 @@ export const sync = {
   unsubmittedCount_one: '{{count}} signed quotation still needs to be submitted.',
   unsubmittedCount_other: '{{count}} signed quotations still need to be submitted.',
   review: 'Review',
+  reviewItem: 'Review {{name}}',
   updatedCount: '{{count}} updated',
   upToDate: 'Up to date',
   checking: 'Checking…',

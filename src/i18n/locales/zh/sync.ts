@@ -32,6 +32,7 @@ export const sync: typeof english = {
   unsubmittedCount_one: '还有 {{count}} 份已签字的报价单尚未提交。',
   unsubmittedCount_other: '还有 {{count}} 份已签字的报价单尚未提交。',
   review: '查看',
+  reviewItem: '查看{{name}}',
   updatedCount: '更新 {{count}} 项',
   upToDate: '已是最新',
   checking: '正在检查…',

@@ -11,6 +11,7 @@ import {SectionLabel} from '../../../components/SectionLabel';
 import {useAppSelector} from '../../../features/hooks';
 import {describeFailureReason} from '../../../features/sync/describeFailureReason';
 import {selectSyncFailures} from '../../../features/sync/syncSlice';
+import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import type {SyncFailure} from '../../../sync/failures';
 
 const PAGE_SIZE = 10;
@@ -25,6 +26,47 @@ const icons: Record<SyncFailure['kind'], IconName> = {
 };
 
 type Props = {canRetry: boolean; onRetry: () => void};
+
+function FailureRow({failure, canRetry, onRetry}: Props & {failure: SyncFailure}) {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const {kind, id, name, photoNumber, reason, isRefused} = failure;
+  const title = t(`sync.failureNames.${kind}`, {name, photoNumber});
+
+  function openRecord() {
+    if (kind === 'client') {
+      navigation.navigate('Client', {clientId: id});
+    } else {
+      navigation.navigate('QuotationDetail', {quotationId: id});
+    }
+  }
+
+  return (
+    <Row
+      title={title}
+      subtitle={describeFailureReason(reason, t)}
+      leading={<IconBox icon={icons[kind]} tone="rose" />}
+      trailing={
+        isRefused ? (
+          <Chip
+            label={t('sync.review')}
+            aria-label={t('sync.reviewItem', {name: title})}
+            variant="action"
+            onPress={openRecord}
+          />
+        ) : (
+          <Chip
+            label={t('common.retry')}
+            aria-label={t('sync.retryItem', {name: title})}
+            variant="action"
+            disabled={!canRetry}
+            onPress={onRetry}
+          />
+        )
+      }
+    />
+  );
+}
 
 export function FailureSection({canRetry, onRetry}: Props) {
   const {t} = useTranslation();
@@ -42,26 +84,14 @@ export function FailureSection({canRetry, onRetry}: Props) {
         action={canRetry ? {label: t('sync.retryAll'), onPress: onRetry} : undefined}
       />
       <RowGroup>
-        {failures.slice(0, visibleCount).map(({kind, id, name, photoNumber, reason}) => {
-          const title = t(`sync.failureNames.${kind}`, {name, photoNumber});
-          return (
-            <Row
-              key={`${kind}:${id}`}
-              title={title}
-              subtitle={describeFailureReason(reason, t)}
-              leading={<IconBox icon={icons[kind]} tone="rose" />}
-              trailing={
-                <Chip
-                  label={t('common.retry')}
-                  aria-label={t('sync.retryItem', {name: title})}
-                  variant="action"
-                  disabled={!canRetry}
-                  onPress={onRetry}
-                />
-              }
-            />
-          );
-        })}
+        {failures.slice(0, visibleCount).map(failure => (
+          <FailureRow
+            key={`${failure.kind}:${failure.id}`}
+            failure={failure}
+            canRetry={canRetry}
+            onRetry={onRetry}
+          />
+        ))}
         {nextPageSize > 0 && (
           <Button
             label={t('sync.moreFailures', {count: nextPageSize})}

@@ -1,0 +1,56 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+
+import type {ClientNote} from '../../../api/types';
+import {Text} from '../../../components/Text';
+import type {LocalClient} from '../../../database/clients';
+import {listClientFields} from '../../../domain/clientFields';
+import {useCompany} from '../../../features/company/useCompany';
+import {FieldRow, type DisplayedField} from './FieldRow';
+
+const STANDARD_FIELDS = [
+  {key: 'name', labelKey: 'clients.form.name'},
+  {key: 'contact', labelKey: 'clients.form.contact'},
+  {key: 'important', labelKey: 'clients.important'},
+  {key: 'active', labelKey: 'clients.active'},
+] as const;
+
+type Props = {client: LocalClient; values: NonNullable<ClientNote['fieldValues']>};
+
+/** Shows the values of a conflict copy that differ from the client's current ones. */
+export function ConflictingValues({client, values}: Props) {
+  const {t} = useTranslation();
+  const {clientFieldDefs} = useCompany();
+
+  function formatValue(value: string | boolean): string {
+    return typeof value === 'string' ? value : t(value ? 'clients.notes.yes' : 'clients.notes.no');
+  }
+
+  const standardFields = STANDARD_FIELDS.filter(({key}) => values[key] !== client[key]).map(
+    ({key, labelKey}): DisplayedField => ({
+      key,
+      label: t(labelKey),
+      type: 'text',
+      value: formatValue(values[key]),
+      isHidden: false,
+    }),
+  );
+  const customFields = listClientFields({...client, custom: values.custom}, clientFieldDefs).filter(
+    ({key, value}) => value !== (client.custom[key] ?? ''),
+  );
+  const fields = [...standardFields, ...customFields];
+
+  if (fields.length === 0) {
+    return <Text>{t('clients.notes.conflictResolved')}</Text>;
+  }
+  return (
+    <>
+      <Text>{t('clients.notes.conflictMessage')}</Text>
+      <View className="my-1 rounded-input bg-background">
+        {fields.map((field, index) => (
+          <FieldRow key={index} clientId={client.id} field={field} />
+        ))}
+      </View>
+    </>
+  );
+}
