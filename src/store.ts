@@ -78,14 +78,14 @@ function createRootReducer(storage: KeyValueStorage) {
 export function createAppStore(services: Services): AppStore {
   const extraArgument: ThunkExtra = {services, account: null};
   // The development checks would walk every cached row on every action.
-  const ignoredPaths = [localApi.reducerPath];
+  const checkOptions = {ignoredPaths: [localApi.reducerPath], warnAfter: 1_000};
   const store = configureStore({
     reducer: createRootReducer(services.keyValueStorage),
     middleware: getDefaultMiddleware =>
       getDefaultMiddleware({
         thunk: {extraArgument},
-        immutableCheck: {ignoredPaths},
-        serializableCheck: {ignoredPaths, ignoredActions: [FLUSH, PAUSE, PERSIST, REHYDRATE]},
+        immutableCheck: checkOptions,
+        serializableCheck: {...checkOptions, ignoredActions: [FLUSH, PAUSE, PERSIST, REHYDRATE]},
       }).concat(localApi.middleware, createRepricingMiddleware()),
   });
 

@@ -20,8 +20,20 @@ afterEach(async () => {
 export class TestDevice {
   services: TestServices;
 
+  private shouldSuspend: ((sql: string) => boolean) | null = null;
+
   constructor(fetch: Fetch) {
     this.services = createTestServices({fetch});
+    const {sqlite} = this.services;
+    const openDatabase = sqlite.openDatabase.bind(sqlite);
+    sqlite.openDatabase = async fileName => {
+      const {execute, close} = await openDatabase(fileName);
+      return {
+        close,
+        execute: (sql, parameters) =>
+          this.shouldSuspend?.(sql) ? new Promise(() => {}) : execute(sql, parameters),
+      };
+    };
   }
 
   get store() {
@@ -49,12 +61,26 @@ export class TestDevice {
     await this.store.ready;
   }
 
+  /** Resolves when the app has stopped before a matching statement, to be terminated there. */
+  suspendAtStatement(isMatch: (sql: string) => boolean) {
+    return new Promise<void>(resolve => {
+      this.shouldSuspend = sql => {
+        const isSuspended = isMatch(sql);
+        if (isSuspended) {
+          resolve();
+        }
+        return isSuspended;
+      };
+    });
+  }
+
   /** Ends the app at once, as the system would. Its database, files and settings remain. */
   async terminate() {
     runningDevices.delete(this);
     await this.store.persistor.flush();
     this.store.persistor.pause();
     this.services.simulateTermination();
+    this.shouldSuspend = null;
     // Not awaited: the terminated database never answers.
     this.thunkExtra.account?.syncEngine.stop();
     this.thunkExtra.account?.api.close();

@@ -43,7 +43,8 @@ export function withAccount<Result, Argument = void>(
     }
     try {
       const context = {...account, services, user, company, dispatch: api.dispatch, getState};
-      return {data: await run(context, argument)};
+      // RTK Query does not accept `data: undefined`, which a void mutation would give.
+      return {data: ((await run(context, argument)) ?? null) as Result};
     } catch (error) {
       if (error instanceof QuotationError) {
         return {error: {code: error.code, message: error.message}};

@@ -1,5 +1,6 @@
 import {sql} from 'kysely';
 
+import {selectValues} from '../database/selectValues';
 import type {FileService} from '../services/FileService';
 import {listUnreferencedMediaFiles} from './requiredFiles';
 import type {AccountResources} from './SyncContext';
@@ -57,10 +58,7 @@ async function reconcileMediaFiles(account: AccountResources): Promise<void> {
   }
   // The rows go first: after an interruption, a row without its file would never be repaired.
   const paths = (await listUnreferencedMediaFiles(db)).map(mediaFile => mediaFile.path);
-  await db
-    .deleteFrom('mediaFiles')
-    .where('path', 'in', sql<string>`(SELECT value FROM json_each(${JSON.stringify(paths)}))`)
-    .execute();
+  await db.deleteFrom('mediaFiles').where('path', 'in', selectValues(paths)).execute();
   for (const path of paths) {
     await services.files.remove(path);
   }

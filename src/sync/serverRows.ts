@@ -2,6 +2,7 @@ import {sql, type RawBuilder} from 'kysely';
 
 import type {SyncResponse, SyncTableName} from '../api/types';
 import type {Database} from '../database/schema';
+import {selectValues} from '../database/selectValues';
 import {SYNC_TABLES} from './tables';
 
 /** An array inside a JSON text. SQLite reads it, so JavaScript never parses a page of rows. */
@@ -46,7 +47,6 @@ export async function removeServerRows(
 ): Promise<void> {
   await sql`
     DELETE FROM ${sql.table(tableName)}
-    WHERE id IN (SELECT value FROM json_each(${JSON.stringify(ids)}))
-      AND ${getWritableCondition(tableName)}
+    WHERE id IN ${selectValues(ids)} AND ${getWritableCondition(tableName)}
   `.execute(db);
 }

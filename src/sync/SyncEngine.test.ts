@@ -1,0 +1,106 @@
+import {AppState} from 'react-native';
+
+import {queueQuotation} from '../../test/deviceRecords';
+import {TestServer} from '../../test/server/TestServer';
+import {createSyncedDevice, type TestDevice} from '../../test/TestDevice';
+import {registerBackgroundSync} from '../features/sync/backgroundSync';
+
+let server: TestServer;
+let device: TestDevice;
+
+beforeEach(async () => {
+  server = new TestServer();
+  device = await createSyncedDevice(server);
+  server.requests = [];
+  jest.useFakeTimers({doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate']});
+});
+
+afterEach(() => {
+  jest.useRealTimers();
+});
+
+test('runs once more for all the requests that arrive during a sync', async () => {
+  const page = server.faults.holdNextResponse('GET /sync');
+  device.sync();
+  await page.handled;
+
+  const laterSyncs = [device.sync(), device.sync(), device.sync()];
+  page.release();
+  await Promise.all(laterSyncs);
+
+  expect(server.listRequests('GET /sync')).toHaveLength(2);
+});
+
+test('stops after one timeout of 30 s, however many items wait', async () => {
+  const {id: clientId} = server.addClient();
+  await queueQuotation(device, {clientId});
+  await queueQuotation(device, {clientId});
+  server.faults.failAll('neverRespond');
+
+  const sync = device.sync();
+  await jest.advanceTimersByTimeAsync(30_000);
+  await sync;
+
+  expect(server.requests).toHaveLength(1);
+  expect(device.syncStatus).toMatchObject({phase: 'idle', error: 'timeout'});
+});
+
+test('retries a failed push by itself', async () => {
+  await queueQuotation(device);
+  server.faults.failNext('internalError', 'POST /quotations');
+  await device.sync();
+
+  await jest.advanceTimersByTimeAsync(5_000);
+  await device.waitForSync();
+
+  expect(server.listRows('quotations')).toHaveLength(1);
+});
+
+test('schedules no retry for a refused quotation', async () => {
+  await queueQuotation(device);
+  server.faults.failNext('validationError', 'POST /quotations');
+  await device.sync();
+  server.requests = [];
+
+  await jest.advanceTimersByTimeAsync(3_600_000);
+
+  expect(server.requests).toEqual([]);
+});
+
+test('sends no request while offline', async () => {
+  await device.goOffline();
+  await queueQuotation(device);
+
+  await device.sync();
+
+  expect(server.requests).toEqual([]);
+  expect(device.syncStatus).toMatchObject({isOnline: false, error: null});
+});
+
+test('syncs on reconnect', async () => {
+  await device.goOffline();
+  await queueQuotation(device);
+
+  await device.goOnline();
+
+  expect(server.listRows('quotations')).toHaveLength(1);
+});
+
+test('syncs on return to the foreground', async () => {
+  await queueQuotation(device);
+  const [, changeAppState] = jest.mocked(AppState.addEventListener).mock.lastCall!;
+
+  changeAppState('active');
+  await device.waitForSync();
+
+  expect(server.listRows('quotations')).toHaveLength(1);
+});
+
+test('syncs in the background task', async () => {
+  await queueQuotation(device);
+  registerBackgroundSync(device.services);
+
+  await device.services.backgroundFetch.runTask();
+
+  expect(server.listRows('quotations')).toHaveLength(1);
+});

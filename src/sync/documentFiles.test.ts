@@ -1,0 +1,70 @@
+import {TestServer} from '../../test/server/TestServer';
+import {createSyncedDevice, type TestDevice} from '../../test/TestDevice';
+import type {Document} from '../api/types';
+import {downloadDocument} from './documentFiles';
+import {getFailureReason} from './failures';
+
+let server: TestServer;
+let device: TestDevice;
+let attachment: Document;
+
+beforeEach(async () => {
+  server = new TestServer();
+  attachment = server.addDocument({title: 'Care guide'});
+  server.addDocument({title: 'Not attached'});
+  server.updateRow('products', server.seed.mug.id, {attachmentIds: [attachment.id]});
+  device = await createSyncedDevice(server);
+});
+
+function listDocumentPaths() {
+  return device.services.files.listPaths(`${device.account.directory}/documents`);
+}
+
+function getLocalCopy() {
+  return device.db
+    .selectFrom('documents')
+    .select(['localPath', 'localVersion'])
+    .where('id', '=', attachment.id)
+    .executeTakeFirstOrThrow();
+}
+
+test('downloads product attachments at sync, and no other document', async () => {
+  expect(listDocumentPaths()).toEqual([(await getLocalCopy()).localPath]);
+});
+
+test('replaces the local copy with a new version', async () => {
+  server.uploadDocumentVersion(attachment.id);
+
+  await device.sync();
+
+  const {localPath, localVersion} = await getLocalCopy();
+  expect(localVersion).toBe(2);
+  expect(listDocumentPaths()).toEqual([localPath]);
+});
+
+test('keeps the old copy when the new version arrives incomplete', async () => {
+  const oldCopy = await getLocalCopy();
+  server.uploadDocumentVersion(attachment.id);
+  server.faults.failAll('truncateResponse', 'GET /media');
+
+  await device.sync();
+
+  expect(await getLocalCopy()).toEqual(oldCopy);
+  expect(listDocumentPaths()).toEqual([oldCopy.localPath]);
+});
+
+test('deletes the file of a removed document', async () => {
+  server.removeRow('documents', attachment.id);
+
+  await device.sync();
+
+  expect(listDocumentPaths()).toEqual([]);
+});
+
+test('refuses a download that would not fit', async () => {
+  device.services.files.freeByteCount = 1_000;
+
+  const download = downloadDocument({...device.account, services: device.services}, attachment);
+
+  expect(await download.catch(getFailureReason)).toBe('storage_full');
+});
