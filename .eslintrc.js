@@ -24,7 +24,7 @@ module.exports = {
   root: true,
   extends: '@react-native',
   plugins: ['import'],
-  ignorePatterns: ['/out/', '/coverage/', '/server/', '/vendor/', '/ios/', '/android/'],
+  ignorePatterns: ['/out/', '/coverage/', '/vendor/', '/ios/', '/android/'],
   reportUnusedDisableDirectives: true,
   settings: {'import/resolver': {node: {extensions: ['.js', '.ts', '.tsx']}}},
   rules: {curly: 'error'},
@@ -40,6 +40,7 @@ module.exports = {
       env: {node: true, es2022: true},
       parserOptions: {ecmaVersion: 'latest', sourceType: 'module'},
     },
+    {files: ['server/**/static/**'], env: {browser: true}},
     {files: ['test/**'], env: {jest: true, node: true}},
     {
       files: ['src/**'],
