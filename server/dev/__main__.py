@@ -13,7 +13,7 @@ from werkzeug import run_simple
 
 from dev.app import (
     DEFAULT_PORT,
-    REPOSITORY_DIRECTORY,
+    OPENAPI_PATH,
     create_development_app,
     get_database_url,
     get_default_media_directory,
@@ -84,10 +84,14 @@ def delete_data() -> None:
 
 
 @cli.command("openapi")
-def write_openapi() -> None:
+@click.option("--check", is_flag=True, help="Write nothing, and fail when the file is stale.")
+def write_openapi(check: bool) -> None:
     """Write server/openapi.json from the routes."""
-    spec_json = json.dumps(create_development_app().spec, indent=2, ensure_ascii=False)
-    (REPOSITORY_DIRECTORY / "server" / "openapi.json").write_text(f"{spec_json}\n", "utf-8")
+    spec_json = json.dumps(create_development_app().spec, indent=2, ensure_ascii=False) + "\n"
+    if not check:
+        OPENAPI_PATH.write_text(spec_json, "utf-8")
+    elif OPENAPI_PATH.read_text("utf-8") != spec_json:
+        raise click.ClickException("server/openapi.json is stale: run `npm run generate:api`.")
 
 
 if __name__ == "__main__":

@@ -12,6 +12,7 @@ from samplecase.app import create_app
 from samplecase.config import load_config
 
 REPOSITORY_DIRECTORY = Path(__file__).resolve().parents[2]
+OPENAPI_PATH = REPOSITORY_DIRECTORY / "server" / "openapi.json"
 DEFAULT_PORT = 8000
 
 

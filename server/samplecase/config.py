@@ -23,6 +23,7 @@ def load_config(environment: Mapping[str, str]) -> dict[str, Any]:
     if missing_names:
         raise ConfigurationError(f"{' and '.join(missing_names)} must be set in the environment")
 
+    database_url = make_url(environment["DATABASE_URL"]).set(drivername="postgresql+psycopg")
     public_url = environment.get("PUBLIC_URL", "").rstrip("/")
     redis_url = environment.get("REDIS_URL") or None
     mail_security = environment.get("MAIL_SECURITY", "none")
@@ -37,12 +38,12 @@ def load_config(environment: Mapping[str, str]) -> dict[str, Any]:
         "PUBLIC_URL": public_url or "http://localhost:8000",
         "MEDIA_DIRECTORY": Path(environment.get("MEDIA_DIRECTORY", "media")).resolve(),
         "REDIS_URL": redis_url,
+        # Installations that share a Redis server must not take each other's jobs.
+        "REDIS_NAMESPACE": database_url.database,
         "PROXY_COUNT": int(environment.get("PROXY_COUNT", "0")),
         # A view that accepts a file raises request.max_content_length for its own request.
         "MAX_CONTENT_LENGTH": MAX_JSON_BYTES,
-        "SQLALCHEMY_DATABASE_URI": make_url(environment["DATABASE_URL"]).set(
-            drivername="postgresql+psycopg"
-        ),
+        "SQLALCHEMY_DATABASE_URI": database_url,
         "SQLALCHEMY_ENGINE_OPTIONS": {
             "pool_pre_ping": True,
             # Keeps clients' data out of logged exceptions.
@@ -60,6 +61,7 @@ def load_config(environment: Mapping[str, str]) -> dict[str, Any]:
         "COMPRESS_ALGORITHM": "gzip",
         "COMPRESS_LEVEL": 4,
         "RATELIMIT_STORAGE_URI": redis_url or "memory://",
+        "RATELIMIT_KEY_PREFIX": database_url.database,
         "RATELIMIT_STORAGE_OPTIONS": REDIS_TIMEOUTS,
         "RATELIMIT_IN_MEMORY_FALLBACK_ENABLED": True,
         "MAIL_SERVER": environment.get("MAIL_SERVER", "localhost"),

@@ -5,7 +5,7 @@ from typing import Any
 from apiflask import APIFlask, HTTPError
 from flask import request
 
-from samplecase.errors import ErrorCode, LimitExceededError, ServiceError
+from samplecase.errors import ErrorCode, InvalidValueError, LimitExceededError, ServiceError
 from samplecase.schemas import ApiError
 
 ErrorResponse = tuple[dict[str, Any], int]
@@ -14,7 +14,6 @@ CODES_BY_STATUS = {
     401: ErrorCode.UNAUTHORIZED,
     403: ErrorCode.FORBIDDEN,
     404: ErrorCode.NOT_FOUND,
-    422: ErrorCode.VALIDATION_FAILED,
     429: ErrorCode.RATE_LIMITED,
     500: ErrorCode.INTERNAL_ERROR,
 }
@@ -24,17 +23,26 @@ def render_service_error(error: ServiceError) -> ErrorResponse:
     return ApiError.from_service_error(error).model_dump(mode="json"), error.status_code
 
 
-def render_http_error(error: HTTPError) -> tuple[dict[str, Any], int, Any]:
+def convert_http_error(error: HTTPError) -> ApiError:
     if error.status_code == 413 and request.max_content_length:
-        limit_error = LimitExceededError("request_bytes", limit=request.max_content_length)
-        body = ApiError.from_service_error(limit_error)
-    else:
-        body = ApiError(
-            code=CODES_BY_STATUS.get(error.status_code, ErrorCode.BAD_REQUEST),
-            message=error.message or "",
-            details=error.detail,
+        return ApiError.from_service_error(
+            LimitExceededError("request_bytes", limit=request.max_content_length)
         )
-    return body.model_dump(mode="json"), error.status_code, error.headers
+
+    if error.status_code == 422 and error.detail:
+        # APIFlask's detail is {location: {field: [message]}}.
+        [messages_by_field] = error.detail.values()
+        field, messages = next(iter(messages_by_field.items()))
+        return ApiError.from_service_error(
+            InvalidValueError(f"{field}: {messages[0]}", field=field)
+        )
+
+    code = CODES_BY_STATUS.get(error.status_code, ErrorCode.BAD_REQUEST)
+    return ApiError(code=code, message=error.message or "", details={})
+
+
+def render_http_error(error: HTTPError) -> tuple[dict[str, Any], int, Any]:
+    return convert_http_error(error).model_dump(mode="json"), error.status_code, error.headers
 
 
 def init_error_handlers(app: APIFlask) -> None:

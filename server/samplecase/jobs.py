@@ -26,6 +26,7 @@ def init_jobs(app: Flask) -> None:
     celery.conf.update(
         broker_url=app.config["REDIS_URL"] or "memory://",
         broker_connection_max_retries=None,
+        task_default_queue=app.config["REDIS_NAMESPACE"],
         task_always_eager=app.config["REDIS_URL"] is None,
         task_eager_propagates=True,
         task_ignore_result=True,

@@ -5,7 +5,9 @@ import re
 import time
 from uuid import uuid4
 
+import psycopg
 from flask import Flask, Response, g, has_request_context, request
+from sqlalchemy import Engine, ExceptionContext, event
 
 REQUEST_ID_HEADER = "X-Request-Id"
 REQUEST_ID_PATTERN = re.compile(r"[A-Za-z0-9-]{8,64}")
@@ -23,6 +25,15 @@ log_handler.addFilter(add_request_id)
 log_handler.setFormatter(
     logging.Formatter("%(asctime)s %(levelname)s %(name)s request_id=%(request_id)s %(message)s")
 )
+
+
+@event.listens_for(Engine, "handle_error")
+def remove_error_detail(context: ExceptionContext) -> None:
+    """Keeps only a PostgreSQL error's first line: its DETAIL line quotes the failing row."""
+    if isinstance(context.original_exception, psycopg.Error):
+        for error in (context.original_exception, context.sqlalchemy_exception):
+            if error and error.args:
+                error.args = (str(error.args[0]).partition("\n")[0],)
 
 
 def start_request() -> None:

@@ -16,6 +16,10 @@ def log_in(api, email, password=PASSWORD, *, region="domestic", address="127.0.0
     return api.post("/auth/login", json=body, environ_overrides={"REMOTE_ADDR": address})
 
 
+def request_password_reset(api, email):
+    return api.post("/auth/password-reset", json={"email": email})
+
+
 def pull_tables(api, previous_tables=None):
     """Returns the page that follows previous_tables, or the first page."""
     cursors = {name: page["cursor"] for name, page in (previous_tables or {}).items()}

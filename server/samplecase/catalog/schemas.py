@@ -61,7 +61,7 @@ class ProductSchema(Schema):
     sort_name: str
     """The name, normalized like searchText, with Chinese characters as pinyin."""
     list_prices: dict[str, UnitAmount]
-    """The lowest SKU price by currency."""
+    """The lowest SKU price at minBatch, by currency."""
     created_at: Timestamp
     updated_at: Timestamp
 

@@ -48,56 +48,64 @@ def build_conflict_copy(mutation: ClientMutation, author: User) -> ClientNote:
     )
 
 
-def merge_mutation(client: Client, mutation: ClientMutation, sender: User) -> ClientPushStatus:
-    if mutation.notes_only:
-        return ClientPushStatus.APPLIED
+def is_based_on_current_row(mutation: ClientMutation, client: Client) -> bool:
+    return mutation.base_updated_at is not None and client.updated_at <= mutation.base_updated_at
 
-    is_based_on_current_row = (
-        mutation.base_updated_at is not None and client.updated_at <= mutation.base_updated_at
-    )
-    if is_based_on_current_row and client.owner_id == sender.id:
+
+def apply_mutation(client: Client, mutation: ClientMutation) -> datetime:
+    """Returns the row's resulting updated_at."""
+    if not mutation.notes_only:
         set_client_fields(client, mutation, mutation.hidden_keys)
-        return ClientPushStatus.APPLIED
+    append_notes(client, mutation.notes)
+    db.session.flush()
+    return client.updated_at
 
+
+def merge_outdated_mutation(client: Client, mutation: ClientMutation, sender: User) -> bool:
+    """Adds the notes and hidden keys but keeps the server's values. Returns whether they differ."""
+    append_notes(client, mutation.notes)
+    if mutation.notes_only:
+        return False
     server_values = get_field_values(client)
     set_client_fields(client, server_values, [*client.hidden_keys, *mutation.hidden_keys])
-    if get_field_values(mutation) != server_values:
+    has_conflict = get_field_values(mutation) != server_values
+    if has_conflict:
         append_notes(client, [build_conflict_copy(mutation, sender)])
-        return ClientPushStatus.CONFLICT
-    # Equal values need no conflict copy, but a later edit must not reveal a key that it never saw.
-    has_equal_hidden_keys = set(client.hidden_keys) == set(mutation.hidden_keys)
-    return ClientPushStatus.APPLIED if has_equal_hidden_keys else ClientPushStatus.CONFLICT
+    return has_conflict
 
 
-def process_mutation(mutation: ClientMutation, sender: User) -> ProcessedMutation:
-    """Raises a ServiceError only before it has changed anything."""
-    if db.session.get(Client, mutation.id) is None:
+def process_mutation(mutation: ClientMutation, sender: User) -> datetime | None:
+    """Returns the base for the device's next edit, or None after a conflict.
+
+    Raises a ServiceError only before it has changed anything.
+    """
+    is_new = db.session.get(Client, mutation.id) is None
+    if is_new:
         client = create_client(
             sender, mutation, hidden_keys=mutation.hidden_keys, client_id=mutation.id
         )
-        status = ClientPushStatus.APPLIED
     else:
         client = get_ever_owned_client(mutation.id, sender)
-        if earlier_outcome := db.session.get(ProcessedMutation, (client.id, mutation.mutation_id)):
-            return earlier_outcome
-        status = merge_mutation(client, mutation, sender)
+    if earlier_outcome := db.session.get(ProcessedMutation, (client.id, mutation.mutation_id)):
+        return earlier_outcome.applied_updated_at
 
-    append_notes(client, mutation.notes)
-    db.session.flush()
-    outcome = ProcessedMutation(
-        client_id=client.id,
-        mutation_id=mutation.mutation_id,
-        applied_updated_at=client.updated_at if status == ClientPushStatus.APPLIED else None,
-    )
+    outcome = ProcessedMutation(client_id=client.id, mutation_id=mutation.mutation_id)
+    if is_new or (client.owner_id == sender.id and is_based_on_current_row(mutation, client)):
+        outcome.applied_updated_at = apply_mutation(client, mutation)
+    else:
+        has_conflict = merge_outdated_mutation(client, mutation, sender)
+        # The base does not advance, because the device has not seen the server's newer values.
+        outcome.applied_updated_at = None if has_conflict else mutation.base_updated_at
     db.session.add(outcome)
-    return outcome
+    db.session.flush()
+    return outcome.applied_updated_at
 
 
 def push_client(mutation: ClientMutation, sender: User) -> ClientPushResult:
     applied_updated_at = None
     api_error = None
     try:
-        applied_updated_at = process_mutation(mutation, sender).applied_updated_at
+        applied_updated_at = process_mutation(mutation, sender)
         status = ClientPushStatus.APPLIED if applied_updated_at else ClientPushStatus.CONFLICT
     except ServiceError as error:
         status = ClientPushStatus.REJECTED

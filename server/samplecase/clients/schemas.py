@@ -74,7 +74,7 @@ class ClientPushResult(Schema):
     client: ClientSchema | None
     """The current row. Null when the sender does not own it: a removal, unless rejected."""
     applied_updated_at: Timestamp | None
-    """When applied, the updatedAt that this mutation produced: a later edit's baseUpdatedAt."""
+    """When applied, the baseUpdatedAt for an edit that was made on top of this mutation."""
     error: ApiError | None
     """Set when status is rejected."""
 

@@ -5,6 +5,7 @@ from datetime import UTC, datetime, timedelta
 from smtplib import SMTPDataError, SMTPRecipientsRefused
 
 from celery import shared_task
+from celery.signals import worker_ready
 from flask_mail import Mail, Message
 from sqlalchemy import func, select
 
@@ -66,3 +67,8 @@ def send_due_emails() -> None:
     while email := db.session.scalar(query):
         deliver_email(email)
         db.session.commit()
+
+
+@worker_ready.connect
+def send_emails_at_startup(**_arguments: object) -> None:
+    send_due_emails.delay()

@@ -1,0 +1,69 @@
+import shlex
+
+import pytest
+from click.testing import CliRunner
+from flask.cli import ScriptInfo
+
+from samplecase.cli import cli
+from tests import factories
+from tests.api_requests import log_in
+
+CREATE_COMPANY = "create-company --name Acme --base-currency EUR --admin-email ada@example.com"
+CREATE_USER = "create-user --company-name Acme --email lin@example.com --name Lin --owner-code lw"
+
+
+@pytest.fixture
+def run_command(app):
+    """Runs a command line and answers its password prompts."""
+    return lambda command_line: CliRunner().invoke(
+        cli,
+        shlex.split(command_line),
+        input=f"{factories.PASSWORD}\n" * 2,
+        obj=ScriptInfo(create_app=lambda: app),
+    )
+
+
+def test_create_company_adds_an_administrator(run_command, anonymous_api):
+    run_command(CREATE_COMPANY)
+
+    body = log_in(anonymous_api, "ada@example.com").json
+
+    assert (body["user"]["role"], body["company"]["currencies"]) == ("admin", ["EUR"])
+
+
+def test_new_company_has_phone_email_and_address_fields(company):
+    assert [field.label for field in company.client_field_defs] == ["Phone", "Email", "Address"]
+
+
+def test_create_company_refuses_a_name_in_use(run_command):
+    factories.create_company(name="Acme")
+
+    result = run_command(CREATE_COMPANY)
+
+    assert (result.exit_code, result.stderr) == (1, "Error: name='Acme' is already in use\n")
+
+
+def test_create_user_adds_a_salesperson(run_command, anonymous_api):
+    factories.create_company(name="Acme")
+
+    run_command(CREATE_USER)
+
+    user = log_in(anonymous_api, "lin@example.com").json["user"]
+    assert (user["role"], user["ownerCode"]) == ("salesperson", "LW")
+
+
+def test_create_user_refuses_an_unknown_company(run_command):
+    assert "name='Acme' not found" in run_command(CREATE_USER).stderr
+
+
+def test_create_user_refuses_an_owner_code_in_use(run_command):
+    factories.create_salesperson(factories.create_company(name="Acme"), owner_code="LW")
+
+    assert "owner_code='LW' is already in use" in run_command(CREATE_USER).stderr
+
+
+def test_create_user_refuses_the_email_of_any_other_user(run_command, company):
+    factories.create_company(name="Acme")
+    factories.create_salesperson(company, email="Lin@example.com")
+
+    assert "email='lin@example.com' is already in use" in run_command(CREATE_USER).stderr

@@ -1,0 +1,47 @@
+"""Runs the server's real processes on loopback ports that the test has reserved."""
+
+import os
+import signal
+import socket
+import subprocess
+import sys
+import time
+from contextlib import contextmanager
+
+
+@contextmanager
+def reserve_port():
+    """Yields a bound socket. Its port refuses connections until something listens on it."""
+    with socket.socket() as reserved_socket:
+        reserved_socket.bind(("127.0.0.1", 0))
+        yield reserved_socket
+
+
+def get_port(bound_socket):
+    return bound_socket.getsockname()[1]
+
+
+@contextmanager
+def run_module(arguments, environment, **options):
+    """Runs `python -m arguments` with only the settings in environment, and stops it on exit."""
+    system_variables = {
+        name: value for name, value in os.environ.items() if name.startswith(("PG", "HOME", "PATH"))
+    }
+    process = subprocess.Popen(
+        [sys.executable, "-m", *arguments],
+        env=system_variables | environment,
+        start_new_session=True,
+        **options,
+    )
+    try:
+        yield
+    finally:
+        os.killpg(process.pid, signal.SIGKILL)
+        process.wait()
+
+
+def wait_until(predicate, timeout_seconds=60):
+    deadline = time.monotonic() + timeout_seconds
+    while not predicate():
+        assert time.monotonic() < deadline, f"predicate was false for {timeout_seconds} seconds"
+        time.sleep(0.05)

@@ -1,0 +1,33 @@
+import pytest
+
+from samplecase.cli import load_app
+from samplecase.config import ConfigurationError, load_config
+
+REQUIRED_SETTINGS = {"DATABASE_URL": "postgresql://db.example/samplecase", "SECRET_KEY": "k" * 32}
+
+
+@pytest.mark.parametrize("missing_name", REQUIRED_SETTINGS)
+def test_server_refuses_to_start_without_a_required_setting(monkeypatch, missing_name):
+    for name, value in REQUIRED_SETTINGS.items():
+        monkeypatch.setenv(name, value)
+    monkeypatch.delenv(missing_name)
+
+    with pytest.raises(SystemExit, match=f"Error: {missing_name} must be set"):
+        load_app()
+
+
+@pytest.mark.parametrize(
+    ("settings", "expected"),
+    [
+        ({}, True),
+        ({"PUBLIC_URL": "https://sales.example"}, True),
+        ({"PUBLIC_URL": "http://localhost:8000"}, False),
+    ],
+)
+def test_cookies_are_secure_unless_the_public_url_is_plain_http(settings, expected):
+    assert load_config(REQUIRED_SETTINGS | settings)["SESSION_COOKIE_SECURE"] is expected
+
+
+def test_unknown_mail_security_is_refused():
+    with pytest.raises(ConfigurationError, match="MAIL_SECURITY"):
+        load_config(REQUIRED_SETTINGS | {"MAIL_SECURITY": "yes"})

@@ -1,0 +1,38 @@
+from alembic.autogenerate import compare_metadata
+from alembic.migration import MigrationContext
+from flask import Flask
+from flask_migrate import Migrate, downgrade, upgrade
+from sqlalchemy import inspect, text
+
+from samplecase.app import MIGRATIONS_DIRECTORY
+from samplecase.config import load_config
+from samplecase.database import Base, db
+from samplecase.sync.tables import list_sync_tables
+
+
+def test_migrations_produce_the_schema_of_the_models():
+    context = MigrationContext.configure(db.session.connection())
+
+    assert compare_metadata(context, Base.metadata) == []
+
+
+def test_every_synced_table_has_the_clock_trigger(salesperson):
+    query = text("SELECT tgrelid::regclass::text FROM pg_trigger WHERE tgname = 'set_updated_at'")
+
+    table_names = set(db.session.scalars(query))
+
+    assert table_names == {table.model.__tablename__ for table in list_sync_tables(salesperson)}
+
+
+def test_migrations_are_reversible(environment, empty_database_url):
+    app = Flask(__name__)
+    app.config.update(load_config(environment | {"DATABASE_URL": empty_database_url}))
+    db.init_app(app)
+    Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
+
+    with app.app_context():
+        upgrade()
+        downgrade(revision="base")
+
+        assert inspect(db.engine).get_table_names() == ["alembic_version"]
+        db.engine.dispose()

@@ -1,0 +1,119 @@
+"""Runs gunicorn and the Celery worker while Redis and the mail server are down, then back."""
+
+import json
+import os
+from contextlib import contextmanager
+from urllib.request import ProxyHandler, Request, build_opener
+
+import pytest
+from aiosmtpd.controller import Controller
+from aiosmtpd.handlers import Message
+
+from tests import factories
+from tests.factories import PDF_BYTES
+from tests.processes import get_port, reserve_port, run_module, wait_until
+
+
+class Inbox(Message):
+    def __init__(self):
+        super().__init__()
+        self.messages = []
+
+    def handle_message(self, message):
+        self.messages.append(message)
+
+
+class HttpClient:
+    def __init__(self, port):
+        self.base_url = f"http://127.0.0.1:{port}"
+        self.headers = {"Content-Type": "application/json"}
+
+    def send_request(self, method, path, body=None):
+        request = Request(self.base_url + path, body, self.headers, method=method)
+        with build_opener(ProxyHandler({})).open(request, timeout=60) as response:
+            return json.load(response)
+
+    def submit_quotation(self, user, **options):
+        credentials = {"email": user.email, "password": factories.PASSWORD, "region": "domestic"}
+        tokens = self.send_request("POST", "/auth/login", json.dumps(credentials).encode())
+        self.headers["Authorization"] = f"Bearer {tokens['accessToken']}"
+        submission = factories.build_submission(user, **options)
+        self.send_request("POST", "/quotations", submission.model_dump_json().encode())
+        self.send_request("PUT", f"/quotations/{submission.id}/pdf", PDF_BYTES)
+
+
+@pytest.fixture(scope="module")
+def server_without_redis_or_mail(environment):
+    with reserve_port() as http_socket, reserve_port() as refusing_socket:
+        http_socket.listen()
+        settings = {
+            "REDIS_URL": f"redis://127.0.0.1:{get_port(refusing_socket)}",
+            "MAIL_SERVER": "127.0.0.1",
+            "MAIL_PORT": str(get_port(refusing_socket)),
+        }
+        arguments = [
+            "gunicorn",
+            f"--bind=fd://{http_socket.fileno()}",
+            "--no-control-socket",
+            "samplecase.app:create_app()",
+        ]
+        with run_module(arguments, environment | settings, pass_fds=[http_socket.fileno()]):
+            yield HttpClient(get_port(http_socket))
+
+
+@contextmanager
+def run_worker_with_mail_server(environment, working_directory):
+    with reserve_port() as smtp_socket:
+        smtp_port = get_port(smtp_socket)
+    settings = {
+        "REDIS_URL": os.environ["REDIS_URL"],
+        "MAIL_SERVER": "127.0.0.1",
+        "MAIL_PORT": str(smtp_port),
+    }
+    arguments = [
+        "celery",
+        "--app=samplecase.worker",
+        "worker",
+        "--beat",
+        "--concurrency=1",
+        "--without-mingle",
+        "--without-gossip",
+    ]
+    inbox = Inbox()
+    smtp_server = Controller(inbox, hostname="127.0.0.1", port=smtp_port)
+    smtp_server.start()
+    try:
+        with run_module(arguments, environment | settings, cwd=working_directory):
+            yield inbox
+    finally:
+        smtp_server.stop()
+
+
+def test_login_submission_and_sync_work(server_without_redis_or_mail, admin, salesperson):
+    server_without_redis_or_mail.submit_quotation(salesperson)
+
+    tables = server_without_redis_or_mail.send_request("GET", "/sync")["tables"]
+
+    assert [row["status"] for row in tables["quotations"]["rows"]] == ["submitted"]
+
+
+def test_health_check_names_redis(server_without_redis_or_mail):
+    health = server_without_redis_or_mail.send_request("GET", "/health")
+
+    assert (health["status"], health["database"], health["redis"]) == ("degraded", "ok", "down")
+
+
+@pytest.mark.skipif(not os.environ.get("REDIS_URL"), reason="REDIS_URL is not set")
+def test_worker_sends_the_emails_of_the_outage(
+    server_without_redis_or_mail, environment, admin, salesperson, tmp_path
+):
+    server_without_redis_or_mail.submit_quotation(
+        salesperson, copy_recipient_email="buyer@example.com"
+    )
+
+    with run_worker_with_mail_server(environment, tmp_path) as inbox:
+        wait_until(lambda: len(inbox.messages) == 2)
+
+    messages = {message["To"]: message for message in inbox.messages}
+    assert set(messages) == {admin.email, "buyer@example.com"}
+    assert messages["buyer@example.com"].get_payload(1).get_payload(decode=True) == PDF_BYTES
