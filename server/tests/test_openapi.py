@@ -1,6 +1,5 @@
 """Checks openapi.json against the application, which Schemathesis calls in process."""
 
-
 import pytest
 import schemathesis
 from hypothesis import strategies

@@ -1,0 +1,46 @@
+from unittest.mock import Mock
+
+from sqlalchemy import select
+
+from samplecase.database import db
+from samplecase.jobs import enqueue_after_commit
+
+
+def test_job_is_enqueued_once_by_the_commit():
+    task = Mock()
+    enqueue_after_commit(task, "argument")
+
+    db.session.commit()
+    db.session.commit()
+
+    task.delay.assert_called_once_with("argument")
+
+
+def test_rollback_discards_the_job():
+    task = Mock()
+    db.session.execute(select(1))
+    enqueue_after_commit(task)
+
+    db.session.rollback()
+    db.session.commit()
+
+    task.delay.assert_not_called()
+
+
+def test_savepoint_release_does_not_enqueue_the_job():
+    task = Mock()
+
+    with db.session.begin_nested():
+        enqueue_after_commit(task)
+
+    task.delay.assert_not_called()
+
+
+def test_savepoint_rollback_keeps_an_earlier_job():
+    task = Mock()
+    enqueue_after_commit(task)
+
+    db.session.begin_nested().rollback()
+    db.session.commit()
+
+    task.delay.assert_called_once()
