@@ -94,7 +94,6 @@ function renderItem(line: LocalLine, photoIndex: number | undefined): SafeHtml {
       <div class="fill">
         <p><strong>${line.productName}</strong> ${line.secondaryName}</p>
         <p class="muted">${joinDetails(line.code, line.variantName)}</p>
-        ${line.note && html`<p class="line-note multiline">${line.note}</p>`}
       </div>
     </div>
   `;
@@ -125,15 +124,25 @@ function renderLines(context: TemplateContext): SafeHtml {
   );
   const rows = quotation.lines.map(
     line => html`
-      <tr>
-        <td>${renderItem(line, photoIndexes.get(line.imageUrl))}</td>
-        <td>${formatQuantity(line.qty)} <span class="unit">${line.unit}</span></td>
-        ${renderPriceCells(line, hasDiscountColumn, context)}
-      </tr>
+      <tbody>
+        <tr>
+          <td>${renderItem(line, photoIndexes.get(line.imageUrl))}</td>
+          <td>${formatQuantity(line.qty)} <span class="unit">${line.unit}</span></td>
+          ${renderPriceCells(line, hasDiscountColumn, context)}
+        </tr>
+        ${
+          line.note &&
+          html`<tr>
+            <td class="line-note" colspan="${hasDiscountColumn ? 5 : 4}">
+              <p class="multiline">${line.note}</p>
+            </td>
+          </tr>`
+        }
+      </tbody>
     `,
   );
   return html`
-    <table class="lines">
+    <table>
       <thead>
         <tr>
           <th>${t('pdf.item')}</th>
@@ -143,9 +152,7 @@ function renderLines(context: TemplateContext): SafeHtml {
           <th>${t('pdf.amount')}</th>
         </tr>
       </thead>
-      <tbody>
-        ${rows}
-      </tbody>
+      ${rows}
     </table>
   `;
 }
@@ -213,14 +220,17 @@ export function renderQuotationHtml(document: QuotationDocument): string {
         ${styles}
       </head>
       <body>
-        ${[renderHeader, renderSummary, renderLines, renderTotals].map(render => render(context))}
-        <div class="closing">
-          <div class="fill">
-            ${quotation.notes && renderSection(t('pdf.notes'), quotation.notes)}
-            ${quotation.terms && renderSection(t('pdf.terms'), quotation.terms)}
+        ${renderHeader(context)} ${renderSummary(context)} ${renderLines(context)}
+        <footer>
+          ${renderTotals(context)}
+          <div class="closing">
+            <div class="fill">
+              ${quotation.notes && renderSection(t('pdf.notes'), quotation.notes)}
+              ${quotation.terms && renderSection(t('pdf.terms'), quotation.terms)}
+            </div>
+            ${renderSignature(context)}
           </div>
-          ${renderSignature(context)}
-        </div>
+        </footer>
       </body>
     </html>`.markup;
 }

@@ -87,10 +87,10 @@ export function renderQuotationStyles({
     .client-name { font-size: 11.5pt; font-weight: 700; }
 
     table { width: 100%; border-collapse: collapse; }
-    tr { break-inside: avoid; }
-    th, td { padding: 6pt 0 6pt 14pt; text-align: right; white-space: nowrap; }
+    tbody { break-inside: avoid; border-bottom: 0.75pt solid ${colors.border}; }
+    th, td { padding: 6pt 0 6pt 18pt; text-align: right; white-space: nowrap; }
     th:first-child, td:first-child { width: 100%; max-width: 0; padding-left: 0; text-align: left; }
-    .lines th, .lines td { border-bottom: 0.75pt solid ${colors.border}; }
+    th { border-bottom: 0.75pt solid ${colors.border}; }
     .item { display: flex; align-items: center; gap: 9pt; white-space: normal; }
     .photo {
       flex: none;
@@ -101,9 +101,10 @@ export function renderQuotationStyles({
       background: ${colors.surfaceRaised} center / cover no-repeat;
     }
     .unit { display: inline-block; width: max-content; max-width: 50pt; white-space: normal; }
-    .line-note { margin-top: 2pt; color: ${colors.gray}; }
+    td.line-note { padding: 0 0 7pt 49pt; color: ${colors.gray}; }
     ${photoRules.join('\n')}
 
+    footer { break-inside: avoid; }
     .totals { width: fit-content; min-width: 44%; margin: 14pt 0 0 auto; break-inside: avoid; }
     .totals p { display: flex; justify-content: space-between; gap: 18pt; padding: 2.5pt 0; }
     .totals .total {
@@ -115,7 +116,7 @@ export function renderQuotationStyles({
       color: ${colors.accent};
     }
 
-    .closing { display: flex; align-items: flex-end; gap: 30pt; break-inside: avoid; }
+    .closing { display: flex; align-items: flex-end; gap: 30pt; margin-top: 10pt; }
     .closing section { margin-top: 16pt; }
     .signature { flex: none; width: 38%; break-inside: avoid; }
     .signature-line { height: 64pt; margin-bottom: 4pt; border-bottom: 0.75pt solid ${colors.textMuted}; }
