@@ -19,7 +19,7 @@ const workletsPlugin: Plugin = {
   enforce: 'pre',
   transform: {
     filter: {
-      id: resolvePath('../src/**'),
+      id: [resolvePath('../src/**'), /react-native-gesture-handler\/.*ReanimatedSwipeable.*\.js$/],
       code: /react-native-(reanimated|gesture-handler)|worklet/,
     },
     async handler(code, filename) {
@@ -49,7 +49,7 @@ export default defineConfig(({mode}) => ({
   optimizeDeps: {
     include: ['nativewind/jsx-dev-runtime'],
     exclude: ['@sqlite.org/sqlite-wasm'],
-    rolldownOptions: {resolve: {extensions}, moduleTypes},
+    rolldownOptions: {resolve: {extensions}, moduleTypes, plugins: [workletsPlugin]},
   },
   server: {
     port: previewPort,

@@ -5,7 +5,7 @@ import {FakeNetwork} from '../standIns/FakeNetwork';
 import {FakePermission} from '../standIns/FakePermission';
 import {FakeSerialScanner} from '../standIns/FakeSerialScanner';
 import {FakeShare} from '../standIns/FakeShare';
-import {pressEnter, typeText} from './keyboard';
+import {getFocusedField, pressEnter, trackFocus, typeText} from './keyboard';
 import {BrowserFiles} from './services/BrowserFiles';
 import {browserFonts} from './services/browserFonts';
 import {BrowserPush} from './services/BrowserPush';
@@ -89,6 +89,7 @@ export async function createDevice() {
     },
   } satisfies Services;
   persistSystemSettings(network, services.push, services.cameraPermission);
+  trackFocus();
 
   /** Delivers `code` through the first input that the app listens to, and returns that input. */
   function scanCode(code: string): ScanInput {
@@ -100,9 +101,10 @@ export async function createDevice() {
       services.serialScanner.scan(code);
       return 'serial';
     }
-    if (document.activeElement instanceof HTMLInputElement) {
-      typeText(document.activeElement, code);
-      pressEnter(document.activeElement);
+    const field = getFocusedField();
+    if (field !== null) {
+      typeText(field, code);
+      pressEnter(field);
       return 'keyboard';
     }
     return 'none';

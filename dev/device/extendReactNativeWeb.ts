@@ -1,6 +1,8 @@
 import {Component, createElement} from 'react';
 import {StatusBar, TextInput, type StatusBarProps} from 'react-native';
 
+import {getFocusedField} from './keyboard';
+
 /** Renders its props as attributes, from which device.css styles the system bars. */
 class StatusBarMarker extends Component<StatusBarProps> {
   render() {
@@ -14,7 +16,5 @@ export function extendReactNativeWeb(): void {
   // Its StatusBar is an empty function. With this prototype, React renders it as the class above.
   Object.setPrototypeOf(StatusBar.prototype, StatusBarMarker.prototype);
 
-  Object.assign(TextInput.State, {
-    currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
-  });
+  Object.assign(TextInput.State, {currentlyFocusedInput: getFocusedField});
 }

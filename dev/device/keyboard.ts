@@ -1,10 +1,27 @@
-/** Replaces the selection in `input`, as a hardware keyboard does. */
-export function typeText(input: HTMLInputElement, text: string): void {
-  input.focus();
-  // No other API edits every input type and also fires the events that React listens to.
-  input.ownerDocument.execCommand('insertText', false, text);
+type TextField = HTMLInputElement | HTMLTextAreaElement;
+
+let lastFocusedElement: EventTarget | null = null;
+
+export function trackFocus(): void {
+  document.addEventListener('focusin', event => {
+    lastFocusedElement = event.target;
+  });
 }
 
-export function pressEnter(input: Element): void {
-  input.dispatchEvent(new KeyboardEvent('keydown', {key: 'Enter', bubbles: true}));
+/** A click in the control panel takes the browser's focus, but not that of the simulated device. */
+export function getFocusedField(): TextField | null {
+  const element = document.hasFocus() ? document.activeElement : lastFocusedElement;
+  const isTextField = element instanceof HTMLInputElement || element instanceof HTMLTextAreaElement;
+  return isTextField && element.isConnected ? element : null;
+}
+
+/** Replaces the selection in `field`, as a hardware keyboard does. */
+export function typeText(field: TextField, text: string): void {
+  field.focus();
+  // No other API edits every input type and also fires the events that React listens to.
+  field.ownerDocument.execCommand('insertText', false, text);
+}
+
+export function pressEnter(field: TextField): void {
+  field.dispatchEvent(new KeyboardEvent('keydown', {key: 'Enter', bubbles: true}));
 }
