@@ -4,6 +4,8 @@ const untranspiledPackages = [
   '@react-native',
   '@react-navigation',
   '@reduxjs',
+  '@sayem314',
+  '@sentry',
   '@shopify',
   'immer',
   'kysely',
