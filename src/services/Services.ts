@@ -3,6 +3,7 @@ import type {BuildConfig} from './BuildConfig';
 import type {CrashReporter} from './CrashReporter';
 import type {DeviceViews} from './DeviceViews';
 import type {FileService} from './FileService';
+import type {FontService} from './FontService';
 import type {KeychainService} from './KeychainService';
 import type {KeyValueStorage} from './KeyValueStorage';
 import type {NetworkService} from './NetworkService';
@@ -21,6 +22,7 @@ export type Services = {
   config: BuildConfig;
   crashReporter: CrashReporter;
   files: FileService;
+  fonts: FontService;
   keychain: KeychainService;
   keyValueStorage: KeyValueStorage;
   network: NetworkService;

@@ -6,6 +6,7 @@ import {buildSettings} from './buildSettings';
 import {createBuildConfig} from './config';
 import {createCrashReporter} from './crashReporter';
 import {createFileService} from './files';
+import {fonts} from './fonts';
 import {createKeychainService} from './keychain';
 import {createNetworkService} from './network';
 import {createPdfRenderer} from './pdfRenderer';
@@ -27,6 +28,7 @@ export function createNativeServices(): Services {
     config: createBuildConfig(buildSettings),
     crashReporter,
     files: createFileService(),
+    fonts,
     keychain: createKeychainService(AsyncStorage),
     keyValueStorage: AsyncStorage,
     network: createNetworkService(),
