@@ -21,7 +21,9 @@ PUBLIC_ENDPOINTS = {
 }
 # These answer any salesperson of the company, with nothing of another salesperson.
 SALESPERSON_ENDPOINTS = {
+    "clients.sync_clients",
     "media.download_media",
+    "quotations.create_quotation",
     "sync.get_changes",
 }
 
