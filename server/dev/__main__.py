@@ -20,6 +20,7 @@ from dev.app import (
 )
 from dev.databases import create_database, drop_database
 from dev.seed.company import seed_demo
+from dev.translations import find_untranslated_messages, format_entry
 from samplecase.accounts.models import Company
 from samplecase.database import db
 
@@ -92,6 +93,13 @@ def write_openapi(check: bool) -> None:
         OPENAPI_PATH.write_text(spec_json, "utf-8")
     elif OPENAPI_PATH.read_text("utf-8") != spec_json:
         raise click.ClickException("server/openapi.json is stale: run `npm run generate:api`.")
+
+
+@cli.command("translations")
+def print_untranslated_messages() -> None:
+    """Print an entry to complete for each message without a Chinese translation."""
+    for message_id, path in find_untranslated_messages().items():
+        click.echo(f"#: {path}\n{format_entry(message_id)}")
 
 
 if __name__ == "__main__":

@@ -15,12 +15,15 @@ from werkzeug.middleware.proxy_fix import ProxyFix
 from samplecase.accounts import commands as account_commands
 from samplecase.accounts import routes as account_routes
 from samplecase.accounts.authentication import jwt
+from samplecase.accounts.browser_sessions import login_manager
 from samplecase.accounts.rate_limits import limiter
+from samplecase.admin.blueprint import init_admin
 from samplecase.clients import routes as client_routes
 from samplecase.config import load_config
 from samplecase.database import db
 from samplecase.error_handlers import init_error_handlers
 from samplecase.health import routes as health_routes
+from samplecase.i18n import init_i18n
 from samplecase.jobs import init_jobs
 from samplecase.logs import init_logs
 from samplecase.mail import commands as mail_commands
@@ -58,6 +61,8 @@ def create_app(config: Mapping[str, Any] | None = None) -> APIFlask:
         version=version("samplecase"),
         spec_path=None,
         docs_path=None,
+        # Bootstrap-Flask serves its files under this path.
+        static_url_path="/static",
         static_folder=None,  # type: ignore[arg-type]
     )
     app.config.update(config or load_config(os.environ))
@@ -68,9 +73,12 @@ def create_app(config: Mapping[str, Any] | None = None) -> APIFlask:
     init_error_handlers(app)
     init_openapi(app)
     init_jobs(app)
+    init_i18n(app)
+    init_admin(app)
     db.init_app(app)
     jwt.init_app(app)
     limiter.init_app(app)
+    login_manager.init_app(app)
     mail.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     Compress(app)

@@ -18,6 +18,7 @@ from samplecase.config import load_config
 from samplecase.database import Base, db
 from samplecase.mail.tasks import mail
 from tests import factories
+from tests.browser import create_browser
 
 password_context.update(argon2__rounds=1, argon2__memory_cost=8, argon2__parallelism=1)
 
@@ -136,3 +137,9 @@ def api(salesperson):
 def sent_emails():
     with mail.record_messages() as messages:
         yield messages
+
+
+@pytest.fixture
+def browser(admin):
+    """A browser in which the administrator is signed in."""
+    return create_browser(admin)

@@ -8,13 +8,20 @@ from urllib.parse import urlsplit
 import pytest
 from sqlalchemy import select
 
+from samplecase.admin.access import csrf
 from samplecase.database import Base, db
 from tests import factories
+from tests.browser import add_session_cookie, build_sample_path
 
 COMPANY_MARKER = "CompanyConfidential"
 OWNER_MARKER = "OwnerConfidential"
 
 PUBLIC_ENDPOINTS = {
+    "admin.sign_in.change_language",
+    "admin.sign_in.choose_password",
+    "admin.sign_in.send_password_link",
+    "admin.sign_in.sign_in",
+    "admin.sign_in.sign_out",
     "auth.log_in",
     "auth.send_password_link",
     "health.get_health",
@@ -41,7 +48,7 @@ def read_all_rows():
 def protected_rows(app, company, salesperson, monkeypatch):
     """One record of each kind in company. The client and the quotation belong to salesperson."""
     # A CSRF refusal would hide a missing guard.
-    monkeypatch.setitem(app.config, "WTF_CSRF_ENABLED", False)
+    monkeypatch.setattr(csrf, "protect", lambda: None)
     factories.create_admin(company, name=COMPANY_MARKER)
     factories.create_category(company, name=COMPANY_MARKER)
     factories.create_tag(company, name=COMPANY_MARKER)
@@ -62,22 +69,21 @@ def has_id_argument(rule):
     return "<uuid:" in rule.rule
 
 
-def build_paths(rule, rows):
-    """Returns rule's path once for each row id. An argument that is not an id is 1."""
-    return {
-        rule.build(
-            {name: row["id"] if f"<uuid:{name}>" in rule.rule else 1 for name in rule.arguments}
-        )[1]
-        for row in rows
-    }
+def create_http_client(app, user):
+    """Returns a client with both of the user's credentials: an access token and a cookie."""
+    if user is None:
+        return app.test_client()
+    http_client = factories.create_api_client(user)
+    add_session_cookie(http_client, user)
+    return http_client
 
 
 def request_every_route(app, rows, user):
     """Yields (rule, response). The client is new for each route, since a route can sign it out."""
     for rule in app.url_map.iter_rules():
-        http_client = factories.create_api_client(user) if user else app.test_client()
+        http_client = create_http_client(app, user)
         for method in rule.methods - {"HEAD", "OPTIONS"}:
-            for path in build_paths(rule, rows):
+            for path in {build_sample_path(rule, row["id"]) for row in rows}:
                 yield rule, http_client.open(path, method=method)
 
 

@@ -76,7 +76,7 @@ class User(CompanyRecord):
 
 
 class DeviceSession(Base):
-    """One sign-in from the app. Its tokens are valid only while this row exists."""
+    """One sign-in from the app or a browser. Its tokens or cookie work while this row exists."""
 
     __tablename__ = "device_sessions"
 

@@ -17,6 +17,7 @@ class DerivedFields(TypedDict):
     search_text: str
     sort_name: str
     list_prices: dict[str, str]
+    priced_currencies: list[str]
 
 
 def find_list_prices(product: ProductDraft) -> dict[str, str]:
@@ -29,6 +30,12 @@ def find_list_prices(product: ProductDraft) -> dict[str, str]:
             if amount is not None:
                 amounts[currency].append(amount)
     return {currency: format_decimal(min(values)) for currency, values in amounts.items()}
+
+
+def find_priced_currencies(product: ProductDraft) -> list[str]:
+    """Returns the currencies in which every SKU has a price."""
+    currency_sets = [{price.currency for price in sku.prices} for sku in product.skus]
+    return sorted(set.intersection(*currency_sets)) if currency_sets else []
 
 
 def derive_product_fields(product: ProductDraft, tag_names: Mapping[UUID, str]) -> DerivedFields:
@@ -45,4 +52,5 @@ def derive_product_fields(product: ProductDraft, tag_names: Mapping[UUID, str]) 
         search_text=build_search_text(searched_values),
         sort_name=build_sort_name(product.name)[:MAX_SORT_NAME_LENGTH],
         list_prices=find_list_prices(product),
+        priced_currencies=find_priced_currencies(product),
     )

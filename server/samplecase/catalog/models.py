@@ -63,6 +63,7 @@ class Product(DeletableRecord):
     search_text: Mapped[str]
     sort_name: Mapped[str]
     list_prices: Mapped[dict[str, str]] = mapped_column(JSONB)
+    priced_currencies: Mapped[list[str]]
 
     category: Mapped[Category | None] = relationship()
     skus: Mapped[list["Sku"]] = relationship(
@@ -74,7 +75,11 @@ class Product(DeletableRecord):
 
 class Sku(DeletableRecord):
     __tablename__ = "skus"
-    __table_args__ = (create_sync_index("skus"), Index(None, "company_id", "code"))
+    __table_args__ = (
+        create_sync_index("skus"),
+        Index(None, "company_id", "code"),
+        Index(None, "company_id", "barcode"),
+    )
 
     product_id: Mapped[UUID] = mapped_column(ForeignKey("products.id"), index=True)
     code: Mapped[str]

@@ -1,0 +1,49 @@
+"""Cookie sign-in for web pages. The cookie names a DeviceSession, whose deletion revokes it."""
+
+from dataclasses import dataclass
+from uuid import UUID
+
+from flask_login import LoginManager, UserMixin, current_user, login_user, logout_user
+from sqlalchemy import select
+
+from samplecase.accounts.authentication import end_session
+from samplecase.accounts.models import DeviceSession, User
+from samplecase.database import db
+
+login_manager = LoginManager()
+
+
+@dataclass
+class BrowserSession(UserMixin):  # type: ignore[misc]
+    id: UUID
+    user: User
+
+
+def load_browser_session(session_id: str) -> BrowserSession | None:
+    query = (
+        select(User).join(DeviceSession).where(DeviceSession.id == UUID(session_id), User.active)
+    )
+    user = db.session.scalar(query)
+    return BrowserSession(UUID(session_id), user) if user else None
+
+
+login_manager.user_loader(load_browser_session)
+
+
+def find_browser_user() -> User | None:
+    """Returns the request's signed-in user, who can have either role."""
+    user: User | None = current_user.user if current_user.is_authenticated else None
+    return user
+
+
+def start_browser_session(user: User) -> None:
+    session = DeviceSession(user_id=user.id)
+    db.session.add(session)
+    db.session.flush()
+    login_user(BrowserSession(session.id, user))
+
+
+def end_browser_session() -> None:
+    if current_user.is_authenticated:
+        end_session(current_user.id)
+        logout_user()

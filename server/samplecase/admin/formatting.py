@@ -1,0 +1,50 @@
+"""Template filters. Each follows the administrator's language and the company's time zone."""
+
+from collections.abc import Callable
+from datetime import UTC, datetime, timedelta
+from decimal import Decimal
+from uuid import UUID
+
+import flask_babel
+from babel import numbers
+from flask import url_for
+from flask_babel import gettext as _
+
+from samplecase.media.schemas import MediaSize
+
+
+def format_money(amount: Decimal | str, currency: str) -> str:
+    """Never hides a significant decimal: 0.0295 stays $0.0295."""
+    return numbers.format_currency(
+        Decimal(amount), currency, locale=flask_babel.get_locale(), decimal_quantization=False
+    )
+
+
+def format_number(value: Decimal | int) -> str:
+    return numbers.format_decimal(
+        value, locale=flask_babel.get_locale(), decimal_quantization=False
+    )
+
+
+def format_timestamp(instant: datetime) -> str:
+    return f"{flask_babel.format_date(instant)} {flask_babel.format_time(instant, 'HH:mm')}"
+
+
+def format_relative_time(instant: datetime) -> str:
+    offset = instant - datetime.now(UTC)
+    if abs(offset) < timedelta(minutes=1):
+        return str(_("Just now"))
+    return str(flask_babel.format_timedelta(offset, add_direction=True))
+
+
+def build_media_url(media_id: UUID | str, size: str = MediaSize.THUMBNAIL) -> str:
+    return url_for("admin.media.download_media", media_id=media_id, size=size)
+
+
+TEMPLATE_FILTERS: dict[str, Callable[..., str]] = {
+    "media_url": build_media_url,
+    "money": format_money,
+    "number": format_number,
+    "relative_time": format_relative_time,
+    "timestamp": format_timestamp,
+}

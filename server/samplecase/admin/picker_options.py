@@ -1,0 +1,95 @@
+"""The records that a search picker offers. Each source finds options by search text or by id."""
+
+from collections.abc import Callable, Iterable, Sequence
+from dataclasses import dataclass
+from typing import Protocol
+from uuid import UUID
+
+from sqlalchemy import ColumnElement
+
+from samplecase.catalog.categories import load_category_tree
+from samplecase.catalog.models import Product, Tag
+from samplecase.database import db, matches_any, select_records
+from samplecase.documents.models import Document
+from samplecase.queries import contains_terms
+from samplecase.search_text import build_search_text, normalize_text
+
+
+@dataclass(frozen=True)
+class PickerOption:
+    id: UUID
+    label: str
+    detail: str = ""
+    # None for a kind of record that never has an image.
+    image_ids: Sequence[UUID] | None = None
+    color: str | None = None
+
+
+class OptionSource(Protocol):
+    def search_options(self, company_id: UUID, search: str, limit: int) -> list[PickerOption]: ...
+
+    def load_options(self, company_id: UUID, ids: Iterable[UUID]) -> list[PickerOption]: ...
+
+
+class ProductSource:
+    def search_options(self, company_id: UUID, search: str, limit: int) -> list[PickerOption]:
+        return self.query_options(company_id, contains_terms(Product.search_text, search), limit)
+
+    def load_options(self, company_id: UUID, ids: Iterable[UUID]) -> list[PickerOption]:
+        return self.query_options(company_id, matches_any(Product.id, ids), limit=None)
+
+    def query_options(
+        self, company_id: UUID, condition: ColumnElement[bool], limit: int | None
+    ) -> list[PickerOption]:
+        query = (
+            select_records(Product, company_id)
+            .with_only_columns(Product.id, Product.name, Product.code, Product.image_ids)
+            .where(condition)
+            .order_by(Product.sort_name)
+            .limit(limit)
+        )
+        return [PickerOption(*row) for row in db.session.execute(query)]
+
+
+@dataclass(frozen=True)
+class InMemorySource:
+    """A source that is small enough to load whole."""
+
+    list_options: Callable[[UUID], list[PickerOption]]
+
+    def search_options(self, company_id: UUID, search: str, limit: int) -> list[PickerOption]:
+        terms = normalize_text(search).split()
+        return [
+            option
+            for option in self.list_options(company_id)
+            if all(term in build_search_text([option.label, option.detail]) for term in terms)
+        ][:limit]
+
+    def load_options(self, company_id: UUID, ids: Iterable[UUID]) -> list[PickerOption]:
+        selected_ids = set(ids)
+        return [option for option in self.list_options(company_id) if option.id in selected_ids]
+
+
+def list_category_options(company_id: UUID) -> list[PickerOption]:
+    return [
+        PickerOption(node.category.id, node.category.name, " / ".join(node.ancestor_names))
+        for node in load_category_tree(company_id)
+    ]
+
+
+def list_tag_options(company_id: UUID) -> list[PickerOption]:
+    tags = db.session.scalars(select_records(Tag, company_id).order_by(Tag.name))
+    return [PickerOption(tag.id, tag.name, color=tag.color) for tag in tags]
+
+
+def list_document_options(company_id: UUID) -> list[PickerOption]:
+    documents = db.session.scalars(select_records(Document, company_id).order_by(Document.title))
+    return [PickerOption(document.id, document.title, document.folder) for document in documents]
+
+
+OPTION_SOURCES: dict[str, OptionSource] = {
+    "categories": InMemorySource(list_category_options),
+    "documents": InMemorySource(list_document_options),
+    "products": ProductSource(),
+    "tags": InMemorySource(list_tag_options),
+}

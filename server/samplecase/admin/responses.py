@@ -1,0 +1,28 @@
+from collections.abc import Iterable
+from io import BytesIO
+
+from flask import Response, flash, render_template, request, send_file
+
+from samplecase.admin.access import get_company
+from samplecase.dates import get_today
+from samplecase.spreadsheets import XLSX_CONTENT_TYPE, Sheet, write_workbook
+
+
+def render_form(template_name: str, **context: object) -> Response:
+    """Renders a form page or dialog. A POST that reaches this was refused, so it gets 422."""
+    status_code = 422 if request.method == "POST" else 200
+    return Response(render_template(template_name, **context), status_code)
+
+
+def close_dialog(message: str, *, next_url: str | None = None) -> Response:
+    """Ends a dialog: the browser opens next_url, or reloads its page, and shows message."""
+    flash(message)
+    return Response(status=204, headers={"Location": next_url} if next_url else None)
+
+
+def send_workbook(file_stem: str, sheets: Iterable[Sheet]) -> Response:
+    output = BytesIO()
+    write_workbook(sheets, output)
+    output.seek(0)
+    file_name = f"{file_stem}-{get_today(get_company().time_zone)}.xlsx"
+    return send_file(output, XLSX_CONTENT_TYPE, as_attachment=True, download_name=file_name)

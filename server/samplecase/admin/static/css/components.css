@@ -1,0 +1,301 @@
+.icon {
+  display: inline-flex;
+  flex: none;
+  font-size: 1.15em;
+  vertical-align: -0.15em;
+}
+
+.icon-button {
+  display: inline-flex;
+  flex: none;
+  align-items: center;
+  justify-content: center;
+  width: 34px;
+  height: 34px;
+  padding: 0;
+  border: 0;
+  border-radius: 10px;
+  background: none;
+  color: var(--text-muted);
+}
+
+.icon-button:hover {
+  background: var(--border);
+  color: var(--text);
+}
+
+.icon-button:disabled {
+  opacity: 0.3;
+  pointer-events: none;
+}
+
+.text-button {
+  display: inline-flex;
+  align-items: center;
+  gap: 6px;
+  width: fit-content;
+  padding: 4px 0;
+  border: 0;
+  background: none;
+  color: var(--accent);
+  font-weight: 600;
+  text-align: left;
+}
+
+.text-button:hover {
+  text-decoration: underline;
+}
+
+.badge,
+.avatar,
+.icon-box,
+.banner {
+  background: var(--tone-soft);
+  color: var(--tone);
+}
+
+.badge {
+  padding: 6px 9px;
+  border-radius: 8px;
+  font-size: 0.75rem;
+  font-weight: 600;
+}
+
+.avatar,
+.icon-box,
+.thumbnail {
+  display: inline-flex;
+  flex: none;
+  align-items: center;
+  justify-content: center;
+  width: 42px;
+  height: 42px;
+  border-radius: 10px;
+}
+
+.avatar {
+  width: 36px;
+  height: 36px;
+  border-radius: 50%;
+  font-size: 0.8125rem;
+  font-weight: 650;
+}
+
+.icon-box {
+  font-size: 1rem;
+}
+
+.thumbnail {
+  background: var(--surface-raised);
+  color: var(--text-muted);
+  object-fit: cover;
+}
+
+.color-dot {
+  flex: none;
+  width: 10px;
+  height: 10px;
+}
+
+.section-label {
+  color: var(--text-muted);
+  font-size: 0.75rem;
+  font-weight: 600;
+  letter-spacing: 0.05em;
+  text-transform: uppercase;
+}
+
+.multiline {
+  white-space: pre-line;
+}
+
+.card {
+  --bs-card-border-color: var(--border);
+  --bs-card-border-radius: var(--radius-card);
+  --bs-card-spacer-x: 20px;
+  --bs-card-spacer-y: 20px;
+}
+
+.card-flush {
+  overflow: clip;
+}
+
+.card-heading {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: 12px;
+  padding: 18px 20px 14px;
+}
+
+.card-heading p {
+  margin-top: 4px;
+  color: var(--text-muted);
+}
+
+.card-heading > a {
+  white-space: nowrap;
+}
+
+.card-heading + .card-body {
+  padding-top: 0;
+}
+
+.statistics {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(165px, 1fr));
+  gap: 16px;
+}
+
+.statistic {
+  gap: 4px;
+  padding: 16px 20px;
+}
+
+.statistic dd {
+  font-size: clamp(1.125rem, 1.9vw, 1.5rem);
+  font-weight: 700;
+  line-height: 1.3;
+}
+
+.statistic small {
+  display: block;
+  margin-top: 2px;
+}
+
+.details {
+  display: grid;
+  gap: 12px;
+}
+
+.details dt {
+  color: var(--text-muted);
+  font-size: 0.8125rem;
+  font-weight: 400;
+}
+
+.details dd {
+  white-space: pre-line;
+  overflow-wrap: anywhere;
+}
+
+.empty-state {
+  display: flex;
+  flex-direction: column;
+  align-items: center;
+  gap: 8px;
+  padding: 56px 24px;
+  text-align: center;
+}
+
+.empty-state .icon-box {
+  width: 60px;
+  height: 60px;
+  margin-bottom: 8px;
+  border-radius: 18px;
+  font-size: 1.375rem;
+}
+
+.empty-state :is(h1, h2) {
+  font-size: 1.125rem;
+}
+
+.empty-state p {
+  max-width: 420px;
+  margin-bottom: 8px;
+  color: var(--text-muted);
+}
+
+.banner {
+  display: flex;
+  align-items: flex-start;
+  gap: 12px;
+  padding: 14px 18px;
+  border-radius: var(--radius-control);
+}
+
+.banner > .icon {
+  margin-top: 2px;
+}
+
+.banner > div {
+  display: grid;
+  gap: 6px;
+}
+
+.banner a {
+  color: inherit;
+  text-decoration: underline;
+}
+
+:is(.banner, .dialog) ul:not([class]) {
+  margin: 0;
+  padding-left: 18px;
+}
+
+.dialog {
+  width: min(100% - 32px, 480px);
+  margin-top: 12vh;
+  padding: 24px;
+  border: 0;
+  border-radius: 20px;
+  box-shadow: var(--shadow);
+  color: inherit;
+}
+
+.dialog:has(.picker) {
+  overflow: visible;
+}
+
+.dialog::backdrop {
+  background: rgb(15 23 42 / 50%);
+}
+
+.dialog h2 {
+  margin-bottom: 14px;
+  font-size: 1.1875rem;
+}
+
+.dialog-actions {
+  display: flex;
+  justify-content: flex-end;
+  gap: 8px;
+  margin-top: 22px;
+}
+
+body > .notices {
+  position: fixed;
+  bottom: 88px;
+  left: 50%;
+  z-index: 1100;
+  width: max-content;
+  max-width: 90vw;
+  transform: translateX(-50%);
+  pointer-events: none;
+}
+
+.notice {
+  margin-top: 12px;
+  padding: 12px 18px;
+  border-left: 5px solid #34d399;
+  border-radius: var(--radius-control);
+  background: var(--dark);
+  color: var(--surface);
+  font-weight: 500;
+}
+
+body > .notices .notice {
+  box-shadow: var(--shadow);
+  animation: hide-notice 0.3s 6s forwards;
+}
+
+.notice-error {
+  border-left-color: #fb7185;
+}
+
+@keyframes hide-notice {
+  to {
+    visibility: hidden;
+    opacity: 0;
+  }
+}

@@ -1,0 +1,11 @@
+{% extends "admin/layout.html" if has_menu else "admin/public_layout.html" %}
+{% import "admin/macros/ui.html" as ui %}
+
+{% block content %}
+  <div class="empty-state">
+    {{ ui.icon_box("signpost-split") }}
+    <h1>{{ title }}</h1>
+    <p data-error-message>{{ advice }}</p>
+    {{ ui.link_button(_("Go to the dashboard"), url_for("admin.dashboard.show_dashboard")) }}
+  </div>
+{% endblock %}

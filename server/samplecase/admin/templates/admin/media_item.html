@@ -1,0 +1,2 @@
+{% import "admin/macros/pickers.html" as pickers %}
+{{ pickers.media_item(field_name, media.id, media.kind) }}

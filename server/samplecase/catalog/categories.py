@@ -1,0 +1,84 @@
+"""Reads and rearranges the category tree."""
+
+from collections import defaultdict
+from collections.abc import Iterable
+from dataclasses import dataclass
+from datetime import UTC, datetime
+from uuid import UUID
+
+from sqlalchemy import update
+
+from samplecase.catalog.models import Category, Product
+from samplecase.catalog.services import set_category_parent
+from samplecase.database import db, select_records
+from samplecase.sync.clock import lock_sync_groups
+from samplecase.sync.models import SyncGroup
+
+
+@dataclass(frozen=True)
+class CategoryNode:
+    category: Category
+    ancestor_names: tuple[str, ...]
+    is_first_child: bool
+    is_last_child: bool
+
+
+def load_children_by_parent(company_id: UUID) -> defaultdict[UUID | None, list[Category]]:
+    children_by_parent: defaultdict[UUID | None, list[Category]] = defaultdict(list)
+    query = select_records(Category, company_id).order_by(Category.sort, Category.id)
+    for category in db.session.scalars(query):
+        children_by_parent[category.parent_id].append(category)
+    return children_by_parent
+
+
+def load_category_tree(company_id: UUID) -> list[CategoryNode]:
+    """Returns every category in depth-first order. Iterative, because depth has no limit."""
+    children_by_parent = load_children_by_parent(company_id)
+
+    def build_nodes(parent_id: UUID | None, ancestor_names: tuple[str, ...]) -> list[CategoryNode]:
+        children = children_by_parent[parent_id]
+        return [
+            CategoryNode(child, ancestor_names, child is children[0], child is children[-1])
+            for child in children
+        ]
+
+    nodes = []
+    stack = build_nodes(None, ())[::-1]
+    while stack:
+        node = stack.pop()
+        nodes.append(node)
+        stack += build_nodes(node.category.id, (*node.ancestor_names, node.category.name))[::-1]
+    return nodes
+
+
+def find_subtree_ids(company_id: UUID, root_ids: Iterable[UUID]) -> set[UUID]:
+    """Returns root_ids and the ids of all their descendants."""
+    subtree_ids = set(root_ids)
+    for node in load_category_tree(company_id):
+        if node.category.parent_id in subtree_ids:
+            subtree_ids.add(node.category.id)
+    return subtree_ids
+
+
+def reorder_category(category: Category, offset: int) -> None:
+    """Moves category by offset positions among its siblings."""
+    lock_sync_groups(category.company_id, SyncGroup.CATALOG)
+    siblings = load_children_by_parent(category.company_id)[category.parent_id]
+    new_index = max(siblings.index(category) + offset, 0)
+    siblings.remove(category)
+    siblings.insert(new_index, category)
+    for index, sibling in enumerate(siblings):
+        sibling.sort = index
+
+
+def delete_category(category: Category) -> None:
+    """Deletes category and moves its products and subcategories to its parent."""
+    lock_sync_groups(category.company_id, SyncGroup.CATALOG)
+    for child in load_children_by_parent(category.company_id)[category.id]:
+        set_category_parent(child, category.parent_id)
+    db.session.execute(
+        update(Product)
+        .where(Product.category_id == category.id, Product.deleted_at.is_(None))
+        .values(category_id=category.parent_id)
+    )
+    category.deleted_at = datetime.now(UTC)
