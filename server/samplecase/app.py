@@ -7,7 +7,8 @@ from pathlib import Path
 from typing import Any
 
 from apiflask import APIFlask
-from flask import Response
+from flask import Response, request
+from flask.json.provider import DefaultJSONProvider
 from flask_compress import Compress
 from flask_migrate import Migrate
 from werkzeug.middleware.proxy_fix import ProxyFix
@@ -47,6 +48,23 @@ BLUEPRINTS = (
 )
 
 
+class JsonProvider(DefaultJSONProvider):
+    def loads(self, s: str | bytes, **kwargs: Any) -> Any:
+        try:
+            return super().loads(s, **kwargs)
+        except RecursionError as error:
+            # Flask answers a ValueError with 400.
+            raise ValueError("the JSON document is nested too deeply") from error
+
+
+class SamplecaseApp(APIFlask):
+    json_provider_class = JsonProvider
+
+    def log_exception(self, exc_info: Any) -> None:
+        # Flask's own message has the request's path, which can contain a token.
+        self.logger.error("Exception on %s %s", request.method, request.url_rule, exc_info=exc_info)
+
+
 def add_security_headers(response: Response) -> Response:
     response.headers["X-Content-Type-Options"] = "nosniff"
     response.headers.setdefault("Cache-Control", "no-store")
@@ -55,7 +73,7 @@ def add_security_headers(response: Response) -> Response:
 
 def create_app(config: Mapping[str, Any] | None = None) -> APIFlask:
     """config defaults to load_config(os.environ)."""
-    app = APIFlask(
+    app = SamplecaseApp(
         "samplecase",
         title="Samplecase API",
         version=version("samplecase"),

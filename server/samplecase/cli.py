@@ -4,9 +4,10 @@ from typing import Any
 
 import click
 from flask import Flask
-from flask.cli import FlaskGroup
+from flask.cli import FlaskGroup, NoAppException
+from flask_migrate.cli import db as migration_commands  # type: ignore[import-not-found]
 
-from samplecase.app import create_app
+from samplecase.app import BLUEPRINTS, create_app
 from samplecase.config import ConfigurationError
 from samplecase.errors import ServiceError
 
@@ -23,7 +24,13 @@ def load_app() -> Flask:
     try:
         return create_app()
     except ConfigurationError as error:
-        raise SystemExit(f"Error: {error}") from error
+        raise NoAppException(str(error)) from error
 
 
 cli = CommandGroup(create_app=load_app, load_dotenv=False, help="Manage the Samplecase server.")
+
+# Adding the commands here as well lets --help list them before the environment is set.
+cli.add_command(migration_commands)
+for blueprint in BLUEPRINTS:
+    for command in blueprint.cli.commands.values():
+        cli.add_command(command)

@@ -1,6 +1,6 @@
 import pytest
 
-from samplecase.cli import load_app
+from samplecase.app import create_app
 from samplecase.config import ConfigurationError, load_config
 
 REQUIRED_SETTINGS = {"DATABASE_URL": "postgresql://db.example/samplecase", "SECRET_KEY": "k" * 32}
@@ -12,8 +12,8 @@ def test_server_refuses_to_start_without_a_required_setting(monkeypatch, missing
         monkeypatch.setenv(name, value)
     monkeypatch.delenv(missing_name)
 
-    with pytest.raises(SystemExit, match=f"Error: {missing_name} must be set"):
-        load_app()
+    with pytest.raises(ConfigurationError, match=f"^{missing_name} must be set"):
+        create_app()
 
 
 @pytest.mark.parametrize(
