@@ -26,10 +26,10 @@ function adjustForContrast(color: string, backgrounds: string[], scheme: ColorSc
 
 /** Returns the fill of a field inside the header, on which `onBrand` keeps 4.5:1. */
 function getBrandFieldColor(brand: string, onBrand: string): string {
-  const tint = colord(brand).mix(onBrand, 0.14).toHex();
+  const tint = colord(brand).mix(onBrand, 0.14, 'rgb').toHex();
   return colord(onBrand).isReadable(tint)
     ? tint
-    : colord(brand).mix(colord(onBrand).invert(), 0.2).toHex();
+    : colord(brand).mix(colord(onBrand).invert(), 0.2, 'rgb').toHex();
 }
 
 export function createThemeColors(
@@ -39,7 +39,7 @@ export function createThemeColors(
   const base = baseColors[scheme];
   const onBrand = getForegroundColor(primaryColor);
   const accentSoft = colord(base.surface)
-    .mix(primaryColor, scheme === 'dark' ? 0.28 : 0.11)
+    .mix(primaryColor, scheme === 'dark' ? 0.28 : 0.11, 'rgb')
     .toHex();
   const accentBackgrounds = [base.background, base.surface, base.surfaceRaised, accentSoft];
 

@@ -1,0 +1,98 @@
+import {screen, userEvent} from '@testing-library/react-native';
+
+import {baseColors} from '../../src/theme/tokens';
+import {countRows, queueQuotation} from '../deviceRecords';
+import {pressButton} from '../quotationSteps';
+import {renderApp} from '../renderApp';
+
+async function changePreference(title: RegExp, optionName: string | RegExp) {
+  await pressButton('Settings');
+  await pressButton(title);
+  await userEvent.press(await screen.findByRole('radio', {name: optionName}));
+}
+
+test('starts in the first device language that the app has', async () => {
+  await renderApp({configureServices: ({system}) => (system.languageCodes = ['de', 'zh', 'en'])});
+
+  expect(await screen.findByText('产品目录')).toBeOnTheScreen();
+});
+
+test('keeps the chosen language after a restart', async () => {
+  const app = await renderApp();
+  await changePreference(/^Language/, '中文');
+
+  await app.restart();
+
+  expect(await screen.findByText('产品目录')).toBeOnTheScreen();
+});
+
+test('applies the dark appearance', async () => {
+  await renderApp();
+
+  await changePreference(/^Appearance/, 'Dark');
+
+  expect(screen.getByText('Lin Wei')).toHaveStyle({color: baseColors.dark.text});
+});
+
+test('syncs with the other region’s address after a region change', async () => {
+  const app = await renderApp();
+  await changePreference(/^Region/, /^Overseas/);
+
+  await app.sync();
+
+  expect(app.server.listRequests('GET /sync').at(-1)?.url).toContain('https://overseas.test/');
+});
+
+test('asks for the notification permission', async () => {
+  await renderApp({configureServices: ({push}) => (push.status = 'undetermined')});
+  await pressButton('Settings');
+
+  await userEvent.press(await screen.findByText('Turn on'));
+
+  expect(await screen.findByText('On')).toBeOnTheScreen();
+});
+
+test('opens the system settings when notifications were refused', async () => {
+  const {services} = await renderApp({configureServices: ({push}) => (push.status = 'denied')});
+  await pressButton('Settings');
+
+  await userEvent.press(await screen.findByText('Off'));
+
+  expect(services.system.openSettingsCount).toBe(1);
+});
+
+test('Clear cache removes the images and keeps an unsent quotation', async () => {
+  const app = await renderApp();
+  await app.goOffline();
+  const {pdfPath} = await queueQuotation(app);
+  await pressButton('Settings');
+
+  await pressButton('Clear cache');
+  await pressButton('Clear');
+
+  await screen.findByText('Cache cleared');
+  expect(await countRows(app, 'mediaFiles')).toBe(0);
+  expect(await app.services.files.exists(pdfPath)).toBe(true);
+});
+
+test('says how much is unsent before signing out', async () => {
+  const app = await renderApp();
+  await app.goOffline();
+  await queueQuotation(app);
+  await app.restart();
+  await pressButton('Settings');
+
+  await pressButton('Sign out');
+
+  expect(await screen.findByText(/^Not sent yet: 1 quotation, 1 client\./)).toBeOnTheScreen();
+});
+
+test('returns to sign-in after signing out', async () => {
+  await renderApp();
+  await pressButton('Settings');
+
+  await pressButton('Sign out');
+  await pressButton('Sign out now');
+
+  expect(await screen.findByLabelText('Password')).toBeOnTheScreen();
+});

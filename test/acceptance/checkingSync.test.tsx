@@ -1,0 +1,106 @@
+import {act, screen, waitFor} from '@testing-library/react-native';
+
+import {queueQuotation} from '../deviceRecords';
+import {pressButton} from '../quotationSteps';
+import {renderApp} from '../renderApp';
+import type {TestServer} from '../server/TestServer';
+
+async function renderSync() {
+  const app = await renderApp();
+  await pressButton(/^Sync/);
+  await screen.findByText('Ready for offline use');
+  return app;
+}
+
+function addProductWithPhoto(server: TestServer) {
+  const imageUrl = server.addMedia();
+  server.addProduct({name: 'Salt Cellar', imageUrls: [imageUrl]});
+  return imageUrl.replace('/media/', '');
+}
+
+test('Sync now shows what arrived for each table', async () => {
+  const {server} = await renderSync();
+  server.addProduct({name: 'Salt Cellar'}, [{}, {}, {}]);
+
+  await pressButton('Sync now');
+
+  expect(await screen.findByText('3 updated')).toBeOnTheScreen();
+  expect(screen.getByText('1 updated')).toBeOnTheScreen();
+});
+
+test('disables Sync now with a banner while offline', async () => {
+  const app = await renderSync();
+
+  await app.goOffline();
+
+  expect(screen.getByRole('button', {name: 'Sync now'})).toBeDisabled();
+  expect(screen.getByText(/You’re offline/)).toBeOnTheScreen();
+});
+
+test('says why the last sync stopped', async () => {
+  const app = await renderSync();
+  app.server.faults.failAll('internalError', 'GET /sync');
+
+  await app.sync();
+
+  expect(
+    screen.getByText('The last sync didn’t finish. The server had a problem.'),
+  ).toBeOnTheScreen();
+});
+
+test('retries a failed photo, which is listed by its product', async () => {
+  const app = await renderSync();
+  addProductWithPhoto(app.server);
+  app.server.faults.failAll('internalError', 'GET /media');
+  await app.sync();
+  await screen.findByText('Almost ready for offline use');
+  app.server.faults.clear();
+
+  await pressButton('Retry Salt Cellar, photo 1');
+
+  expect(await screen.findByText('Ready for offline use')).toBeOnTheScreen();
+});
+
+test('opens a quotation that the server refused', async () => {
+  const app = await renderSync();
+  const {number} = await queueQuotation(app);
+  app.server.faults.failAll('validationError', 'POST /quotations');
+  await app.sync();
+
+  await pressButton(`Review Quotation ${number}`);
+
+  expect(await screen.findByRole('heading', {name: 'Quotation'})).toBeOnTheScreen();
+});
+
+test('downloads more than 100 MB on mobile data only after consent', async () => {
+  const app = await renderSync();
+  const mediaId = addProductWithPhoto(app.server);
+  app.server.updateRow('media', mediaId, {largeSize: 150_000_000});
+  await act(async () => app.services.network.setState({isCellular: true}));
+  await screen.findByText(/^150 MB of images/);
+  expect(app.server.listRequests(`GET /media/${mediaId}`)).toEqual([]);
+
+  await pressButton('Download on mobile data');
+
+  await waitFor(() => expect(app.server.listRequests(`GET /media/${mediaId}`)).not.toEqual([]));
+});
+
+test('says when the images do not fit on the device', async () => {
+  const app = await renderSync();
+  addProductWithPhoto(app.server);
+  app.services.files.freeByteCount = 0;
+
+  await app.sync();
+
+  expect(screen.getByText('Not enough storage')).toBeOnTheScreen();
+});
+
+test('Home counts a queued quotation as unsent', async () => {
+  const app = await renderApp();
+  await app.goOffline();
+  await queueQuotation(app);
+
+  await app.restart();
+
+  expect(await screen.findByText('1 unsent')).toBeOnTheScreen();
+});
