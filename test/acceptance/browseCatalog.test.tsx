@@ -151,7 +151,7 @@ describe('plus button', () => {
   test('takes a new button color at the next sync', async () => {
     const app = await renderCatalog();
     await pressButton('Add Hearth Teapot');
-    const name = 'Add more Hearth Teapot, 4 in the quote';
+    const name = 'Add more Hearth Teapot, 4 in the cart';
     await screen.findByRole('button', {name});
 
     app.server.updateCompany({buttonColor: '#FACC15'});

@@ -56,7 +56,7 @@ describe('price', () => {
 
     await renderProduct('Moon Vase', {server});
 
-    expect(screen.getByText('Fair offer · 10% off through 17 April 2099')).toBeOnTheScreen();
+    expect(screen.getByText('Ends 17 April 2099')).toBeOnTheScreen();
     expect(screen.getByLabelText('Was $40.00')).toBeOnTheScreen();
   });
 

@@ -33,7 +33,7 @@ test('hides the client, the cart and the way back', async () => {
   await renderPresentation();
 
   expect(screen.queryByText(/Harbor Hotel|Cart/, {includeHiddenElements: true})).toBeNull();
-  expect(screen.queryByRole('button', {name: /Back|in the quote/})).toBeNull();
+  expect(screen.queryByRole('button', {name: /Back|in the cart/})).toBeNull();
 });
 
 test('hides prices in the catalog, on a product and in the slideshow', async () => {

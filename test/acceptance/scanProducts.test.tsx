@@ -126,8 +126,8 @@ describe('serial scanner', () => {
     const {app, scanner} = await renderWithScanner();
 
     await act(async () => scanner.sendChunk('MG-101\nMG-101\n'));
-    await pressButton('Everyday Mug · Oat');
-    await pressButton('Everyday Mug · Sage');
+    await pressButton('Oat');
+    await pressButton('Sage');
 
     await expectCartQuantities(app, {'MG-101-OAT': '12', 'MG-101-SAGE': '12'});
   });

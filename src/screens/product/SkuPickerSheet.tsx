@@ -7,6 +7,7 @@ import {MediaImage} from '../../components/MediaImage';
 import {Sheet} from '../../components/Sheet';
 import {Text} from '../../components/Text';
 import type {ProductDetails} from '../../database/productDetails';
+import {joinDetails} from '../../domain/joinDetails';
 import {useFindProductDetailsQuery} from '../../features/catalog/catalogApi';
 import {AddControls} from './components/AddControls';
 import {SkuOptions} from './components/SkuOptions';
@@ -31,15 +32,14 @@ function SkuPicker({details, onClose}: {details: ProductDetails; onClose: () => 
         <MediaImage
           url={product.imageUrls[0]}
           size="thumbnail"
-          className="h-16 w-16 rounded-input"
+          className="h-20 w-20 rounded-input"
         />
         <View className="flex-1">
-          <Text weight="semibold">{selection?.sku.code ?? product.code}</Text>
-          <Text variant="caption" color="textMuted" numberOfLines={2}>
-            {product.secondaryName}
+          <Text variant="caption" color="textMuted" numberOfLines={1}>
+            {joinDetails(selection?.sku.code ?? product.code, product.secondaryName)}
           </Text>
+          {selection && <UnitPrice selection={selection} alignment="start" />}
         </View>
-        {selection && <UnitPrice selection={selection} />}
       </View>
       <SkuOptions selection={selection} onOrderVariants={() => setIsOrderingVariants(true)} />
     </Sheet>

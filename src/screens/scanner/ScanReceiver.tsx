@@ -19,10 +19,11 @@ export function ScanReceiver({ref}: {ref?: Ref<ScanReceiverHandle>}) {
   if (!isFocused) {
     return null;
   }
-  return (
-    <>
-      <ScanListener onScan={code => handleScan({code})} />
-      {ambiguousScan && <SkuChooserSheet scan={ambiguousScan} onResolve={resolveAmbiguousScan} />}
-    </>
+  // On Android, an open sheet is a separate window that gets the keys, so the listener moves into it.
+  const listener = <ScanListener onScan={code => handleScan({code})} />;
+  return ambiguousScan ? (
+    <SkuChooserSheet scan={ambiguousScan} footer={listener} onResolve={resolveAmbiguousScan} />
+  ) : (
+    listener
   );
 }

@@ -42,7 +42,7 @@ export const catalog: typeof english = {
     perUnit: '每 {{unit}}',
     soldBy: '{{minBatch}} 起批',
     currency: '目录和报价的币种',
-    title: '价格',
+    currencyTitle: '币种',
     tiersTitle: '阶梯价',
     andUp: '{{qty}} 及以上',
     saving: '{{price}} · 省 {{percent}}%',
@@ -50,7 +50,7 @@ export const catalog: typeof english = {
     inQuoteCounted: '报价车中已有的 {{qty}} 一并计入阶梯价。',
     missingHint: '请换一个币种，或请管理员补充价格。',
   },
-  promotion: {off: '优惠 {{reduction}}', summary: '{{name}} · 优惠 {{reduction}}，{{date}}截止'},
+  promotion: {off: '优惠 {{reduction}}', ends: '截至 {{date}}'},
   product: {
     title: '产品',
     add: '加入 · {{total}}',

@@ -1,6 +1,6 @@
 import clsx from 'clsx';
 import type {ReactNode} from 'react';
-import {Pressable, View} from 'react-native';
+import {Keyboard, Pressable, View} from 'react-native';
 
 import {Card} from '../../../components/Card';
 import {MediaImage} from '../../../components/MediaImage';
@@ -96,12 +96,17 @@ export function ProductCard({product, displayMode, action}: Props) {
   const isRow = displayMode === 'list';
   const minBatch = formatQuantity(product.minBatch);
 
+  function openProduct() {
+    Keyboard.dismiss();
+    navigation.push('Product', {productId: product.id});
+  }
+
   return (
     <Card className="grow justify-center">
       <Pressable
         role="button"
         className={clsx('grow active:opacity-70', cardClass)}
-        onPress={() => navigation.push('Product', {productId: product.id})}>
+        onPress={openProduct}>
         <MediaImage url={product.imageUrls[0]} size={imageSize} className={imageClass} />
         <View className={clsx('justify-between gap-0.5 px-3 py-2.5', isRow ? 'flex-1' : 'grow')}>
           <Text

@@ -4,6 +4,7 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 
+import {Banner} from '../../../components/Banner';
 import {OptionSheet} from '../../../components/OptionSheet';
 import {SectionLabel} from '../../../components/SectionLabel';
 import {Text} from '../../../components/Text';
@@ -32,7 +33,7 @@ function TierCell({tier, selection}: {tier: PriceTier; selection: SkuSelection})
   const {t} = useTranslation();
   const {tiers, currentTier, currency, cartQty, setQty} = selection;
   const [firstTier = tier] = tiers;
-  const isCurrent = tier === currentTier && tiers.length > 1;
+  const isCurrent = tier === currentTier;
   const price = formatMoney(tier.unitPrice, currency);
   const percent = calculateSavingPercent(firstTier.unitPrice, tier.unitPrice);
 
@@ -61,8 +62,9 @@ export function PriceTable({selection}: {selection: SkuSelection}) {
   const setCartCurrency = useSetCartCurrency();
   const isPresenting = useAppSelector(selectIsPresenting);
   const [isChoosingCurrency, setIsChoosingCurrency] = useState(false);
-  const {tiers, currency, cartQty} = selection;
-  const hasRanges = tiers.length > 1;
+  const {tiers, currentTier, currency, cartQty} = selection;
+  const hasRanges = tiers.some(tier => tier !== currentTier);
+  const canChooseCurrency = currencies.length > 1 && !isPresenting;
   const currencyAction = {
     label: currency,
     icon: 'chevron-down',
@@ -71,16 +73,20 @@ export function PriceTable({selection}: {selection: SkuSelection}) {
 
   return (
     <View className="gap-2">
-      <SectionLabel
-        title={t(hasRanges ? 'catalog.price.tiersTitle' : 'catalog.price.title')}
-        action={currencies.length > 1 && !isPresenting ? currencyAction : undefined}
-      />
-      <View className="flex-row flex-wrap gap-2.5">
-        {tiers.map(tier => (
-          <TierCell key={tier.minQty} tier={tier} selection={selection} />
-        ))}
-        {tiers.length === 0 && <Text color="textMuted">{t('catalog.price.missingHint')}</Text>}
-      </View>
+      {(hasRanges || canChooseCurrency) && (
+        <SectionLabel
+          title={t(hasRanges ? 'catalog.price.tiersTitle' : 'catalog.price.currencyTitle')}
+          action={canChooseCurrency ? currencyAction : undefined}
+        />
+      )}
+      {hasRanges && (
+        <View className="flex-row flex-wrap gap-2.5">
+          {tiers.map(tier => (
+            <TierCell key={tier.minQty} tier={tier} selection={selection} />
+          ))}
+        </View>
+      )}
+      {tiers.length === 0 && <Banner rounded message={t('catalog.price.missingHint')} />}
       {cartQty !== '0' && (
         <Text variant="caption" color="textMuted">
           {t(hasRanges ? 'catalog.price.inQuoteCounted' : 'catalog.price.inQuote', {

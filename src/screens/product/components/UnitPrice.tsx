@@ -7,21 +7,19 @@ import {formatMoney} from '../../../domain/money';
 import {describeSalesUnit} from '../describeSalesUnit';
 import type {SkuSelection} from '../useSkuSelection';
 
-export function UnitPrice({
-  selection: {product, currentTier, currency},
-}: {
-  selection: SkuSelection;
-}) {
+type Props = {selection: SkuSelection; alignment: 'start' | 'end'};
+
+export function UnitPrice({selection: {product, currentTier, currency}, alignment}: Props) {
   const {t} = useTranslation();
 
   return (
-    <View className="max-w-full items-end">
+    <View className={alignment === 'end' ? 'max-w-[55%] items-end' : 'items-start'}>
       {currentTier === null ? (
         <Text weight="semibold" color="amber" className="py-1">
           {t('catalog.price.missing', {currency})}
         </Text>
       ) : (
-        <View className="flex-row items-baseline gap-1.5">
+        <View className="flex-row flex-wrap items-baseline justify-end gap-x-1.5">
           {currentTier.promotion && (
             <RegularPrice price={formatMoney(currentTier.regularPrice, currency)} />
           )}

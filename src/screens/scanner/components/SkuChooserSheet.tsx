@@ -1,20 +1,21 @@
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {IconBox} from '../../../components/IconBox';
 import {ListSheet} from '../../../components/ListSheet';
 import {MediaImage} from '../../../components/MediaImage';
 import {Row} from '../../../components/Row';
-import {joinDetails} from '../../../domain/joinDetails';
 import {getVariantName} from '../../../domain/variants';
 import type {AmbiguousScan} from '../../../features/scanning/useScanHandler';
 
 type Props = {
   scan: AmbiguousScan;
+  footer: ReactNode;
   /** Receives null when the user closes the sheet. */
   onResolve: (skuId: string | null) => void;
 };
 
-export function SkuChooserSheet({scan: {code, matches}, onResolve}: Props) {
+export function SkuChooserSheet({scan: {code, matches}, footer, onResolve}: Props) {
   const {t} = useTranslation();
 
   return (
@@ -24,8 +25,8 @@ export function SkuChooserSheet({scan: {code, matches}, onResolve}: Props) {
       getKey={({sku}) => sku.id}
       renderRow={({sku, product}) => (
         <Row
-          title={joinDetails(product.name, getVariantName(sku, product.attributes))}
-          subtitle={sku.code}
+          title={getVariantName(sku, product.attributes) || product.name}
+          subtitle={product.attributes.length > 0 ? `${product.name}\n${sku.code}` : sku.code}
           leading={
             <MediaImage
               url={product.imageUrls[0]}
@@ -37,6 +38,7 @@ export function SkuChooserSheet({scan: {code, matches}, onResolve}: Props) {
           onPress={() => onResolve(sku.id)}
         />
       )}
+      footer={footer}
       onClose={() => onResolve(null)}
     />
   );

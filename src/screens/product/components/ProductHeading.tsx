@@ -1,0 +1,42 @@
+import {useWindowDimensions, View} from 'react-native';
+
+import type {Product} from '../../../api/types';
+import {Text} from '../../../components/Text';
+import {joinDetails} from '../../../domain/joinDetails';
+import {useAppSelector} from '../../../features/hooks';
+import {selectArePricesVisible} from '../../../features/presentation/presentationSlice';
+import type {SkuSelection} from '../useSkuSelection';
+import {UnitPrice} from './UnitPrice';
+
+/** Above either limit, the name takes the whole width and the price goes below it. */
+const MAX_INLINE_NAME_LENGTH = 32;
+const MAX_INLINE_FONT_SCALE = 1.2;
+
+export function ProductHeading({
+  product,
+  selection,
+}: {
+  product: Product;
+  selection: SkuSelection | null;
+}) {
+  const {fontScale} = useWindowDimensions();
+  const arePricesVisible = useAppSelector(selectArePricesVisible);
+  const isInline =
+    product.name.length <= MAX_INLINE_NAME_LENGTH && fontScale <= MAX_INLINE_FONT_SCALE;
+
+  return (
+    <View className={isInline ? 'flex-row gap-3' : 'gap-2'}>
+      <View className={isInline ? 'flex-1' : 'w-full'}>
+        <Text role="heading" variant="title">
+          {product.name}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {joinDetails(product.secondaryName, selection?.sku.code ?? product.code)}
+        </Text>
+      </View>
+      {selection && arePricesVisible && (
+        <UnitPrice selection={selection} alignment={isInline ? 'end' : 'start'} />
+      )}
+    </View>
+  );
+}
