@@ -1,46 +1,29 @@
-import type {Client, Quotation} from '../src/api/types';
-import {parseJson, serializeJson} from '../src/database/columns';
+import type {Quotation} from '../src/api/types';
+import {appendVisitNote, getClient, insertClient, updateClient} from '../src/database/clients';
 import {saveQuotation, takeNextNumber} from '../src/database/quotations';
 import type {Tables} from '../src/database/schema';
-import {markClientPending} from '../src/database/unsentWork';
+import type {ClientEdit} from '../src/domain/client';
 import type {LocalQuotation} from '../src/domain/quotation';
 import {createNumberPrefix} from '../src/domain/quotationNumber';
-import {upsertServerRow} from '../src/sync/serverRows';
-import {buildClient, buildClientNote, buildQuotation, PNG_BASE64} from './factories';
+import {buildQuotation, PNG_BASE64} from './factories';
 import type {TestDevice} from './TestDevice';
 
 // These functions write what the screens would write, without requesting a sync.
 
-export async function createClient(device: TestDevice, values: Partial<Client> = {}) {
-  const client = buildClient(values);
-  await upsertServerRow(device.db, 'clients', client);
-  await device.db
-    .updateTable('clients')
-    .set({updatedAt: null})
-    .where('id', '=', client.id)
-    .execute();
-  await markClientPending(device.db, client.id, 'fields');
-  return client.id;
+export function createClient({db, store}: TestDevice, edit: ClientEdit = {}) {
+  return insertClient(db, store.getState().session.user!, {name: 'Harbor Hotel', ...edit});
 }
 
-export async function editClient(
-  {db}: TestDevice,
-  id: string,
-  changes: {name?: string; contact?: string},
-) {
-  await db.updateTable('clients').set(changes).where('id', '=', id).execute();
-  await markClientPending(db, id, 'fields');
+export function editClient({db, store}: TestDevice, clientId: string, edit: ClientEdit) {
+  return updateClient(db, clientId, edit, store.getState().session.company!.clientFieldDefs);
 }
 
-export async function addClientNote(device: TestDevice, id: string, text: string) {
-  const notes = serializeJson([...(await findClient(device, id))!.notes, buildClientNote({text})]);
-  await device.db.updateTable('clients').set({notes}).where('id', '=', id).execute();
-  await markClientPending(device.db, id, 'notes');
+export function addClientNote({db}: TestDevice, clientId: string, text: string) {
+  return appendVisitNote(db, clientId, {text, authorName: 'Lin Wei'});
 }
 
-export async function findClient({db}: TestDevice, id: string) {
-  const row = await db.selectFrom('clients').selectAll().where('id', '=', id).executeTakeFirst();
-  return row ? {...row, notes: parseJson(row.notes), hiddenKeys: parseJson(row.hiddenKeys)} : null;
+export function findClient({db}: TestDevice, clientId: string) {
+  return getClient(db, clientId);
 }
 
 export function getPdfContent(quotationId: string) {

@@ -1,7 +1,7 @@
 import type {Selectable} from 'kysely';
 import {v7 as createUuid} from 'uuid';
 
-import type {ApiError, Client, ClientMutation, ClientPushResult} from '../api/types';
+import type {ApiError, ClientMutation, ClientPushResult} from '../api/types';
 import {parseJson, serializeJson} from '../database/columns';
 import type {ClientsTable, Database} from '../database/schema';
 import {markClientPending} from '../database/unsentWork';
@@ -65,33 +65,18 @@ export async function rejectClientMutation(
     .execute();
 }
 
-function serializeFields(client: Client | ClientMutation): string {
-  const {name, contact, important, active, custom, hiddenKeys} = client;
-  const collections = [Object.entries(custom).sort(), [...hiddenKeys].sort()];
-  return JSON.stringify([name, contact, important, active, collections]);
-}
-
-/**
- * Returns the `baseUpdatedAt` of an edit made after `mutation`. That edit started from the
- * mutation's field values, so the base advances only to a version that has them. Otherwise the
- * edit could overwrite a version that the user has never seen.
- */
-function getNextBase(mutation: ClientMutation, result: ClientPushResult): string | null {
-  if (result.client !== null && serializeFields(result.client) === serializeFields(mutation)) {
-    return result.client.updatedAt;
-  }
-  return (mutation.notesOnly ? null : result.appliedUpdatedAt) ?? mutation.baseUpdatedAt;
-}
-
 /** The server has applied the mutation, or has kept it as a conflict copy. */
 export async function acknowledgeClientMutation(
   transaction: Database,
   mutation: ClientMutation,
   result: ClientPushResult,
 ): Promise<void> {
+  // This is the base of a later edit. The current row's `updatedAt` would let that edit overwrite
+  // a version that the user has never seen.
+  const updatedAt = result.appliedUpdatedAt ?? mutation.baseUpdatedAt;
   await transaction
     .updateTable('clients')
-    .set({mutation: null, syncError: null, updatedAt: getNextBase(mutation, result)})
+    .set({mutation: null, syncError: null, updatedAt})
     .where('id', '=', mutation.id)
     .execute();
 

@@ -24,6 +24,9 @@ function countChanges(table: TableSummary): number {
 
 async function summarizePage(db: Database, pageJson: string): Promise<PageSummary> {
   const {rows} = await sql<{summary: JsonText<PageSummary>}>`
+    WITH pages AS MATERIALIZED (
+      SELECT jsonb(body) AS page FROM (SELECT ${pageJson} AS body) WHERE json_valid(body)
+    )
     SELECT json_object(
       'user', page -> '$.user',
       'tables', (
@@ -36,8 +39,7 @@ async function summarizePage(db: Database, pageJson: string): Promise<PageSummar
         WHERE key IN (${sql.join(SYNC_TABLE_NAMES)})
       )
     ) AS summary
-    FROM (SELECT ${pageJson} AS page)
-    WHERE json_valid(page)
+    FROM pages
   `.execute(db);
 
   const summary = rows.length > 0 ? parseJson(rows[0].summary) : null;

@@ -96,6 +96,17 @@ describe('when the server refuses the second of three quotations', () => {
     });
   });
 
+  test('drops the reason if a delayed request stores it after all', async () => {
+    const {id} = server.saveRow('quotations', buildQuotation({id: quotations[1].id}));
+
+    await device.sync();
+
+    expect(await getQuotation(device.db, id)).toMatchObject({
+      status: 'submitted',
+      submitError: null,
+    });
+  });
+
   test('keeps listing it without sending it again', async () => {
     await device.sync();
 

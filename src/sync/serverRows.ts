@@ -12,16 +12,19 @@ function getWritableCondition(tableName: SyncTableName): RawBuilder<boolean> {
   return SYNC_TABLES[tableName].writableCondition ?? sql`true`;
 }
 
-/** Inserts or updates the server's rows in one statement. Unknown fields are ignored. */
+/** Inserts or updates the server's rows in one statement. Local columns keep their values. */
 export async function upsertServerRows(
   db: Database,
   tableName: SyncTableName,
   rows: JsonArray,
 ): Promise<void> {
-  const {columns} = SYNC_TABLES[tableName];
+  const {columns, clearedColumns = []} = SYNC_TABLES[tableName];
   const names = columns.map(column => sql.id(column));
   const values = columns.map(column => sql`value ->> ${sql.lit(`$.${column}`)}`);
-  const assignments = names.map(name => sql`${name} = excluded.${name}`);
+  const assignments = [
+    ...names.map(name => sql`${name} = excluded.${name}`),
+    ...clearedColumns.map(column => sql`${sql.id(column)} = NULL`),
+  ];
   // Without "WHERE true", SQLite parses ON CONFLICT as a join constraint.
   await sql`
     INSERT INTO ${sql.table(tableName)} (id, ${sql.join(names)})

@@ -4,8 +4,10 @@ import type {SyncResponse, SyncTableName} from '../api/types';
 import type {Database} from '../database/schema';
 
 type TableDescriptor<Name extends SyncTableName> = {
-  /** The server's fields, apart from `id`. A pull leaves every other column as it is. */
+  /** The server's fields, apart from `id`. */
   columns: (keyof SyncResponse['tables'][Name]['rows'][number])[];
+  /** Local columns that the server's row makes obsolete. They are set to null. */
+  clearedColumns?: string[];
   /** Selects the existing rows that a pull may update or remove. By default, all. */
   writableCondition?: RawBuilder<boolean>;
   /** Runs in the transaction of each page of the table's first pull. */
@@ -64,6 +66,8 @@ export const SYNC_TABLES: {[Name in SyncTableName]: TableDescriptor<Name>} = {
       'rejectionReason', 'trackingNumber', 'statusHistory', 'reviewFlags', 'createdAt',
       'submittedAt', 'updatedAt',
     ],
+    // A delayed request can be stored after its retry was refused.
+    clearedColumns: ['submitError'],
   },
 };
 

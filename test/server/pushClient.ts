@@ -1,6 +1,13 @@
 import {isDeepStrictEqual} from 'node:util';
 
-import type {ApiError, Client, ClientMutation, ClientPushResult, User} from '../../src/api/types';
+import type {
+  ApiError,
+  Client,
+  ClientMutation,
+  ClientNote,
+  ClientPushResult,
+  User,
+} from '../../src/api/types';
 import {normalizeSearchText} from '../../src/domain/searchText';
 import {buildClient, buildClientNote} from '../factories';
 import type {ServerData} from './ServerData';
@@ -12,21 +19,30 @@ function getFieldValues({name, contact, important, active, custom}: Client | Cli
   return {name, contact, important, active, custom: {...custom}};
 }
 
-function mergeMutation(client: Client, mutation: ClientMutation, user: User) {
-  if (mutation.notesOnly) {
-    return {client, isApplied: true};
-  }
+function saveClient(data: ServerData, client: Client, notes: ClientNote[]) {
+  const newNotes = notes.filter(note => !client.notes.some(stored => stored.id === note.id));
+  const visibleValues = Object.entries(client.custom)
+    .filter(([key]) => !client.hiddenKeys.includes(key))
+    .map(([, value]) => value);
+  return data.saveRow('clients', {
+    ...client,
+    notes: [...client.notes, ...newNotes],
+    searchText: normalizeSearchText([client.name, client.contact, ...visibleValues].join(' ')),
+  });
+}
+
+/** Returns the base for the device's next edit, or null after a conflict. */
+function applyMutation(data: ServerData, mutation: ClientMutation, user: User) {
+  const {id, notes, notesOnly} = mutation;
   const fieldValues = getFieldValues(mutation);
-  if (client.updatedAt === mutation.baseUpdatedAt && client.ownerId === user.id) {
-    return {client: {...client, ...fieldValues, hiddenKeys: mutation.hiddenKeys}, isApplied: true};
+  const changes = notesOnly ? {} : {...fieldValues, hiddenKeys: mutation.hiddenKeys};
+  const client = data.findRow('clients', id);
+  if (!client || (client.updatedAt === mutation.baseUpdatedAt && client.ownerId === user.id)) {
+    return saveClient(data, buildClient({id, ownerId: user.id, ...client, ...changes}), notes)
+      .updatedAt;
   }
-  const hiddenKeys = [...new Set([...client.hiddenKeys, ...mutation.hiddenKeys])];
-  if (isDeepStrictEqual(fieldValues, getFieldValues(client))) {
-    return {
-      client: {...client, hiddenKeys},
-      isApplied: hiddenKeys.length === mutation.hiddenKeys.length,
-    };
-  }
+
+  const hasConflict = !notesOnly && !isDeepStrictEqual(fieldValues, getFieldValues(client));
   const conflictCopy = buildClientNote({
     id: mutation.mutationId,
     kind: 'conflictCopy',
@@ -34,30 +50,11 @@ function mergeMutation(client: Client, mutation: ClientMutation, user: User) {
     fieldValues,
     authorName: user.name,
   });
-  return {
-    client: {...client, hiddenKeys, notes: [...client.notes, conflictCopy]},
-    isApplied: false,
-  };
-}
-
-function applyMutation(data: ServerData, mutation: ClientMutation, user: User) {
-  const {id, hiddenKeys} = mutation;
-  const storedClient =
-    data.findRow('clients', id) ??
-    buildClient({...getFieldValues(mutation), id, hiddenKeys, ownerId: user.id});
-  const {client, isApplied} = mergeMutation(storedClient, mutation, user);
-  const newNotes = mutation.notes.filter(
-    note => !client.notes.some(stored => stored.id === note.id),
-  );
-  const visibleValues = Object.entries(client.custom)
-    .filter(([key]) => !client.hiddenKeys.includes(key))
-    .map(([, value]) => value);
-  const {updatedAt} = data.saveRow('clients', {
-    ...client,
-    notes: [...client.notes, ...newNotes],
-    searchText: normalizeSearchText([client.name, client.contact, ...visibleValues].join(' ')),
-  });
-  return isApplied ? updatedAt : null;
+  const hiddenKeys = [
+    ...new Set([...client.hiddenKeys, ...(notesOnly ? [] : mutation.hiddenKeys)]),
+  ];
+  saveClient(data, {...client, hiddenKeys}, hasConflict ? [...notes, conflictCopy] : notes);
+  return hasConflict ? null : mutation.baseUpdatedAt;
 }
 
 function validateMutation(data: ServerData, mutation: ClientMutation, user: User): ApiError | null {
