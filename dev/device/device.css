@@ -23,6 +23,16 @@ textarea {
   outline: none;
 }
 
+[aria-modal] :focus-visible {
+  outline: none;
+}
+
+/* On a phone, a covered screen keeps its layout, and so its lists keep their scroll offsets. */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 .startup-hint {
   margin: auto;
   color: #64748b;

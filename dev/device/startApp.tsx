@@ -1,6 +1,7 @@
 import {createRoot} from 'react-dom/client';
 
 import {App} from '../../src/App';
+import {registerBackgroundSync} from '../../src/features/sync/backgroundSync';
 import {createDevice} from './createDevice';
 import {extendReactNativeWeb} from './extendReactNativeWeb';
 import {SystemBanner} from './SystemBanner';
@@ -13,6 +14,7 @@ export async function startApp(): Promise<void> {
   root.render(<p className="startup-hint">If the preview is open in another tab, close it.</p>);
 
   const device = await createDevice();
+  registerBackgroundSync(device.services);
   const hasSystemBars = new URLSearchParams(location.search).has('systemBars');
   root.render(
     <>

@@ -34,6 +34,10 @@ export function AppSection({device}: {device: Device}) {
           Erase device
         </button>
       </div>
+      <button onClick={() => device.services.backgroundFetch.runTask()}>
+        <Icon name="time-outline" />
+        Run background sync
+      </button>
     </Section>
   );
 }
