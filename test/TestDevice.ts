@@ -1,3 +1,5 @@
+import {setTimeout} from 'node:timers/promises';
+
 import type {Fetch} from '../dev/standIns/FakeNetwork';
 import {localApi} from '../src/features/localApi';
 import {requireAccount} from '../src/features/session/account';
@@ -14,6 +16,8 @@ afterEach(async () => {
   for (const device of runningDevices) {
     await device.terminate();
   }
+  // The store notifies its subscribers in an animation frame, which must precede Jest's teardown.
+  await setTimeout();
 });
 
 /** The app without its screens: the real store, database and sync on in-memory services. */

@@ -49,14 +49,17 @@ test('downloads all thumbnails before any large image', async () => {
   expect(listRequestedSizes()).toEqual([...Array(5).fill('thumbnail'), ...Array(5).fill('large')]);
 });
 
-test('stops after one round of concurrent downloads when the server is unreachable', async () => {
-  addPhotos(20);
-  server.faults.failAll('dropRequest', 'GET /media');
+test.each(['dropRequest', 'captivePortal'] as const)(
+  'stops after one round of concurrent downloads that end in %s',
+  async faultName => {
+    addPhotos(20);
+    server.faults.failAll(faultName, 'GET /media');
 
-  await device.sync();
+    await device.sync();
 
-  expect(server.listRequests('GET /media')).toHaveLength(4);
-});
+    expect(server.listRequests('GET /media')).toHaveLength(4);
+  },
+);
 
 test('names a failed photo and downloads the others', async () => {
   const imageUrls = addPhotos(3);

@@ -2,7 +2,13 @@ import type {SyncTableName} from '../api/types';
 import {getAvailableByteCount, reconcileCachedFiles, removeCachedFiles} from './cache';
 import {createDownloadPlan, type Download} from './downloadPlan';
 import {DownloadProgress} from './DownloadProgress';
-import {getFailureReason, isConnectionFailure, reportFailure, type SyncFailure} from './failures';
+import {
+  getFailureReason,
+  isConnectionFailure,
+  reportFailure,
+  type FailureReason,
+  type SyncFailure,
+} from './failures';
 import type {DownloadBlock} from './status';
 import type {SyncContext} from './SyncContext';
 
@@ -22,6 +28,8 @@ export class Downloader {
   failures: SyncFailure[] = [];
 
   private readonly context: SyncContext;
+  private readonly failedIds = new Set<string>();
+  private readonly reportedReasons = new Set<FailureReason>();
   /** The cursors at which no file was missing. While they stay the same, a run has nothing to do. */
   private completeCursors: string | null = null;
 
@@ -106,10 +114,9 @@ export class Downloader {
 
   /** Files that always fail would otherwise end every worker before the others get a turn. */
   private moveFailuresToEnd(downloads: Download[]): Download[] {
-    const failedIds = new Set(this.failures.map(failure => failure.id));
     return [
-      ...downloads.filter(download => !failedIds.has(download.item.id)),
-      ...downloads.filter(download => failedIds.has(download.item.id)),
+      ...downloads.filter(download => !this.failedIds.has(download.item.id)),
+      ...downloads.filter(download => this.failedIds.has(download.item.id)),
     ];
   }
 
@@ -124,11 +131,18 @@ export class Downloader {
         await progress.addSuccess(download, await download.run(signal));
       } catch (error) {
         const reason = getFailureReason(error);
-        if (!progress.failures.some(failure => failure.reason === reason)) {
+        if (!this.reportedReasons.has(reason)) {
+          this.reportedReasons.add(reason);
           reportFailure(this.context.services.crashReporter, 'download', error);
         }
         progress.addFailure(download, reason);
-        if (isConnectionFailure(reason) || reason === 'storage_full') {
+        this.failedIds.add(download.item.id);
+        // A captive portal answers every download with a page of the wrong size.
+        if (
+          isConnectionFailure(reason) ||
+          reason === 'size_mismatch' ||
+          reason === 'storage_full'
+        ) {
           return;
         }
       }

@@ -39,6 +39,7 @@ const TEMPORARY_REASONS: FailureReason[] = [
   'invalid_response',
   'rate_limited',
   'internal_error',
+  'size_mismatch',
 ];
 
 export function getFailureReason(error: unknown): FailureReason {

@@ -147,6 +147,17 @@ test("gives an administrator the whole company's quotations", async () => {
   expect(await countRows(await createSyncedDevice(server, ADMIN), 'quotations')).toBe(1);
 });
 
+test("removes other users' quotations from a former administrator's device", async () => {
+  server.saveRow('quotations', buildQuotation());
+  const adminDevice = await createSyncedDevice(server, ADMIN);
+
+  server.users.find(user => user.id === ADMIN.id)!.role = 'salesperson';
+  const {id} = server.saveRow('quotations', buildQuotation({ownerId: ADMIN.id}));
+  await adminDevice.sync();
+
+  expect(await adminDevice.db.selectFrom('quotations').select('id').execute()).toEqual([{id}]);
+});
+
 test('applies new branding without a restart', async () => {
   server.updateCompany({primaryColor: '#FACC15'});
 

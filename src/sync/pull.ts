@@ -1,7 +1,7 @@
 import {sql} from 'kysely';
 
 import {RequestError} from '../api/RequestError';
-import type {SyncResponse, SyncTableName} from '../api/types';
+import type {SyncResponse, SyncTableName, User} from '../api/types';
 import {parseJson, type JsonText} from '../database/columns';
 import type {Database, SyncCursorsTable} from '../database/schema';
 import {getLastSyncAt} from '../database/syncCursors';
@@ -16,7 +16,7 @@ type TableSummary = Omit<SyncResponse['tables'][SyncTableName], 'rows'> & {
 };
 
 /** A response without its rows. */
-type PageSummary = {user: SyncResponse['user']; tables: TableSummary[]};
+type PageSummary = {user: User; tables: TableSummary[]};
 
 function countChanges(table: TableSummary): number {
   return table.rowCount + table.removedIds.length;
@@ -51,19 +51,19 @@ async function summarizePage(db: Database, pageJson: string): Promise<PageSummar
 
 async function saveTablePage(
   db: Database,
-  pageJson: string,
+  {pageJson, user}: {pageJson: string; user: User},
   {tableName, rowCount, removedIds, cursor, hasMore}: TableSummary,
-  cursors: SyncCursorsTable[],
+  previous: SyncCursorsTable | undefined,
 ): Promise<void> {
-  const previousSyncAt = cursors.find(row => row.tableName === tableName)?.lastSyncAt ?? null;
+  const previousSyncAt = previous?.lastSyncAt ?? null;
   if (removedIds.length > 0) {
     await removeServerRows(db, tableName, removedIds);
   }
   if (rowCount > 0) {
     await upsertServerRows(db, tableName, {json: pageJson, path: `$.tables.${tableName}.rows`});
-    if (previousSyncAt === null) {
-      await SYNC_TABLES[tableName].afterInitialPage?.(db);
-    }
+  }
+  if (cursor !== previous?.cursor) {
+    await SYNC_TABLES[tableName].afterChange?.(db, {user, isFirstPull: previousSyncAt === null});
   }
   const lastSyncAt = hasMore ? previousSyncAt : new Date().toISOString();
   await db.replaceInto('syncCursors').values({tableName, cursor, lastSyncAt}).execute();
@@ -81,7 +81,8 @@ async function pullPage({db, api, signal}: SyncContext): Promise<PageSummary> {
   const summary = await summarizePage(db, pageJson);
   await db.transaction().execute(async transaction => {
     for (const table of summary.tables) {
-      await saveTablePage(transaction, pageJson, table, cursors);
+      const previous = cursors.find(row => row.tableName === table.tableName);
+      await saveTablePage(transaction, {pageJson, user: summary.user}, table, previous);
     }
   });
   return summary;

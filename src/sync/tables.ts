@@ -1,6 +1,6 @@
 import {sql, type RawBuilder} from 'kysely';
 
-import type {SyncResponse, SyncTableName} from '../api/types';
+import type {SyncResponse, SyncTableName, User} from '../api/types';
 import type {Database} from '../database/schema';
 
 type TableDescriptor<Name extends SyncTableName> = {
@@ -10,8 +10,8 @@ type TableDescriptor<Name extends SyncTableName> = {
   clearedColumns?: string[];
   /** Selects the existing rows that a pull may update or remove. By default, all. */
   writableCondition?: RawBuilder<boolean>;
-  /** Runs in the transaction of each page of the table's first pull. */
-  afterInitialPage?: (db: Database) => Promise<unknown>;
+  /** Runs in the transaction of each page that changes the table's cursor. */
+  afterChange?: (db: Database, pull: {user: User; isFirstPull: boolean}) => Promise<void>;
 };
 
 // prettier-ignore
@@ -47,8 +47,11 @@ export const SYNC_TABLES: {[Name in SyncTableName]: TableDescriptor<Name>} = {
       'createdAt', 'updatedAt',
     ],
     // The documents that exist at the first sync get no badge and no notification.
-    afterInitialPage: db =>
-      sql`UPDATE documents SET seenVersion = version, notifiedVersion = version`.execute(db),
+    async afterChange(db, {isFirstPull}) {
+      if (isFirstPull) {
+        await sql`UPDATE documents SET seenVersion = version, notifiedVersion = version`.execute(db);
+      }
+    },
   },
   clients: {
     columns: [
@@ -68,6 +71,12 @@ export const SYNC_TABLES: {[Name in SyncTableName]: TableDescriptor<Name>} = {
     ],
     // A delayed request can be stored after its retry was refused.
     clearedColumns: ['submitError'],
+    // The server gives a former administrator a new cursor, but no removals.
+    async afterChange(db, {user}) {
+      if (user.role !== 'admin') {
+        await db.deleteFrom('quotations').where('ownerId', '!=', user.id).execute();
+      }
+    },
   },
 };
 

@@ -140,6 +140,12 @@ describe('sign-out', () => {
     expect(server.sessions.activeCount).toBe(0);
   });
 
+  test('can be requested twice at once', async () => {
+    await Promise.all([device.signOut(), device.signOut()]);
+
+    expect(getSession().status).toBe('signedOut');
+  });
+
   test('cancels a sync that is waiting for the server', async () => {
     const page = server.faults.holdNextResponse('GET /sync');
     device.sync();

@@ -98,6 +98,9 @@ export function signOut(): AppThunk<Promise<void>> {
     const {account} = extra;
     account?.api.close();
     await account?.syncEngine.stop();
+    if (extra.account !== account) {
+      return; // A concurrent sign-out has closed it.
+    }
 
     extra.account = null;
     dispatch(signedOut());
