@@ -1,0 +1,161 @@
+import clsx from 'clsx';
+import {type ReactNode, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ScrollView, useWindowDimensions, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {Header} from '../../../components/Header';
+import {IconButton} from '../../../components/IconButton';
+import {Screen} from '../../../components/Screen';
+import {ScreenStatusBar} from '../../../components/ScreenStatusBar';
+import {Text} from '../../../components/Text';
+import {useAppNavigation} from '../../../navigation/useAppNavigation';
+import {ImagePager, type PagerProps} from './ImagePager';
+import {Thumbnails} from './Thumbnails';
+
+/** How far the details overlap the photo on a phone. */
+const DETAILS_OVERLAP = 24;
+const MAX_PHOTO_HEIGHT_RATIO = 0.5;
+
+type LayoutProps = {
+  title: string;
+  pager: PagerProps;
+  actions: ReactNode;
+  information: ReactNode;
+  relatedProducts: ReactNode;
+  bottomBar: ReactNode;
+};
+
+function PageDots({imageUrls, index}: PagerProps) {
+  return (
+    <View
+      pointerEvents="none"
+      className="absolute bottom-8 max-w-[80%] flex-row flex-wrap gap-1.5 self-center rounded-full bg-white/70 p-1.5">
+      {imageUrls.map((_, imageIndex) => (
+        <View
+          key={imageIndex}
+          className={clsx(
+            'h-1.5 rounded-full',
+            imageIndex === index ? 'w-4 bg-black' : 'w-1.5 bg-black/30',
+          )}
+        />
+      ))}
+    </View>
+  );
+}
+
+export function PhoneLayout({
+  title,
+  pager,
+  actions,
+  information,
+  relatedProducts,
+  bottomBar,
+}: LayoutProps) {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const insets = useSafeAreaInsets();
+  const window = useWindowDimensions();
+  const [isScrolled, setIsScrolled] = useState(false);
+  const photoHeight = Math.min(
+    window.width + DETAILS_OVERLAP,
+    window.height * MAX_PHOTO_HEIGHT_RATIO,
+  );
+  const isOverPhoto = !isScrolled && pager.imageUrls.length > 0;
+
+  return (
+    <Screen>
+      <ScreenStatusBar background={isOverPhoto ? 'white' : 'surface'} />
+      <View
+        pointerEvents="box-none"
+        className={clsx(
+          'absolute inset-x-0 top-0 z-10 flex-row items-center gap-2 border-b px-4 pb-1.5',
+          isScrolled ? 'border-border bg-surface' : 'border-transparent',
+        )}
+        style={{paddingTop: insets.top + 6}}>
+        <IconButton
+          variant="floating"
+          icon="chevron-back"
+          label={t('common.back')}
+          onPress={() => navigation.goBack()}
+        />
+        <View pointerEvents="none" className="flex-1">
+          {isScrolled && (
+            <Text variant="large" weight="bold" numberOfLines={1}>
+              {title}
+            </Text>
+          )}
+        </View>
+        {actions}
+      </View>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        scrollEventThrottle={16}
+        contentContainerStyle={{paddingBottom: insets.bottom}}
+        onScroll={event => setIsScrolled(event.nativeEvent.contentOffset.y > photoHeight / 2)}>
+        <View className="bg-surface-raised" style={{height: photoHeight}}>
+          <ImagePager resizeMode="cover" {...pager} />
+          {pager.imageUrls.length > 1 && <PageDots {...pager} />}
+        </View>
+        <View className="rounded-t-3xl bg-background" style={{marginTop: -DETAILS_OVERLAP}}>
+          {information}
+          {relatedProducts}
+        </View>
+      </ScrollView>
+      {bottomBar}
+    </Screen>
+  );
+}
+
+export function WideLayout({
+  title,
+  pager,
+  actions,
+  information,
+  relatedProducts,
+  bottomBar,
+}: LayoutProps) {
+  const insets = useSafeAreaInsets();
+  const window = useWindowDimensions();
+  const scrollProps = {
+    keyboardShouldPersistTaps: 'handled',
+    contentContainerStyle: {paddingBottom: insets.bottom},
+  } as const;
+  const gallery = (
+    <View className="w-[52%] gap-3 p-4" style={{marginBottom: insets.bottom}}>
+      <View className="aspect-square w-full shrink self-center overflow-hidden rounded-card bg-surface-raised">
+        <ImagePager resizeMode="cover" {...pager} />
+      </View>
+      <Thumbnails {...pager} />
+    </View>
+  );
+
+  // In landscape the gallery fills the height. In portrait, related products span the space below.
+  return (
+    <Screen header={<Header title={title} actions={actions} />}>
+      {window.width > window.height ? (
+        <View className="flex-1 flex-row">
+          {gallery}
+          <View className="flex-1 border-l border-border">
+            <ScrollView {...scrollProps}>
+              {information}
+              {relatedProducts}
+            </ScrollView>
+            {bottomBar}
+          </View>
+        </View>
+      ) : (
+        <>
+          <ScrollView {...scrollProps}>
+            <View className="flex-row items-start">
+              {gallery}
+              <View className="-ml-3 flex-1">{information}</View>
+            </View>
+            {relatedProducts}
+          </ScrollView>
+          {bottomBar}
+        </>
+      )}
+    </Screen>
+  );
+}

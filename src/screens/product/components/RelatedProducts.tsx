@@ -1,0 +1,32 @@
+import {useTranslation} from 'react-i18next';
+import {ScrollView, View} from 'react-native';
+
+import {SectionLabel} from '../../../components/SectionLabel';
+import type {ProductSummary} from '../../../database/productSummaries';
+import {useIsWideLayout} from '../../../hooks/useIsWideLayout';
+import {ProductCard} from '../../catalog/components/ProductCard';
+
+export function RelatedProducts({products}: {products: ProductSummary[]}) {
+  const {t} = useTranslation();
+  const isWide = useIsWideLayout();
+
+  if (products.length === 0) {
+    return null;
+  }
+  return (
+    <View className="gap-2 pb-4">
+      <SectionLabel title={t('catalog.product.related')} className="px-4" />
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="gap-3 px-4">
+        {products.map(product => (
+          <View key={product.id} className={isWide ? 'w-[188px]' : 'w-[150px]'}>
+            <ProductCard product={product} displayMode="grid" />
+          </View>
+        ))}
+      </ScrollView>
+    </View>
+  );
+}
