@@ -25,12 +25,26 @@ export function Header({title, actions, search, hasBackButton = true}: Props) {
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
 
+  // The keys keep the uncontrolled search field mounted when a rotation changes the order.
+  const actionSlot = (
+    <View key="actions" className={clsx('flex-row items-center', isWide ? 'min-h-16' : 'min-h-14')}>
+      {actions}
+    </View>
+  );
+  const searchSlot = search && (
+    <View
+      key="search"
+      className={clsx('flex-row gap-2', isWide ? 'mr-2 w-2/5' : 'w-full px-2.5 pb-3')}>
+      {search}
+    </View>
+  );
+
   return (
     <View
       className="bg-brand"
       style={{paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right}}>
       <ScreenStatusBar background="brand" />
-      <View className={clsx('flex-row items-center px-1.5', isWide ? 'min-h-16' : 'min-h-14')}>
+      <View className="flex-row flex-wrap items-center px-1.5">
         {hasBackButton && (
           <HeaderButton
             icon="chevron-back"
@@ -46,10 +60,8 @@ export function Header({title, actions, search, hasBackButton = true}: Props) {
           className={clsx('flex-1', hasBackButton ? 'px-1' : 'px-2.5')}>
           {title}
         </Text>
-        {isWide && search && <View className="mr-2 w-2/5 flex-row gap-2">{search}</View>}
-        {actions}
+        {isWide ? [searchSlot, actionSlot] : [actionSlot, searchSlot]}
       </View>
-      {!isWide && search && <View className="flex-row gap-2 px-4 pb-3">{search}</View>}
     </View>
   );
 }

@@ -44,7 +44,7 @@ export function PickerField({
           <Text variant="large" color={text ? 'text' : 'textMuted'} className="flex-1">
             {text || placeholder}
           </Text>
-          {!isClearable && <Icon name={icon} size={18} color="textMuted" />}
+          <Icon name={icon} size={18} color="textMuted" />
         </Pressable>
         {isClearable && (
           <IconButton
@@ -52,6 +52,7 @@ export function PickerField({
             label={t('common.clearField', {label: fieldProps.label})}
             size={18}
             color="textMuted"
+            className="-ml-3"
             onPress={onClear}
           />
         )}

@@ -8,7 +8,7 @@ import {Icon} from './Icon';
 import {IconButton} from './IconButton';
 
 const variants = {
-  header: {className: 'bg-brand-field', textColor: 'onBrand', hintColor: 'onBrand'},
+  header: {className: 'bg-brand-field', textColor: 'onBrand', hintColor: 'onBrandMuted'},
   surface: {className: 'bg-surface-raised', textColor: 'text', hintColor: 'gray'},
 } as const;
 

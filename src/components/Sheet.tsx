@@ -1,10 +1,11 @@
 import {clsx} from 'clsx';
-import type {PropsWithChildren, ReactNode} from 'react';
+import {useState, type PropsWithChildren, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useIsWideLayout} from '../hooks/useIsWideLayout';
+import {DiscardChangesDialog} from './DiscardChangesDialog';
 import {IconButton} from './IconButton';
 import {Overlay} from './Overlay';
 import {Text} from './Text';
@@ -19,6 +20,8 @@ type Props = PropsWithChildren<{
   footer?: ReactNode;
   /** Pass false when the children contain a list. They then get a tall area without padding. */
   scrollable?: boolean;
+  /** Makes the sheet ask before it closes. */
+  hasChanges?: boolean;
   onClose: () => void;
 }>;
 
@@ -28,18 +31,21 @@ export function Sheet({
   title,
   footer,
   scrollable = true,
+  hasChanges = false,
   onClose,
   children,
 }: Props) {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const requestClose = hasChanges ? () => setIsConfirming(true) : onClose;
 
   if (!visible) {
     return null;
   }
   return (
-    <Overlay position={isWide ? 'center' : 'bottom'} maxWidth={MAX_WIDTH} onClose={onClose}>
+    <Overlay position={isWide ? 'center' : 'bottom'} maxWidth={MAX_WIDTH} onClose={requestClose}>
       <View
         className={clsx(
           'shrink overflow-hidden rounded-t-3xl bg-surface',
@@ -50,7 +56,12 @@ export function Sheet({
           <Text role="heading" variant="heading" numberOfLines={2} className="flex-1">
             {title}
           </Text>
-          <IconButton icon="close" label={t('common.close')} color="textMuted" onPress={onClose} />
+          <IconButton
+            icon="close"
+            label={t('common.close')}
+            color="textMuted"
+            onPress={requestClose}
+          />
         </View>
         {scrollable ? (
           <ScrollView className="grow-0" keyboardShouldPersistTaps="handled">
@@ -61,6 +72,15 @@ export function Sheet({
         )}
         {footer && <View className="flex-row gap-3 px-4 pb-4">{footer}</View>}
       </View>
+      {isConfirming && (
+        <DiscardChangesDialog
+          onDiscard={() => {
+            setIsConfirming(false);
+            onClose();
+          }}
+          onKeepEditing={() => setIsConfirming(false)}
+        />
+      )}
     </Overlay>
   );
 }

@@ -14,6 +14,12 @@ test('lists a value whose definition was removed after the defined fields', () =
   expect(fields.at(-1)).toMatchObject({label: 'fax', type: 'text', value: '555 0100'});
 });
 
+test('a field whose key is a property of every object starts empty', () => {
+  const fields = listClientFields(buildClient(), [{...definitions[0], key: 'constructor'}]);
+
+  expect(fields[0].value).toBe('');
+});
+
 test('a snapshot has only the fields that are defined, filled in and not hidden', () => {
   const client = buildClient({
     custom: {phone: '555 0134', creditLimit: '25000', fax: '555 0100'},

@@ -9,6 +9,12 @@ const EMAIL_LABEL_PATTERN = /e-?mail|邮箱|邮件/i;
 const PHONE_LABEL_PATTERN = /phone|mobile|\btel\b|whatsapp|电话|手机/i;
 const PHONE_NUMBER_PATTERN = /\+?\d[\d\s().-]{3,}\d/;
 
+/** Returns an empty string for a missing value, also for an inherited key such as `constructor`. */
+export function getFieldValue({custom}: Pick<Client, 'custom'>, key: string): string {
+  const value = custom[key];
+  return typeof value === 'string' ? value : '';
+}
+
 /**
  * Lists the company's fields with the client's values, empty ones included. A value whose
  * definition was removed follows as a text field that is labelled with its key.
@@ -23,7 +29,7 @@ export function listClientFields(
 
   return [...definitions, ...removedDefinitions].map(definition => ({
     ...definition,
-    value: client.custom[definition.key] ?? '',
+    value: getFieldValue(client, definition.key),
     isHidden: client.hiddenKeys.includes(definition.key),
   }));
 }
@@ -34,7 +40,7 @@ function listPrintableFields(
   definitions: ClientFieldDef[],
 ): ClientSnapshot['fields'] {
   return definitions
-    .map(({key, label}) => ({key, label, value: client.custom[key] ?? ''}))
+    .map(({key, label}) => ({key, label, value: getFieldValue(client, key)}))
     .filter(({key, value}) => value !== '' && !client.hiddenKeys.includes(key));
 }
 

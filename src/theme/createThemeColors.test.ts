@@ -8,6 +8,7 @@ const TONES = ['accent', 'gray', 'violet', 'amber', 'blue', 'green', 'cyan', 'ro
 const TEXT_ON_BACKGROUND_PAIRS = [
   ['onBrand', 'brand'],
   ['onBrand', 'brandField'],
+  ['onBrandMuted', 'brandField'],
   ['onButton', 'button'],
   ['textMuted', 'background'],
   ['textMuted', 'surface'],

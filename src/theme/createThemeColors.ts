@@ -38,6 +38,8 @@ export function createThemeColors(
 ): ThemeColors {
   const base = baseColors[scheme];
   const onBrand = getForegroundColor(primaryColor);
+  const brandField = getBrandFieldColor(primaryColor, onBrand);
+  const mutedOnBrand = colord(onBrand).mix(brandField, 0.25, 'rgb').toHex();
   const accentSoft = colord(base.surface)
     .mix(primaryColor, scheme === 'dark' ? 0.28 : 0.11, 'rgb')
     .toHex();
@@ -47,7 +49,8 @@ export function createThemeColors(
     ...base,
     brand: primaryColor,
     onBrand,
-    brandField: getBrandFieldColor(primaryColor, onBrand),
+    onBrandMuted: colord(mutedOnBrand).isReadable(brandField) ? mutedOnBrand : onBrand,
+    brandField,
     accent: adjustForContrast(primaryColor, accentBackgrounds, scheme),
     accentSoft,
     button: buttonColor,

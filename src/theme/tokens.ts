@@ -59,6 +59,7 @@ export const baseColors = {light: lightColors, dark: darkColors};
 const brandColorNames = [
   'brand',
   'onBrand',
+  'onBrandMuted',
   'brandField',
   'accent',
   'accentSoft',

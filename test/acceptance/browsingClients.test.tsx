@@ -10,6 +10,7 @@ import {pressButton} from '../quotationSteps';
 
 const HIDDEN_CREDIT_LIMIT = {custom: {creditLimit: '25000'}, hiddenKeys: ['creditLimit']};
 const phoneWindow = Dimensions.get('window');
+const tabletWindow = {...phoneWindow, width: 1180, height: 820};
 
 afterEach(() => act(() => Dimensions.set({window: phoneWindow})));
 
@@ -42,13 +43,22 @@ test('finds a synced client by pinyin', async () => {
 });
 
 test('shows the list beside the details on a tablet', async () => {
-  Dimensions.set({window: {...phoneWindow, width: 1180, height: 820}});
+  Dimensions.set({window: tabletWindow});
   await renderClientList([{custom: {address: '1 Quay Street'}}, {name: 'Fern Shop'}]);
 
   await pressButton(/^Harbor Hotel/);
 
   expect(await screen.findByText('1 Quay Street')).toBeOnTheScreen();
   expect(screen.getByText('Fern Shop')).toBeOnTheScreen();
+});
+
+test('keeps the search field’s text when a rotation changes the layout', async () => {
+  await renderClientList([{}]);
+  fireEvent.changeText(await screen.findByRole('searchbox'), 'harbor');
+
+  await act(async () => Dimensions.set({window: tabletWindow}));
+
+  expect(screen.getByRole('button', {name: 'Clear search'})).toBeOnTheScreen();
 });
 
 test('calls the client’s phone number', async () => {

@@ -153,6 +153,16 @@ test('uploads a visit note', async () => {
   expect(getServerClient(app).notes).toMatchObject([{kind: 'visit', text: 'Send glaze samples.'}]);
 });
 
+test('asks before closing an unsaved note', async () => {
+  await renderClient();
+  await pressButton('Add note');
+  await fillField('Visit note', 'Send glaze samples.');
+
+  await pressButton('Close');
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
 test('shows a losing edit as a conflict copy in which hidden fields stay masked', async () => {
   const app = await renderClient();
   await app.goOffline();

@@ -36,7 +36,7 @@ const DISPLAYED_TABLE_NAMES = [
 export function SyncScreen() {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const {isOnline, phase, error, downloadBlock} = useAppSelector(selectSyncStatus);
+  const {isOnline, phase, error, received, downloadBlock} = useAppSelector(selectSyncStatus);
   const isExpired = useAppSelector(selectIsSessionExpired);
   const canSync = isOnline && !isExpired;
   const isRunning = phase !== 'idle';
@@ -57,12 +57,16 @@ export function SyncScreen() {
         {isOnline && downloadBlock && <DownloadBlockCard block={downloadBlock} />}
         <FailureSection canRetry={canSync && !isRunning} onRetry={startSync} />
         <UploadSection />
-        <SectionLabel title={t('sync.downloads')} />
-        <RowGroup>
-          {DISPLAYED_TABLE_NAMES.map(tableName => (
-            <ReceivedTableRow key={tableName} tableName={tableName} />
-          ))}
-        </RowGroup>
+        {(isRunning || Object.keys(received).length > 0) && (
+          <>
+            <SectionLabel title={t('sync.downloads')} />
+            <RowGroup>
+              {DISPLAYED_TABLE_NAMES.map(tableName => (
+                <ReceivedTableRow key={tableName} tableName={tableName} />
+              ))}
+            </RowGroup>
+          </>
+        )}
       </ScrollContent>
       <BottomBar>
         <Button

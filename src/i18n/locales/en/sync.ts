@@ -18,7 +18,7 @@ export const sync = {
     client: '{{name}}',
     quotation: 'Quotation {{name}}',
     pdf: 'Signed PDF of {{name}}',
-    image: '{{name}}, photo {{photoNumber}}',
+    image: '{{name}}, photo\u00A0{{photoNumber}}',
     branding: '{{name}} branding',
     attachment: '{{name}}',
   },
@@ -34,7 +34,7 @@ export const sync = {
   updatedCount: '{{count}} updated',
   upToDate: 'Up to date',
   checking: 'Checking…',
-  notChecked: 'Not checked',
+  notChecked: 'Waiting',
   tables: {
     categories: 'Categories',
     products: 'Products',
@@ -73,7 +73,7 @@ export const sync = {
     refused: 'The server didn’t accept it.',
   },
   first: {
-    title: 'Packing your sample case',
+    title: 'Packing your case',
     message: 'We’re copying the {{company}} catalog to this device, so it works without a network.',
     progress: 'First sync',
     stopped: '{{reason}} What has arrived is kept.',

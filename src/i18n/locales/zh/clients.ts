@@ -25,7 +25,7 @@ export const clients: typeof english = {
     title: '选择客户',
     search: '搜索，或输入新客户名称',
     create: '新建“{{name}}”',
-    hint: '只需名称即可新建客户，资料可以稍后补充。',
+    hint: '输入名称即可新建客户，资料可以稍后补充。',
   },
   detail: {
     title: '客户详情',

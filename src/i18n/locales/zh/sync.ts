@@ -36,7 +36,7 @@ export const sync: typeof english = {
   updatedCount: '更新 {{count}} 项',
   upToDate: '已是最新',
   checking: '正在检查…',
-  notChecked: '尚未检查',
+  notChecked: '等待中',
   tables: {
     categories: '分类',
     products: '产品',

@@ -74,14 +74,15 @@ export function ClientList({clients, query, selectedClientId, onSelect}: Props) 
   return (
     <>
       <View className="flex-row flex-wrap gap-x-2 px-4 py-2">
-        {filters.map(filter => (
-          <Chip
-            key={filter.labelKey}
-            label={`${t(filter.labelKey)} ${results.filter(filter.matches).length}`}
-            selected={filter === activeFilter}
-            onPress={() => setSelectedFilter(filter)}
-          />
-        ))}
+        {filters.length > 1 &&
+          filters.map(filter => (
+            <Chip
+              key={filter.labelKey}
+              label={`${t(filter.labelKey)} ${results.filter(filter.matches).length}`}
+              selected={filter === activeFilter}
+              onPress={() => setSelectedFilter(filter)}
+            />
+          ))}
       </View>
       {visibleClients.length === 0 ? (
         <EmptyState

@@ -4,7 +4,7 @@ import {View} from 'react-native';
 import type {ClientNote} from '../../../api/types';
 import {Text} from '../../../components/Text';
 import type {LocalClient} from '../../../database/clients';
-import {listClientFields} from '../../../domain/clientFields';
+import {getFieldValue, listClientFields} from '../../../domain/clientFields';
 import {useCompany} from '../../../features/company/useCompany';
 import {FieldRow, type DisplayedField} from './FieldRow';
 
@@ -36,7 +36,7 @@ export function ConflictingValues({client, values}: Props) {
     }),
   );
   const customFields = listClientFields({...client, custom: values.custom}, clientFieldDefs).filter(
-    ({key, value}) => value !== (client.custom[key] ?? ''),
+    ({key, value}) => value !== getFieldValue(client, key),
   );
   const fields = [...standardFields, ...customFields];
 

@@ -2,7 +2,6 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {Button} from '../../../components/Button';
-import {DiscardChangesDialog} from '../../../components/DiscardChangesDialog';
 import {Sheet} from '../../../components/Sheet';
 import {TextField} from '../../../components/TextField';
 import {MAX_CLIENT_TEXT_LENGTH} from '../../../domain/client';
@@ -13,15 +12,15 @@ export function NoteSheet({clientId, onClose}: {clientId: string; onClose: () =>
   const {t} = useTranslation();
   const runMutation = useRunMutation();
   const [text, setText] = useState('');
-  const [step, setStep] = useState<'editing' | 'saving' | 'confirmingDiscard'>('editing');
+  const [isSaving, setIsSaving] = useState(false);
   const isTooLong = text.length > MAX_CLIENT_TEXT_LENGTH;
 
   async function saveNote() {
-    setStep('saving');
+    setIsSaving(true);
     if (await runMutation(clientsApi.endpoints.addVisitNote, {id: clientId, text})) {
       onClose();
     } else {
-      setStep('editing');
+      setIsSaving(false);
     }
   }
 
@@ -32,12 +31,13 @@ export function NoteSheet({clientId, onClose}: {clientId: string; onClose: () =>
         <Button
           label={t('clients.notes.save')}
           disabled={text === '' || isTooLong}
-          loading={step === 'saving'}
+          loading={isSaving}
           className="flex-1"
           onPress={saveNote}
         />
       }
-      onClose={text === '' ? onClose : () => setStep('confirmingDiscard')}>
+      hasChanges={text !== ''}
+      onClose={onClose}>
       <TextField
         label={t('clients.notes.label')}
         placeholder={t('clients.notes.placeholder')}
@@ -46,9 +46,6 @@ export function NoteSheet({clientId, onClose}: {clientId: string; onClose: () =>
         autoFocus
         onChangeText={value => setText(value.trim())}
       />
-      {step === 'confirmingDiscard' && (
-        <DiscardChangesDialog onDiscard={onClose} onKeepEditing={() => setStep('editing')} />
-      )}
     </Sheet>
   );
 }

@@ -17,20 +17,34 @@ import {useIsWideLayout} from '../../../hooks/useIsWideLayout';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {useTheme} from '../../../theme/useTheme';
 
+const GRADIENT_STOP_SPACING = 0.36;
+
+// A wide header would crop most of the picture, so there it fades in beside the text.
+const backdropLayouts = {
+  narrow: {className: 'w-full', opacities: [0.95, 0.85, 0]},
+  wide: {className: 'w-[640px]', opacities: [1, 0.45, 0]},
+};
+
 /** The company's picture under a brand-colored gradient, which keeps the text legible on it. */
 function Backdrop({uri}: {uri: string}) {
   const {colors} = useTheme();
+  const {className, opacities} = useIsWideLayout() ? backdropLayouts.wide : backdropLayouts.narrow;
 
   return (
-    <View aria-hidden className="absolute inset-0">
+    <View aria-hidden className={clsx('absolute inset-y-0 right-0', className)}>
       <Image source={{uri}} style={StyleSheet.absoluteFill} />
       <View className="absolute inset-0">
         <Svg width="100%" height="100%">
           <Defs>
             <LinearGradient id="scrim" x1="0" y1="0" x2="1" y2="0">
-              <Stop offset="0" stopColor={colors.brand} stopOpacity={0.95} />
-              <Stop offset="0.4" stopColor={colors.brand} stopOpacity={0.8} />
-              <Stop offset="0.7" stopColor={colors.brand} stopOpacity={0.05} />
+              {opacities.map((opacity, index) => (
+                <Stop
+                  key={index}
+                  offset={index * GRADIENT_STOP_SPACING}
+                  stopColor={colors.brand}
+                  stopOpacity={opacity}
+                />
+              ))}
             </LinearGradient>
           </Defs>
           <Rect width="100%" height="100%" fill="url(#scrim)" />

@@ -61,7 +61,7 @@ export function SignInForm({initialEmail = ''}: {initialEmail?: string}) {
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="go"
-        onSubmitEditing={() => submitForm()}
+        onSubmitEditing={formState.isSubmitting ? undefined : () => submitForm()}
         trailing={
           <IconButton
             icon={isPasswordVisible ? 'eye-off-outline' : 'eye-outline'}

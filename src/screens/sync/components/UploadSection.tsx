@@ -31,6 +31,7 @@ export function UploadSection() {
         <RowGroup>
           <UploadRow kind="clients" unsentCount={unsentCounts.clients} />
           <UploadRow kind="quotations" unsentCount={unsentCounts.quotations} />
+          {/* Each unsent quotation has a PDF that follows it. */}
           <UploadRow kind="pdfs" unsentCount={unsentCounts.pdfs + unsentCounts.quotations} />
         </RowGroup>
       )}
