@@ -1,6 +1,9 @@
 import {screen, waitFor} from '@testing-library/react-native';
 
 import {buildQuotation, buildQuoteLine} from '../factories';
+import {renderApp} from '../renderApp';
+import {TestServer} from '../server/TestServer';
+import {ADMIN} from '../server/users';
 import {
   fillField,
   pressButton,
@@ -9,9 +12,6 @@ import {
   signCart,
   submitQuotation,
 } from '../quotationSteps';
-import {renderApp} from '../renderApp';
-import {TestServer} from '../server/TestServer';
-import {ADMIN} from '../server/users';
 
 function addQuotation(server: TestServer, clientName: string, values = {}) {
   const clientId = server.addClient({name: clientName}).id;
@@ -76,7 +76,7 @@ test('an administrator reads a salesperson’s quotation and its PDF, with no ot
   const {services} = await renderApp({server: salespersonApp.server, user: ADMIN});
 
   await pressButton(/^Submitted quotations/);
-  await pressButton(/^Harbor Hotel.*Lin Wei/);
+  await pressButton(/· Lin Wei$/);
   await screen.findByLabelText('Salesperson Lin Wei');
   expect(screen.queryByRole('button', {name: 'Duplicate'})).toBeNull();
   await pressButton('View PDF');

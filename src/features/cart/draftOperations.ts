@@ -92,10 +92,11 @@ export async function attachClient(
     : draft;
 }
 
-/** Starts a new cart. It replaces a current one that has no client, line or note. */
+/** Starts a new cart. It replaces a current one that has no line, note or other client. */
 export async function startDraft(context: AccountContext, clientId: string | null): Promise<void> {
   const activeDraft = await findActiveDraft(context);
-  if (activeDraft?.clientId === null && activeDraft.lines.length === 0 && !activeDraft.notes) {
+  const isBlank = activeDraft?.lines.length === 0 && activeDraft.notes === '';
+  if (isBlank && [null, clientId].includes(activeDraft.clientId)) {
     await deleteDraft(context.db, activeDraft.id);
   }
   const draft = await createEmptyDraft(context);

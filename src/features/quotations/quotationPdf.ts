@@ -24,7 +24,7 @@ async function findOrCreatePdf(extra: ThunkExtra, quotationId: string): Promise<
   const quotation = await getQuotation(db, quotationId);
   const context = {db, services, company: await getCompany(db)};
 
-  if (quotation.pdfPath !== null) {
+  if (quotation.pdfPath !== null && (await services.files.exists(quotation.pdfPath))) {
     return quotation.pdfPath;
   }
   if (quotation.status === 'draft') {
@@ -34,7 +34,7 @@ async function findOrCreatePdf(extra: ThunkExtra, quotationId: string): Promise<
     await renderQuotationPdf(context, quotation, path);
     return path;
   }
-  if (quotation.status === 'signed') {
+  if (quotation.signaturePath !== null && quotation.pdfUrl === null) {
     const path = `${getQuotationDirectory(directory, quotationId)}/${createUuid()}.pdf`;
     await renderQuotationPdf(context, quotation, path);
     await setPdfPath(db, quotation, path);

@@ -8,6 +8,7 @@ import {useGetQuotationQuery} from '../../features/quotations/quotationsApi';
 import type {ScreenProps} from '../../navigation/types';
 import {PdfLanguageChip} from './components/PdfLanguageChip';
 import {PdfPreview} from './components/PdfPreview';
+import {QuotationBanner} from './components/QuotationBanner';
 import {QuotationLoader} from './components/QuotationLoader';
 import {ReopenDialog} from './components/ReopenDialog';
 import {SubmitButton} from './components/SubmitButton';
@@ -40,6 +41,7 @@ export function QuotationPreviewScreen({route, navigation}: ScreenProps<'Quotati
 
   return (
     <Screen header={header}>
+      {details && <QuotationBanner details={details} />}
       <QuotationLoader quotationId={quotationId}>
         {({quotation}) => (
           <PdfPreview

@@ -7,7 +7,7 @@ export const pdf: typeof english = {
   date: '日期',
   validUntil: '有效期至',
   currency: '币种',
-  item: '商品',
+  item: '产品',
   qty: '数量',
   price: '单价',
   discount: '优惠',

@@ -1,4 +1,4 @@
-import type {ReactNode} from 'react';
+import {useCallback, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 
@@ -15,6 +15,7 @@ import {BlockedLinesBanner} from './BlockedLinesBanner';
 import {CartLineList} from './CartLineList';
 import {CartTotalsBar} from './CartTotalsBar';
 import {DetailsCard} from './DetailsCard';
+import {DetailsSheet} from './DetailsSheet';
 import {NoticeCard} from './NoticeCard';
 
 type Props = {draft: LocalQuotation; clientCard: ReactNode; onSign: () => void};
@@ -28,6 +29,8 @@ export function CartEditor({draft, clientCard, onSign}: Props) {
   const isWide = useIsWideLayout();
   const editDraft = useEditDraft(draft.id);
   const {registerStepper, commitQuantities} = useStepperRegistry();
+  const [isEditingDetails, setIsEditingDetails] = useState(false);
+  const openDetails = useCallback(() => setIsEditingDetails(true), []);
 
   function closeDraft() {
     navigation.popTo('Quotations');
@@ -38,15 +41,7 @@ export function CartEditor({draft, clientCard, onSign}: Props) {
     });
   }
 
-  const detailsCard = (
-    <DetailsCard
-      notes={draft.notes}
-      terms={draft.terms}
-      validUntil={draft.validUntil}
-      pdfLanguage={draft.pdfLanguage}
-      editDraft={editDraft}
-    />
-  );
+  const detailsCard = <DetailsCard validUntil={draft.validUntil} onPress={openDetails} />;
   const header = (
     <View className="pt-3">
       {draft.notices.length > 0 && (
@@ -96,6 +91,13 @@ export function CartEditor({draft, clientCard, onSign}: Props) {
           onSign={() => commitQuantities() && onSign()}
         />
       </View>
+      {isEditingDetails && (
+        <DetailsSheet
+          draft={draft}
+          editDraft={editDraft}
+          onClose={() => setIsEditingDetails(false)}
+        />
+      )}
     </View>
   );
 }

@@ -11,11 +11,14 @@ import type {EditDraft} from '../../../features/cart/useEditDraft';
 import {PDF_LANGUAGE_OPTIONS} from '../../quotations/components/PdfLanguageChip';
 import {FormSheet} from './FormSheet';
 
-type Props = {details: DraftDetails; editDraft: EditDraft; onClose: () => void};
+type Props = {draft: DraftDetails; editDraft: EditDraft; onClose: () => void};
 
-export function DetailsSheet({details, editDraft, onClose}: Props) {
+export function DetailsSheet({draft, editDraft, onClose}: Props) {
   const {t} = useTranslation();
-  const {control, handleSubmit, formState} = useForm({defaultValues: details});
+  const {notes, terms, validUntil, pdfLanguage} = draft;
+  const {control, handleSubmit, formState} = useForm({
+    defaultValues: {notes, terms, validUntil, pdfLanguage},
+  });
 
   const applyChanges = handleSubmit(async values => {
     const trimmedValues = {...values, notes: values.notes.trim(), terms: values.terms.trim()};

@@ -90,7 +90,7 @@ export function PdfPreview({quotation, mainAction, onRetry}: Props) {
           icon="share-outline"
           label={t('common.share')}
           disabled={pdf.status !== 'ready'}
-          className={mainAction ? 'flex-none' : 'flex-1'}
+          className={mainAction ? undefined : 'flex-1'}
           onPress={() => pdf.status === 'ready' && sharePdf(pdf.path)}
         />
         {mainAction}

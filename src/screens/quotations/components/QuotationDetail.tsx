@@ -100,7 +100,7 @@ export function QuotationDetail({details}: {details: QuotationDetails}) {
         <Button
           variant={isOwn ? 'secondary' : 'primary'}
           label={t('quotations.detail.viewPdf')}
-          className={isOwn ? 'flex-none' : 'flex-1'}
+          className={isOwn ? undefined : 'flex-1'}
           onPress={() => navigation.navigate('QuotationPreview', {quotationId: quotation.id})}
         />
         {isOwn && <MainAction quotation={quotation} />}

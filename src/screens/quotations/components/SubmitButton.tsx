@@ -49,6 +49,7 @@ function SubmitSheet({quotation, onQueued, onClose}: Props & {onClose: () => voi
         />
       }
       onClose={onClose}>
+      <Text color="textMuted">{t('quotations.submit.finalHint')}</Text>
       <RowGroup>
         <Row
           title={clientName}
@@ -80,9 +81,6 @@ function SubmitSheet({quotation, onQueued, onClose}: Props & {onClose: () => voi
           autoCorrect={false}
         />
       )}
-      <Text variant="caption" color="textMuted" className="text-center">
-        {t('quotations.submit.finalHint')}
-      </Text>
     </Sheet>
   );
 }
