@@ -61,13 +61,27 @@ export class DevicePage {
     await this.page.evaluate(pushMessage => window.device.services.push.emit(pushMessage), message);
   }
 
-  listSharedFiles() {
-    return this.page.evaluate(() =>
-      window.device.services.share.sharedFiles.map(({content, ...request}) => ({
-        ...request,
-        byteCount: content.size,
-      })),
+  /** Waits for the first file that the app passes to the share sheet. */
+  async readSharedFile() {
+    const fileHandle = await this.page.waitForFunction(
+      () => window.device.services.share.sharedFiles[0],
     );
+    const {bytes, ...request} = await fileHandle.evaluate(async ({content, ...fields}) => ({
+      ...fields,
+      bytes: new Uint8Array(await content.arrayBuffer()),
+    }));
+    return {...request, content: Buffer.from(bytes)};
+  }
+
+  async drawSignature() {
+    const pad = this.page.getByLabel('Signature area');
+    await pad.hover({position: {x: 40, y: 100}});
+    const {x, y} = (await pad.boundingBox())!;
+    await this.page.mouse.down();
+    await this.page.mouse.move(x + 110, y + 40, {steps: 5});
+    await this.page.mouse.move(x + 150, y + 110, {steps: 5});
+    await this.page.mouse.move(x + 260, y + 60, {steps: 5});
+    await this.page.mouse.up();
   }
 
   private async waitForStart() {

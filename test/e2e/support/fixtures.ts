@@ -5,12 +5,14 @@ import getPort from 'get-port';
 
 import {pythonPath, serverDirectory} from '../../../dev/scripts/settings.mts';
 import {copyDatabase, createDatabaseName, dropDatabase, queryRows} from './database';
-import {DevicePage} from './DevicePage';
-import {getServerEnvironment, startServer, vitePath} from './processes';
+import {DevicePage, type Credentials} from './DevicePage';
+import {getServerEnvironment, runCommand, startServer, vitePath} from './processes';
 
 type Fixtures = {
   /** This test's own copy of the demo company. */
   database: {name: string; queryRows: (sql: string) => Record<string, unknown>[]};
+  /** A new user of that company, with no client or quotation. */
+  salesperson: Credentials;
   /** The real server on that database. The back office is at `${serverUrl}/admin`. */
   serverUrl: string;
   previewUrl: string;
@@ -30,6 +32,25 @@ export const test = base.extend<Fixtures>({
 
     dropDatabase(name);
     await rm(mediaDirectory, {recursive: true});
+  },
+
+  async salesperson({database}, runTest) {
+    const credentials = {email: 'robin@example.com', password: 'password-of-robin'};
+    await runCommand(
+      'poetry',
+      [
+        'run',
+        'samplecase',
+        'create-user',
+        '--company-name=Kilnworth',
+        '--name=Robin Tan',
+        '--owner-code=RT',
+        `--email=${credentials.email}`,
+        `--password=${credentials.password}`,
+      ],
+      {cwd: serverDirectory, env: getServerEnvironment(database.name)},
+    );
+    await runTest(credentials);
   },
 
   async serverUrl({database}, runTest, testInfo) {

@@ -1,12 +1,8 @@
-import {execFile} from 'node:child_process';
 import {rm} from 'node:fs/promises';
-import {promisify} from 'node:util';
 
 import {pythonPath, serverDirectory} from '../../../dev/scripts/settings.mts';
 import {createDatabaseName, dropDatabase} from './database';
-import {getServerEnvironment, vitePath} from './processes';
-
-const runCommand = promisify(execFile);
+import {getServerEnvironment, runCommand, vitePath} from './processes';
 
 /** Builds the preview and seeds the demo company once. Each test gets a copy of that data. */
 export default async function globalSetup() {

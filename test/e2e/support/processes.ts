@@ -1,7 +1,8 @@
-import {spawn, type SpawnOptions} from 'node:child_process';
+import {execFile, spawn, type SpawnOptions} from 'node:child_process';
 import {once} from 'node:events';
 import {open} from 'node:fs/promises';
 import path from 'node:path';
+import {promisify} from 'node:util';
 
 import {waitForUrl} from '../../../dev/scripts/waitForUrl.mts';
 import {getDatabaseUrl} from './database';
@@ -10,10 +11,13 @@ const START_TIMEOUT_MS = 60_000;
 
 export const vitePath = path.resolve('node_modules/.bin/vite');
 
+export const runCommand = promisify(execFile);
+
 export function getServerEnvironment(databaseName: string) {
   return {
     ...process.env,
     DATABASE_URL: getDatabaseUrl(databaseName),
+    SECRET_KEY: 'secret-key-of-the-end-to-end-tests',
     MEDIA_DIRECTORY: path.resolve('out/playwright-media', databaseName),
     // Without Redis, jobs run in the server's process and concurrent tests share no state.
     REDIS_URL: undefined,
