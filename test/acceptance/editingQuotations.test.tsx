@@ -3,7 +3,7 @@ import {screen, waitFor} from '@testing-library/react-native';
 import {SAGE_MUG_ID} from '../factories';
 import {TestServer} from '../server/TestServer';
 import {OTHER_SALESPERSON} from '../server/users';
-import {chooseOption} from './catalogSteps';
+import {chooseOption} from '../catalogSteps';
 import {fillField, pressButton, renderCart, SAGE_MUG_NAME} from '../quotationSteps';
 
 const MUG_QUANTITY = `Quantity of ${SAGE_MUG_NAME}`;

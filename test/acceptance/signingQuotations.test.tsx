@@ -2,7 +2,7 @@ import {act, fireEvent, screen, userEvent} from '@testing-library/react-native';
 
 import {SAGE_MUG_ID} from '../factories';
 import {renderApp} from '../renderApp';
-import {chooseOption} from './catalogSteps';
+import {chooseOption} from '../catalogSteps';
 import {
   drawSignature,
   fillField,

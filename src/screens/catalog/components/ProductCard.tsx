@@ -15,6 +15,9 @@ import type {DisplayMode} from '../../../features/catalog/catalogSlice';
 import {type ListPrice, useListPrice} from '../../../features/catalog/useListPrice';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 
+/** A longer price does not fit beside the action of a grid card on a small phone. */
+const MAX_INLINE_PRICE_LENGTH = 9;
+
 const layouts = {
   grid: {
     cardClass: '',
@@ -94,6 +97,8 @@ export function ProductCard({product, displayMode, action}: Props) {
   const {cardClass, imageClass, imageSize, titleVariant} = layouts[displayMode];
   const isCompact = displayMode === 'grid';
   const isRow = displayMode === 'list';
+  const isPriceAboveAction =
+    isCompact && Boolean(action) && price !== null && price.text.length > MAX_INLINE_PRICE_LENGTH;
   const minBatch = formatQuantity(product.minBatch);
 
   function openProduct() {
@@ -116,8 +121,16 @@ export function ProductCard({product, displayMode, action}: Props) {
             className={clsx(isRow && 'pr-12')}>
             {product.name}
           </Text>
-          <View className={clsx(price && 'min-h-10', action && 'pr-11')}>
-            <Text variant="caption" color="textMuted" numberOfLines={1}>
+          <View
+            className={clsx(
+              price && 'min-h-10',
+              isPriceAboveAction ? 'flex-col-reverse' : action && 'pr-11',
+            )}>
+            <Text
+              variant="caption"
+              color="textMuted"
+              numberOfLines={1}
+              className={clsx(isPriceAboveAction && 'pb-3 pr-11 pt-4')}>
               {joinDetails(
                 product.code,
                 minBatch !== '1' && `×${minBatch}`,

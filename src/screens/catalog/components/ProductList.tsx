@@ -1,7 +1,7 @@
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {memo, type ReactNode, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {type ScaledSize, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {CART_PILL_CLEARANCE} from '../../../components/CartPill';
@@ -16,9 +16,23 @@ import {SkuPickerSheet} from '../../product/SkuPickerSheet';
 import {AddButton} from './AddButton';
 import {ProductCard, ProductCardSkeleton} from './ProductCard';
 
-/** The cell width, at normal text size, from which the number of columns is rounded. */
-const TARGET_CELL_WIDTHS: Record<DisplayMode, number> = {grid: 210, list: 520, large: 420};
+/** `heightRatio` caps `width` at a part of the window's height, for a phone in landscape. */
+const TARGET_CELL_SIZES = {
+  grid: {width: 210, heightRatio: 0.38},
+  list: {width: 520, heightRatio: Infinity},
+  large: {width: 420, heightRatio: 0.6},
+};
 const SKELETON_ROW_COUNT = 6;
+
+function calculateColumnCount(
+  displayMode: DisplayMode,
+  listWidth: number,
+  window: ScaledSize,
+): number {
+  const {width, heightRatio} = TARGET_CELL_SIZES[displayMode];
+  const cellWidth = Math.min(width, window.height * heightRatio) * Math.max(1, window.fontScale);
+  return Math.max(1, Math.round(listWidth / cellWidth));
+}
 
 type CellProps = {
   results: SearchResults;
@@ -78,15 +92,12 @@ type Props = {
 
 export function ProductList({results, isError, onRetry, renderEmptyState}: Props) {
   const insets = useSafeAreaInsets();
-  const {fontScale} = useWindowDimensions();
+  const window = useWindowDimensions();
   const {displayMode} = useAppSelector(selectCatalogPreferences);
   const [{width}, handleLayout] = useLayoutSize();
   const listRef = useRef<FlashListRef<number>>(null);
   const [pickerProductId, setPickerProductId] = useState<string | null>(null);
-  const columnCount = Math.max(
-    1,
-    Math.round(width / (TARGET_CELL_WIDTHS[displayMode] * Math.max(1, fontScale))),
-  );
+  const columnCount = calculateColumnCount(displayMode, width, window);
 
   // A new search starts at the top. A sync that refreshes the same search keeps the position.
   const searchKey = JSON.stringify({...results?.search, currency: null});

@@ -1,7 +1,10 @@
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 
 import type {Product} from '../../../api/types';
 import {IconButton} from '../../../components/IconButton';
+import {Text} from '../../../components/Text';
+import {useCart} from '../../../features/cart/useCart';
 import {useAppSelector} from '../../../features/hooks';
 import {selectIsPresenting} from '../../../features/presentation/presentationSlice';
 import {useIsWideLayout} from '../../../hooks/useIsWideLayout';
@@ -15,6 +18,7 @@ export function ProductActions({product, selection, imageIndex}: Props) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const isPresenting = useAppSelector(selectIsPresenting);
+  const lineCount = useCart()?.lines.length ?? 0;
   const {shareProduct, isSharing} = useShareProduct();
   const appearance = useIsWideLayout()
     ? ({color: 'onBrand'} as const)
@@ -39,6 +43,24 @@ export function ProductActions({product, selection, imageIndex}: Props) {
           disabled={isSharing}
           onPress={() => shareProduct(selection, product.imageUrls[imageIndex])}
         />
+      )}
+      {lineCount > 0 && !isPresenting && (
+        <View>
+          <IconButton
+            {...appearance}
+            icon="cart-outline"
+            label={t('quotations.cart.pill', {lineCount})}
+            onPress={() => navigation.navigate('Cart', undefined, {pop: true})}
+          />
+          <View
+            aria-hidden
+            pointerEvents="none"
+            className="absolute -right-1 -top-1 min-w-5 items-center rounded-full border border-surface bg-button px-1 py-px">
+            <Text variant="small" weight="bold" color="onButton" allowFontScaling={false}>
+              {lineCount}
+            </Text>
+          </View>
+        </View>
       )}
     </>
   );

@@ -27,7 +27,7 @@ export function ProductHeading({
   return (
     <View className={isInline ? 'flex-row gap-3' : 'gap-2'}>
       <View className={isInline ? 'flex-1' : 'w-full'}>
-        <Text role="heading" variant="title">
+        <Text role="heading" variant={isInline ? 'title' : 'heading'}>
           {product.name}
         </Text>
         <Text variant="caption" color="textMuted">

@@ -124,7 +124,7 @@ export function WideLayout({
   const gallery = (
     <View className="w-[52%] gap-3 p-4" style={{marginBottom: insets.bottom}}>
       <View className="aspect-square w-full shrink self-center overflow-hidden rounded-card bg-surface-raised">
-        <ImagePager resizeMode="cover" {...pager} />
+        <ImagePager resizeMode="contain" {...pager} />
       </View>
       <Thumbnails {...pager} />
     </View>

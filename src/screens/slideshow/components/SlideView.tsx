@@ -1,15 +1,16 @@
 import clsx from 'clsx';
 import {useEffect} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {Image, StyleSheet, useWindowDimensions, View} from 'react-native';
 import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
 
 import {Badge} from '../../../components/Badge';
-import {MediaImage} from '../../../components/MediaImage';
+import {Icon} from '../../../components/Icon';
 import {RegularPrice} from '../../../components/RegularPrice';
 import {Text} from '../../../components/Text';
 import type {ProductSummary} from '../../../database/productSummaries';
 import {joinDetails} from '../../../domain/joinDetails';
 import {useListPrice} from '../../../features/catalog/useListPrice';
+import {useMediaUri} from '../../../features/media/useMediaUri';
 import type {Slide} from '../useSlides';
 
 const FADE_DURATION_MS = 700;
@@ -45,6 +46,7 @@ type Props = {slide: Slide; isVisible: boolean; isCurrent: boolean};
 export function SlideView({slide: {product, imageIndex}, isVisible, isCurrent}: Props) {
   const {width, height} = useWindowDimensions();
   const isLandscape = width > height;
+  const uri = useMediaUri(product.imageUrls[imageIndex], 'large');
   const opacity = useSharedValue(0);
   const fadeStyle = useAnimatedStyle(() => ({opacity: opacity.get()}));
 
@@ -59,12 +61,22 @@ export function SlideView({slide: {product, imageIndex}, isVisible, isCurrent}: 
       style={[StyleSheet.absoluteFill, fadeStyle]}>
       <View
         className={clsx('flex-1 items-center justify-center bg-black', isLandscape && 'flex-row')}>
-        <MediaImage
-          url={product.imageUrls[imageIndex]}
-          size="large"
-          resizeMode="contain"
-          className={clsx('aspect-square shrink', isLandscape ? 'h-full rounded-card' : 'w-full')}
-        />
+        <View
+          className={clsx(
+            'items-center justify-center',
+            isLandscape ? 'h-full flex-1' : 'aspect-square w-full shrink',
+          )}>
+          {uri === null ? (
+            <Icon name="image-outline" size={48} color="textMuted" />
+          ) : (
+            <Image
+              source={{uri}}
+              resizeMode="contain"
+              accessibilityIgnoresInvertColors
+              style={StyleSheet.absoluteFill}
+            />
+          )}
+        </View>
         <View className={clsx('justify-center p-6', isLandscape ? 'w-[36%]' : 'min-h-44 w-full')}>
           <SlideCaption product={product} />
         </View>

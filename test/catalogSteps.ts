@@ -1,8 +1,8 @@
 import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
-import {getQuotation} from '../../src/database/quotations';
-import {setSerialDevice} from '../../src/features/scanning/scannerSlice';
-import {renderApp} from '../renderApp';
+import {getQuotation} from '../src/database/quotations';
+import {setSerialDevice} from '../src/features/scanning/scannerSlice';
+import {renderApp} from './renderApp';
 
 export async function pressButton(name) {
   fireEvent.press(await screen.findByRole('button', {name}));

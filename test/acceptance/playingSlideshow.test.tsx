@@ -1,6 +1,6 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 
-import {chooseOption, pressButton, renderCatalog, startSlideshow} from './catalogSteps';
+import {chooseOption, pressButton, renderCatalog, startSlideshow} from '../catalogSteps';
 
 beforeEach(() => {
   jest.useFakeTimers({doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate']});

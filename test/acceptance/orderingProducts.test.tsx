@@ -7,7 +7,7 @@ import {
   openProduct,
   pressButton,
   renderProduct,
-} from './catalogSteps';
+} from '../catalogSteps';
 
 describe('quantity', () => {
   test('a typed 13 becomes 24 with a notice when the batch is 12', async () => {
@@ -114,6 +114,15 @@ describe('variants', () => {
 
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
   });
+});
+
+test('leads to the cart once it has a line', async () => {
+  await renderProduct('Everyday Mug');
+  await pressButton(/^Add ·/);
+
+  await pressButton('Cart (1)');
+
+  expect(await screen.findByRole('heading', {name: 'Quote cart'})).toBeOnTheScreen();
 });
 
 test('opens a related product', async () => {

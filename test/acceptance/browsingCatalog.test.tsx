@@ -8,7 +8,7 @@ import {
   openCatalog,
   pressButton,
   renderCatalog,
-} from './catalogSteps';
+} from '../catalogSteps';
 
 async function chooseCategory(name) {
   await pressButton(/^Category:/);

@@ -1,7 +1,7 @@
 import {Skia} from '@shopify/react-native-skia';
 import {screen, waitFor} from '@testing-library/react-native';
 
-import {pressButton, renderProduct} from './catalogSteps';
+import {pressButton, renderProduct} from '../catalogSteps';
 
 async function shareOpenProduct(app) {
   const {sharedFiles} = app.services.share;

@@ -8,7 +8,7 @@ import {
   renderCatalog,
   renderProduct,
   startSlideshow,
-} from './catalogSteps';
+} from '../catalogSteps';
 
 async function performGesture(testId, events) {
   await act(async () => fireGestureHandler(getByGestureTestId(testId), events));

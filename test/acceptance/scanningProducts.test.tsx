@@ -9,7 +9,7 @@ import {
   openProduct,
   pressButton,
   renderCatalog,
-} from './catalogSteps';
+} from '../catalogSteps';
 
 const SAGE_MUG = '2000001010013';
 const OAT_MUG = '2000001010020';

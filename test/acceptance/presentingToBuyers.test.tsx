@@ -8,7 +8,7 @@ import {
   pressButton,
   renderCatalog,
   startSlideshow,
-} from './catalogSteps';
+} from '../catalogSteps';
 
 /** Opens the catalog with a cart for Harbor Hotel, and starts presentation mode. */
 async function renderPresentation({hidesPrices = false} = {}) {
