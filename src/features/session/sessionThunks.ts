@@ -1,5 +1,6 @@
 import {ApiSession} from '../../api/ApiSession';
 import {sendRequest} from '../../api/http';
+import {RequestError} from '../../api/RequestError';
 import type {LoginRequest, LoginResponse, Region, User} from '../../api/types';
 import {getCompany} from '../../database/company';
 import {closeDatabase, openDatabase} from '../../database/connection';
@@ -79,6 +80,9 @@ export function signIn(credentials: LoginRequest): AppThunk<Promise<void>> {
       {network, baseUrl: config.serverUrls[credentials.region]},
       client => client.POST('/auth/login', {body: credentials}),
     );
+    if (!login.accessToken) {
+      throw new RequestError('invalid_response');
+    }
 
     dispatch(regionChanged(credentials.region));
     if (extra.account !== null && getState().session.user?.id === login.user.id) {
