@@ -30,8 +30,8 @@ export class Downloader {
   private readonly context: SyncContext;
   private readonly failedIds = new Set<string>();
   private readonly reportedReasons = new Set<FailureReason>();
-  /** The cursors at which no file was missing. While they stay the same, a run has nothing to do. */
-  private completeCursors: string | null = null;
+  /** The state in which no file was missing. While it stays the same, a run has nothing to do. */
+  private completeState: string | null = null;
 
   constructor(context: SyncContext) {
     this.context = context;
@@ -39,8 +39,8 @@ export class Downloader {
 
   /** Downloads the missing files. It starts no further download once `shouldPause` returns true. */
   async downloadMissingFiles(signal: AbortSignal, shouldPause: () => boolean): Promise<void> {
-    const cursors = await this.readCursors();
-    if (cursors === this.completeCursors) {
+    const state = await this.readCatalogState();
+    if (state === this.completeState) {
       return;
     }
     const {listener} = this.context;
@@ -60,32 +60,30 @@ export class Downloader {
     );
     this.failures = progress.failures;
     await progress.flush();
+    this.completeState = plan.downloads.length === 0 ? state : null;
     if (progress.isComplete) {
-      this.completeCursors = cursors;
       this.isCellularAllowed = false;
     }
   }
 
-  /** Makes the next run look for missing files although the catalog has not changed. */
-  invalidatePlan(): void {
-    this.completeCursors = null;
-  }
-
   async clearCache(): Promise<void> {
-    this.invalidatePlan();
+    this.completeState = null;
     await removeCachedFiles(this.context);
     await this.context.listener.onTablesChange(['mediaFiles', 'documents']);
     await new DownloadProgress(this.context, await createDownloadPlan(this.context)).flush();
   }
 
-  private async readCursors(): Promise<string> {
-    const rows = await this.context.db
+  /** Changes when a pull changes the required files, or a document's local copy changes. */
+  private async readCatalogState(): Promise<string> {
+    const {db} = this.context;
+    const localCopies = await db.selectFrom('documents').select('localVersion').execute();
+    const cursors = await db
       .selectFrom('syncCursors')
       .select('cursor')
       .where('tableName', 'in', TABLES_WITH_FILES)
       .orderBy('tableName')
       .execute();
-    return JSON.stringify(rows);
+    return JSON.stringify([cursors, localCopies]);
   }
 
   /** Returns the downloads that the connection and the free space allow, and why the rest wait. */

@@ -43,11 +43,6 @@ export class SyncEngine {
     this.requestSync();
   }
 
-  /** Call it after deleting a downloaded file that the next sync may have to fetch again. */
-  invalidateDownloadPlan(): void {
-    this.downloader.invalidatePlan();
-  }
-
   /** Cancels the downloads and deletes the downloaded files. The next sync fetches them again. */
   async clearCache(): Promise<void> {
     this.downloadController.abort();

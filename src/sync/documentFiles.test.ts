@@ -53,6 +53,14 @@ test('keeps the old copy when the new version arrives incomplete', async () => {
   expect(listDocumentPaths()).toEqual([oldCopy.localPath]);
 });
 
+test('downloads an attachment again after its local copy was removed', async () => {
+  await device.db.updateTable('documents').set({localPath: null, localVersion: null}).execute();
+
+  await device.sync();
+
+  expect(await getLocalCopy()).toMatchObject({localVersion: 1});
+});
+
 test('deletes the file of a removed document', async () => {
   server.removeRow('documents', attachment.id);
 
