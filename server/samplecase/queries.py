@@ -1,11 +1,14 @@
 """Parts that the back office's list queries share."""
 
-from typing import Any
+from typing import Any, TypeVar
 
 from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, func, select, true
+from sqlalchemy.orm import InstrumentedAttribute
 
 from samplecase.database import db
 from samplecase.search_text import normalize_text
+
+KeyT = TypeVar("KeyT")
 
 
 def count_rows(query: Select[Any]) -> int:
@@ -18,3 +21,8 @@ def contains_terms(search_text: SQLColumnExpression[str], search: str) -> Column
     """Matches when search_text, which is normalized, contains every word of search."""
     terms = normalize_text(search).split()
     return and_(true(), *(search_text.contains(term, autoescape=True) for term in terms))
+
+
+def count_rows_by(query: Select[Any], key: InstrumentedAttribute[KeyT]) -> dict[KeyT, int]:
+    """Returns the number of query's rows for each value of key."""
+    return dict(db.session.execute(query.with_only_columns(key, func.count()).group_by(key)).all())

@@ -5,24 +5,45 @@ from flask import Flask
 from flask_babel import get_locale
 from flask_bootstrap import Bootstrap5
 
+from samplecase.admin import labels
 from samplecase.admin.access import add_page_headers, csrf, get_admin, guard_request
 from samplecase.admin.error_pages import register_error_pages
 from samplecase.admin.formatting import TEMPLATE_FILTERS
 from samplecase.admin.lists import build_list_url
 from samplecase.admin.menu import build_menu
 from samplecase.admin.views import (
+    categories,
+    client_fields,
+    clients,
+    company,
     dashboard,
     media,
     pickers,
+    product_actions,
+    products,
+    promotions,
+    quotations,
     sign_in,
+    tags,
+    team,
 )
 from samplecase.i18n import LANGUAGE_NAMES
 
 PAGE_BLUEPRINTS = (
+    categories.blueprint,
+    client_fields.blueprint,
+    clients.blueprint,
+    company.blueprint,
     dashboard.blueprint,
     media.blueprint,
     pickers.blueprint,
+    product_actions.blueprint,
+    products.blueprint,
+    promotions.blueprint,
+    quotations.blueprint,
     sign_in.blueprint,
+    tags.blueprint,
+    team.blueprint,
 )
 
 blueprint = APIBlueprint(
@@ -56,6 +77,7 @@ def init_admin(app: Flask) -> None:
         build_menu=build_menu,
         get_admin=get_admin,
         get_locale=get_locale,
+        labels=labels,
         language_names=LANGUAGE_NAMES,
     )
     app.register_blueprint(blueprint)

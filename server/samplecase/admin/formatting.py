@@ -1,12 +1,12 @@
 """Template filters. Each follows the administrator's language and the company's time zone."""
 
 from collections.abc import Callable
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, date, datetime, timedelta
 from decimal import Decimal
 from uuid import UUID
 
 import flask_babel
-from babel import numbers
+from babel import dates, numbers
 from flask import url_for
 from flask_babel import gettext as _
 
@@ -26,6 +26,16 @@ def format_number(value: Decimal | int) -> str:
     )
 
 
+def format_compact_number(value: Decimal) -> str:
+    return numbers.format_compact_decimal(
+        round(value), locale=flask_babel.get_locale(), fraction_digits=1
+    )
+
+
+def format_month_and_day(day: date) -> str:
+    return dates.format_skeleton("MMMd", day, locale=flask_babel.get_locale())
+
+
 def format_timestamp(instant: datetime) -> str:
     return f"{flask_babel.format_date(instant)} {flask_babel.format_time(instant, 'HH:mm')}"
 
@@ -42,8 +52,10 @@ def build_media_url(media_id: UUID | str, size: str = MediaSize.THUMBNAIL) -> st
 
 
 TEMPLATE_FILTERS: dict[str, Callable[..., str]] = {
+    "compact_number": format_compact_number,
     "media_url": build_media_url,
     "money": format_money,
+    "month_and_day": format_month_and_day,
     "number": format_number,
     "relative_time": format_relative_time,
     "timestamp": format_timestamp,

@@ -8,12 +8,13 @@ from urllib.parse import urlencode
 from uuid import UUID
 
 from flask import request, url_for
-from sqlalchemy import ColumnElement, Select, and_, true
+from sqlalchemy import ColumnElement, Select, func
 
+from samplecase.admin.forms.base import FilterForm
 from samplecase.database import CompanyRecord, RecordT, db, matches_any
-from samplecase.queries import count_rows
 
 PAGE_SIZE = 50
+OFFSETS_BY_DIRECTION = {"up": -1, "down": 1}
 
 
 @dataclass(frozen=True)
@@ -22,20 +23,36 @@ class Page(Generic[RecordT]):
     number: int
     page_count: int
     total_row_count: int
+    subset_counts: dict[str, int]
+
+    @property
+    def has_no_records(self) -> bool:
+        """True when nothing was created yet, as opposed to nothing matching the filters."""
+        return not request.args and not any(self.subset_counts.values())
 
     @property
     def offset(self) -> int:
         return (self.number - 1) * PAGE_SIZE
 
 
-def load_page(query: Select[RecordT], total_row_count: int | None = None) -> Page[RecordT]:
+def count_subsets(query: Select[RecordT], filters: FilterForm) -> dict[str, int]:
+    subsets = filters.build_subsets()
+    counts = [func.count().filter(condition) for condition in subsets.values()]
+    count_query = query.with_only_columns(*counts, maintain_column_froms=True).order_by(None)
+    row = db.session.execute(count_query.where(*filters.build_conditions())).one()
+    return dict(zip(subsets, row, strict=True))
+
+
+def load_page(query: Select[RecordT], filters: FilterForm | None = None) -> Page[RecordT]:
     """Returns the page that ?page= names, or the nearest one. query needs a total order."""
-    if total_row_count is None:
-        total_row_count = count_rows(query)
+    filters = filters or FilterForm()
+    subset_counts = count_subsets(query, filters)
+    total_row_count = subset_counts[filters.subset_key]
     page_count = max(ceil(total_row_count / PAGE_SIZE), 1)
     number = min(max(request.args.get("page", 1, type=int), 1), page_count)
-    rows = db.session.scalars(query.limit(PAGE_SIZE).offset((number - 1) * PAGE_SIZE)).all()
-    return Page(rows, number, page_count, total_row_count)
+    filtered_query = query.where(filters.build_list_condition())
+    rows = db.session.scalars(filtered_query.limit(PAGE_SIZE).offset((number - 1) * PAGE_SIZE))
+    return Page(rows.all(), number, page_count, total_row_count, subset_counts)
 
 
 def build_list_url(endpoint: str | None = None, **changes: object) -> str:
@@ -47,9 +64,9 @@ def build_list_url(endpoint: str | None = None, **changes: object) -> str:
 
 
 def build_selection_condition(
-    model: type[CompanyRecord], filter_conditions: Sequence[ColumnElement[bool]] = ()
+    model: type[CompanyRecord], filters: FilterForm
 ) -> ColumnElement[bool]:
     """Matches the rows of an action: each ?id=, or with ?all= every row of the filtered list."""
     if "all" in request.args:
-        return and_(true(), *filter_conditions)
+        return filters.build_list_condition()
     return matches_any(model.id, request.args.getlist("id", type=UUID))

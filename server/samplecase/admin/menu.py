@@ -33,6 +33,15 @@ def count_waiting_quotations() -> int:
 
 
 def build_menu() -> list[MenuItem]:
+    waiting_count = count_waiting_quotations()
     return [
         MenuItem(_("Dashboard"), "speedometer2", HOME_ENDPOINT),
+        MenuItem(_("Quotations"), "file-text", "admin.quotations.list_quotations", waiting_count),
+        MenuItem(_("Products"), "box-seam", "admin.products.list_products"),
+        MenuItem(_("Categories and tags"), "diagram-3", "admin.categories.list_categories"),
+        MenuItem(_("Promotions"), "tags", "admin.promotions.list_promotions"),
+        MenuItem(_("Clients"), "people", "admin.clients.list_clients"),
+        MenuItem(_("Team"), "person-badge", "admin.team.list_members"),
+        MenuItem(_("Branding"), "palette", "admin.company.edit_branding"),
+        MenuItem(_("Settings"), "gear", "admin.company.edit_settings"),
     ]

@@ -5,8 +5,12 @@ from dataclasses import dataclass
 from typing import Protocol
 from uuid import UUID
 
+from babel.core import get_global
+from babel.numbers import get_currency_name, get_territory_currencies
+from flask_babel import get_locale
 from sqlalchemy import ColumnElement
 
+from samplecase.accounts.models import Company
 from samplecase.catalog.categories import load_category_tree
 from samplecase.catalog.models import Product, Tag
 from samplecase.database import db, matches_any, select_records
@@ -14,10 +18,13 @@ from samplecase.documents.models import Document
 from samplecase.queries import contains_terms
 from samplecase.search_text import build_search_text, normalize_text
 
+MAJOR_CURRENCIES = ("USD", "EUR", "CNY", "GBP", "JPY", "HKD")
+
 
 @dataclass(frozen=True)
 class PickerOption:
-    id: UUID
+    # A record's id, or a currency code.
+    id: UUID | str
     label: str
     detail: str = ""
     # None for a kind of record that never has an image.
@@ -87,8 +94,20 @@ def list_document_options(company_id: UUID) -> list[PickerOption]:
     return [PickerOption(document.id, document.title, document.folder) for document in documents]
 
 
+def list_currency_options(company_id: UUID) -> list[PickerOption]:
+    """Returns the company's currencies, the most traded ones, then all other legal tender."""
+    territories = get_global("territory_currencies")
+    current_codes = sorted(code for name in territories for code in get_territory_currencies(name))
+    codes = [*db.session.get_one(Company, company_id).currencies, *MAJOR_CURRENCIES, *current_codes]
+    return [
+        PickerOption(code, code, get_currency_name(code, locale=get_locale()))
+        for code in dict.fromkeys(codes)
+    ]
+
+
 OPTION_SOURCES: dict[str, OptionSource] = {
     "categories": InMemorySource(list_category_options),
+    "currencies": InMemorySource(list_currency_options),
     "documents": InMemorySource(list_document_options),
     "products": ProductSource(),
     "tags": InMemorySource(list_tag_options),

@@ -1,7 +1,7 @@
 """Reads and rearranges the category tree."""
 
-from collections import defaultdict
-from collections.abc import Iterable
+from collections import Counter, defaultdict
+from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
 from datetime import UTC, datetime
 from uuid import UUID
@@ -11,6 +11,8 @@ from sqlalchemy import update
 from samplecase.catalog.models import Category, Product
 from samplecase.catalog.services import set_category_parent
 from samplecase.database import db, select_records
+from samplecase.ordering import move_item
+from samplecase.queries import count_rows_by
 from samplecase.sync.clock import lock_sync_groups
 from samplecase.sync.models import SyncGroup
 
@@ -60,14 +62,26 @@ def find_subtree_ids(company_id: UUID, root_ids: Iterable[UUID]) -> set[UUID]:
     return subtree_ids
 
 
+def count_subtree_products(company_id: UUID, nodes: Sequence[CategoryNode]) -> Counter[UUID | None]:
+    """Returns the number of products in each category of the tree and its descendants."""
+    counts = Counter(count_rows_by(select_records(Product, company_id), Product.category_id))
+    for node in reversed(nodes):
+        counts[node.category.parent_id] += counts[node.category.id]
+    return counts
+
+
+def update_category(category: Category, *, name: str, parent_id: UUID | None) -> None:
+    lock_sync_groups(category.company_id, SyncGroup.CATALOG)
+    if parent_id != category.parent_id:
+        set_category_parent(category, parent_id)
+    category.name = name
+
+
 def reorder_category(category: Category, offset: int) -> None:
     """Moves category by offset positions among its siblings."""
     lock_sync_groups(category.company_id, SyncGroup.CATALOG)
     siblings = load_children_by_parent(category.company_id)[category.parent_id]
-    new_index = max(siblings.index(category) + offset, 0)
-    siblings.remove(category)
-    siblings.insert(new_index, category)
-    for index, sibling in enumerate(siblings):
+    for index, sibling in enumerate(move_item(siblings, category, offset)):
         sibling.sort = index
 
 

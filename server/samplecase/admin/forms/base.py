@@ -1,10 +1,12 @@
 from collections.abc import Mapping
 from hashlib import sha256
+from typing import Self
 
 from flask import request
 from flask_wtf import FlaskForm
 from pydantic_core import to_json
-from wtforms import Form, HiddenField, ValidationError
+from sqlalchemy import ColumnElement, and_, true
+from wtforms import Field, Form, HiddenField, ValidationError
 
 from samplecase.admin.forms.fields import TextField
 
@@ -15,6 +17,11 @@ class PageForm(FlaskForm):  # type: ignore[misc]
     class Meta:
         # guard_request checks the token of every POST.
         csrf = False
+
+    @classmethod
+    def add_fields(cls, fields: Mapping[str, Field]) -> type[Self]:
+        """Returns a subclass that also has fields, for a form whose fields depend on data."""
+        return type(cls.__name__, (cls,), dict(fields))
 
 
 class EditForm(PageForm):
@@ -43,6 +50,8 @@ class FilterForm(Form):
     """The filters of a list, read from the query string. An invalid value does not filter."""
 
     q = TextField()
+    # The key of the subset whose chip is selected.
+    show = TextField()
 
     def __init__(self) -> None:
         super().__init__(request.args)
@@ -50,6 +59,21 @@ class FilterForm(Form):
     @property
     def search(self) -> str:
         return self.q.data[:MAX_SEARCH_LENGTH]
+
+    def build_conditions(self) -> list[ColumnElement[bool]]:
+        """Returns the conditions of the filter bar, which apply to every subset."""
+        return []
+
+    def build_subsets(self) -> dict[str, ColumnElement[bool]]:
+        """Returns the condition of each chip by key. The key "" is the default."""
+        return {"": true()}
+
+    @property
+    def subset_key(self) -> str:
+        return self.show.data if self.show.data in self.build_subsets() else ""
+
+    def build_list_condition(self) -> ColumnElement[bool]:
+        return and_(self.build_subsets()[self.subset_key], *self.build_conditions())
 
 
 def get_attribute_values(record: object, *names: str) -> dict[str, object]:

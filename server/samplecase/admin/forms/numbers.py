@@ -10,6 +10,7 @@ from samplecase.admin.formatting import format_number
 from samplecase.limits import PRICE_LIMIT, QUANTITY_LIMIT
 from samplecase.schemas import format_decimal
 
+MAX_DAY_COUNT = 3650
 GROUPED_NUMBER = re.compile(r"[1-9][0-9]{0,2}(,[0-9]{3})+(\.[0-9]*)?")
 PLAIN_NUMBER = re.compile(r"[0-9]{1,14}(\.[0-9]{0,14})?|\.[0-9]{1,14}")
 
@@ -45,3 +46,10 @@ def parse_quantity(text: str) -> Decimal:
 
 def format_number_input(value: Decimal | None) -> str:
     return "" if value is None else format_decimal(value)
+
+
+def parse_day_count(text: str) -> Decimal:
+    value = parse_number(text)
+    if value != round(value) or not 1 <= value <= MAX_DAY_COUNT:
+        raise ValueError(_("Enter a whole number from 1 to %(limit)d.", limit=MAX_DAY_COUNT))
+    return value

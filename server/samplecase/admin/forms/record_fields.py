@@ -19,7 +19,8 @@ from samplecase.queries import count_rows
 class IdListField(Field):
     """An ordered list of ids. A submitted value holds one id, or several separated by spaces."""
 
-    data: list[UUID]
+    data: list[Any]
+    id_type: type[UUID] | type[str] = UUID
 
     def __init__(self, label: str | None = None, *, multiple: bool = True, **options: Any) -> None:
         super().__init__(label, **options)
@@ -29,11 +30,11 @@ class IdListField(Field):
     def first_id(self) -> UUID | None:
         return self.data[0] if self.data else None
 
-    def process_data(self, value: Sequence[UUID] | UUID | None) -> None:
-        self.data = [value] if isinstance(value, UUID) else list(value or [])
+    def process_data(self, value: Sequence[UUID | str] | UUID | None) -> None:
+        self.data = [value] if isinstance(value, UUID | str) else list(value or [])
 
     def process_formdata(self, valuelist: list[str]) -> None:
-        self.data = list(dict.fromkeys(UUID(text) for text in " ".join(valuelist).split()))
+        self.data = list(dict.fromkeys(self.id_type(text) for text in " ".join(valuelist).split()))
 
 
 class PickerField(IdListField):
@@ -53,6 +54,13 @@ class PickerField(IdListField):
     def pre_validate(self, form: BaseForm) -> None:
         # Drops a record that was deleted while the form was open.
         self.data = [option.id for option in self.load_selected_options()]
+
+
+class CurrencyPickerField(PickerField):
+    id_type = str
+
+    def __init__(self, label: str, **options: Any) -> None:
+        super().__init__(label, source_name="currencies", **options)
 
 
 class MediaField(IdListField):
@@ -81,6 +89,15 @@ class UserField(SelectField):
         self, label: str, *, blank_label: str, include_inactive: bool = False, **options: Any
     ) -> None:
         query = select_records(User, get_admin().company_id).order_by(User.name)
-        users = db.session.scalars(query if include_inactive else query.where(User.active))
-        choices = [("", blank_label), *((str(user.id), user.name) for user in users)]
-        super().__init__(label, coerce=parse_optional_id, choices=choices, **options)
+        self.users = list(
+            db.session.scalars(query if include_inactive else query.where(User.active))
+        )
+        self.blank_label = blank_label
+        super().__init__(label, coerce=parse_optional_id, choices=self.list_choices(), **options)
+
+    def list_choices(self) -> list[tuple[str, str]]:
+        return [("", self.blank_label), *((str(user.id), user.name) for user in self.users)]
+
+    def exclude_user(self, excluded_user: User) -> None:
+        self.users = [user for user in self.users if user != excluded_user]
+        self.choices = list(self.list_choices())

@@ -158,25 +158,14 @@
   line-height: 1.3;
 }
 
-.statistic small {
-  display: block;
-  margin-top: 2px;
+.statistic a {
+  color: inherit;
+  font-weight: inherit;
+  text-decoration: none;
 }
 
-.details {
-  display: grid;
-  gap: 12px;
-}
-
-.details dt {
-  color: var(--text-muted);
-  font-size: 0.8125rem;
-  font-weight: 400;
-}
-
-.details dd {
-  white-space: pre-line;
-  overflow-wrap: anywhere;
+.statistic:has(a):hover {
+  border-color: var(--border-control);
 }
 
 .empty-state {
@@ -298,4 +287,36 @@ body > .notices .notice {
     visibility: hidden;
     opacity: 0;
   }
+}
+
+.badges {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 4px;
+}
+
+.card-placeholder {
+  padding: 0 20px 20px;
+  color: var(--text-muted);
+}
+
+progress {
+  height: 8px;
+  overflow: hidden;
+  border: 0;
+  border-radius: 4px;
+  background: var(--border);
+  appearance: none;
+}
+
+progress::-webkit-progress-bar {
+  background: var(--border);
+}
+
+progress::-webkit-progress-value {
+  background: var(--accent);
+}
+
+progress::-moz-progress-bar {
+  background: var(--accent);
 }

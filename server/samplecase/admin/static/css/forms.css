@@ -6,7 +6,7 @@
 
 .field-row {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(150px, 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(128px, 1fr));
   gap: 16px;
 }
 
@@ -169,5 +169,34 @@
 }
 
 form:not([data-changed]) .when-changed {
+  display: none;
+}
+
+.short-field {
+  max-width: 200px;
+}
+
+.hideable-field {
+  display: grid;
+  grid-template-columns: minmax(0, 1fr) 84px;
+  align-items: start;
+  gap: 16px;
+}
+
+.hideable-field .form-switch {
+  margin-top: 36px;
+}
+
+form:not(:has([value='choice']:checked)) .when-choice-type,
+form:not(:has([value='fixedOff']:checked)) .when-fixed-off {
+  display: none;
+}
+
+.percent-sign {
+  margin: 35px 0 0 -6px;
+  color: var(--text-muted);
+}
+
+form:has([value='fixedOff']:checked) .percent-sign {
   display: none;
 }

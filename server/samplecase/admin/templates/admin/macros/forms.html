@@ -68,20 +68,20 @@
   </div>
 {% endmacro %}
 
-{% macro refusal_banner(form) %}
-  {% if "version" in form.errors %}
+{# The version of an EditForm, and the choice after a stale save. page_url shows the stored values. #}
+{% macro version_field(form, page_url) %}
+  {{ form.version() }}
+  {% if form.version.errors %}
     {% call ui.banner(_("Someone else changed this while you were editing"), role="alert") %}
       <p>
         {{ _("Nothing was saved, and what you typed is still here.") }}
-        <a href="{{ request.path }}" target="_blank">{{ _("See their version in a new tab") }}</a>
+        <a href="{{ page_url }}" target="_blank">{{ _("See their version in a new tab") }}</a>
       </p>
       <label class="form-check">
         <input class="form-check-input" type="checkbox" name="overwritten_version" value="{{ form.stored_version }}">
         {{ _("Replace their changes with mine when I save") }}
       </label>
     {% endcall %}
-  {% elif form.is_submitted() %}
-    {{ ui.banner(_("Nothing was saved. Check the marked fields."), "rose", "exclamation-circle", role="alert") }}
   {% endif %}
 {% endmacro %}
 
@@ -89,8 +89,10 @@
 {% macro page_form(form, submit_label=none) %}
   <form class="card-stack" id="page-form" method="post" novalidate {{ "data-changed" if form.is_submitted() }}>
     {{ csrf_field() }}
-    {{ form.version() if "version" in form }}
-    {{ refusal_banner(form) }}
+    {{ version_field(form, request.path) if "version" in form }}
+    {% if form.is_submitted() and "version" not in form.errors %}
+      {{ ui.banner(_("Nothing was saved. Check the marked fields."), "rose", "exclamation-circle", role="alert") }}
+    {% endif %}
     {{ caller() }}
     <div class="save-bar">
       <span class="when-changed">{{ _("Unsaved changes") }}</span>

@@ -3,6 +3,7 @@
   data-filtered attribute.
 #}
 {% import "admin/macros/ui.html" as ui %}
+{% import "admin/macros/forms.html" as forms %}
 
 {# filters is a FilterForm. The body of a call holds its other controls. #}
 {% macro filter_bar(filters, placeholder) %}
@@ -16,12 +17,12 @@
   </form>
 {% endmacro %}
 
-{# labels and counts are keyed by the value of the query parameter; "" is the unfiltered list. #}
-{% macro chips(parameter, labels, counts) %}
+{# titles and counts are keyed by the value of the query parameter; "" is the unfiltered list. #}
+{% macro chips(titles, counts, parameter="show", default="") %}
   <nav class="chips" id="{{ parameter }}-chips" aria-label="{{ _('Filters') }}" data-filtered>
-    {% for value, label in labels.items() %}
+    {% for value, label in titles.items() %}
       <a class="chip" href="{{ build_list_url(**{parameter: value}) }}"
-         {% if request.args.get(parameter, "") == value %}aria-current="true"{% endif %}>
+         {% if request.args.get(parameter, default) == value %}aria-current="true"{% endif %}>
         {{ label }} <span>{{ counts.get(value, 0) | number }}</span>
       </a>
     {% endfor %}
@@ -87,4 +88,29 @@
 
 {% macro select_row_cell(id, name) %}
   <td class="select-cell"><label><input type="checkbox" class="form-check-input" value="{{ id }}" aria-label="{{ _('Select %(name)s', name=name) }}" autocomplete="off" data-select-row></label></td>
+{% endmacro %}
+
+{# Buttons that post to endpoint with direction=up or down and the keyword arguments. #}
+{% macro order_buttons(endpoint, name, is_first, is_last) %}
+  <form class="d-inline" method="post">
+    {{ forms.csrf_field() }}
+    {{ ui.icon_button("arrow-up", _("Move %(name)s up", name=name), type="submit", formaction=url_for(endpoint, direction="up", **kwargs), disabled=is_first) }}
+    {{ ui.icon_button("arrow-down", _("Move %(name)s down", name=name), type="submit", formaction=url_for(endpoint, direction="down", **kwargs), disabled=is_last) }}
+  </form>
+{% endmacro %}
+
+{% macro edit_buttons(name, edit_url, delete_url) %}
+  {{ ui.icon_button("pencil", _("Edit %(name)s", name=name), data_dialog_url=edit_url) }}
+  {{ ui.icon_button("trash", _("Delete %(name)s", name=name), data_dialog_url=delete_url) }}
+{% endmacro %}
+
+{# A thumbnail, avatar or icon box beside a name and a detail line. #}
+{% macro row_summary(picture, name, detail, url) %}
+  <div class="row-summary">
+    {{ picture }}
+    <div>
+      {% if url %}<a class="row-link" href="{{ url }}">{{ name }}</a>{% else %}<strong>{{ name }}</strong>{% endif %}
+      <small>{{ detail }}</small>
+    </div>
+  </div>
 {% endmacro %}

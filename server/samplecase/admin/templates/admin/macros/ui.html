@@ -89,10 +89,10 @@
 {% endmacro %}
 
 {# Goes inside a <dl class="statistics">. #}
-{% macro statistic(label, value, detail=none) %}
+{% macro statistic(label, value, url=none) %}
   <div class="card statistic">
     <dt class="section-label">{{ label }}</dt>
-    <dd>{{ value }}{% if detail %}<small>{{ detail }}</small>{% endif %}</dd>
+    <dd>{% if url %}<a class="stretched-link" href="{{ url }}">{{ value }}</a>{% else %}{{ value }}{% endif %}</dd>
   </div>
 {% endmacro %}
 
@@ -112,3 +112,12 @@
     <div><strong>{{ title }}</strong>{{ caller() if caller }}</div>
   </div>
 {% endmacro %}
+
+{# Goes inside a <dl class="details">. An empty value is left out. #}
+{% macro detail(label, value) %}
+  {% if value %}<div><dt>{{ label }}</dt><dd>{{ value }}</dd></div>{% endif %}
+{% endmacro %}
+
+{% macro link(label, url) -%}
+  <a href="{{ url }}">{{ label }}</a>
+{%- endmacro %}

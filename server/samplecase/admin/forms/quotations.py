@@ -1,0 +1,80 @@
+from collections.abc import Sequence
+
+from flask_babel import gettext as _
+from flask_babel import lazy_gettext
+from sqlalchemy import ColumnElement, true
+
+from samplecase.admin.access import get_company
+from samplecase.admin.forms.base import FilterForm, PageForm
+from samplecase.admin.forms.fields import MAX_CODE_LENGTH, DateField, MultilineField, TextField
+from samplecase.admin.forms.record_fields import UserField
+from samplecase.dates import get_day_end, get_day_start
+from samplecase.quotations.models import Quotation
+from samplecase.quotations.queries import matches_search
+from samplecase.quotations.schemas import QuotationStatus
+
+
+class QuotationFilterForm(FilterForm):
+    owner = UserField(
+        lazy_gettext("Salesperson"),
+        blank_label=lazy_gettext("All salespeople"),
+        include_inactive=True,
+    )
+    first_day = DateField(lazy_gettext("First day"))
+    last_day = DateField(lazy_gettext("Last day"))
+
+    def build_conditions(self) -> list[ColumnElement[bool]]:
+        company = get_company()
+        conditions = []
+        if self.search:
+            conditions.append(matches_search(company.id, self.search))
+        if self.owner.data:
+            conditions.append(Quotation.owner_id == self.owner.data)
+        if first_day := self.first_day.data:
+            conditions.append(Quotation.submitted_at >= get_day_start(first_day, company.time_zone))
+        if last_day := self.last_day.data:
+            conditions.append(Quotation.submitted_at < get_day_end(last_day, company.time_zone))
+        return conditions
+
+    def build_subsets(self) -> dict[str, ColumnElement[bool]]:
+        return {"": true(), **{status: Quotation.status == status for status in QuotationStatus}}
+
+
+class StatusForm(PageForm):
+    def get_note(self, quotation: Quotation) -> str | None:
+        return None
+
+
+class RejectionForm(StatusForm):
+    reason = MultilineField(
+        lazy_gettext("Reason"),
+        required=True,
+        max_length=2000,
+        description=lazy_gettext("The salesperson sees this in the app."),
+    )
+
+    def get_note(self, quotation: Quotation) -> str:
+        return self.reason.data
+
+
+class ShippingForm(StatusForm):
+    """create_status_form adds a tracking number field for each quotation."""
+
+    def get_note(self, quotation: Quotation) -> str | None:
+        return self[f"tracking_{quotation.id}"].data or None
+
+
+def create_status_form(status: QuotationStatus, quotations: Sequence[Quotation]) -> StatusForm:
+    if status == QuotationStatus.REJECTED:
+        return RejectionForm()
+    if status == QuotationStatus.SHIPPED:
+        fields = {
+            f"tracking_{quotation.id}": TextField(
+                _("Tracking number for %(number)s", number=quotation.number),
+                max_length=MAX_CODE_LENGTH,
+                description=quotation.client_snapshot.name,
+            )
+            for quotation in quotations
+        }
+        return ShippingForm.add_fields(fields)()
+    return StatusForm()

@@ -1,0 +1,154 @@
+.attributes,
+.attributes ul {
+  margin: 0;
+  padding: 0;
+  list-style: none;
+}
+
+.attributes {
+  display: grid;
+  gap: 8px;
+}
+
+.attributes:not(:has(li)) {
+  display: none;
+}
+
+.attribute {
+  display: grid;
+  grid-template-columns: 124px minmax(0, 1fr) auto;
+  align-items: start;
+  gap: 0 12px;
+  padding: 10px;
+  border-radius: var(--radius-control);
+  background: var(--surface-raised);
+}
+
+.attribute .field-error {
+  grid-column: 1 / -1;
+}
+
+.attribute-values {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 6px;
+}
+
+.attribute-values ul {
+  display: contents;
+}
+
+.attribute-values .text-button {
+  gap: 0;
+  min-height: 34px;
+}
+
+.attribute-value {
+  position: relative;
+  max-width: 100%;
+}
+
+:is(.attribute, .sku-grid) .form-control {
+  min-height: 34px;
+  padding: 4px 9px;
+  border-radius: 9px;
+  font-size: 0.8125rem;
+}
+
+.attribute .attribute-value .form-control {
+  width: auto;
+  min-width: 84px;
+  max-width: 100%;
+  padding: 4px 32px 4px 12px;
+  border-radius: 999px;
+  field-sizing: content;
+}
+
+.attribute-value .icon-button {
+  position: absolute;
+  top: 4px;
+  right: 4px;
+  width: 26px;
+  height: 26px;
+  border-radius: 50%;
+  font-size: 0.625rem;
+}
+
+.sku-grid .banner {
+  margin: 0 20px 12px;
+}
+
+.sku-grid .table :is(th, td) {
+  padding: 4px 3px;
+  border: 0;
+  vertical-align: top;
+}
+
+.sku-grid .table thead th {
+  padding: 8px 12px;
+}
+
+.sku-grid .table :is(th, td):first-child {
+  padding-left: 20px;
+}
+
+.sku-grid .table td:last-child {
+  padding-right: 12px;
+}
+
+.sku-grid tbody {
+  border-top: 1px solid var(--border);
+}
+
+.sku-grid .table tbody tr:first-child td {
+  padding-top: 10px;
+}
+
+.sku-grid .table tbody tr:last-child td {
+  padding-bottom: 10px;
+}
+
+.sku-grid .table tbody th {
+  min-width: 120px;
+  padding-top: 16px;
+  font-weight: 600;
+}
+
+.sku-grid label,
+.sku-grid .field-error {
+  display: block;
+}
+
+.sku-grid .name-column {
+  min-width: 170px;
+}
+
+.sku-grid .code-column {
+  width: 148px;
+  min-width: 140px;
+}
+
+.sku-grid .price-column {
+  width: 88px;
+  min-width: 82px;
+}
+
+.number-cell .form-control {
+  text-align: right;
+}
+
+.sku-grid .table .range-row td:first-child {
+  padding: 11px 8px 0;
+  color: var(--text-muted);
+  font-size: 0.8125rem;
+  text-align: right;
+}
+
+.sku-grid-actions:has(button) {
+  display: flex;
+  flex-wrap: wrap;
+  gap: 4px 24px;
+  padding: 12px 20px;
+  border-top: 1px solid var(--border);
+}

@@ -1,0 +1,79 @@
+{% import "admin/macros/ui.html" as ui %}
+{% import "admin/macros/lists.html" as lists %}
+{% set grid = form.grid %}
+{% set has_variants = grid.skus | length > 1 or grid.combined_value_keys %}
+
+{% macro cell(name, text, label, error, placeholder="", is_number=false) %}
+  <td class="{{ 'number-cell' if is_number }}">
+    <label>
+      <input class="form-control" name="{{ name }}" value="{{ text }}" aria-label="{{ label }}" placeholder="{{ placeholder }}" autocomplete="off"
+             {%- if is_number %} inputmode="decimal"{% endif %}{% if error %} aria-invalid="true" aria-description="{{ error }}"{% endif %}>
+      {% if error %}<span class="field-error" id="{{ name }}-message">{{ error }}</span>{% endif %}
+    </label>
+  </td>
+{% endmacro %}
+
+{% macro range_row(sku_id, min_qty="", amounts={}, errors={}) %}
+  <tr class="range-row" data-item>
+    <td colspan="{{ 3 if has_variants else 2 }}">{{ ui.icon("arrow-return-right") }} {{ _("From quantity") }}</td>
+    {{ cell(sku_id ~ "-range-min_qty", min_qty, _("From quantity"), errors.min_qty, is_number=true) }}
+    {% for currency in grid.currencies %}
+      {{ cell(sku_id ~ "-range-" ~ currency, amounts[currency], _("Quantity price %(currency)s", currency=currency), errors[currency], is_number=true) }}
+    {% endfor %}
+    <td class="row-actions">{{ ui.icon_button("x-lg", _("Remove quantity price"), data_remove_item=true) }}</td>
+  </tr>
+{% endmacro %}
+
+{% macro sku_rows(sku) %}
+  <tbody data-item data-sku-id="{{ sku.id }}">
+    <tr>
+      {% if has_variants %}<th scope="row">{{ grid.get_combo(sku) | map("last") | join(" / ") or "—" }}</th>{% endif %}
+      {{ cell(sku.id ~ "-name", sku.name, _("SKU name"), sku.errors.name, grid.generate_name(sku, form.name.data)) }}
+      {{ cell(sku.id ~ "-code", sku.code, _("SKU code"), sku.errors.code, grid.generate_code(sku, form.code.data)) }}
+      {{ cell(sku.id ~ "-barcode", sku.barcode, _("Barcode"), sku.errors.barcode) }}
+      {% for currency in grid.currencies %}
+        {{ cell(sku.id ~ "-" ~ currency, sku.amounts[currency], _("Price %(currency)s", currency=currency), sku.errors[currency], is_number=true) }}
+      {% endfor %}
+      <td class="row-actions">
+        <input type="hidden" name="sku_id" value="{{ sku.id }}">
+        <input type="hidden" name="{{ sku.id }}-value_keys" value="{{ sku.value_keys | urlencode }}">
+        {{ ui.icon_button("plus-lg", _("Add a quantity price"), data_add_range=true) }}
+        {{ ui.icon_button("trash", _("Remove SKU"), data_remove_item=true, data_grid_action="") if grid.skus | length > 1 }}
+      </td>
+    </tr>
+    {% for row in sku.ranges %}{{ range_row(sku.id, row.min_qty, row.amounts, row.errors) }}{% endfor %}
+  </tbody>
+{% endmacro %}
+
+<div class="sku-grid" id="sku-grid" data-items>
+  {% set count_badge = ui.badge(ngettext("%(num)d SKU", "%(num)d SKUs", grid.skus | length)) if has_variants %}
+  {% call ui.card(_("Prices and codes"), _("Gray names and codes are filled in for you. Press + on a row to add a lower price for larger quantities."), count_badge, is_flush=true) %}
+    <input type="hidden" name="combined_value_keys" value="{{ grid.combined_value_keys | join(' ') }}">
+    {{ ui.banner(grid.error, "rose", role="alert") if grid.error }}
+    {% call lists.table(_("SKUs")) %}
+      <thead>
+        <tr>
+          {% if has_variants %}<th>{{ _("Variant") }}</th>{% endif %}
+          <th class="name-column">{{ _("SKU name") }}</th>
+          <th class="code-column">{{ _("SKU code") }}</th>
+          <th class="code-column">{{ _("Barcode") }}</th>
+          {% for currency in grid.currencies %}<th class="price-column numeric">{{ currency }}</th>{% endfor %}
+          <td></td>
+        </tr>
+      </thead>
+      {% for sku in grid.skus %}{{ sku_rows(sku) }}{% endfor %}
+    {% endcall %}
+    {% set missing_count = 0 if grid.error else count_missing_combinations(grid) %}
+    <div class="sku-grid-actions">
+      {% if grid.skus | length > 1 %}
+        <button type="button" class="text-button" data-grid-action="copy-prices">{{ ui.icon("copy") }}{{ _("Use the first SKU’s prices for all") }}</button>
+      {% endif %}
+      {% if missing_count %}
+        <button type="button" class="text-button" data-grid-action="restore">
+          {{ ui.icon("plus-circle") }}{{ ngettext("Add %(num)d missing combination", "Add %(num)d missing combinations", missing_count) }}
+        </button>
+      {% endif %}
+    </div>
+    <template id="range-template">{{ range_row("SKU_ID") }}</template>
+  {% endcall %}
+</div>

@@ -1,0 +1,140 @@
+{% extends "admin/layout.html" %}
+{% import "admin/macros/ui.html" as ui %}
+{% import "admin/macros/lists.html" as lists %}
+{% from "admin/quotations/macros.html" import STATUS_TONES, status_badge %}
+{% set title = quotation.number %}
+{% set currency = quotation.currency %}
+
+{% macro status_button(label, status_name, style) %}
+  {{ ui.dialog_button(label, url_for(".change_status", status_name=status_name, id=quotation.id), style) }}
+{% endmacro %}
+
+{% macro review_flag(flag) %}
+  {% set line = lines_by_sku[flag.sku_id] %}
+  {% if flag.type == "ownerChanged" %}
+    {{ _("The client had been assigned to another salesperson.") }}
+  {% elif flag.type == "skuRemoved" %}
+    {{ _("%(name)s is no longer in the catalog.", name=line.name) }}
+  {% elif flag.current_unit_price is none %}
+    {{ _("%(name)s no longer has a price in %(currency)s.", name=line.name, currency=currency) }}
+  {% else %}
+    {{ _("%(name)s was quoted at %(signed)s; the catalog says %(current)s.", name=line.name, signed=line.unit_price | money(currency), current=flag.current_unit_price | money(currency)) }}
+  {% endif %}
+{% endmacro %}
+
+{% macro line_row(line) %}
+  <tr>
+    <td>
+      <div class="row-summary">
+        {{ ui.thumbnail(line.image_url and line.image_url.rpartition("/")[2]) }}
+        <div>
+          <strong>{{ line.product_name }}</strong>
+          <small>{{ [line.variant_name, line.code] | select | join(" · ") }}</small>
+          {% if line.note %}<small class="multiline fst-italic">{{ line.note }}</small>{% endif %}
+        </div>
+      </div>
+    </td>
+    <td class="numeric">{{ line.qty | number }} {{ line.unit }}</td>
+    <td class="numeric">
+      {% if line.agreed_unit_price is none %}
+        {{ line.unit_price | money(currency) }}
+        {% if line.line_discount_pct %}<small>−{{ line.line_discount_pct | number }}%</small>{% endif %}
+      {% else %}
+        {{ line.agreed_unit_price | money(currency) }}
+        <small><s>{{ line.unit_price | money(currency) }}</s></small>
+      {% endif %}
+    </td>
+    <td class="numeric fw-semibold">{{ line.line_total | money(currency) }}</td>
+  </tr>
+{% endmacro %}
+
+{% block content %}
+  {% set subtitle = _("Signed as %(number)s", number=quotation.original_number) if quotation.original_number %}
+  {% call ui.page_header(title, url_for(".list_quotations"), subtitle, status_badge(quotation.status)) %}
+    {% if quotation.pdf_hash %}
+      {{ ui.link_button(_("Signed PDF"), url_for(".download_pdf", quotation_id=quotation.id), icon_name="file-earmark-pdf", target="_blank") }}
+    {% endif %}
+    {{ ui.link_button(_("Export"), url_for(".export_quotations", id=quotation.id), icon_name="download") }}
+    {% if quotation.status == "submitted" %}
+      {{ status_button(_("Reject"), "rejected", "soft-danger") }}
+      {{ status_button(_("Accept"), "accepted", "primary") }}
+    {% elif quotation.status == "accepted" %}
+      {{ status_button(_("Mark as shipped"), "shipped", "primary") }}
+    {% endif %}
+  {% endcall %}
+
+  {% if quotation.review_flags %}
+    {% call ui.banner(_("Something had changed by the time this quotation arrived")) %}
+      <ul>{% for flag in quotation.review_flags %}<li>{{ review_flag(flag) }}</li>{% endfor %}</ul>
+    {% endcall %}
+  {% endif %}
+
+  <div class="columns">
+    <div class="card-stack">
+      {% call ui.card(is_flush=true) %}
+        {% call lists.table(_("Lines")) %}
+          <thead>
+            <tr>
+              <th>{{ _("Product") }}</th>
+              <th class="numeric">{{ _("Quantity") }}</th>
+              <th class="numeric">{{ _("Unit price") }}</th>
+              <th class="numeric">{{ _("Line total") }}</th>
+            </tr>
+          </thead>
+          <tbody>{% for line in quotation.lines %}{{ line_row(line) }}{% endfor %}</tbody>
+        {% endcall %}
+        <dl class="totals numeric">
+          {% if quotation.order_discount_pct %}
+            <dt>{{ _("Subtotal") }}</dt><dd>{{ quotation.subtotal | money(currency) }}</dd>
+            <dt>{{ _("Order discount") }} {{ quotation.order_discount_pct | number }}%</dt>
+            <dd>−{{ (quotation.subtotal - quotation.total) | money(currency) }}</dd>
+          {% endif %}
+          <dt>{{ _("Total") }} ({{ currency }})</dt><dd>{{ quotation.total | money(currency) }}</dd>
+        </dl>
+      {% endcall %}
+
+      {% call ui.card(_("Details")) %}
+        <dl class="details">
+          {{ ui.detail(_("Notes"), quotation.notes) }}
+          {{ ui.detail(_("Terms"), quotation.terms) }}
+          {{ ui.detail(_("Valid until"), quotation.valid_until | dateformat) }}
+          {{ ui.detail(_("Client’s copy goes to"), quotation.copy_recipient_email) }}
+        </dl>
+      {% endcall %}
+
+      {% call ui.card(_("History")) %}
+        <ol class="timeline">
+          {% for change in quotation.status_history | reverse %}
+            <li class="tone-{{ STATUS_TONES[change.status] }}">
+              <strong>{{ labels.QUOTATION_STATUSES[change.status] }}</strong>
+              {% if change.note %}
+                <p class="multiline">{{ _("Tracking number: %(number)s", number=change.note) if change.status == "shipped" else change.note }}</p>
+              {% endif %}
+              <small>{{ change.user_name }} · {{ change.changed_at | timestamp }}</small>
+            </li>
+          {% endfor %}
+        </ol>
+      {% endcall %}
+    </div>
+
+    <div class="card-stack">
+      {% call ui.card(_("Client")) %}
+        <a class="row-summary" href="{{ url_for('admin.clients.show_client', client_id=quotation.client_id) }}">
+          {{ ui.avatar(quotation.client_snapshot.name) }}{{ quotation.client_snapshot.name }}
+        </a>
+        <dl class="details">
+          {{ ui.detail(_("Contact person"), quotation.client_snapshot.contact) }}
+          {% for field in quotation.client_snapshot.fields %}{{ ui.detail(field.label, field.value) }}{% endfor %}
+          {{ ui.detail(_("Salesperson"), quotation.owner.name) }}
+        </dl>
+      {% endcall %}
+
+      {% call ui.card(_("Signature")) %}
+        <img class="signature" src="{{ url_for('.download_signature', quotation_id=quotation.id) }}"
+             alt="{{ _('Signature of %(name)s', name=quotation.signer_name) }}">
+        <p><strong>{{ quotation.signer_name }}</strong><br><small>{{ quotation.signed_at | timestamp }}</small></p>
+        {% if not quotation.pdf_hash %}<small>{{ _("The signed PDF arrives with the salesperson’s next sync.") }}</small>{% endif %}
+      {% endcall %}
+    </div>
+  </div>
+{% endblock %}

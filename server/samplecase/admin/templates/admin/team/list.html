@@ -1,0 +1,35 @@
+{% extends "admin/layout.html" %}
+{% import "admin/macros/ui.html" as ui %}
+{% import "admin/macros/lists.html" as lists %}
+{% from "admin/team/macros.html" import last_sync, member_badge %}
+{% set title = _("Team") %}
+
+{% block content %}
+  {% call ui.page_header(title) %}
+    {{ ui.dialog_button(_("Invite someone"), url_for(".invite_member"), "primary", "plus-lg") }}
+  {% endcall %}
+  {% call ui.card(is_flush=true) %}
+    {% call lists.table(title) %}
+      <thead>
+        <tr>
+          <th>{{ _("Person") }}</th>
+          <th>{{ _("Role") }}</th>
+          <th class="numeric">{{ _("Clients") }}</th>
+          <th>{{ _("Last sync") }}</th>
+          <th>{{ _("Status") }}</th>
+        </tr>
+      </thead>
+      <tbody>
+        {% for user in users %}
+          <tr>
+            <td>{{ lists.row_summary(ui.avatar(user.name), user.name, user.email, url_for(".edit_member", user_id=user.id)) }}</td>
+            <td>{{ labels.ROLES[user.role] }}<small>{{ user.owner_code }}</small></td>
+            <td class="numeric">{{ client_counts.get(user.id, 0) | number }}</td>
+            <td>{{ last_sync(user) }}</td>
+            <td>{{ member_badge(user) }}</td>
+          </tr>
+        {% endfor %}
+      </tbody>
+    {% endcall %}
+  {% endcall %}
+{% endblock %}

@@ -1,0 +1,59 @@
+from datetime import UTC, datetime
+from uuid import UUID
+
+from flask import Blueprint, flash, redirect, render_template, url_for
+from flask_babel import gettext as _
+from werkzeug import Response
+
+from samplecase.admin.access import get_company, get_company_record, lock_on_submit
+from samplecase.admin.forms.base import PageForm
+from samplecase.admin.forms.promotions import PromotionFilterForm, PromotionForm, get_promotion_days
+from samplecase.admin.lists import load_page
+from samplecase.admin.responses import close_dialog, render_form
+from samplecase.catalog.models import Promotion
+from samplecase.database import db, select_records
+from samplecase.sync.models import SyncGroup
+
+blueprint = Blueprint("promotions", __name__, url_prefix="/promotions")
+
+
+@blueprint.context_processor
+def provide_schedule_context() -> dict[str, object]:
+    return {"now": datetime.now(UTC), "get_promotion_days": get_promotion_days}
+
+
+@blueprint.get("")
+def list_promotions() -> str:
+    filters = PromotionFilterForm()
+    query = select_records(Promotion, get_company().id)
+    page = load_page(query.order_by(Promotion.end_at.desc(), Promotion.id), filters)
+    return render_template("admin/promotions/list.html", filters=filters, page=page)
+
+
+@blueprint.route("/new", methods=["GET", "POST"])
+@blueprint.route("/<uuid:promotion_id>", methods=["GET", "POST"])
+def edit_promotion(promotion_id: UUID | None = None) -> Response:
+    lock_on_submit(SyncGroup.CATALOG)
+    promotion = get_company_record(Promotion, promotion_id) if promotion_id else None
+    form = PromotionForm(promotion)
+    if not form.validate_on_submit():
+        return render_form("admin/promotions/form.html", form=form, promotion=promotion)
+
+    promotion = promotion or Promotion(company_id=get_company().id)
+    form.update_promotion(promotion)
+    db.session.add(promotion)
+    db.session.commit()
+    flash(_("Promotion saved"))
+    return redirect(url_for(".edit_promotion", promotion_id=promotion.id))
+
+
+@blueprint.route("/<uuid:promotion_id>/delete", methods=["GET", "POST"])
+def delete_promotion(promotion_id: UUID) -> Response:
+    lock_on_submit(SyncGroup.CATALOG)
+    promotion = get_company_record(Promotion, promotion_id)
+    if not PageForm().validate_on_submit():
+        return render_form("admin/promotions/delete.html", promotion=promotion)
+
+    promotion.deleted_at = datetime.now(UTC)
+    db.session.commit()
+    return close_dialog(_("Promotion deleted"), next_url=url_for(".list_promotions"))

@@ -1,0 +1,111 @@
+from collections.abc import Sequence
+from uuid import UUID
+
+from flask import Blueprint, Response, render_template, request
+from flask_babel import ngettext
+from sqlalchemy import Select
+from sqlalchemy.orm import selectinload
+
+from samplecase.admin.access import get_admin, get_company, get_company_record, lock_on_submit
+from samplecase.admin.exports import build_line_sheet, build_sku_total_sheet
+from samplecase.admin.forms.quotations import QuotationFilterForm, create_status_form
+from samplecase.admin.lists import build_selection_condition, load_page
+from samplecase.admin.responses import close_dialog, render_form, send_workbook
+from samplecase.database import db, select_records
+from samplecase.quotations.files import send_pdf, send_signature
+from samplecase.quotations.models import Quotation
+from samplecase.quotations.schemas import QuotationStatus
+from samplecase.quotations.services import STATUS_TRANSITIONS, change_quotation_status
+from samplecase.sync.models import SyncGroup
+
+blueprint = Blueprint("quotations", __name__, url_prefix="/quotations")
+
+
+def select_quotations() -> Select[Quotation]:
+    """Returns the query for a quotation table, newest first."""
+    return (
+        select_records(Quotation, get_admin().company_id)
+        .options(selectinload(Quotation.owner))
+        .order_by(Quotation.submitted_at.desc(), Quotation.id)
+    )
+
+
+@blueprint.get("")
+def list_quotations() -> str:
+    filters = QuotationFilterForm()
+    page = load_page(select_quotations(), filters)
+    return render_template("admin/quotations/list.html", filters=filters, page=page)
+
+
+@blueprint.get("/<uuid:quotation_id>")
+def show_quotation(quotation_id: UUID) -> str:
+    quotation = get_company_record(Quotation, quotation_id)
+    return render_template(
+        "admin/quotations/detail.html",
+        quotation=quotation,
+        lines_by_sku={line.sku_id: line for line in quotation.lines},
+    )
+
+
+@blueprint.get("/<uuid:quotation_id>/pdf")
+def download_pdf(quotation_id: UUID) -> Response:
+    return send_pdf(get_company_record(Quotation, quotation_id))
+
+
+@blueprint.get("/<uuid:quotation_id>/signature")
+def download_signature(quotation_id: UUID) -> Response:
+    return send_signature(get_company_record(Quotation, quotation_id))
+
+
+@blueprint.get("/export")
+def export_quotations() -> Response:
+    company = get_company()
+    selection = build_selection_condition(Quotation, QuotationFilterForm())
+    sheets = [build_line_sheet(company, selection), build_sku_total_sheet(company, selection)]
+    return send_workbook("quotations", sheets)
+
+
+def load_selected_quotations() -> Sequence[Quotation]:
+    selection = build_selection_condition(Quotation, QuotationFilterForm())
+    quotations = db.session.scalars(select_quotations().where(selection)).all()
+    if request.method == "GET":
+        return quotations
+    # "Select all" must not reach a quotation that arrived while the dialog was open.
+    confirmed_ids = set(request.form.get("confirmed_ids", "").split())
+    return [quotation for quotation in quotations if str(quotation.id) in confirmed_ids]
+
+
+def describe_status_change(status: QuotationStatus, count: int) -> str:
+    if status == QuotationStatus.ACCEPTED:
+        return str(ngettext("%(num)d quotation accepted", "%(num)d quotations accepted", count))
+    if status == QuotationStatus.REJECTED:
+        return str(ngettext("%(num)d quotation rejected", "%(num)d quotations rejected", count))
+    return str(ngettext("%(num)d order shipped", "%(num)d orders shipped", count))
+
+
+@blueprint.route("/mark/<any(accepted, rejected, shipped):status_name>", methods=["GET", "POST"])
+def change_status(status_name: str) -> Response:
+    """Changes one quotation or many. Those whose status does not allow the change are skipped."""
+    lock_on_submit(SyncGroup.QUOTATIONS)
+    status = QuotationStatus(status_name)
+    selected_quotations = load_selected_quotations()
+    quotations = [
+        quotation
+        for quotation in selected_quotations
+        if (quotation.status, status) in STATUS_TRANSITIONS
+    ]
+
+    form = create_status_form(status, quotations)
+    if quotations and form.validate_on_submit():
+        for quotation in quotations:
+            note = form.get_note(quotation)
+            change_quotation_status(quotation.id, status, admin=get_admin(), note=note)
+        db.session.commit()
+        return close_dialog(describe_status_change(status, len(quotations)))
+    return render_form(
+        "admin/quotations/change_status.html",
+        form=form,
+        status=status,
+        quotations=quotations,
+        skipped_count=len(selected_quotations) - len(quotations),
+    )
