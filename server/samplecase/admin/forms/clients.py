@@ -3,14 +3,23 @@ from datetime import date
 from flask_babel import gettext as _
 from flask_babel import lazy_gettext
 from sqlalchemy import ColumnElement, true
-from wtforms import BooleanField, Field, Form, SelectField, TextAreaField, ValidationError, widgets
+from wtforms import (
+    BooleanField,
+    Field,
+    Form,
+    SelectChoice,
+    SelectField,
+    TextAreaField,
+    ValidationError,
+    widgets,
+)
 from wtforms.validators import DataRequired
 
 from samplecase.accounts.schemas import ClientFieldDef, ClientFieldType
 from samplecase.admin import labels
 from samplecase.admin.access import get_company
 from samplecase.admin.forms.base import EditForm, FilterForm, PageForm, get_attribute_values
-from samplecase.admin.forms.fields import MultilineField, TextField, clean_text
+from samplecase.admin.forms.fields import MultilineField, TextField, build_choices, clean_text
 from samplecase.admin.forms.numbers import format_number_input, parse_number
 from samplecase.admin.forms.record_fields import UserField
 from samplecase.clients.models import Client
@@ -69,7 +78,7 @@ def build_custom_field(field_def: ClientFieldDef, stored_value: str) -> Field:
         case ClientFieldType.CHOICE:
             # The stored value stays valid after its option is removed.
             options = dict.fromkeys(["", *field_def.options, stored_value])
-            choices = [(option, option) for option in options]
+            choices = [SelectChoice(option) for option in options]
             return SelectField(field_def.label, choices=choices, default="")
         case ClientFieldType.TEXT:
             # A single-line input would drop the line breaks of a value from the app.
@@ -118,7 +127,7 @@ class FieldDefForm(EditForm):
     label = TextField(lazy_gettext("Name"), required=True, max_length=100)
     type = SelectField(
         lazy_gettext("Type"),
-        choices=list(labels.CLIENT_FIELD_TYPES.items()),
+        choices=build_choices(labels.CLIENT_FIELD_TYPES),
         default=ClientFieldType.TEXT,
     )
     options = TextAreaField(
@@ -135,7 +144,9 @@ class FieldDefForm(EditForm):
         self.key = field_def.key if field_def else generate_id().hex
         if field_def:
             # The stored values would not fit another type.
-            self.type.choices = [(field_def.type, labels.CLIENT_FIELD_TYPES[field_def.type])]
+            self.type.choices = [
+                SelectChoice(field_def.type, labels.CLIENT_FIELD_TYPES[field_def.type])
+            ]
 
     def list_options(self) -> list[str]:
         if self.type.data != ClientFieldType.CHOICE:

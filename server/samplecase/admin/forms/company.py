@@ -5,13 +5,18 @@ from zoneinfo import available_timezones
 from flask_babel import gettext as _
 from flask_babel import lazy_gettext
 from sqlalchemy import select, text
-from wtforms import BooleanField, SelectField, ValidationError
+from wtforms import BooleanField, SelectChoice, SelectField, ValidationError
 from wtforms.validators import DataRequired
 
 from samplecase.accounts.models import Company
 from samplecase.admin.access import get_company
 from samplecase.admin.forms.base import EditForm, get_attribute_values
-from samplecase.admin.forms.fields import ColorField, MultilineField, NumberField, TextField
+from samplecase.admin.forms.fields import (
+    ColorField,
+    MultilineField,
+    NumberField,
+    TextField,
+)
 from samplecase.admin.forms.numbers import parse_day_count
 from samplecase.admin.forms.record_fields import CurrencyPickerField, MediaField
 from samplecase.database import db
@@ -19,11 +24,11 @@ from samplecase.media.models import MediaKind
 
 
 @cache
-def list_time_zone_choices() -> list[tuple[str, str]]:
+def list_time_zone_choices() -> list[SelectChoice]:
     """Returns the names that both Python and PostgreSQL know, since each converts dates."""
     names = set(db.session.scalars(text("SELECT name FROM pg_timezone_names")))
     regional_names = sorted(name for name in names & available_timezones() if "/" in name)
-    return [(name, name.replace("_", " ")) for name in ("UTC", *regional_names)]
+    return [SelectChoice(name, name.replace("_", " ")) for name in ("UTC", *regional_names)]
 
 
 class SettingsForm(EditForm):

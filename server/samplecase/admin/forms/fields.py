@@ -1,6 +1,6 @@
 """Form fields whose errors say what to change."""
 
-from collections.abc import Callable, Sequence
+from collections.abc import Callable, Mapping, Sequence
 from datetime import date
 from decimal import Decimal
 from typing import Any
@@ -23,6 +23,10 @@ MAX_DATE = date(2999, 12, 31)
 
 def clean_text(text: str | None) -> str:
     return UNSTORABLE_CHARACTERS.sub("", text or "").replace("\r\n", "\n").strip()
+
+
+def build_choices(labels_by_value: Mapping[Any, str]) -> list[wtforms.SelectChoice]:
+    return [wtforms.SelectChoice(str(value), label) for value, label in labels_by_value.items()]
 
 
 def add_error(field: wtforms.Field, message: str) -> None:

@@ -4,12 +4,12 @@ from uuid import UUID
 from flask_babel import gettext as _
 from flask_babel import lazy_gettext
 from sqlalchemy import ColumnElement, true
-from wtforms import RadioField, SelectField, ValidationError
+from wtforms import RadioField, SelectChoice, SelectField, ValidationError
 
 from samplecase.admin import labels
 from samplecase.admin.access import get_company
 from samplecase.admin.forms.base import EditForm, FilterForm, get_attribute_values
-from samplecase.admin.forms.fields import DateField, NumberField, TextField
+from samplecase.admin.forms.fields import DateField, NumberField, TextField, build_choices
 from samplecase.admin.forms.numbers import parse_price
 from samplecase.admin.forms.record_fields import PickerField
 from samplecase.catalog.models import Promotion
@@ -48,7 +48,7 @@ class PromotionForm(EditForm):
     type = RadioField(
         lazy_gettext("Type"),
         coerce=PromotionType,
-        choices=list(labels.PROMOTION_TYPES.items()),
+        choices=build_choices(labels.PROMOTION_TYPES),
         default=PromotionType.PERCENT,
     )
     value = NumberField(lazy_gettext("Reduction"), parse_text=parse_price)
@@ -73,7 +73,7 @@ class PromotionForm(EditForm):
             if promotion.currency and promotion.currency not in currencies:
                 currencies.append(promotion.currency)
         super().__init__(values)
-        self.currency.choices = [(currency, currency) for currency in currencies]
+        self.currency.choices = [SelectChoice(currency) for currency in currencies]
 
     def validate_value(self, field: NumberField) -> None:
         if field.errors:

@@ -5,11 +5,12 @@ from typing import Any
 from uuid import UUID
 
 from flask_babel import gettext as _
-from wtforms import Field, SelectField, ValidationError
+from wtforms import Field, SelectChoice, SelectField, ValidationError
 from wtforms.form import BaseForm
 
 from samplecase.accounts.models import User
 from samplecase.admin.access import get_admin
+from samplecase.admin.forms.fields import build_choices
 from samplecase.admin.picker_options import OPTION_SOURCES, PickerOption
 from samplecase.database import db, matches_any, select_records
 from samplecase.media.models import Media, MediaKind
@@ -95,9 +96,9 @@ class UserField(SelectField):
         self.blank_label = blank_label
         super().__init__(label, coerce=parse_optional_id, choices=self.list_choices(), **options)
 
-    def list_choices(self) -> list[tuple[str, str]]:
-        return [("", self.blank_label), *((str(user.id), user.name) for user in self.users)]
+    def list_choices(self) -> list[SelectChoice]:
+        return build_choices({"": self.blank_label} | {user.id: user.name for user in self.users})
 
     def exclude_user(self, excluded_user: User) -> None:
         self.users = [user for user in self.users if user != excluded_user]
-        self.choices = list(self.list_choices())
+        self.choices = self.list_choices()

@@ -6,7 +6,7 @@ from samplecase.accounts.models import User
 from samplecase.accounts.schemas import Language, Role
 from samplecase.admin import labels
 from samplecase.admin.forms.base import EditForm, PageForm
-from samplecase.admin.forms.fields import EmailField, TextField, add_error
+from samplecase.admin.forms.fields import EmailField, TextField, add_error, build_choices
 from samplecase.admin.forms.record_fields import UserField
 from samplecase.errors import DuplicateValueError, InvalidValueError
 from samplecase.i18n import LANGUAGE_NAMES, select_language
@@ -18,7 +18,7 @@ class MemberForm(EditForm):
     role = RadioField(
         lazy_gettext("Role"),
         coerce=Role,
-        choices=list(labels.ROLES.items()),
+        choices=build_choices(labels.ROLES),
         default=Role.SALESPERSON,
         description=lazy_gettext("Both use the app. Only administrators open the back office."),
     )
@@ -41,7 +41,7 @@ class InvitationForm(MemberForm):
     language = SelectField(
         lazy_gettext("Language"),
         coerce=Language,
-        choices=list(LANGUAGE_NAMES.items()),
+        choices=build_choices(LANGUAGE_NAMES),
         default=select_language,
     )
     send_email = BooleanField(

@@ -70,7 +70,10 @@ def parse_range_prices(sku: SkuInput) -> list[RangePrice]:
         elif any(price.min_qty == min_qty for price in range_prices):
             row.errors["min_qty"] = _("This quantity already has a price.")
         elif min_qty is not None:
-            range_prices += [RangePrice(min_qty=min_qty, **dict(price)) for price in prices]
+            range_prices += [
+                RangePrice(min_qty=min_qty, amount=price.amount, currency=price.currency)
+                for price in prices
+            ]
     return range_prices
 
 

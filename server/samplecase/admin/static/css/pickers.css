@@ -26,7 +26,10 @@
   white-space: nowrap;
 }
 
-.picker-products .option-label small {
+.picker-products .option-label small,
+.picker-categories .picker-options small {
+  overflow: hidden;
+  text-overflow: ellipsis;
   display: block;
   line-height: 1.2;
 }

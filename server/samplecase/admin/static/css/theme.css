@@ -27,8 +27,7 @@
   --shadow: 0 12px 32px rgb(15 23 42 / 18%);
 
   --bs-body-font-family:
-    -apple-system, BlinkMacSystemFont, 'Segoe UI', Inter, Roboto, 'PingFang SC', 'Microsoft YaHei',
-    'Noto Sans CJK SC', sans-serif;
+    -apple-system, BlinkMacSystemFont, 'Segoe UI', Inter, Roboto, 'Noto Sans', Arial, sans-serif;
   --bs-body-font-size: 0.875rem;
   --bs-body-color: var(--text);
   --bs-secondary-color: var(--text-muted);

@@ -34,11 +34,17 @@
         {% call ui.card(_("Organization")) %}
           {{ pickers.picker(form.category_id, _("Search categories")) }}
           {{ pickers.picker(form.tag_ids, _("Search tags")) }}
-          {{ pickers.picker(form.related_ids, _("Search products")) }}
-          {{ pickers.picker(form.attachment_ids, _("Search the library")) }}
         {% endcall %}
       </div>
     </div>
     {% include "admin/products/sku_grid.html" %}
+    <div class="columns columns-equal">
+      {% call ui.card(_("Related products")) %}
+        {{ pickers.picker(form.related_ids, _("Search products"), is_label_hidden=true) }}
+      {% endcall %}
+      {% call ui.card(_("Attachments")) %}
+        {{ pickers.picker(form.attachment_ids, _("Search the library"), is_label_hidden=true) }}
+      {% endcall %}
+    </div>
   {% endcall %}
 {% endblock %}
