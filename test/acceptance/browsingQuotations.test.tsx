@@ -63,7 +63,7 @@ test('Reorder starts a draft for the client at today’s prices and says what ch
 
   await pressButton('Reorder');
 
-  expect(await screen.findByText(`${SAGE_MUG_NAME}: $9.00 → $10.00`)).toBeOnTheScreen();
+  expect(await screen.findByText(`${SAGE_MUG_NAME} is now $10.00 (was $9.00).`)).toBeOnTheScreen();
   expect(screen.getByRole('button', {name: 'Change client, Harbor Hotel'})).toBeOnTheScreen();
 });
 

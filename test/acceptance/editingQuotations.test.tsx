@@ -124,7 +124,9 @@ describe('lines', () => {
     app.server.updateRow('skus', SAGE_MUG_ID, {prices: [{currency: 'USD', amount: '11.00'}]});
     await app.sync();
 
-    expect(await screen.findByText(`${SAGE_MUG_NAME}: $10.00 → $11.00`)).toBeOnTheScreen();
+    expect(
+      await screen.findByText(`${SAGE_MUG_NAME} is now $11.00 (was $10.00).`),
+    ).toBeOnTheScreen();
     expect(screen.getByLabelText('Total $132.00')).toBeOnTheScreen();
   });
 

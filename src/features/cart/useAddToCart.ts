@@ -33,15 +33,18 @@ function describeAddition(
   };
 }
 
-/** Returns a function that adds items, shows a toast with Undo, and resolves to true on success. */
-export function useAddToCart(): (items: CartItem[]) => Promise<boolean> {
+/**
+ * Returns a function that adds items, shows a toast with Undo, and resolves to true on success.
+ * The toast's message starts with notice.
+ */
+export function useAddToCart(): (items: CartItem[], notice?: string) => Promise<boolean> {
   const {t} = useTranslation();
   const {showToast} = useToast();
   const runMutation = useRunMutation();
   const isPresenting = useAppSelector(selectIsPresenting);
 
   return useCallback(
-    async items => {
+    async (items, notice) => {
       const result = await runMutation(cartApi.endpoints.addCartItems, items);
       if (result === null) {
         return false;
@@ -52,8 +55,11 @@ export function useAddToCart(): (items: CartItem[]) => Promise<boolean> {
           quotationId,
           edit: {type: 'undoAddedItems', addedItems},
         });
+      const addition = isPresenting ? {...result.data, clientName: null} : result.data;
+      const {title, message} = describeAddition(addition, t);
       showToast({
-        ...describeAddition(isPresenting ? {...result.data, clientName: null} : result.data, t),
+        title,
+        message: joinDetails(notice, message),
         action: {label: t('common.undo'), onPress: undoAddition},
       });
       return true;

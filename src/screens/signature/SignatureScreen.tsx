@@ -4,7 +4,6 @@ import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../components/EmptyState';
 import {Header} from '../../components/Header';
 import {LoadingState} from '../../components/LoadingState';
-import {OfflineBanner} from '../../components/OfflineBanner';
 import {Screen} from '../../components/Screen';
 import type {QuotationDetails} from '../../database/quotations';
 import {signingEnded, signingStarted} from '../../features/cart/cartSlice';
@@ -60,7 +59,6 @@ export function SignatureScreen({route, navigation}: ScreenProps<'Signature'>) {
   const languageChip = details?.isEditable && <PdfLanguageChip draft={details.quotation} />;
   return (
     <Screen header={<Header title={t('quotations.signature.title')} actions={languageChip} />}>
-      <OfflineBanner />
       <QuotationLoader quotationId={quotationId}>{renderContent}</QuotationLoader>
     </Screen>
   );

@@ -98,8 +98,9 @@ export const quotations = {
   notices: {
     title: 'What changed',
     dismiss: 'Got it',
-    showAll: 'Show all {{noticeCount}}',
-    priceChanged: '{{name}}: {{previousPrice}} → {{price}}',
+    summary: '{{noticeCount}} things changed in this draft.',
+    review: 'Review',
+    priceChanged: '{{name}} is now {{price}} (was {{previousPrice}}).',
     priceAvailable: '{{name}} can be quoted again, at {{price}}.',
     qtyRounded: '{{name}} has a new pack size. The quantity is now {{qty}}.',
     agreedPriceCleared: 'The agreed price for {{name}} no longer applies and was cleared.',

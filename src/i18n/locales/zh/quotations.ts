@@ -100,8 +100,9 @@ export const quotations: typeof english = {
   notices: {
     title: '变动提醒',
     dismiss: '知道了',
-    showAll: '查看全部 {{noticeCount}} 条',
-    priceChanged: '{{name}}：{{previousPrice}} → {{price}}',
+    summary: '这份草稿有 {{noticeCount}} 处变动。',
+    review: '查看',
+    priceChanged: '{{name}} 的单价已从 {{previousPrice}} 调整为 {{price}}。',
     priceAvailable: '{{name}} 已可报价，单价 {{price}}。',
     qtyRounded: '{{name}} 的起订量有变，数量已调整为 {{qty}}。',
     agreedPriceCleared: '{{name}} 的协议价不再适用，已清除。',

@@ -16,7 +16,7 @@ import {CartLineList} from './CartLineList';
 import {CartTotalsBar} from './CartTotalsBar';
 import {DetailsCard} from './DetailsCard';
 import {DetailsSheet} from './DetailsSheet';
-import {NoticeCard} from './NoticeCard';
+import {NoticeBanner} from './NoticeBanner';
 
 type Props = {draft: LocalQuotation; clientCard: ReactNode; onSign: () => void};
 
@@ -42,20 +42,7 @@ export function CartEditor({draft, clientCard, onSign}: Props) {
   }
 
   const detailsCard = <DetailsCard validUntil={draft.validUntil} onPress={openDetails} />;
-  const header = (
-    <View className="pt-3">
-      {draft.notices.length > 0 && (
-        <View className="pb-3">
-          <NoticeCard
-            notices={draft.notices}
-            currency={draft.currency}
-            onDismiss={() => editDraft({type: 'dismissNotices'})}
-          />
-        </View>
-      )}
-      {!isWide && <View className="pb-3">{clientCard}</View>}
-    </View>
-  );
+  const header = isWide ? <View className="h-3" /> : <View className="py-3">{clientCard}</View>;
   const footer = (
     <View className="gap-3 pb-8 pt-3">
       {!isWide && detailsCard}
@@ -69,14 +56,20 @@ export function CartEditor({draft, clientCard, onSign}: Props) {
     <View className={isWide ? 'flex-1 flex-row' : 'flex-1'}>
       <View className="flex-1">
         <BlockedLinesBanner draft={draft} />
+        <NoticeBanner
+          notices={draft.notices}
+          currency={draft.currency}
+          onDismiss={() => editDraft({type: 'dismissNotices'})}
+        />
         <CartLineList
           draft={draft}
           header={header}
           footer={footer}
           registerStepper={registerStepper}
+          commitQuantities={commitQuantities}
         />
       </View>
-      <View className={isWide ? 'w-[380px] border-l border-border' : 'w-full'}>
+      <View className={isWide ? 'w-[360px] border-l border-border' : 'w-full'}>
         {isWide && (
           <ScrollView
             contentContainerClassName="gap-3 px-4 py-3"

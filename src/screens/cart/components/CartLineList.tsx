@@ -14,7 +14,7 @@ import {LineSheet} from './LineSheet';
 /** Keeps the price break hint below a focused quantity visible above the keyboard. */
 const KEYBOARD_OFFSET = 56;
 
-type Props = Pick<StepperRegistry, 'registerStepper'> & {
+type Props = StepperRegistry & {
   draft: LocalQuotation;
   header: ReactElement;
   footer: ReactElement;
@@ -28,7 +28,7 @@ function getLineKey(line: LocalLine): string {
   return line.skuId;
 }
 
-export function CartLineList({draft, header, footer, registerStepper}: Props) {
+export function CartLineList({draft, header, footer, registerStepper, commitQuantities}: Props) {
   const {currency} = draft;
   const lineCount = draft.lines.length;
   const editDraft = useEditDraft(draft.id);
@@ -73,7 +73,8 @@ export function CartLineList({draft, header, footer, registerStepper}: Props) {
         renderScrollComponent={LineScrollView}
         maintainVisibleContentPosition={{disabled: true}}
         keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
+        // keyboardDismissMode would also blur the hidden field that receives scans.
+        onScrollBeginDrag={commitQuantities}
         contentContainerStyle={styles.content}
         ListHeaderComponent={header}
         ListFooterComponent={footer}

@@ -13,6 +13,7 @@ import {
   type OrderDiscountTexts,
   QuotationTotals,
 } from '../../quotations/components/QuotationTotals';
+import {useIsNarrowLayout} from '../useIsNarrowLayout';
 import {OrderDiscountSheet} from './OrderDiscountSheet';
 
 type DiscountButtonProps = {discount: OrderDiscountTexts | null; onPress: () => void};
@@ -47,6 +48,7 @@ type Props = {draft: LocalQuotation; onSave: () => void; onSign: () => void};
 
 export function CartTotalsBar({draft, onSave, onSign}: Props) {
   const {t} = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const [isEditingDiscount, setIsEditingDiscount] = useState(false);
 
   function renderDiscount(discount: OrderDiscountTexts | null) {
@@ -58,14 +60,13 @@ export function CartTotalsBar({draft, onSave, onSign}: Props) {
       <BottomBar summary={<QuotationTotals quotation={draft} renderDiscount={renderDiscount} />}>
         <Button
           variant="secondary"
-          label={t('quotations.cart.saveDraft')}
-          className="shrink"
+          label={isNarrow ? t('common.save') : t('quotations.cart.saveDraft')}
           onPress={onSave}
         />
         <Button
           label={t('quotations.cart.reviewAndSign')}
           disabled={findSigningBlocker(draft) === 'blockedLines'}
-          className="shrink grow"
+          className="flex-1"
           onPress={onSign}
         />
       </BottomBar>

@@ -11,6 +11,7 @@ import {Row} from '../../../components/Row';
 import {useCartCurrency} from '../../../features/cart/useCart';
 import {useSetCartCurrency} from '../../../features/cart/useSetCartCurrency';
 import {useCompany} from '../../../features/company/useCompany';
+import {useIsNarrowLayout} from '../useIsNarrowLayout';
 
 type Props = {clientName?: string; quotationNumber?: string; onChooseClient: () => void};
 
@@ -47,6 +48,8 @@ export const ClientCard = memo(function ClientCardView({
   onChooseClient,
 }: Props) {
   const {t} = useTranslation();
+  const isNarrow = useIsNarrowLayout();
+  const icon = clientName ? <Avatar name={clientName} /> : <IconBox icon="person-add-outline" />;
   const chooseLabel = t('quotations.cart.chooseClient');
 
   return (
@@ -59,9 +62,7 @@ export const ClientCard = memo(function ClientCardView({
           aria-label={
             clientName ? t('quotations.cart.changeClient', {client: clientName}) : chooseLabel
           }
-          leading={
-            clientName ? <Avatar name={clientName} /> : <IconBox icon="person-add-outline" />
-          }
+          leading={!isNarrow && icon}
           trailing={null}
           onPress={onChooseClient}
         />

@@ -9,6 +9,7 @@ import {BottomBar} from '../../../components/BottomBar';
 import {Button} from '../../../components/Button';
 import {DiscardChangesGuard} from '../../../components/DiscardChangesGuard';
 import {FormTextField} from '../../../components/FormTextField';
+import {OfflineBanner} from '../../../components/OfflineBanner';
 import type {LocalQuotation} from '../../../domain/quotation';
 import {isSignatureDrawn, SIGNATURE_SIZE, type Stroke} from '../../../domain/signature';
 import {signingApi} from '../../../features/quotations/signingApi';
@@ -19,14 +20,18 @@ import {SigningSummary} from './SigningSummary';
 
 const KEYBOARD_OFFSET = 48;
 
+/** A lower window omits secondary details, so that the total and the whole pad are in view. */
+const FULL_LAYOUT_MIN_HEIGHT = 700;
+
 /** The pad's largest share of the window's height, so that it fits between the two bars. */
-const MAX_PAD_HEIGHT_RATIO = 0.52;
+const MAX_PAD_HEIGHT_RATIO = 0.55;
 
 export function SigningForm({draft}: {draft: LocalQuotation}) {
   const {t} = useTranslation();
   const runMutation = useRunMutation();
   const {width, height} = useWindowDimensions();
   const isLandscape = width > height;
+  const isCompact = height < FULL_LAYOUT_MIN_HEIGHT;
   const maxPadWidth =
     (height * MAX_PAD_HEIGHT_RATIO * SIGNATURE_SIZE.width) / SIGNATURE_SIZE.height;
   const [strokes, setStrokes] = useState<Stroke[]>([]);
@@ -56,6 +61,7 @@ export function SigningForm({draft}: {draft: LocalQuotation}) {
 
   return (
     <>
+      {!isCompact && <OfflineBanner />}
       <KeyboardAwareScrollView bottomOffset={KEYBOARD_OFFSET} keyboardShouldPersistTaps="handled">
         <View
           className={clsx(
@@ -63,7 +69,7 @@ export function SigningForm({draft}: {draft: LocalQuotation}) {
             !isLandscape && 'max-w-content',
           )}>
           <View className="flex-[2] gap-4">
-            <SigningSummary draft={draft} />
+            <SigningSummary draft={draft} isCompact={isCompact} />
             {!isLandscape && pad}
             <FormTextField
               control={control}

@@ -11,7 +11,7 @@ import {useFormatters} from '../../../hooks/useFormatters';
 import {LabeledValue} from '../../quotations/components/LabeledValue';
 import {ReadOnlyLineList} from '../../quotations/components/ReadOnlyLineList';
 
-export function SigningSummary({draft}: {draft: LocalQuotation}) {
+export function SigningSummary({draft, isCompact}: {draft: LocalQuotation; isCompact: boolean}) {
   const {t} = useTranslation();
   const {formatDate} = useFormatters();
   const [isReviewing, setIsReviewing] = useState(false);
@@ -24,12 +24,19 @@ export function SigningSummary({draft}: {draft: LocalQuotation}) {
         action={{label: reviewLabel, onPress: () => setIsReviewing(true)}}
       />
       <Text variant="display">{formatMoney(draft.total, draft.currency)}</Text>
-      <LabeledValue label={t('quotations.signature.quotation')} value={draft.number} />
-      <LabeledValue label={t('quotations.signature.items')} value={String(draft.lines.length)} />
-      <LabeledValue
-        label={t('quotations.details.validUntil')}
-        value={formatDate(draft.validUntil)}
-      />
+      {!isCompact && (
+        <>
+          <LabeledValue label={t('quotations.signature.quotation')} value={draft.number} />
+          <LabeledValue
+            label={t('quotations.signature.items')}
+            value={String(draft.lines.length)}
+          />
+          <LabeledValue
+            label={t('quotations.details.validUntil')}
+            value={formatDate(draft.validUntil)}
+          />
+        </>
+      )}
       <Sheet
         visible={isReviewing}
         title={reviewLabel}

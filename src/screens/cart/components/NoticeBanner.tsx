@@ -1,16 +1,16 @@
 import type {TFunction} from 'i18next';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable, View} from 'react-native';
 
 import {Banner} from '../../../components/Banner';
+import {Button} from '../../../components/Button';
+import {RowGroup} from '../../../components/RowGroup';
+import {Sheet} from '../../../components/Sheet';
 import {Text} from '../../../components/Text';
 import {getNoticeKey} from '../../../domain/draftNotices';
 import {formatMoney} from '../../../domain/money';
 import {formatQuantity} from '../../../domain/quantity';
 import type {DraftNotice} from '../../../domain/quotation';
-
-const COLLAPSED_NOTICE_COUNT = 3;
 
 function describeNotice(notice: DraftNotice, currency: string, t: TFunction): string {
   switch (notice.type) {
@@ -37,34 +37,44 @@ function describeNotice(notice: DraftNotice, currency: string, t: TFunction): st
 
 type Props = {notices: DraftNotice[]; currency: string; onDismiss: () => void};
 
-export function NoticeCard({notices, currency, onDismiss}: Props) {
+/** Stays above the lines, at any scroll position, until the user dismisses the notices. */
+export function NoticeBanner({notices, currency, onDismiss}: Props) {
   const {t} = useTranslation();
-  const [isExpanded, setIsExpanded] = useState(false);
-  const visibleNotices = isExpanded ? notices : notices.slice(0, COLLAPSED_NOTICE_COUNT);
+  const [isOpen, setIsOpen] = useState(false);
+  const [firstNotice] = notices;
+  const dismissAction = {
+    label: t('quotations.notices.dismiss'),
+    onPress: () => {
+      setIsOpen(false);
+      onDismiss();
+    },
+  };
 
+  if (firstNotice === undefined) {
+    return null;
+  }
+  if (notices.length === 1) {
+    return <Banner message={describeNotice(firstNotice, currency, t)} action={dismissAction} />;
+  }
   return (
-    <View className="overflow-hidden rounded-card bg-amber-soft">
+    <>
       <Banner
-        message={t('quotations.notices.title')}
-        action={{label: t('quotations.notices.dismiss'), onPress: onDismiss}}
+        message={t('quotations.notices.summary', {noticeCount: notices.length})}
+        action={{label: t('quotations.notices.review'), onPress: () => setIsOpen(true)}}
       />
-      <View className="gap-1.5 px-4 pb-3.5">
-        {visibleNotices.map(notice => (
-          <Text key={getNoticeKey(notice)} variant="caption" color="amber">
-            {describeNotice(notice, currency, t)}
-          </Text>
-        ))}
-        {visibleNotices.length < notices.length && (
-          <Pressable
-            role="button"
-            className="-my-2.5 min-h-11 justify-center active:opacity-60"
-            onPress={() => setIsExpanded(true)}>
-            <Text variant="caption" weight="bold" color="amber" className="underline">
-              {t('quotations.notices.showAll', {noticeCount: notices.length})}
+      <Sheet
+        visible={isOpen}
+        title={t('quotations.notices.title')}
+        footer={<Button {...dismissAction} className="flex-1" />}
+        onClose={() => setIsOpen(false)}>
+        <RowGroup>
+          {notices.map(notice => (
+            <Text key={getNoticeKey(notice)} className="px-3.5 py-3">
+              {describeNotice(notice, currency, t)}
             </Text>
-          </Pressable>
-        )}
-      </View>
-    </View>
+          ))}
+        </RowGroup>
+      </Sheet>
+    </>
   );
 }
