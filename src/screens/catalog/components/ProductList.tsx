@@ -11,6 +11,7 @@ import type {SearchResults} from '../../../features/catalog/catalogApi';
 import {type DisplayMode, selectCatalogPreferences} from '../../../features/catalog/catalogSlice';
 import {useSearchResult} from '../../../features/catalog/useSearchResult';
 import {useAppSelector} from '../../../features/hooks';
+import {hideSoftKeyboard} from '../../../features/scanning/hideSoftKeyboard';
 import {useLayoutSize} from '../../../hooks/useLayoutSize';
 import {SkuPickerSheet} from '../../product/SkuPickerSheet';
 import {AddButton} from './AddButton';
@@ -132,7 +133,7 @@ export function ProductList({results, isError, onRetry, renderEmptyState}: Props
           />
         )}
         maintainVisibleContentPosition={{disabled: true}}
-        keyboardDismissMode="on-drag"
+        onScrollBeginDrag={hideSoftKeyboard}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         ListFooterComponent={<View style={{height: insets.bottom + CART_PILL_CLEARANCE}} />}

@@ -1,11 +1,11 @@
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard} from 'react-native';
 
 import {Button} from '../../../components/Button';
 import {QuantityStepper, type QuantityStepperHandle} from '../../../components/QuantityStepper';
 import {formatMoney} from '../../../domain/money';
 import {useAddToCart} from '../../../features/cart/useAddToCart';
+import {hideSoftKeyboard} from '../../../features/scanning/hideSoftKeyboard';
 import type {SkuSelection} from '../useSkuSelection';
 
 type Props = {selection: SkuSelection; onAdded?: () => void};
@@ -22,7 +22,7 @@ export function AddControls({
   async function handleAdd() {
     const committedQty = stepperRef.current?.commitText();
     if (committedQty && (await addToCart([{skuId: sku.id, qty: committedQty}]))) {
-      Keyboard.dismiss();
+      hideSoftKeyboard();
       onAdded?.();
     }
   }

@@ -1,7 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import type {Product} from '../../../api/types';
 import {IconButton} from '../../../components/IconButton';
 import {Text} from '../../../components/Text';
 import {useCart} from '../../../features/cart/useCart';
@@ -12,9 +11,9 @@ import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {useShareProduct} from '../useShareProduct';
 import type {SkuSelection} from '../useSkuSelection';
 
-type Props = {product: Product; selection: SkuSelection | null; imageIndex: number};
+type Props = {selection: SkuSelection | null; imageUrl: string | undefined};
 
-export function ProductActions({product, selection, imageIndex}: Props) {
+export function ProductActions({selection, imageUrl}: Props) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const isPresenting = useAppSelector(selectIsPresenting);
@@ -26,14 +25,6 @@ export function ProductActions({product, selection, imageIndex}: Props) {
 
   return (
     <>
-      {product.imageUrls.length > 0 && (
-        <IconButton
-          {...appearance}
-          icon="expand-outline"
-          label={t('catalog.product.fullScreen')}
-          onPress={() => navigation.navigate('ProductPhotos', {productId: product.id, imageIndex})}
-        />
-      )}
       {/* The share sheet suggests the salesperson's contacts, which a buyer must not see. */}
       {selection && !isPresenting && (
         <IconButton
@@ -41,7 +32,7 @@ export function ProductActions({product, selection, imageIndex}: Props) {
           icon="share-outline"
           label={t('common.share')}
           disabled={isSharing}
-          onPress={() => shareProduct(selection, product.imageUrls[imageIndex])}
+          onPress={() => shareProduct(selection, imageUrl)}
         />
       )}
       {lineCount > 0 && !isPresenting && (

@@ -21,6 +21,7 @@ type LayoutProps = {
   title: string;
   pager: PagerProps;
   actions: ReactNode;
+  fullScreenButton: ReactNode;
   information: ReactNode;
   relatedProducts: ReactNode;
   bottomBar: ReactNode;
@@ -30,7 +31,7 @@ function PageDots({imageUrls, index}: PagerProps) {
   return (
     <View
       pointerEvents="none"
-      className="absolute bottom-8 max-w-[80%] flex-row flex-wrap gap-1.5 self-center rounded-full bg-white/70 p-1.5">
+      className="absolute bottom-8 max-w-[60%] flex-row flex-wrap gap-1.5 self-center rounded-full bg-white/70 p-1.5">
       {imageUrls.map((_, imageIndex) => (
         <View
           key={imageIndex}
@@ -48,6 +49,7 @@ export function PhoneLayout({
   title,
   pager,
   actions,
+  fullScreenButton,
   information,
   relatedProducts,
   bottomBar,
@@ -96,6 +98,7 @@ export function PhoneLayout({
         <View className="bg-surface-raised" style={{height: photoHeight}}>
           <ImagePager resizeMode="cover" {...pager} />
           {pager.imageUrls.length > 1 && <PageDots {...pager} />}
+          <View className="absolute bottom-9 right-4">{fullScreenButton}</View>
         </View>
         <View className="rounded-t-3xl bg-background" style={{marginTop: -DETAILS_OVERLAP}}>
           {information}
@@ -111,6 +114,7 @@ export function WideLayout({
   title,
   pager,
   actions,
+  fullScreenButton,
   information,
   relatedProducts,
   bottomBar,
@@ -125,6 +129,7 @@ export function WideLayout({
     <View className="w-[52%] gap-3 p-4" style={{marginBottom: insets.bottom}}>
       <View className="aspect-square w-full shrink self-center overflow-hidden rounded-card bg-surface-raised">
         <ImagePager resizeMode="contain" {...pager} />
+        <View className="absolute bottom-3 right-3">{fullScreenButton}</View>
       </View>
       <Thumbnails {...pager} />
     </View>

@@ -1,14 +1,19 @@
 import clsx from 'clsx';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Header} from '../../../components/Header';
+import {IconButton} from '../../../components/IconButton';
 import {Screen} from '../../../components/Screen';
 import {Skeleton} from '../../../components/Skeleton';
 import {useIsWideLayout} from '../../../hooks/useIsWideLayout';
+import {useAppNavigation} from '../../../navigation/useAppNavigation';
 
 export function ProductSkeleton() {
   const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
 
   return (
@@ -26,6 +31,16 @@ export function ProductSkeleton() {
           <Skeleton className="mt-3 h-16 rounded-button" />
         </View>
       </View>
+      {!isWide && (
+        <View className="absolute left-4 mt-1.5" style={{top: insets.top}}>
+          <IconButton
+            variant="floating"
+            icon="chevron-back"
+            label={t('common.back')}
+            onPress={() => navigation.goBack()}
+          />
+        </View>
+      )}
     </Screen>
   );
 }

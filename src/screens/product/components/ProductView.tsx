@@ -1,12 +1,15 @@
 import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {BottomBar} from '../../../components/BottomBar';
+import {IconButton} from '../../../components/IconButton';
 import {Text} from '../../../components/Text';
 import type {ProductDetails} from '../../../database/productDetails';
 import {useAppSelector} from '../../../features/hooks';
 import {selectIsPresenting} from '../../../features/presentation/presentationSlice';
 import {useIsWideLayout} from '../../../hooks/useIsWideLayout';
+import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {useSkuSelection} from '../useSkuSelection';
 import {AddControls} from './AddControls';
 import {ProductActions} from './ProductActions';
@@ -18,6 +21,8 @@ import {VariantOrderSheet} from './VariantOrderSheet';
 
 /** Holds the screen's state above the layouts, so that a rotation keeps it. */
 export function ProductView({details}: {details: ProductDetails}) {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
   const {product} = details;
   const Layout = useIsWideLayout() ? WideLayout : PhoneLayout;
   const isPresenting = useAppSelector(selectIsPresenting);
@@ -25,6 +30,14 @@ export function ProductView({details}: {details: ProductDetails}) {
   const [imageIndex, setImageIndex] = useState(0);
   const [isOrderingVariants, setIsOrderingVariants] = useState(false);
 
+  const fullScreenButton = product.imageUrls.length > 0 && (
+    <IconButton
+      variant="floating"
+      icon="expand-outline"
+      label={t('catalog.product.fullScreen')}
+      onPress={() => navigation.navigate('ProductPhotos', {productId: product.id, imageIndex})}
+    />
+  );
   const information = (
     <View className="gap-3 p-4">
       <ProductHeading product={product} selection={selection} />
@@ -43,7 +56,8 @@ export function ProductView({details}: {details: ProductDetails}) {
       <Layout
         title={product.name}
         pager={{imageUrls: product.imageUrls, index: imageIndex, onIndexChange: setImageIndex}}
-        actions={<ProductActions product={product} selection={selection} imageIndex={imageIndex} />}
+        actions={<ProductActions selection={selection} imageUrl={product.imageUrls[imageIndex]} />}
+        fullScreenButton={fullScreenButton}
         information={information}
         relatedProducts={<RelatedProducts products={details.relatedProducts} />}
         bottomBar={bottomBar}
