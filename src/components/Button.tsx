@@ -13,7 +13,7 @@ const variants = {
 } as const;
 
 const sizes = {
-  regular: {className: 'min-h-[52px] rounded-button px-5', textVariant: 'large'},
+  regular: {className: 'min-h-[52px] rounded-button px-4', textVariant: 'large'},
   small: {className: 'min-h-11 rounded-input px-4', textVariant: 'body'},
 } as const;
 

@@ -12,6 +12,7 @@ import {
   QUANTITY_LIMIT,
   roundUpToBatch,
   subtractQuantity,
+  type RoundedQuantity,
 } from '../domain/quantity';
 import {useToast} from '../features/toast/useToast';
 import {Icon, type IconName} from './Icon';
@@ -42,7 +43,7 @@ export type QuantityStepperHandle = {
    * Applies text that is still being typed, since a press on another control does not blur the
    * field. Returns the resulting quantity, or null when the text is refused.
    */
-  commitText: () => string | null;
+  commitText: () => RoundedQuantity | null;
 };
 
 type Props = {
@@ -75,7 +76,7 @@ export function QuantityStepper({
   const displayedQty = parseNumberInput(text) ?? value;
   const decrementedQty = subtractQuantity(displayedQty, minBatch);
 
-  function applyQuantity(requestedQty: string | null): string | null {
+  function applyQuantity(requestedQty: string | null): RoundedQuantity | null {
     setTypedText(null);
     if (requestedQty === null) {
       showToast({type: 'warning', title: t('common.quantity.invalid')});
@@ -100,12 +101,12 @@ export function QuantityStepper({
     if (!new Big(qty).eq(value)) {
       onChange(qty);
     }
-    return qty;
+    return {qty, wasRounded};
   }
 
-  function commitText(): string | null {
+  function commitText(): RoundedQuantity | null {
     if (typedText === null) {
-      return value;
+      return {qty: value, wasRounded: false};
     }
     return applyQuantity(allowZero && typedText === '' ? '0' : parseNumberInput(typedText));
   }

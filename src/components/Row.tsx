@@ -2,6 +2,7 @@ import {clsx} from 'clsx';
 import type {ReactNode} from 'react';
 import {Pressable, View, type AccessibilityProps} from 'react-native';
 
+import {useIsLargeText} from '../hooks/useIsLargeText';
 import type {ColorName} from '../theme/tokens';
 import {Icon} from './Icon';
 import {Text} from './Text';
@@ -30,11 +31,20 @@ export function Row({
   selected = false,
   ...props
 }: Props) {
+  const isLargeText = useIsLargeText();
   const className = clsx(
     'min-h-12 flex-row items-center gap-3 px-3.5 py-3',
     selected ? 'bg-accent-soft' : 'bg-surface',
   );
   const mutedColor = selected ? 'gray' : 'textMuted';
+  const valueText = value ? (
+    <Text
+      variant="caption"
+      color={mutedColor}
+      className={clsx(!isLargeText && 'max-w-[45%] text-right')}>
+      {value}
+    </Text>
+  ) : null;
   const content = (
     <>
       {leading}
@@ -47,12 +57,9 @@ export function Row({
             {subtitle}
           </Text>
         ) : null}
+        {isLargeText && valueText}
       </View>
-      {value ? (
-        <Text variant="caption" color={mutedColor} className="max-w-[45%] text-right">
-          {value}
-        </Text>
-      ) : null}
+      {!isLargeText && valueText}
       {trailing}
     </>
   );

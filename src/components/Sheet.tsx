@@ -65,12 +65,12 @@ export function Sheet({
         </View>
         {scrollable ? (
           <ScrollView className="grow-0" keyboardShouldPersistTaps="handled">
-            <View className="gap-3 px-4 pb-4">{children}</View>
+            <View className={clsx('gap-3 px-4', !footer && 'pb-4')}>{children}</View>
           </ScrollView>
         ) : (
           <View className="h-[520px] shrink">{children}</View>
         )}
-        {footer && <View className="flex-row gap-3 px-4 pb-4">{footer}</View>}
+        {footer && <View className="flex-row gap-3 p-4">{footer}</View>}
       </View>
       {isConfirming && (
         <DiscardChangesDialog

@@ -50,6 +50,7 @@ export function createThemeColors(
     brand: primaryColor,
     onBrand,
     onBrandMuted: colord(mutedOnBrand).isReadable(brandField) ? mutedOnBrand : onBrand,
+    starOnBrand: colord(base.star).isReadable(primaryColor, {size: 'large'}) ? base.star : onBrand,
     brandField,
     accent: adjustForContrast(primaryColor, accentBackgrounds, scheme),
     accentSoft,

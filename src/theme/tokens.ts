@@ -60,6 +60,7 @@ const brandColorNames = [
   'brand',
   'onBrand',
   'onBrandMuted',
+  'starOnBrand',
   'brandField',
   'accent',
   'accentSoft',

@@ -12,7 +12,7 @@ export function ClientScreen({navigation, route}: ScreenProps<'Client'>) {
   const {t} = useTranslation();
   const {clientId} = route.params;
   const {currentData} = useGetClientQuery(clientId);
-  const actions = currentData && <ClientActions client={currentData} color="onBrand" />;
+  const actions = currentData && <ClientActions client={currentData} variant="header" />;
 
   return (
     <Screen header={<Header title={t('clients.detail.title')} actions={actions} />}>

@@ -5,20 +5,27 @@ import {IconButton} from '../../../components/IconButton';
 import type {LocalClient} from '../../../database/clients';
 import {useUpdateClient} from '../../../features/clients/useUpdateClient';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
-import type {ColorName} from '../../../theme/tokens';
 
-export function ClientActions({client, color}: {client: LocalClient; color: ColorName}) {
+const variants = {
+  header: {color: 'onBrand', starColor: 'starOnBrand'},
+  surface: {color: 'accent', starColor: 'star'},
+} as const;
+
+type Props = {client: LocalClient; variant: keyof typeof variants};
+
+export function ClientActions({client, variant}: Props) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const updateClient = useUpdateClient();
   const {id, important} = client;
+  const {color, starColor} = variants[variant];
 
   return (
     <View className="flex-row">
       <IconButton
         icon={important ? 'star' : 'star-outline'}
         label={important ? t('clients.detail.unmarkImportant') : t('clients.detail.markImportant')}
-        color={important ? 'star' : color}
+        color={important ? starColor : color}
         onPress={() => updateClient(id, {important: !important})}
       />
       <IconButton

@@ -108,7 +108,7 @@ export function ClientDetail({client, showsActions = false, onDelete}: Props) {
               </View>
             </View>
           </View>
-          {showsActions && <ClientActions client={client} color="accent" />}
+          {showsActions && <ClientActions client={client} variant="surface" />}
         </View>
         <FieldSection client={client} />
         <NoteSection client={client} />

@@ -13,6 +13,7 @@ import {useMediaUri} from '../../../features/media/useMediaUri';
 import {useCurrentUser} from '../../../features/session/useCurrentUser';
 import {selectIsSyncing, selectOfflineReadiness} from '../../../features/sync/syncSlice';
 import {useIsOnline} from '../../../features/sync/useIsOnline';
+import {useIsLargeText} from '../../../hooks/useIsLargeText';
 import {useIsWideLayout} from '../../../hooks/useIsWideLayout';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {useTheme} from '../../../theme/useTheme';
@@ -84,12 +85,14 @@ export function HomeHeader() {
   const [firstName] = useCurrentUser().name.split(' ');
   const logoUri = useMediaUri(company.logoUrl, 'large');
   const backgroundUri = useMediaUri(company.bgImageUrl, 'large');
+  // Large text would extend past the gradient, onto the picture.
+  const hasBackdrop = !useIsLargeText() && backgroundUri !== null;
 
   return (
     <View
       className="bg-brand"
       style={{paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right}}>
-      {backgroundUri !== null && <Backdrop uri={backgroundUri} />}
+      {hasBackdrop && <Backdrop uri={backgroundUri} />}
       <View
         className={clsx(
           'w-full max-w-5xl self-center pb-12',
@@ -103,13 +106,17 @@ export function HomeHeader() {
               <Image source={{uri: logoUri}} resizeMode="contain" className="h-8 w-8" />
             </View>
           )}
-          <Text variant="heading" color="onBrand" numberOfLines={1} className="flex-1">
+          <Text
+            variant="heading"
+            color="onBrand"
+            numberOfLines={2}
+            className={hasBackdrop ? 'w-[45%]' : 'flex-1'}>
             {company.name}
           </Text>
           <HeaderButton
             icon="settings-outline"
             label={t('settings.title')}
-            className="bg-brand/70"
+            className="ml-auto bg-brand/70"
             onPress={() => navigation.navigate('Settings')}
           />
         </View>

@@ -6,6 +6,7 @@ import type {IconName} from '../../../components/Icon';
 import {IconBox} from '../../../components/IconBox';
 import {Skeleton} from '../../../components/Skeleton';
 import {Text} from '../../../components/Text';
+import {useIsLargeText} from '../../../hooks/useIsLargeText';
 import {useIsWideLayout} from '../../../hooks/useIsWideLayout';
 import type {Tone} from '../../../theme/tokens';
 
@@ -21,13 +22,14 @@ type Props = {
 
 export function Tile({icon, tone, title, subtitle, badge, onPress}: Props) {
   const isWide = useIsWideLayout();
+  const narrowWidthClassName = useIsLargeText() ? 'w-full' : 'w-2/5';
 
   return (
     <Pressable
       role="button"
       className={clsx(
         'grow rounded-card border border-border bg-surface active:bg-surface-raised',
-        isWide ? 'w-[30%] p-5' : 'w-2/5 p-3.5',
+        isWide ? 'w-[30%] p-5' : [narrowWidthClassName, 'p-3.5'],
       )}
       onPress={onPress}>
       <IconBox icon={icon} tone={tone} />

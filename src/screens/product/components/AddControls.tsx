@@ -20,7 +20,7 @@ export function AddControls({
   const stepperRef = useRef<QuantityStepperHandle>(null);
 
   async function handleAdd() {
-    const committedQty = stepperRef.current?.commitText();
+    const committedQty = stepperRef.current?.commitText()?.qty;
     if (committedQty && (await addToCart([{skuId: sku.id, qty: committedQty}]))) {
       hideSoftKeyboard();
       onAdded?.();

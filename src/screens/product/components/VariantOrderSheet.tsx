@@ -44,7 +44,7 @@ export function VariantOrderSheet({details, onClose}: Props) {
     const items = [];
     for (const sku of skus) {
       const stepper = steppersRef.current.get(sku.id);
-      const qty = stepper ? stepper.commitText() : getQty(sku);
+      const qty = stepper ? (stepper.commitText()?.qty ?? null) : getQty(sku);
       if (qty === null) {
         return;
       }
