@@ -46,7 +46,7 @@ export function ProductActions({selection, imageUrl}: Props) {
           <View
             aria-hidden
             pointerEvents="none"
-            className="absolute -right-1 -top-1 min-w-5 items-center rounded-full border border-surface bg-button px-1 py-px">
+            className="absolute -top-0.5 right-0 min-w-5 items-center rounded-full border border-surface bg-button px-1 py-px">
             <Text variant="small" weight="bold" color="onButton" allowFontScaling={false}>
               {lineCount}
             </Text>

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 
 import type {Sku} from '../../../api/types';
 import {Button} from '../../../components/Button';
-import {ConfirmDialog} from '../../../components/ConfirmDialog';
+import {DiscardChangesDialog} from '../../../components/DiscardChangesDialog';
 import {ListSheet} from '../../../components/ListSheet';
 import {QuantityStepper, type QuantityStepperHandle} from '../../../components/QuantityStepper';
 import {Row} from '../../../components/Row';
@@ -107,14 +107,9 @@ export function VariantOrderSheet({details, onClose}: Props) {
         <>
           <Button className="flex-1" label={addLabel} loading={isAdding} onPress={handleAdd} />
           {/* iOS presents a second modal only from inside the first. */}
-          <ConfirmDialog
+          <DiscardChangesDialog
             visible={isConfirmingClose}
-            destructive
-            title={t('common.discard.title')}
-            message={t('common.discard.message')}
-            confirmLabel={t('common.discard.confirm')}
-            cancelLabel={t('common.discard.cancel')}
-            onConfirm={onClose}
+            onDiscard={onClose}
             onCancel={() => setIsConfirmingClose(false)}
           />
         </>
