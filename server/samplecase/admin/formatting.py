@@ -47,12 +47,17 @@ def format_relative_time(instant: datetime) -> str:
     return str(flask_babel.format_timedelta(offset, add_direction=True))
 
 
+def format_initials(name: str) -> str:
+    return "".join([word[0] for word in name.split() if word[0].isalnum()][:2]).upper()
+
+
 def build_media_url(media_id: UUID | str, size: str = MediaSize.THUMBNAIL) -> str:
     return url_for("admin.media.download_media", media_id=media_id, size=size)
 
 
 TEMPLATE_FILTERS: dict[str, Callable[..., str]] = {
     "compact_number": format_compact_number,
+    "initials": format_initials,
     "media_url": build_media_url,
     "money": format_money,
     "month_and_day": format_month_and_day,

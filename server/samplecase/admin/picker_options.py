@@ -33,13 +33,17 @@ class PickerOption:
 
 
 class OptionSource(Protocol):
-    def search_options(self, company_id: UUID, search: str, limit: int) -> list[PickerOption]: ...
+    def search_options(
+        self, company_id: UUID, search: str, limit: int | None
+    ) -> list[PickerOption]: ...
 
     def load_options(self, company_id: UUID, ids: Iterable[UUID]) -> list[PickerOption]: ...
 
 
 class ProductSource:
-    def search_options(self, company_id: UUID, search: str, limit: int) -> list[PickerOption]:
+    def search_options(
+        self, company_id: UUID, search: str, limit: int | None
+    ) -> list[PickerOption]:
         return self.query_options(company_id, contains_terms(Product.search_text, search), limit)
 
     def load_options(self, company_id: UUID, ids: Iterable[UUID]) -> list[PickerOption]:
@@ -64,7 +68,9 @@ class InMemorySource:
 
     list_options: Callable[[UUID], list[PickerOption]]
 
-    def search_options(self, company_id: UUID, search: str, limit: int) -> list[PickerOption]:
+    def search_options(
+        self, company_id: UUID, search: str, limit: int | None
+    ) -> list[PickerOption]:
         terms = normalize_text(search).split()
         return [
             option

@@ -50,6 +50,7 @@ def delete_selected_products() -> Response:
         return render_form(
             "admin/products/delete.html",
             product_count=len(product_ids),
+            only_product=db.session.get(Product, product_ids[0]) if len(product_ids) == 1 else None,
             usage=find_product_usage(company_id, product_ids),
         )
 

@@ -224,7 +224,8 @@
 
 .dialog {
   width: min(100% - 32px, 480px);
-  margin-top: 12vh;
+  max-height: 86vh;
+  margin-top: 10vh;
   padding: 24px;
   border: 0;
   border-radius: 20px;

@@ -115,9 +115,9 @@
   font-weight: 600;
 }
 
-.sku-grid label,
-.sku-grid .field-error {
-  display: block;
+.sku-grid .table td.field-error {
+  padding: 0 20px 6px;
+  text-align: right;
 }
 
 .sku-grid .name-column {
@@ -134,7 +134,7 @@
   min-width: 82px;
 }
 
-.number-cell .form-control {
+.sku-grid [inputmode='decimal'] {
   text-align: right;
 }
 

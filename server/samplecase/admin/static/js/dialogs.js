@@ -27,10 +27,12 @@ async function submitDialog(form, event) {
     return;
   }
   dialog.close();
-  if (response.headers.has('Location')) {
-    location.assign(response.headers.get('Location'));
-  } else {
+  const nextPath = response.headers.get('Location') ?? location.pathname;
+  if (nextPath === location.pathname) {
+    // Keeps the filters and the scroll position.
     location.reload();
+  } else {
+    location.assign(nextPath);
   }
 }
 

@@ -78,6 +78,13 @@ function followRowLink(row, {target}) {
   }
 }
 
+function restoreListFilters(backLink) {
+  if (document.referrer.startsWith(`${backLink.href}?`)) {
+    backLink.href = document.referrer;
+  }
+}
+
+delegateEvent('click', '[data-back-link]', restoreListFilters);
 delegateEvent('input', '[data-filters]', debounce(applyFilters));
 delegateEvent('submit', '[data-filters]', (form, event) => {
   event.preventDefault();

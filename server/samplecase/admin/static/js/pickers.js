@@ -10,11 +10,16 @@ function getListbox(input) {
 function setExpanded(input, isExpanded) {
   getListbox(input).hidden = !isExpanded;
   input.setAttribute('aria-expanded', isExpanded);
+  clearActiveOption(input);
+}
+
+function clearActiveOption(input) {
+  getListbox(input).querySelector('[aria-selected=true]')?.setAttribute('aria-selected', false);
   input.removeAttribute('aria-activedescendant');
 }
 
 function activateOption(input, option) {
-  getListbox(input).querySelector('[aria-selected=true]')?.setAttribute('aria-selected', false);
+  clearActiveOption(input);
   option.id = `${input.id}-${option.dataset.id}`;
   option.setAttribute('aria-selected', true);
   option.scrollIntoView({block: 'nearest'});
@@ -23,8 +28,9 @@ function activateOption(input, option) {
 
 async function searchOptions(input) {
   const search = input.value;
-  const {url} = input.closest('[data-picker]').dataset;
-  const {content} = await requestHtml(`${url}?${new URLSearchParams({q: search})}`);
+  const url = new URL(input.closest('[data-picker]').dataset.url, location.href);
+  url.searchParams.set('q', search);
+  const {content} = await requestHtml(url);
   if (input.value !== search || document.activeElement !== input) {
     return;
   }
@@ -36,8 +42,16 @@ async function searchOptions(input) {
   }
 }
 
-function selectOption(option) {
-  const picker = option.closest('[data-picker]');
+async function createOption(url) {
+  const {content} = await requestHtml(url, {method: 'POST'});
+  return content.querySelector('[data-id]');
+}
+
+async function selectOption(listedOption) {
+  const picker = listedOption.closest('[data-picker]');
+  const {createUrl} = listedOption.dataset;
+  const option = createUrl ? await createOption(createUrl) : listedOption;
+
   const input = picker.querySelector('[role=combobox]');
   const selection = picker.querySelector('[data-items]');
   const item = option.querySelector('template').content.cloneNode(true);
@@ -75,6 +89,8 @@ function handleKey(input, event) {
 }
 
 delegateEvent('click', INPUT_SELECTOR, searchOptions);
+// Until the new options arrive, Enter must not select one from the previous search.
+delegateEvent('input', INPUT_SELECTOR, clearActiveOption);
 delegateEvent('input', INPUT_SELECTOR, debounce(searchOptions));
 delegateEvent('focusout', INPUT_SELECTOR, input => setExpanded(input, false));
 // While an input method composes Chinese text, Enter and the arrows belong to it.

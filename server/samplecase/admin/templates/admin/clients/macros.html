@@ -2,7 +2,7 @@
 
 {% macro client_badges(client) %}
   <div class="badges">
+    {{ ui.badge(_("Active"), "green") if client.active else ui.badge(_("Inactive")) }}
     {{ ui.badge(_("Important"), "amber") if client.important }}
-    {{ ui.badge(_("Inactive")) if not client.active }}
   </div>
 {% endmacro %}

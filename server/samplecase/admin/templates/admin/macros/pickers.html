@@ -22,10 +22,11 @@
   {% call selected_item(field_name, option.id, option.label) %}{{ option_content(option) }}{% endcall %}
 {% endmacro %}
 
-{% macro picker(field, placeholder, is_label_hidden=false) %}
+{# With is_creatable, a category or tag picker offers to create the name that was typed. #}
+{% macro picker(field, placeholder, is_label_hidden=false, is_creatable=false) %}
   {% set options = field.load_selected_options() %}
   <div class="field picker picker-{{ field.source_name }}" data-picker="{{ field.name }}" {{ "data-multiple" if field.multiple }}
-       data-url="{{ url_for('admin.pickers.search_options', source_name=field.source_name) }}">
+       data-url="{{ url_for('admin.pickers.search_options', source_name=field.source_name, creatable=1 if is_creatable else none) }}">
     {{ field.label(class="visually-hidden" if is_label_hidden else "form-label") }}
     <div class="search-field">
       {{ ui.icon("search") }}

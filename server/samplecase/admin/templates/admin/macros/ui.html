@@ -29,7 +29,7 @@
 {%- endmacro %}
 
 {% macro avatar(name) -%}
-  <span class="avatar tone-accent" aria-hidden="true">{{ name.split()[:2] | map("first") | join | upper }}</span>
+  <span class="avatar tone-accent" aria-hidden="true">{{ name | initials }}</span>
 {%- endmacro %}
 
 {# SVG, because the content security policy forbids a style attribute. #}
@@ -65,7 +65,7 @@
 {% macro page_header(title, back_url=none, subtitle=none, status=none) %}
   <div class="page-header">
     {% if back_url %}
-      <a class="icon-button" href="{{ back_url }}" aria-label="{{ _('Back') }}">{{ icon("arrow-left") }}</a>
+      <a class="icon-button" href="{{ back_url }}" data-back-link aria-label="{{ _('Back') }}">{{ icon("arrow-left") }}</a>
     {% endif %}
     <div class="page-title">
       <h1>{{ title }}</h1>{{ status or "" }}

@@ -1,6 +1,6 @@
 {% extends "admin/delete_dialog.html" %}
 {% import "admin/macros/ui.html" as ui %}
-{% set title = ngettext("Delete %(num)d product?", "Delete %(num)d products?", product_count) %}
+{% set title = _("Delete %(name)s?", name=only_product.name) if only_product else ngettext("Delete %(num)d product?", "Delete %(num)d products?", product_count) %}
 
 {% block content %}
   <p>{{ _("This cannot be undone. To take a product out of the app for a while, deactivate it instead.") }}</p>

@@ -32,8 +32,8 @@
           <div class="field-row">{{ forms.field(form.min_batch) }}{{ forms.field(form.unit, placeholder=_("pc, box, kg")) }}</div>
         {% endcall %}
         {% call ui.card(_("Organization")) %}
-          {{ pickers.picker(form.category_id, _("Search categories")) }}
-          {{ pickers.picker(form.tag_ids, _("Search tags")) }}
+          {{ pickers.picker(form.category_id, _("Search or create"), is_creatable=true) }}
+          {{ pickers.picker(form.tag_ids, _("Search or create"), is_creatable=true) }}
         {% endcall %}
       </div>
     </div>

@@ -4,13 +4,17 @@
 {% set has_variants = grid.skus | length > 1 or grid.combined_value_keys %}
 
 {% macro cell(name, text, label, error, placeholder="", is_number=false) %}
-  <td class="{{ 'number-cell' if is_number }}">
-    <label>
-      <input class="form-control" name="{{ name }}" value="{{ text }}" aria-label="{{ label }}" placeholder="{{ placeholder }}" autocomplete="off"
-             {%- if is_number %} inputmode="decimal"{% endif %}{% if error %} aria-invalid="true" aria-description="{{ error }}"{% endif %}>
-      {% if error %}<span class="field-error" id="{{ name }}-message">{{ error }}</span>{% endif %}
-    </label>
+  <td>
+    <input class="form-control" name="{{ name }}" value="{{ text }}" aria-label="{{ label }}" placeholder="{{ placeholder }}" autocomplete="off"
+           {%- if is_number %} inputmode="decimal"{% endif %}{% if error %} aria-invalid="true" aria-description="{{ error }}"{% endif %}>
   </td>
+{% endmacro %}
+
+{# The cells are too narrow for their messages. #}
+{% macro error_row(errors) %}
+  {% if errors %}
+    <tr><td class="field-error" colspan="{{ grid.currencies | length + 5 }}">{{ errors.values() | unique | join(" ") }}</td></tr>
+  {% endif %}
 {% endmacro %}
 
 {% macro range_row(sku_id, min_qty="", amounts={}, errors={}) %}
@@ -41,7 +45,11 @@
         {{ ui.icon_button("trash", _("Remove SKU"), data_remove_item=true, data_grid_action="") if grid.skus | length > 1 }}
       </td>
     </tr>
-    {% for row in sku.ranges %}{{ range_row(sku.id, row.min_qty, row.amounts, row.errors) }}{% endfor %}
+    {{ error_row(sku.errors) }}
+    {% for row in sku.ranges %}
+      {{ range_row(sku.id, row.min_qty, row.amounts, row.errors) }}
+      {{ error_row(row.errors) }}
+    {% endfor %}
   </tbody>
 {% endmacro %}
 
@@ -57,7 +65,7 @@
           <th class="name-column">{{ _("SKU name") }}</th>
           <th class="code-column">{{ _("SKU code") }}</th>
           <th class="code-column">{{ _("Barcode") }}</th>
-          {% for currency in grid.currencies %}<th class="price-column numeric">{{ currency }}</th>{% endfor %}
+          {% for currency in grid.currencies %}<th class="price-column numeric">{{ currency if grid.currencies | length > 2 else _("Price %(currency)s", currency=currency) }}</th>{% endfor %}
           <td></td>
         </tr>
       </thead>

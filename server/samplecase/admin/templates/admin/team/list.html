@@ -14,9 +14,9 @@
         <tr>
           <th>{{ _("Person") }}</th>
           <th>{{ _("Role") }}</th>
-          <th class="numeric">{{ _("Clients") }}</th>
           <th>{{ _("Last sync") }}</th>
           <th>{{ _("Status") }}</th>
+          <th class="numeric">{{ _("Clients") }}</th>
         </tr>
       </thead>
       <tbody>
@@ -24,9 +24,9 @@
           <tr>
             <td>{{ lists.row_summary(ui.avatar(user.name), user.name, user.email, url_for(".edit_member", user_id=user.id)) }}</td>
             <td>{{ labels.ROLES[user.role] }}<small>{{ user.owner_code }}</small></td>
-            <td class="numeric">{{ client_counts.get(user.id, 0) | number }}</td>
             <td>{{ last_sync(user) }}</td>
             <td>{{ member_badge(user) }}</td>
+            <td class="numeric">{{ client_counts.get(user.id, 0) | number }}</td>
           </tr>
         {% endfor %}
       </tbody>

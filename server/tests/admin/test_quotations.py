@@ -1,0 +1,138 @@
+from datetime import UTC, datetime
+
+import pytest
+
+from tests import factories
+from tests.factories import create_client, create_quotation, update_record
+
+
+@pytest.fixture
+def quotation(salesperson):
+    return create_quotation(salesperson)
+
+
+def quote_for(salesperson, client_name, **values):
+    quotation = create_quotation(salesperson, client=create_client(salesperson, name=client_name))
+    return update_record(quotation, **values)
+
+
+def list_client_names(browser, query_string):
+    return browser.open(f"/admin/quotations?{query_string}").get_texts(".row-link")
+
+
+def test_list_filters_by_status(browser, salesperson):
+    quote_for(salesperson, "Waiting")
+    quote_for(salesperson, "Accepted", status="accepted")
+
+    assert list_client_names(browser, "show=accepted") == ["Accepted"]
+
+
+def test_list_filters_by_salesperson(browser, company, salesperson):
+    quote_for(salesperson, "Own")
+    quote_for(factories.create_salesperson(company), "Other")
+
+    assert list_client_names(browser, f"owner={salesperson.id}") == ["Own"]
+
+
+def test_date_filter_takes_whole_days_in_the_company_time_zone(browser, company, salesperson):
+    update_record(company, time_zone="Asia/Shanghai")
+    quote_for(salesperson, "Before", submitted_at=datetime(2027, 3, 14, 15, 59, tzinfo=UTC))
+    quote_for(salesperson, "Within", submitted_at=datetime(2027, 3, 15, 15, 59, tzinfo=UTC))
+    quote_for(salesperson, "After", submitted_at=datetime(2027, 3, 15, 16, 0, tzinfo=UTC))
+
+    assert list_client_names(browser, "first_day=2027-03-15&last_day=2027-03-15") == ["Within"]
+
+
+@pytest.mark.parametrize("search", ["lw-20270301-007", "KW482", "云栖", "yunqi"])
+def test_search_finds_the_original_number_tracking_number_and_client(browser, salesperson, search):
+    quote_for(salesperson, "云栖酒店", original_number="LW-20270301-007", tracking_number="KW48201")
+    quote_for(salesperson, "Other")
+
+    assert list_client_names(browser, f"q={search}") == ["云栖酒店"]
+
+
+def test_malformed_filters_are_ignored(browser, salesperson):
+    quote_for(salesperson, "Only")
+
+    query_string = "q=%00&show=x&owner=x&first_day=x&last_day=9999-12-31&page=-1"
+    assert list_client_names(browser, query_string) == ["Only"]
+
+
+def test_detail_shows_every_significant_decimal_of_a_price(browser, company, salesperson):
+    line = factories.build_quote_line(factories.create_sku(company, price="0.0295"), qty="1000")
+    quotation = create_quotation(salesperson, lines=[line])
+
+    page = browser.open(f"/admin/quotations/{quotation.id}")
+
+    assert page.get_texts("td.numeric") == ["1,000", "$0.0295", "$29.50"]
+
+
+def test_detail_explains_a_changed_price(browser, company, salesperson):
+    sku = factories.create_sku(company, name="Mug", price="10.00")
+    lines = [factories.build_quote_line(sku, unit_price="9.0000")]
+    quotation = create_quotation(salesperson, lines=lines)
+
+    page = browser.open(f"/admin/quotations/{quotation.id}")
+
+    assert page.get_texts(".banner li") == ["Mug was quoted at $9.00; the catalog says $10.00."]
+
+
+def test_signed_pdf_is_the_uploaded_file(browser, salesperson):
+    quotation = create_quotation(salesperson, pdf=factories.PDF_BYTES)
+
+    assert (
+        browser.open(f"/admin/quotations/{quotation.id}/pdf").response.data == factories.PDF_BYTES
+    )
+
+
+def test_rejection_needs_a_reason(browser, quotation):
+    page = browser.open(f"/admin/quotations/mark/rejected?id={quotation.id}").submit()
+
+    assert page.get_errors() == {"reason": "Fill in this field."}
+    assert quotation.status == "submitted"
+
+
+def test_history_shows_the_rejection_reason(browser, quotation):
+    dialog = browser.open(f"/admin/quotations/mark/rejected?id={quotation.id}")
+
+    dialog.submit({"reason": "Sold out"})
+
+    history = browser.open(f"/admin/quotations/{quotation.id}").get_texts(".timeline li")
+    assert history[0].startswith("Rejected Sold out")
+
+
+def test_bulk_shipping_stores_a_tracking_number_for_each_order(browser, salesperson):
+    first = quote_for(salesperson, "First", status="accepted")
+    second = quote_for(salesperson, "Second", status="accepted")
+
+    dialog = browser.open(f"/admin/quotations/mark/shipped?id={first.id}&id={second.id}")
+    dialog.submit({f"tracking_{first.id}": "KW1"})
+
+    assert (first.status, first.tracking_number) == ("shipped", "KW1")
+    assert (second.status, second.tracking_number) == ("shipped", None)
+
+
+def test_bulk_acceptance_skips_a_rejected_quotation(browser, salesperson, quotation):
+    rejected_quotation = quote_for(salesperson, "Rejected", status="rejected")
+
+    browser.open("/admin/quotations/mark/accepted?all=1").submit()
+
+    assert (quotation.status, rejected_quotation.status) == ("accepted", "rejected")
+
+
+def test_select_all_leaves_a_quotation_that_arrived_after_the_dialog_opened(
+    browser, salesperson, quotation
+):
+    dialog = browser.open("/admin/quotations/mark/accepted?all=1")
+    later_quotation = create_quotation(salesperson)
+
+    dialog.submit()
+
+    assert (quotation.status, later_quotation.status) == ("accepted", "submitted")
+
+
+def test_acceptance_after_a_colleague_rejected_is_refused(browser, quotation):
+    dialog = browser.open(f"/admin/quotations/mark/accepted?id={quotation.id}")
+    update_record(quotation, status="rejected")
+
+    assert dialog.submit().get_texts("h2") == ["Nothing to change"]
