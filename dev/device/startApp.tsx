@@ -4,11 +4,13 @@ import {App} from '../../src/App';
 import {registerBackgroundSync} from '../../src/features/sync/backgroundSync';
 import {createDevice} from './createDevice';
 import {extendReactNativeWeb} from './extendReactNativeWeb';
+import {ignoreClicksAfterDrag} from './ignoreClicksAfterDrag';
 import {SystemBanner} from './SystemBanner';
 import {SystemBars} from './SystemBars';
 
 export async function startApp(): Promise<void> {
   extendReactNativeWeb();
+  ignoreClicksAfterDrag();
 
   const root = createRoot(document.getElementById('root')!);
   root.render(<p className="startup-hint">If the preview is open in another tab, close it.</p>);

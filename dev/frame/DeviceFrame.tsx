@@ -25,7 +25,7 @@ export function DeviceFrame({deviceType, orientation}: Props) {
 
   return (
     <main ref={containerRef}>
-      <div className={`device ${deviceType} ${orientation}`} style={{scale}}>
+      <div className={`device ${deviceType} ${orientation}`} style={{transform: `scale(${scale})`}}>
         <iframe title="App" src="device.html?systemBars" width={width} height={height} />
       </div>
     </main>
