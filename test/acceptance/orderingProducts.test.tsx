@@ -20,6 +20,16 @@ describe('quantity', () => {
     expect(screen.getByText('Rounded up to 24')).toBeOnTheScreen();
   });
 
+  test('the rounding notice stays when Add is pressed while typing', async () => {
+    await renderProduct('Everyday Mug');
+
+    fireEvent.changeText(screen.getByLabelText('Quantity of Everyday Mug'), '13');
+    await pressButton(/^Add ·/);
+
+    await screen.findByText(/^Added 24/);
+    expect(screen.getByText('Rounded up to 24')).toBeOnTheScreen();
+  });
+
   test('Add uses a quantity that is still being typed', async () => {
     const app = await renderProduct('Everyday Mug');
 
@@ -109,6 +119,7 @@ describe('variants', () => {
     await renderProduct('Everyday Mug');
     await pressButton('Order several variants');
     await pressButton('Increase quantity of Sage');
+    expect(screen.queryByText('Discard your changes?')).toBeNull();
 
     await pressButton('Close');
 

@@ -9,7 +9,7 @@ import type {ProductCaption} from '../../features/catalog/drawShareImage';
 import {useCreateShareImageMutation} from '../../features/catalog/shareApi';
 import {useToast} from '../../features/toast/useToast';
 import {useServices} from '../../services/ServicesContext';
-import {describeSalesUnit} from './describeSalesUnit';
+import {describeSalesUnit} from './quantityText';
 import type {SkuSelection} from './useSkuSelection';
 
 type ProductSharing = {

@@ -6,6 +6,7 @@ import {QuantityStepper, type QuantityStepperHandle} from '../../../components/Q
 import {formatMoney} from '../../../domain/money';
 import {useAddToCart} from '../../../features/cart/useAddToCart';
 import {hideSoftKeyboard} from '../../../features/scanning/hideSoftKeyboard';
+import {describeRounding} from '../quantityText';
 import type {SkuSelection} from '../useSkuSelection';
 
 type Props = {selection: SkuSelection; onAdded?: () => void};
@@ -20,8 +21,8 @@ export function AddControls({
   const stepperRef = useRef<QuantityStepperHandle>(null);
 
   async function handleAdd() {
-    const committedQty = stepperRef.current?.commitText()?.qty;
-    if (committedQty && (await addToCart([{skuId: sku.id, qty: committedQty}]))) {
+    const entry = stepperRef.current?.commitText();
+    if (entry && (await addToCart([{skuId: sku.id, qty: entry.qty}], describeRounding(entry, t)))) {
       hideSoftKeyboard();
       onAdded?.();
     }

@@ -1,16 +1,16 @@
-import {useWindowDimensions, View} from 'react-native';
+import {View} from 'react-native';
 
 import type {Product} from '../../../api/types';
 import {Text} from '../../../components/Text';
 import {joinDetails} from '../../../domain/joinDetails';
 import {useAppSelector} from '../../../features/hooks';
 import {selectArePricesVisible} from '../../../features/presentation/presentationSlice';
+import {useIsLargeText} from '../../../hooks/useIsLargeText';
 import type {SkuSelection} from '../useSkuSelection';
 import {UnitPrice} from './UnitPrice';
 
-/** Above either limit, the name takes the whole width and the price goes below it. */
+/** A longer name takes the whole width, and the price goes below it. */
 const MAX_INLINE_NAME_LENGTH = 32;
-const MAX_INLINE_FONT_SCALE = 1.2;
 
 export function ProductHeading({
   product,
@@ -19,10 +19,9 @@ export function ProductHeading({
   product: Product;
   selection: SkuSelection | null;
 }) {
-  const {fontScale} = useWindowDimensions();
+  const isLargeText = useIsLargeText();
   const arePricesVisible = useAppSelector(selectArePricesVisible);
-  const isInline =
-    product.name.length <= MAX_INLINE_NAME_LENGTH && fontScale <= MAX_INLINE_FONT_SCALE;
+  const isInline = product.name.length <= MAX_INLINE_NAME_LENGTH && !isLargeText;
 
   return (
     <View className={isInline ? 'flex-row gap-3' : 'gap-2'}>

@@ -4,7 +4,7 @@ import {View} from 'react-native';
 import {RegularPrice} from '../../../components/RegularPrice';
 import {Text} from '../../../components/Text';
 import {formatMoney} from '../../../domain/money';
-import {describeSalesUnit} from '../describeSalesUnit';
+import {describeSalesUnit} from '../quantityText';
 import type {SkuSelection} from '../useSkuSelection';
 
 type Props = {selection: SkuSelection; alignment: 'start' | 'end'};

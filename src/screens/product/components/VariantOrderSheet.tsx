@@ -16,6 +16,7 @@ import {getVariantName} from '../../../domain/variants';
 import {useAddToCart} from '../../../features/cart/useAddToCart';
 import {useCartCurrency} from '../../../features/cart/useCart';
 import {useToast} from '../../../features/toast/useToast';
+import {describeRounding} from '../quantityText';
 import {useSkuPricing} from '../useSkuPricing';
 
 type Props = {details: ProductDetails; onClose: () => void};
@@ -42,14 +43,16 @@ export function VariantOrderSheet({details, onClose}: Props) {
 
   async function handleAdd() {
     const items = [];
+    let notice: string | undefined;
     for (const sku of skus) {
       const stepper = steppersRef.current.get(sku.id);
-      const qty = stepper ? (stepper.commitText()?.qty ?? null) : getQty(sku);
-      if (qty === null) {
+      const entry = stepper ? stepper.commitText() : {qty: getQty(sku), wasRounded: false};
+      if (entry === null) {
         return;
       }
-      if (qty !== '0') {
-        items.push({skuId: sku.id, qty});
+      if (entry.qty !== '0') {
+        items.push({skuId: sku.id, qty: entry.qty});
+        notice ??= describeRounding(entry, t);
       }
     }
     if (items.length === 0) {
@@ -57,7 +60,7 @@ export function VariantOrderSheet({details, onClose}: Props) {
       return;
     }
     setIsAdding(true);
-    const wasAdded = await addToCart(items);
+    const wasAdded = await addToCart(items, notice);
     setIsAdding(false);
     if (wasAdded) {
       onClose();
@@ -107,11 +110,12 @@ export function VariantOrderSheet({details, onClose}: Props) {
         <>
           <Button className="flex-1" label={addLabel} loading={isAdding} onPress={handleAdd} />
           {/* iOS presents a second modal only from inside the first. */}
-          <DiscardChangesDialog
-            visible={isConfirmingClose}
-            onDiscard={onClose}
-            onCancel={() => setIsConfirmingClose(false)}
-          />
+          {isConfirmingClose && (
+            <DiscardChangesDialog
+              onDiscard={onClose}
+              onKeepEditing={() => setIsConfirmingClose(false)}
+            />
+          )}
         </>
       }
       onClose={chosenSkus.length === 0 ? onClose : () => setIsConfirmingClose(true)}
