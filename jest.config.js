@@ -16,11 +16,9 @@ const untranspiledPackages = [
   'uuid',
 ];
 
-module.exports = {
+const sharedConfig = {
   preset: '@react-native/jest-preset',
   roots: ['<rootDir>/src', '<rootDir>/test', '<rootDir>/dev'],
-  testMatch: ['**/*.test.{ts,tsx}'],
-  testTimeout: 60000,
   resolver: 'react-native-reanimated/jest/resolver',
   testEnvironment: './test/setup/environment.js',
   globalSetup: './test/setup/compileStyles.js',
@@ -32,4 +30,17 @@ module.exports = {
   ],
   setupFilesAfterEnv: ['./test/setup/configureRendering.js'],
   transformIgnorePatterns: [`node_modules/(?!(${untranspiledPackages.join('|')}))`],
+};
+
+module.exports = {
+  testTimeout: 60000,
+  projects: [
+    {...sharedConfig, displayName: 'ios', testMatch: ['**/*.test.{ts,tsx}']},
+    {
+      ...sharedConfig,
+      displayName: 'android',
+      testMatch: ['**/test/native/entryPoint.test.tsx'],
+      haste: {defaultPlatform: 'android', platforms: ['android', 'native']},
+    },
+  ],
 };

@@ -1,7 +1,7 @@
 export interface PdfRenderer {
   /**
    * Prints `html` on A4 pages into `path`, a `FileService` path. The HTML must embed its images as
-   * data URIs and set its own margins. Concurrent calls run one after another.
+   * data URIs and pad its own sides. Concurrent calls run one after another.
    */
   renderPdf(html: string, path: string): Promise<void>;
 }

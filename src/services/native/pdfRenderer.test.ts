@@ -23,11 +23,19 @@ beforeEach(() => {
   });
 });
 
-test('prints white A4 pages without padding', async () => {
+test('prints white A4 pages', async () => {
   await createPdfRenderer().renderPdf('first', 'pdf/1.pdf');
 
   expect(generatePDF).toHaveBeenCalledWith(
-    expect.objectContaining({width: 595, height: 842, padding: 0, bgColor: '#FFFFFF'}),
+    expect.objectContaining({width: 595, height: 842, bgColor: '#FFFFFF'}),
+  );
+});
+
+test('gives iOS pages vertical margins only', async () => {
+  await createPdfRenderer().renderPdf('first', 'pdf/1.pdf');
+
+  expect(generatePDF).toHaveBeenCalledWith(
+    expect.objectContaining({paddingTop: 36, paddingBottom: 36, paddingLeft: 0, paddingRight: 0}),
   );
 });
 

@@ -5,6 +5,8 @@ import type {PdfRenderer} from '../PdfRenderer';
 import {getAbsolutePath, moveFile} from './fileSystem';
 
 const A4_SIZE_POINTS = {width: 595, height: 842};
+// Android takes page margins from `@page` and ignores these options.
+const IOS_MARGINS_POINTS = {paddingTop: 36, paddingBottom: 36, paddingLeft: 0, paddingRight: 0};
 // Longer than the library's own 30 s limit on Android. On iOS it has none.
 const RENDER_TIMEOUT_MS = 60_000;
 
@@ -29,8 +31,8 @@ function printToTemporaryFile(html: string, fileName: string): Promise<string> {
       () => reject(new Error(`generatePDF did not finish in ${RENDER_TIMEOUT_MS} ms`)),
       RENDER_TIMEOUT_MS,
     );
-    // By default, iOS pads each page and fills it with beige.
-    generatePDF({html, fileName, ...A4_SIZE_POINTS, padding: 0, bgColor: '#FFFFFF'})
+    // Without `bgColor`, iOS fills each page with beige.
+    generatePDF({html, fileName, ...A4_SIZE_POINTS, ...IOS_MARGINS_POINTS, bgColor: '#FFFFFF'})
       .finally(() => clearTimeout(timer))
       .then(({filePath}) => resolve(filePath), reject);
   });
