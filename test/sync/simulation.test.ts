@@ -8,6 +8,9 @@ const FIRST_SEED = Number(process.env.FIRST_SEED ?? 1);
 const SEED_COUNT = Number(process.env.SEED_COUNT ?? 6);
 const STEP_COUNT = 150;
 
+// The default is too short for a long run at low priority on a busy machine.
+jest.setTimeout(600_000);
+
 const server = new RealServer();
 
 beforeAll(() => server.start());
@@ -83,6 +86,4 @@ test.each(Array.from({length: SEED_COUNT}, (_, index) => FIRST_SEED + index))(
 
     await checkSimulation(simulation);
   },
-  // The default is too short for a long run at low priority on a busy machine.
-  600_000,
 );
