@@ -8,8 +8,10 @@ export default defineConfig({
   outputDir: 'out/playwright',
   globalSetup: './test/e2e/support/globalSetup.ts',
   forbidOnly: Boolean(process.env.CI),
+  // Each test starts its own preview server, and Vite allows one per project at a time.
+  workers: 1,
   reporter: 'list',
-  timeout: 180_000,
+  timeout: 120_000,
   expect: {timeout: 20_000},
   use: {
     launchOptions: getLaunchOptions(),
