@@ -23,6 +23,7 @@ from dev.seed.company import seed_demo
 from dev.translations import find_untranslated_messages, format_entry
 from samplecase.accounts.models import Company
 from samplecase.database import db
+from samplecase.documents.events import init_event_server
 
 
 @click.group()
@@ -59,10 +60,12 @@ def prepare_database(seed: bool) -> None:
 @click.option("--host", default="127.0.0.1", envvar="SERVER_HOST", show_envvar=True)
 @click.option("--port", default=DEFAULT_PORT)
 def serve_app(host: str, port: int) -> None:
-    """Serve the API and the back office."""
+    """Serve the API, the web pages and the Socket.IO events."""
     # The application logs each request itself.
     logging.getLogger("werkzeug").setLevel(logging.WARNING)
-    run_simple(host, port, create_development_app(port), threaded=True)
+    app = create_development_app(port)
+    init_event_server(app, async_mode="threading")
+    run_simple(host, port, app, threaded=True)
 
 
 @cli.command("worker")

@@ -22,6 +22,7 @@ from samplecase.admin.blueprint import init_admin
 from samplecase.clients import routes as client_routes
 from samplecase.config import load_config
 from samplecase.database import db
+from samplecase.documents.events import init_event_publisher
 from samplecase.error_handlers import init_error_handlers
 from samplecase.health import routes as health_routes
 from samplecase.i18n import init_i18n
@@ -91,6 +92,7 @@ def create_app(config: Mapping[str, Any] | None = None) -> APIFlask:
     init_error_handlers(app)
     init_openapi(app)
     init_jobs(app)
+    init_event_publisher(app)
     init_i18n(app)
     init_admin(app)
     db.init_app(app)

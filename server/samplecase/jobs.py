@@ -1,7 +1,9 @@
 """Background jobs: Celery tasks, run by a worker when REDIS_URL is set and in process otherwise."""
 
 import logging
+from collections.abc import Callable
 from concurrent.futures import ThreadPoolExecutor
+from functools import partial
 from typing import Any
 
 from celery import Celery, Task
@@ -39,27 +41,31 @@ def init_jobs(app: Flask) -> None:
     app.extensions["job_executor"] = ThreadPoolExecutor(max_workers=4, thread_name_prefix="job")
 
 
-def enqueue_after_commit(task: "Task[Any, Any]", *args: object) -> None:
-    """Calls task.delay(*args) when the current transaction commits; a rollback discards it.
+def call_after_commit(job_name: str, callback: Callable[[], object]) -> None:
+    """Calls callback when the current transaction commits; a rollback discards it.
 
     The call runs on another thread, so neither an unreachable broker nor an in-process task
-    delays or fails the request. A job that cannot be enqueued is logged and dropped.
+    delays or fails the request. A callback that raises is logged and dropped.
     """
-    db.session.info.setdefault(PENDING_JOBS_KEY, []).append((task, args))
+    db.session.info.setdefault(PENDING_JOBS_KEY, []).append((job_name, callback))
 
 
-def enqueue_task(task: "Task[Any, Any]", args: tuple[object, ...]) -> None:
+def enqueue_after_commit(task: "Task[Any, Any]", *args: object) -> None:
+    call_after_commit(task.name, partial(task.delay, *args))
+
+
+def run_job(job_name: str, callback: Callable[[], object]) -> None:
     try:
-        task.delay(*args)
+        callback()
     except Exception:
-        logger.exception("task=%s failed or could not be enqueued", task.name)
+        logger.exception("job=%s failed or could not be enqueued", job_name)
 
 
 @event.listens_for(Session, "after_commit")
 def submit_pending_jobs(session: Session) -> None:
     if not session.in_nested_transaction():
-        for task, args in session.info.pop(PENDING_JOBS_KEY, []):
-            current_app.extensions["job_executor"].submit(enqueue_task, task, args)
+        for job_name, callback in session.info.pop(PENDING_JOBS_KEY, []):
+            current_app.extensions["job_executor"].submit(run_job, job_name, callback)
 
 
 @event.listens_for(Session, "after_rollback")

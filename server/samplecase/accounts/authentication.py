@@ -8,10 +8,13 @@ from flask_jwt_extended import (
     JWTManager,
     create_access_token,
     create_refresh_token,
+    decode_token,
     get_current_user,
     get_jwt,
     verify_jwt_in_request,
 )
+from flask_jwt_extended.exceptions import JWTExtendedException
+from jwt import PyJWTError
 from sqlalchemy import delete, select
 
 from samplecase.accounts.models import DeviceSession, User
@@ -38,6 +41,16 @@ def find_token_user(_header: dict[str, Any], claims: dict[str, Any]) -> User | N
         .where(DeviceSession.id == UUID(claims[SESSION_CLAIM]), User.active)
     )
     return db.session.scalar(query)
+
+
+def find_access_token_session_id(token: str) -> UUID | None:
+    """Returns None unless token is a current access token whose session was not revoked."""
+    try:
+        claims = decode_token(token)
+    except (JWTExtendedException, PyJWTError):
+        return None
+    is_valid = claims["type"] == "access" and find_token_user({}, claims) is not None
+    return UUID(claims[SESSION_CLAIM]) if is_valid else None
 
 
 # The library's default for a malformed token is 422, which the app treats as a refused record.

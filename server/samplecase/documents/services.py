@@ -4,6 +4,7 @@ from typing import IO
 from uuid import UUID
 
 from samplecase.database import db, get_record
+from samplecase.documents.events import DocumentEventType, publish_after_commit
 from samplecase.documents.models import Document
 from samplecase.limits import MAX_FILE_BYTES
 from samplecase.media.models import Media, MediaKind
@@ -70,6 +71,7 @@ def create_document(
     set_document_file(document, media, file_name)
     db.session.add(document)
     db.session.flush()
+    publish_after_commit(DocumentEventType.NEW, document)
     return document
 
 
@@ -82,6 +84,7 @@ def replace_document_file(
     if media.id != document.media_id:
         set_document_file(document, media, file_name)
         document.version += 1
+        publish_after_commit(DocumentEventType.UPDATED, document)
     return document
 
 
