@@ -1,4 +1,5 @@
-import {v7 as generateId} from 'uuid';
+import type {Selectable} from 'kysely';
+import {v7 as createUuid} from 'uuid';
 
 import type {ApiError, Client, ClientFieldDef, ClientNote, User} from '../api/types';
 import {
@@ -9,7 +10,7 @@ import {
 } from '../domain/client';
 import {createClientSnapshot} from '../domain/clientFields';
 import {parseJson, serializeJson, toSqlBoolean} from './columns';
-import type {ClientSyncState, Database} from './schema';
+import type {ClientsTable, ClientSyncState, Database} from './schema';
 import {markClientPending, wasClientSent} from './unsentWork';
 
 export type LocalClient = ClientValues &
@@ -24,6 +25,22 @@ export type ClientSummary = Pick<
   LocalClient,
   'id' | 'name' | 'contact' | 'important' | 'active' | 'searchText' | 'syncState'
 >;
+
+/** What the user edits and a push sends. */
+export function parseClientContent(
+  row: Selectable<ClientsTable>,
+): Omit<ClientValues, 'searchText'> & Pick<Client, 'id' | 'notes'> {
+  return {
+    id: row.id,
+    name: row.name,
+    contact: row.contact,
+    important: row.important === 1,
+    active: row.active === 1,
+    custom: parseJson(row.custom),
+    hiddenKeys: parseJson(row.hiddenKeys),
+    notes: parseJson(row.notes),
+  };
+}
 
 function toColumns(values: ClientValues) {
   return {
@@ -75,14 +92,7 @@ export async function getClient(db: Database, clientId: string): Promise<LocalCl
     return null;
   }
   return {
-    id: row.id,
-    name: row.name,
-    contact: row.contact,
-    important: row.important === 1,
-    active: row.active === 1,
-    custom: parseJson(row.custom),
-    hiddenKeys: parseJson(row.hiddenKeys),
-    notes: parseJson(row.notes),
+    ...parseClientContent(row),
     searchText: row.searchText,
     syncState: row.syncState,
     syncError: row.syncError && parseJson(row.syncError),
@@ -100,7 +110,7 @@ async function requireClient(db: Database, clientId: string): Promise<LocalClien
 
 /** Returns the new client's id. Like every write below, it expects a transaction. */
 export async function insertClient(db: Database, owner: User, edit: ClientEdit): Promise<string> {
-  const id = generateId();
+  const id = createUuid();
   await db
     .insertInto('clients')
     .values({
@@ -141,7 +151,7 @@ export async function appendVisitNote(
   const {notes} = await requireClient(db, clientId);
   const note: ClientNote = {
     ...content,
-    id: generateId(),
+    id: createUuid(),
     kind: 'visit',
     fieldValues: null,
     createdAt: new Date().toISOString(),
