@@ -26,6 +26,7 @@ from samplecase.documents.events import init_event_publisher
 from samplecase.error_handlers import init_error_handlers
 from samplecase.health import routes as health_routes
 from samplecase.i18n import init_i18n
+from samplecase.imports import commands as import_commands
 from samplecase.jobs import init_jobs
 from samplecase.logs import init_logs
 from samplecase.mail import commands as mail_commands
@@ -45,6 +46,7 @@ BLUEPRINTS = (
     media_routes.blueprint,
     health_routes.blueprint,
     account_commands.blueprint,
+    import_commands.blueprint,
     mail_commands.blueprint,
 )
 

@@ -18,7 +18,7 @@ from pydantic import (
 from pydantic.alias_generators import to_camel
 
 from samplecase.errors import ErrorCode, ServiceError
-from samplecase.limits import PRICE_LIMIT, QUANTITY_LIMIT
+from samplecase.limits import MAX_CODE_LENGTH, MAX_NAME_LENGTH, PRICE_LIMIT, QUANTITY_LIMIT
 
 # PostgreSQL stores neither NUL nor an unpaired surrogate, which a truncated emoji leaves behind.
 UNSTORABLE_CHARACTERS = re.compile(r"[\x00\ud800-\udfff]")
@@ -52,8 +52,8 @@ AS_STRING = PlainSerializer(format_decimal, when_used="json")
 STRING_SCHEMA = WithJsonSchema({"type": "string", "pattern": DECIMAL_PATTERN.pattern})
 
 Text = Annotated[str, STORABLE]
-Name = Annotated[str, Field(min_length=1, max_length=500), STORABLE]
-Code = Annotated[str, Field(min_length=1, max_length=200), STORABLE]
+Name = Annotated[str, Field(min_length=1, max_length=MAX_NAME_LENGTH), STORABLE]
+Code = Annotated[str, Field(min_length=1, max_length=MAX_CODE_LENGTH), STORABLE]
 Currency = Annotated[str, Field(pattern=r"^[A-Z]{3}$")]
 Color = Annotated[str, Field(pattern=r"^#[0-9A-Fa-f]{6}$")]
 Timestamp = Annotated[AwareDatetime, AfterValidator(convert_to_utc)]

@@ -11,6 +11,8 @@ CHINESE_PHRASE = re.compile(r"[\u3400-\u9fff]+")
 
 
 def normalize_text(text: str) -> str:
+    if text.isascii():
+        return text.lower()
     characters = unicodedata.normalize("NFKD", text)
     return "".join(char for char in characters if unicodedata.category(char) != "Mn").lower()
 

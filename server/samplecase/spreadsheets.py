@@ -2,15 +2,11 @@
 
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
-from datetime import date
+from datetime import date, datetime
 from decimal import Decimal
-from typing import IO, Any
+from typing import IO
 
-from openpyxl import Workbook
-from openpyxl.cell import Cell, WriteOnlyCell
-from openpyxl.cell.cell import ILLEGAL_CHARACTERS_RE
-from openpyxl.styles import Font
-from openpyxl.utils import get_column_letter
+from xlsxwriter import Workbook
 
 XLSX_CONTENT_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
 
@@ -21,6 +17,8 @@ CellValue = str | int | Decimal | date | None
 class Column:
     title: str
     width: int = 14
+    # Formats the column as text, so that a code typed into it keeps its leading zeros.
+    is_text: bool = False
 
 
 @dataclass(frozen=True)
@@ -30,28 +28,33 @@ class Sheet:
     rows: Iterable[Sequence[CellValue]]
 
 
-def build_text_cell(worksheet: Any, text: str) -> Cell:
-    cell = WriteOnlyCell(worksheet, ILLEGAL_CHARACTERS_RE.sub("", text))
-    # openpyxl would store "=1+1" as a formula and "#N/A" as an error.
-    cell.data_type = "s"
-    return cell
+def write_sheet(workbook: Workbook, sheet: Sheet) -> None:
+    header_format = workbook.add_format({"bold": True})
+    text_format = workbook.add_format({"num_format": "@"})
+    date_format = workbook.add_format({"num_format": "yyyy-mm-dd"})
+    datetime_format = workbook.add_format({"num_format": "yyyy-mm-dd hh:mm"})
+
+    worksheet = workbook.add_worksheet(sheet.title)
+    worksheet.freeze_panes(1, 0)
+    for index, column in enumerate(sheet.columns):
+        worksheet.set_column(index, index, column.width, text_format if column.is_text else None)
+        worksheet.write_string(0, index, column.title, header_format)
+
+    for row_index, row in enumerate(sheet.rows, start=1):
+        for index, value in enumerate(row):
+            if value is None or value == "":
+                continue
+            # worksheet.write would store "=1+1" as a formula.
+            if isinstance(value, str):
+                worksheet.write_string(row_index, index, value)
+            elif isinstance(value, date):
+                cell_format = datetime_format if isinstance(value, datetime) else date_format
+                worksheet.write_datetime(row_index, index, value, cell_format)
+            else:
+                worksheet.write_number(row_index, index, value)
 
 
 def write_workbook(sheets: Iterable[Sheet], output: IO[bytes]) -> None:
-    workbook = Workbook(write_only=True)
-    for sheet in sheets:
-        worksheet = workbook.create_sheet(sheet.title)
-        worksheet.freeze_panes = "A2"
-        for number, column in enumerate(sheet.columns, start=1):
-            worksheet.column_dimensions[get_column_letter(number)].width = column.width
-
-        header_cells = [build_text_cell(worksheet, column.title) for column in sheet.columns]
-        for cell in header_cells:
-            cell.font = Font(bold=True)
-        worksheet.append(header_cells)
-        for row in sheet.rows:
-            worksheet.append(
-                build_text_cell(worksheet, value) if isinstance(value, str) else value
-                for value in row
-            )
-    workbook.save(output)
+    with Workbook(output, {"constant_memory": True}) as workbook:
+        for sheet in sheets:
+            write_sheet(workbook, sheet)

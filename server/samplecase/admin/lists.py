@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 from math import ceil
-from typing import Generic
+from typing import Generic, TypeVar
 from urllib.parse import urlencode
 from uuid import UUID
 
@@ -16,10 +16,12 @@ from samplecase.database import CompanyRecord, RecordT, db, matches_any
 PAGE_SIZE = 50
 OFFSETS_BY_DIRECTION = {"up": -1, "down": 1}
 
+RowT = TypeVar("RowT")
+
 
 @dataclass(frozen=True)
-class Page(Generic[RecordT]):
-    rows: Sequence[RecordT]
+class Page(Generic[RowT]):
+    rows: Sequence[RowT]
     number: int
     page_count: int
     total_row_count: int
@@ -43,13 +45,24 @@ def count_subsets(query: Select[RecordT], filters: FilterForm) -> dict[str, int]
     return dict(zip(subsets, row, strict=True))
 
 
+def locate_page(total_row_count: int) -> tuple[int, int]:
+    """Returns the number of the page that ?page= names, or the nearest one, and the page count."""
+    page_count = max(ceil(total_row_count / PAGE_SIZE), 1)
+    return min(max(request.args.get("page", 1, type=int), 1), page_count), page_count
+
+
+def slice_page(rows: Sequence[RowT]) -> Page[RowT]:
+    number, page_count = locate_page(len(rows))
+    page_rows = rows[(number - 1) * PAGE_SIZE : number * PAGE_SIZE]
+    return Page(page_rows, number, page_count, len(rows), subset_counts={})
+
+
 def load_page(query: Select[RecordT], filters: FilterForm | None = None) -> Page[RecordT]:
-    """Returns the page that ?page= names, or the nearest one. query needs a total order."""
+    """query needs a total order."""
     filters = filters or FilterForm()
     subset_counts = count_subsets(query, filters)
     total_row_count = subset_counts[filters.subset_key]
-    page_count = max(ceil(total_row_count / PAGE_SIZE), 1)
-    number = min(max(request.args.get("page", 1, type=int), 1), page_count)
+    number, page_count = locate_page(total_row_count)
     filtered_query = query.where(filters.build_list_condition())
     rows = db.session.scalars(filtered_query.limit(PAGE_SIZE).offset((number - 1) * PAGE_SIZE))
     return Page(rows.all(), number, page_count, total_row_count, subset_counts)

@@ -40,6 +40,7 @@ def build_menu() -> list[MenuItem]:
         MenuItem(_("Products"), "box-seam", "admin.products.list_products"),
         MenuItem(_("Categories and tags"), "diagram-3", "admin.categories.list_categories"),
         MenuItem(_("Promotions"), "tags", "admin.promotions.list_promotions"),
+        MenuItem(_("Import"), "cloud-arrow-up", "admin.imports.show_upload"),
         MenuItem(_("Clients"), "people", "admin.clients.list_clients"),
         MenuItem(_("Team"), "person-badge", "admin.team.list_members"),
         MenuItem(_("Branding"), "palette", "admin.company.edit_branding"),

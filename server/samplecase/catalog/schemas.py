@@ -1,6 +1,8 @@
 from enum import StrEnum
 from uuid import UUID
 
+from pydantic.dataclasses import dataclass
+
 from samplecase.schemas import Color, Currency, Name, Quantity, Schema, Timestamp, UnitAmount
 
 
@@ -9,12 +11,15 @@ class PromotionType(StrEnum):
     FIXED_OFF = "fixedOff"
 
 
-class Price(Schema):
+# A large import holds a million prices, and a slotted dataclass is a tenth of a model's size.
+@dataclass(frozen=True, slots=True, config=Schema.model_config)
+class Price:
     currency: Currency
     amount: UnitAmount
 
 
-class RangePrice(Schema):
+@dataclass(frozen=True, slots=True, config=Schema.model_config)
+class RangePrice:
     min_qty: Quantity
     amount: UnitAmount
     currency: Currency

@@ -1,14 +1,11 @@
 """Catalog writes. Every product change goes through save_products, which derives its fields."""
 
-from collections.abc import Iterable, Mapping, Sequence
-from typing import Any
+from collections.abc import Iterable, Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select, tuple_, update
-from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.orm import selectinload
+from sqlalchemy import ColumnElement, func, select, update
 
-from samplecase.catalog.derived_fields import derive_product_fields
+from samplecase.catalog.draft_rows import read_drafts, write_drafts
 from samplecase.catalog.drafts import ProductDraft
 from samplecase.catalog.models import Category, Product, Sku, Tag
 from samplecase.catalog.validation import validate_drafts
@@ -22,42 +19,6 @@ DEFAULT_TAG_COLOR = "#64748B"
 
 class CategoryCycleError(InvalidValueError):
     pass
-
-
-def upsert_changed_rows(model: type[Product] | type[Sku], rows: list[dict[str, Any]]) -> None:
-    """Leaves an identical row untouched, so that devices do not pull it again."""
-    if not rows:
-        return
-    statement = insert(model)
-    new_values = {name: statement.excluded[name] for name in rows[0] if name != "id"}
-    stored_values = [getattr(model, name) for name in new_values]
-    is_changed = tuple_(*stored_values).is_distinct_from(tuple_(*new_values.values()))
-    db.session.connection().execute(
-        statement.on_conflict_do_update(index_elements=["id"], set_=new_values, where=is_changed),
-        rows,
-    )
-
-
-def build_product_row(
-    company_id: UUID, draft: ProductDraft, tag_names: Mapping[UUID, str]
-) -> dict[str, Any]:
-    columns = {name: value for name, value in draft if name != "skus"}
-    return {
-        **columns,
-        **derive_product_fields(draft, tag_names),
-        "company_id": company_id,
-        "deleted_at": None,
-    }
-
-
-def build_sku_rows(company_id: UUID, draft: ProductDraft) -> list[dict[str, Any]]:
-    shared_columns = {
-        "company_id": company_id,
-        "product_id": draft.id,
-        "active": draft.active,
-        "deleted_at": None,
-    }
-    return [{**dict(sku), **shared_columns, "sort": index} for index, sku in enumerate(draft.skus)]
 
 
 def mark_deleted(
@@ -76,26 +37,20 @@ def delete_absent_skus(company_id: UUID, drafts: Sequence[ProductDraft]) -> None
 
 
 def save_products(company_id: UUID, drafts: Sequence[ProductDraft]) -> None:
-    """Creates or replaces products and their SKUs by id, with a constant number of statements."""
+    """Creates or replaces products and their SKUs by id."""
     lock_sync_groups(company_id, SyncGroup.CATALOG)
     validate_drafts(company_id, drafts)
     tag_names = {tag.id: tag.name for tag in db.session.scalars(select_records(Tag, company_id))}
 
     delete_absent_skus(company_id, drafts)
-    upsert_changed_rows(
-        Product, [build_product_row(company_id, draft, tag_names) for draft in drafts]
-    )
-    upsert_changed_rows(Sku, [row for draft in drafts for row in build_sku_rows(company_id, draft)])
+    write_drafts(company_id, drafts, tag_names)
     # The upserts bypass the session, whose loaded products and SKUs are now stale.
     db.session.expire_all()
 
 
 def load_product_drafts(company_id: UUID, *conditions: ColumnElement[bool]) -> list[ProductDraft]:
     """Returns the products that match conditions. Lock the catalog first to save them again."""
-    query = (
-        select_records(Product, company_id).where(*conditions).options(selectinload(Product.skus))
-    )
-    return [ProductDraft.model_validate(product) for product in db.session.scalars(query)]
+    return read_drafts(select_records(Product, company_id).where(*conditions))
 
 
 def delete_products(product_ids: Iterable[UUID], *, company_id: UUID) -> None:

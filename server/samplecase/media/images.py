@@ -1,6 +1,9 @@
 """Decodes uploaded images and encodes them in the formats that every device displays."""
 
+from collections.abc import Iterator
+from contextlib import contextmanager
 from pathlib import Path
+from typing import IO
 
 from PIL import Image, ImageOps
 
@@ -13,20 +16,27 @@ JPEG_QUALITY = 85
 Image.MAX_IMAGE_PIXELS = MAX_IMAGE_PIXELS
 
 
-def decode_image(path: Path) -> Image.Image:
-    """Returns the upright image without EXIF data: RGBA if it has a transparent pixel, else RGB."""
+@contextmanager
+def open_image(file: Path | IO[bytes]) -> Iterator[Image.Image]:
+    """Reads only the header. A decoding error inside the block becomes UnsupportedFileError."""
     try:
-        with Image.open(path, formats=SUPPORTED_FORMATS) as source:
+        with Image.open(file, formats=SUPPORTED_FORMATS) as source:
             # Pillow itself only warns below twice its limit.
             if source.width * source.height > MAX_IMAGE_PIXELS:
                 raise Image.DecompressionBombError
-            return convert_color_mode(ImageOps.exif_transpose(source))
+            yield source
     except Image.DecompressionBombError as error:
         raise LimitExceededError("image_pixels", limit=MAX_IMAGE_PIXELS) from error
     except (OSError, SyntaxError, ValueError) as error:
         raise UnsupportedFileError(
             f"the file must be a complete image in one of {', '.join(SUPPORTED_FORMATS)}"
         ) from error
+
+
+def decode_image(path: Path) -> Image.Image:
+    """Returns the upright image without EXIF data: RGBA if it has a transparent pixel, else RGB."""
+    with open_image(path) as source:
+        return convert_color_mode(ImageOps.exif_transpose(source))
 
 
 def convert_color_mode(source: Image.Image) -> Image.Image:

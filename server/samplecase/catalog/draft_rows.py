@@ -1,0 +1,107 @@
+"""Moves drafts to and from their tables as JSON.
+
+Pydantic and PostgreSQL convert JSON in native code, which is several times faster than binding
+or loading each value through SQLAlchemy.
+"""
+
+from collections.abc import Iterable, Mapping, Sequence
+from typing import Any
+from uuid import UUID
+
+from pydantic_core import to_json
+from sqlalchemy import (
+    JSON,
+    ColumnElement,
+    Select,
+    Text,
+    cast,
+    func,
+    literal,
+    literal_column,
+    select,
+    tuple_,
+)
+from sqlalchemy.dialects.postgresql import insert
+
+from samplecase.catalog.derived_fields import derive_product_fields
+from samplecase.catalog.drafts import ProductDraft, SkuDraft
+from samplecase.catalog.models import Product, Sku
+from samplecase.database import db
+
+PRODUCT_BATCH_SIZE = 1000
+PRODUCT_FIELD_NAMES = [name for name in ProductDraft.model_fields if name != "skus"]
+
+
+def build_json_object(
+    model: type[Product] | type[Sku], names: Iterable[str], **extra_values: Any
+) -> ColumnElement[Any]:
+    values = {name: getattr(model, name) for name in names} | extra_values
+    return func.json_build_object(*(part for pair in values.items() for part in pair))
+
+
+def read_drafts(product_query: Select[Product]) -> list[ProductDraft]:
+    """Returns the drafts of product_query's products, oldest first."""
+    sku_query = (
+        select(build_json_object(Sku, SkuDraft.model_fields))
+        .where(Sku.product_id == Product.id, Sku.deleted_at.is_(None))
+        .order_by(Sku.sort)
+    )
+    product_json = build_json_object(
+        Product,
+        PRODUCT_FIELD_NAMES,
+        min_batch=cast(Product.min_batch, Text),
+        skus=func.array(sku_query.scalar_subquery()),
+    )
+    query = product_query.with_only_columns(cast(product_json, Text)).order_by(Product.id)
+    documents = db.session.scalars(query.execution_options(yield_per=PRODUCT_BATCH_SIZE))
+    return [ProductDraft.model_validate_json(document) for document in documents]
+
+
+def upsert_changed_rows(model: type[Product] | type[Sku], rows: list[dict[str, Any]]) -> None:
+    """Leaves an identical row untouched, so that devices do not pull it again."""
+    if not rows:
+        return
+    names = list(rows[0])
+    document = cast(literal(to_json(rows).decode(), Text), JSON)
+    row_type = literal_column(f"NULL::{model.__tablename__}", Text)
+    records = func.json_populate_recordset(row_type, document).table_valued(*names)
+    statement = insert(model).from_select(names, select(records))
+
+    new_values = {name: statement.excluded[name] for name in names if name != "id"}
+    stored_values = [getattr(model, name) for name in new_values]
+    is_changed = tuple_(*stored_values).is_distinct_from(tuple_(*new_values.values()))
+    db.session.connection().execute(
+        statement.on_conflict_do_update(index_elements=["id"], set_=new_values, where=is_changed)
+    )
+
+
+def build_product_row(
+    company_id: UUID, draft: ProductDraft, tag_names: Mapping[UUID, str]
+) -> dict[str, Any]:
+    return {
+        **{name: getattr(draft, name) for name in PRODUCT_FIELD_NAMES},
+        **derive_product_fields(draft, tag_names),
+        "company_id": company_id,
+        "deleted_at": None,
+    }
+
+
+def build_sku_rows(company_id: UUID, draft: ProductDraft) -> list[dict[str, Any]]:
+    shared_columns = {
+        "company_id": company_id,
+        "product_id": draft.id,
+        "active": draft.active,
+        "deleted_at": None,
+    }
+    return [{**vars(sku), **shared_columns, "sort": index} for index, sku in enumerate(draft.skus)]
+
+
+def write_drafts(
+    company_id: UUID, drafts: Sequence[ProductDraft], tag_names: Mapping[UUID, str]
+) -> None:
+    for start in range(0, len(drafts), PRODUCT_BATCH_SIZE):
+        batch = drafts[start : start + PRODUCT_BATCH_SIZE]
+        product_rows = [build_product_row(company_id, draft, tag_names) for draft in batch]
+        sku_rows = [row for draft in batch for row in build_sku_rows(company_id, draft)]
+        upsert_changed_rows(Product, product_rows)
+        upsert_changed_rows(Sku, sku_rows)

@@ -1,0 +1,95 @@
+"""For each kind of target, a function that parses a cell and stores its value in a row."""
+
+from collections.abc import Callable
+from functools import lru_cache
+
+from samplecase.catalog.schemas import Price, RangePrice
+from samplecase.imports.fields import Field, Target
+from samplecase.imports.parsing.cells import TEXT_PARSERS, parse_name
+from samplecase.imports.parsing.numbers import parse_amount, parse_quantity, round_amount
+from samplecase.imports.problems import ProblemCode
+from samplecase.imports.rows import Row
+
+# Shopify's option value for a product without variants.
+NO_OPTION_VALUE = "Default Title"
+CATEGORY_FIELDS = {Field.CATEGORY, Field.CATEGORY_LIST, Field.SUBCATEGORY}
+
+# Returns the code of a warning, if any. Raises InvalidCellError.
+CellReader = Callable[[Row, str], ProblemCode | None]
+
+# A column repeats most of its values. typed keeps a NumberText apart from equal text.
+cache_cells = lru_cache(maxsize=20_000, typed=True)
+
+
+def create_text_reader(field: Field) -> CellReader:
+    parse_text = cache_cells(TEXT_PARSERS[field])
+    attribute_name = (Field.CATEGORY if field in CATEGORY_FIELDS else field).value
+
+    def read_text(row: Row, text: str) -> None:
+        value = parse_text(text)
+        # Several columns can add to a tuple; a string has one column and starts empty.
+        setattr(row, attribute_name, getattr(row, attribute_name) + value)
+
+    return read_text
+
+
+def create_min_batch_reader(decimal_separator: str | None) -> CellReader:
+    parse_text = cache_cells(parse_quantity)
+
+    def read_min_batch(row: Row, text: str) -> None:
+        row.min_batch = parse_text(text, decimal_separator)
+
+    return read_min_batch
+
+
+def create_price_reader(target: Target, decimal_separator: str | None) -> CellReader:
+    @cache_cells
+    def parse_price(text: str, currency: str) -> tuple[Price | RangePrice, ProblemCode | None]:
+        exact_amount = parse_amount(text, currency, decimal_separator)
+        amount = round_amount(exact_amount)
+        warning_code = None if amount == exact_amount else ProblemCode.ROUNDED_PRICE
+        if target.min_qty is None:
+            return Price(currency=currency, amount=amount), warning_code
+        return RangePrice(min_qty=target.min_qty, amount=amount, currency=currency), warning_code
+
+    def read_price(row: Row, text: str) -> ProblemCode | None:
+        price, warning_code = parse_price(text, row.currency or target.currency)
+        if isinstance(price, Price):
+            row.prices += (price,)
+        else:
+            row.range_prices += (price,)
+        return warning_code
+
+    return read_price
+
+
+def create_cell_reader(
+    target: Target, decimal_separator: str | None, option_names: dict[str, str]
+) -> CellReader:
+    """Readers share option_names, since Shopify names an option in a product's first row only."""
+    parse_text = cache_cells(parse_name)
+
+    def read_attribute(row: Row, text: str) -> None:
+        if value := parse_text(text):
+            row.combo[target.name] = value
+
+    def read_option_name(_row: Row, text: str) -> None:
+        option_names[target.name] = parse_text(text)
+
+    def read_option_value(row: Row, text: str) -> None:
+        if text != NO_OPTION_VALUE and (value := parse_text(text)):
+            row.combo[option_names.get(target.name) or f"Option {target.name}"] = value
+
+    match target.field:
+        case Field.ATTRIBUTE:
+            return read_attribute
+        case Field.OPTION_NAME:
+            return read_option_name
+        case Field.OPTION_VALUE:
+            return read_option_value
+        case Field.PRICE | Field.RANGE_PRICE:
+            return create_price_reader(target, decimal_separator)
+        case Field.MIN_BATCH:
+            return create_min_batch_reader(decimal_separator)
+        case _:
+            return create_text_reader(target.field)

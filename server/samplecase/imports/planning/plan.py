@@ -1,0 +1,132 @@
+"""Works out everything that an import would write. It only reads the database."""
+
+from collections.abc import Mapping, Sequence
+from dataclasses import dataclass
+from uuid import UUID
+
+from samplecase.accounts.models import Company
+from samplecase.catalog.drafts import ProductDraft, SkuDraft
+from samplecase.catalog.models import Category, Product, Tag
+from samplecase.catalog.services import load_product_drafts
+from samplecase.database import matches_any
+from samplecase.imports.photos.sources import Photo
+from samplecase.imports.planning.attributes import build_attributes
+from samplecase.imports.planning.catalog_index import CatalogIndex
+from samplecase.imports.planning.comparison import Comparison
+from samplecase.imports.planning.grouping import ProductGroup, group_rows
+from samplecase.imports.planning.images import ImagePlanner
+from samplecase.imports.planning.product_merging import ProductMerger, start_product
+from samplecase.imports.planning.sku_merging import SkuMerger
+from samplecase.imports.problems import ProblemCode
+from samplecase.imports.rows import ProblemLog, Row
+from samplecase.imports.schemas import Report
+from samplecase.imports.source import Source
+
+
+@dataclass(frozen=True)
+class Plan:
+    groups: list[ProductGroup]
+    # New and changed products only.
+    drafts: list[ProductDraft]
+    new_categories: list[Category]
+    new_tags: list[Tag]
+    new_photos_by_media_id: dict[UUID, Photo]
+    report: Report
+
+
+def list_photo_groups(
+    images: ImagePlanner, row_groups: Sequence[ProductGroup], index: CatalogIndex
+) -> list[ProductGroup]:
+    """Returns a group without rows for each stored product that only a photo's name refers to."""
+    codes = images.matches_by_code.keys() - {group.code for group in row_groups}
+    return [
+        ProductGroup(index.products.values_by_code[code].id, code, is_new=False)
+        for code in sorted(codes)
+    ]
+
+
+def merge_skus(
+    groups: Sequence[ProductGroup],
+    stored_products: Mapping[UUID, ProductDraft],
+    index: CatalogIndex,
+    log: ProblemLog,
+) -> list[tuple[ProductGroup, ProductDraft]]:
+    """Returns each product that is not skipped, with its SKUs and attributes after the import."""
+    merger = SkuMerger(groups, index, log)
+    merged_products = []
+    for group in groups:
+        product = stored_products.get(group.id) or start_product(group, log)
+        if product is None:
+            continue
+        skus = merger.merge_skus(group, product)
+        is_skipped = group.rows and not log.exclude_skipped(group.rows)
+        if group.is_new and not skus:
+            first_number = min(log.skipped_row_numbers & {row.number for row in group.rows})
+            for row in log.exclude_skipped(group.rows):
+                log.skip_row(row, None, ProblemCode.PRODUCT_SKIPPED, row=first_number)
+        elif not is_skipped:
+            merged_products.append((group, replace_skus(product, skus)))
+    return merged_products
+
+
+def replace_skus(product: ProductDraft, skus: list[SkuDraft]) -> ProductDraft:
+    has_same_combos = [sku.combo for sku in skus] == [sku.combo for sku in product.skus]
+    attributes = (
+        product.attributes if has_same_combos else build_attributes(product.attributes, skus)
+    )
+    return product.model_copy(update={"skus": skus, "attributes": attributes})
+
+
+def find_new_currencies(company: Company, changed_rows: Sequence[Row]) -> list[str]:
+    currencies = {price.currency for row in changed_rows for price in row.prices}
+    currencies |= {price.currency for row in changed_rows for price in row.range_prices}
+    return sorted(currencies - set(company.currencies))
+
+
+def build_plan(company: Company, source: Source) -> Plan:
+    log = ProblemLog(source.columns, source.problems)
+    index = CatalogIndex(company.id)
+    groups = group_rows(source.rows, index, log)
+    images = ImagePlanner(company.id, source.photos, groups, index, log)
+    groups += list_photo_groups(images, groups, index)
+
+    is_listed = matches_any(Product.id, (group.id for group in groups if not group.is_new))
+    stored_products = {draft.id: draft for draft in load_product_drafts(company.id, is_listed)}
+    merged_products = merge_skus(groups, stored_products, index, log)
+
+    # A related code can name a new product further down the file, so this is a second pass.
+    product_codes = {product.id: code for code, product in index.products.values_by_code.items()}
+    product_codes |= {product.id: product.code for _, product in merged_products}
+    merger = ProductMerger(company.id, product_codes, index, log)
+    comparison = Comparison(merger.names)
+    drafts = []
+    changed_rows = []
+    for group, product in merged_products:
+        values = merger.list_changed_values(group, product)
+        values["image_ids"] = images.merge_image_ids(group, product.image_ids)
+        draft = product.model_copy(update=values)
+        comparison.add_product(stored_products.get(group.id), draft)
+        if draft != stored_products.get(group.id):
+            drafts.append(draft)
+            changed_rows += log.exclude_skipped(group.rows)
+
+    report = comparison.report
+    sku_row_count = sum(row.describes_sku for row in log.exclude_skipped(source.rows))
+    report.skus.unchanged = max(sku_row_count - report.skus.total, 0)
+    report.row_count = source.table.count_data_rows()
+    report.skipped_row_count = len(log.skipped_row_numbers)
+    report.problems = sorted(log.problems, key=lambda item: (item.is_warning, item.row_number))
+    report.problem_count = len(log.problems)
+    report.new_category_count = len(merger.categories.new_categories)
+    report.new_tag_count = len(merger.tags.new_tags)
+    report.new_currencies = find_new_currencies(company, changed_rows)
+    report.matched_photo_count = len(images.used_photos)
+    report.unused_photos = images.list_unused_photos()
+    return Plan(
+        groups,
+        drafts,
+        merger.categories.new_categories,
+        merger.tags.new_tags,
+        images.new_photos_by_id,
+        report,
+    )

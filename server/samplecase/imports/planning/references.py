@@ -1,0 +1,78 @@
+"""Resolves category paths and tag names to ids, and plans the records that do not exist yet."""
+
+from collections import defaultdict
+from uuid import UUID
+
+from samplecase.catalog.categories import load_category_tree
+from samplecase.catalog.models import Category, Tag
+from samplecase.catalog.services import DEFAULT_TAG_COLOR
+from samplecase.database import db, generate_id, select_records
+from samplecase.imports.reading.table import fold_text
+
+CategoryPath = tuple[str, ...]
+
+
+class CategoryResolver:
+    def __init__(self, company_id: UUID) -> None:
+        self.company_id = company_id
+        # Not in the session. A parent precedes its children.
+        self.new_categories: list[Category] = []
+        self.paths_by_id: dict[UUID | None, CategoryPath] = {None: ()}
+        self.ids_by_parent_and_name: dict[tuple[UUID | None, str], UUID] = {}
+        self.next_sorts_by_parent: dict[UUID | None, int] = {}
+        self.stored_ids_by_name: defaultdict[str, list[UUID]] = defaultdict(list)
+        for node in load_category_tree(company_id):
+            self.register_category(node.category)
+            self.stored_ids_by_name[fold_text(node.category.name)].append(node.category.id)
+
+    def register_category(self, category: Category) -> None:
+        self.paths_by_id[category.id] = (*self.paths_by_id[category.parent_id], category.name)
+        key = (category.parent_id, fold_text(category.name))
+        self.ids_by_parent_and_name.setdefault(key, category.id)
+        self.next_sorts_by_parent[category.parent_id] = category.sort + 1
+
+    def resolve_child(self, parent_id: UUID | None, name: str) -> UUID:
+        folded_name = fold_text(name)
+        if category_id := self.ids_by_parent_and_name.get((parent_id, folded_name)):
+            return category_id
+        # A path can leave out its ancestors: "Mugs" finds the only stored "Drinkware > Mugs".
+        if parent_id is None and len(self.stored_ids_by_name[folded_name]) == 1:
+            return self.stored_ids_by_name[folded_name][0]
+
+        category = Category(
+            id=generate_id(),
+            company_id=self.company_id,
+            parent_id=parent_id,
+            name=name,
+            sort=self.next_sorts_by_parent.get(parent_id, 0),
+        )
+        self.new_categories.append(category)
+        self.register_category(category)
+        return category.id
+
+    def resolve_path(self, path: CategoryPath) -> UUID | None:
+        category_id = None
+        for name in path:
+            category_id = self.resolve_child(category_id, name)
+        return category_id
+
+
+class TagResolver:
+    def __init__(self, company_id: UUID) -> None:
+        self.company_id = company_id
+        # Not in the session.
+        self.new_tags: list[Tag] = []
+        tags = db.session.scalars(select_records(Tag, company_id)).all()
+        self.names_by_id = {tag.id: tag.name for tag in tags}
+        self.ids_by_name = {fold_text(tag.name): tag.id for tag in tags}
+
+    def resolve_name(self, name: str) -> UUID:
+        folded_name = fold_text(name)
+        if folded_name not in self.ids_by_name:
+            tag = Tag(
+                id=generate_id(), company_id=self.company_id, name=name, color=DEFAULT_TAG_COLOR
+            )
+            self.new_tags.append(tag)
+            self.names_by_id[tag.id] = name
+            self.ids_by_name[folded_name] = tag.id
+        return self.ids_by_name[folded_name]

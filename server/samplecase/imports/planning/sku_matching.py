@@ -1,0 +1,90 @@
+"""Finds the stored SKU that a row describes, within one product."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from functools import cached_property
+
+from samplecase.catalog.drafts import SkuDraft
+from samplecase.imports.fields import Field
+from samplecase.imports.planning.attributes import ComboKey, build_combo_key
+from samplecase.imports.planning.catalog_index import build_barcode_key
+from samplecase.imports.planning.grouping import ProductGroup
+from samplecase.imports.planning.sku_codes import build_default_code
+from samplecase.imports.problems import ProblemCode
+from samplecase.imports.rows import Row, SkippedRowError
+
+
+class SkuMatcher:
+    """Matches each stored SKU to at most one row."""
+
+    def __init__(self, group: ProductGroup, stored_skus: Sequence[SkuDraft]) -> None:
+        self.group = group
+        self.stored_skus = stored_skus
+        self.unmatched_skus = {sku.code: sku for sku in stored_skus}
+        self.row_numbers_by_identity: dict[object, int] = {}
+
+    @cached_property
+    def listed_identifiers(self) -> set[str]:
+        barcodes = {build_barcode_key(row.barcode) for row in self.group.rows}
+        return ({row.sku_code for row in self.group.rows} | barcodes) - {""}
+
+    @cached_property
+    def skus_by_combo(self) -> dict[ComboKey, list[SkuDraft]]:
+        skus = defaultdict(list)
+        for sku in self.stored_skus:
+            skus[build_combo_key(sku.combo)].append(sku)
+        return skus
+
+    def is_available(self, sku: SkuDraft, row: Row) -> bool:
+        """A SKU that another row names by code or barcode is reserved for that row."""
+        identifiers = {sku.code, build_barcode_key(sku.barcode)} - {
+            row.barcode,
+            build_barcode_key(row.barcode),
+        }
+        return sku.code in self.unmatched_skus and identifiers.isdisjoint(self.listed_identifiers)
+
+    def find_by_code(self, row: Row, code: str) -> SkuDraft | None:
+        if sku := self.unmatched_skus.get(code):
+            return sku
+        # An earlier file without SKU codes gave this SKU a default one.
+        sku = self.unmatched_skus.get(build_default_code(self.group.code, row.combo))
+        return sku if sku and row.combo and self.is_available(sku, row) else None
+
+    def find_by_values(self, row: Row) -> SkuDraft | None:
+        """Tries the barcode, then the same attributes, then attributes that do not conflict."""
+        combo_key = build_combo_key(row.combo)
+        if barcode_key := build_barcode_key(row.barcode):
+            skus = [
+                sku
+                for sku in self.unmatched_skus.values()
+                if build_barcode_key(sku.barcode) == barcode_key and self.is_available(sku, row)
+            ]
+            if skus:
+                return max(skus, key=lambda sku: build_combo_key(sku.combo) == combo_key)
+
+        compatible_skus = self.skus_by_combo.get(combo_key) or [
+            sku
+            for stored_key, skus in self.skus_by_combo.items()
+            if stored_key < combo_key or stored_key > combo_key
+            for sku in skus
+        ]
+        skus = [sku for sku in compatible_skus if self.is_available(sku, row)]
+        if len(skus) > 1:
+            raise SkippedRowError(Field.PRODUCT_CODE, ProblemCode.AMBIGUOUS_SKU)
+        return skus[0] if skus else None
+
+    def match_row(self, row: Row, code: str) -> SkuDraft | None:
+        """Returns None for a new SKU. code is the result of SkuCodeRegistry.resolve_code."""
+        identity = code or (build_combo_key(row.combo), build_barcode_key(row.barcode))
+        first_row_number = self.row_numbers_by_identity.setdefault(identity, row.number)
+        if first_row_number != row.number:
+            source = Field.SKU_CODE if code else None
+            raise SkippedRowError(source, ProblemCode.REPEATED_SKU, row=first_row_number)
+        if not self.unmatched_skus:
+            return None
+
+        sku = self.find_by_code(row, code) if code else self.find_by_values(row)
+        if sku:
+            del self.unmatched_skus[sku.code]
+            self.row_numbers_by_identity[sku.code] = row.number
+        return sku

@@ -1,0 +1,58 @@
+"""The subprocess of read_table. Pickles arrive on standard input and leave on standard output."""
+
+import pickle
+import resource
+import sys
+from pathlib import Path
+from xml.etree.ElementTree import ParseError
+from zipfile import BadZipFile
+
+from python_calamine import CalamineError, PasswordError
+
+from samplecase.imports.parsing.headers import find_header_row
+from samplecase.imports.problems import Failure, FailureCode, ImportFailedError
+from samplecase.imports.reading.delimited_text import read_delimited_text
+from samplecase.imports.reading.table import ReadOptions, Table
+from samplecase.imports.reading.workbooks import read_workbook
+from samplecase.limits import MAX_IMPORT_COLUMNS, MAX_IMPORT_ROWS, MEGABYTE
+
+MAX_ADDRESS_SPACE_BYTES = 2048 * MEGABYTE
+# A ZIP archive (XLSX, ODS) and a compound file (XLS, encrypted XLSX).
+WORKBOOK_SIGNATURES = (b"PK\x03\x04", b"\xd0\xcf\x11\xe0")
+
+
+def load_table(path: Path, options: ReadOptions) -> Table:
+    with path.open("rb") as file:
+        is_workbook = file.read(4) in WORKBOOK_SIGNATURES
+    table = read_workbook(path, options) if is_workbook else read_delimited_text(path, options)
+
+    if max(map(len, table.rows), default=0) > MAX_IMPORT_COLUMNS:
+        raise ImportFailedError(FailureCode.TOO_MANY_COLUMNS, limit=MAX_IMPORT_COLUMNS)
+    table.header_row_number = options.header_row_number or find_header_row(table.rows).number
+    row_count = table.count_data_rows()
+    if row_count == 0:
+        raise ImportFailedError(FailureCode.NO_ROWS)
+    if row_count > MAX_IMPORT_ROWS:
+        raise ImportFailedError(FailureCode.TOO_MANY_ROWS, limit=MAX_IMPORT_ROWS)
+    return table
+
+
+def load_result(path: Path, options: ReadOptions) -> Table | Failure:
+    try:
+        return load_table(path, options)
+    except ImportFailedError as error:
+        return error.failure
+    except PasswordError:
+        return Failure(FailureCode.PASSWORD_PROTECTED)
+    except (CalamineError, BadZipFile, ParseError):
+        return Failure(FailureCode.UNREADABLE_FILE)
+    except MemoryError:
+        return Failure(FailureCode.FILE_TOO_COMPLEX)
+
+
+if __name__ == "__main__":
+    resource.setrlimit(resource.RLIMIT_CORE, (0, 0))
+    # macOS refuses this limit.
+    if sys.platform == "linux":
+        resource.setrlimit(resource.RLIMIT_AS, (MAX_ADDRESS_SPACE_BYTES, MAX_ADDRESS_SPACE_BYTES))
+    pickle.dump(load_result(*pickle.load(sys.stdin.buffer)), sys.stdout.buffer)

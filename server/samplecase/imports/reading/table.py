@@ -1,0 +1,82 @@
+"""The text of one sheet, in the same form for every file format."""
+
+import re
+import unicodedata
+from dataclasses import dataclass, field
+
+# The encodings that can be chosen instead of the detected one, with their usual names.
+ENCODINGS = {
+    "utf-8": "UTF-8",
+    "utf-16": "UTF-16",
+    "gb18030": "GBK / GB18030",
+    "big5": "Big5",
+    "cp932": "Shift JIS",
+    "cp1250": "Windows-1250",
+    "cp1251": "Windows-1251",
+    "cp1252": "Windows-1252",
+}
+TERMINAL_COLOR = r"\x1b\[[0-9;]*m"
+INVISIBLE_CHARACTER = r"[\x00-\x08\x0e-\x1f\x7f\u200b\u202a-\u202e\ufeff]"
+INVISIBLE_TEXT = re.compile(f"{TERMINAL_COLOR}|{INVISIBLE_CHARACTER}")
+LINE_BREAK = re.compile(r"\r\n|[\r\x0b\x0c]")
+# A spreadsheet's marker for text that would otherwise be read as a formula or a number.
+TEXT_MARKER = re.compile(r"'(?:[=+\-@]|[\d.,]+$)")
+
+
+class NumberText(str):
+    """A cell that the workbook stores as a number, so that its "." is a decimal point."""
+
+    __slots__ = ()
+
+
+class DateText(str):
+    """A cell that the workbook stores as a date or a time."""
+
+    __slots__ = ()
+
+
+@dataclass(frozen=True)
+class ReadOptions:
+    """An option that is None is detected from the file."""
+
+    sheet_name: str | None = None
+    header_row_number: int | None = None
+    encoding: str | None = None
+    decimal_separator: str | None = None
+
+
+@dataclass
+class Table:
+    # Includes empty rows, so that rows[0] is the spreadsheet's row 1.
+    rows: list[list[str]]
+    header_row_number: int = 1
+    # Only a workbook has sheets and pictures, and only a text file has an encoding.
+    sheet_name: str | None = None
+    sheet_names: list[str] = field(default_factory=list)
+    # Paths inside the XLSX archive, by row number.
+    picture_paths: dict[int, list[str]] = field(default_factory=dict)
+    encoding: str | None = None
+
+    @property
+    def header_row(self) -> list[str]:
+        return self.rows[self.header_row_number - 1]
+
+    @property
+    def data_rows(self) -> list[list[str]]:
+        return self.rows[self.header_row_number :]
+
+    def count_data_rows(self) -> int:
+        return sum(map(any, self.data_rows))
+
+
+def clean_text(text: str) -> str:
+    """Removes what a person does not see in the cell, and composes accents."""
+    if not text.isprintable():
+        text = LINE_BREAK.sub("\n", INVISIBLE_TEXT.sub("", text)).replace("\xa0", " ")
+    text = unicodedata.normalize("NFC", text).strip()
+    return text[1:] if TEXT_MARKER.match(text) else text
+
+
+def fold_text(text: str) -> str:
+    """Returns a lookup key that ignores letter case, character width and repeated spaces."""
+    return " ".join(unicodedata.normalize("NFKC", clean_text(text)).casefold().split())

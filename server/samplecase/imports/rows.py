@@ -1,0 +1,104 @@
+"""A parsed row, and the log of the problems that rows have."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass, field
+from decimal import Decimal
+
+from samplecase.catalog.schemas import Price, RangePrice
+from samplecase.imports.fields import Field
+from samplecase.imports.parsing.columns import Column
+from samplecase.imports.problems import InvalidCellError, Parameters, Problem, ProblemCode
+
+MAX_REPORTED_VALUE_LENGTH = 200
+
+
+@dataclass(slots=True)
+class Row:
+    """An empty value was not given. An attribute that holds a Field has that Field's name."""
+
+    number: int
+    cells: list[str]
+
+    product_code: str = ""
+    name: str = ""
+    secondary_name: str = ""
+    category: tuple[str, ...] = ()
+    description: str = ""
+    tags: tuple[str, ...] = ()
+    unit: str = ""
+    min_batch: Decimal | None = None
+    related_codes: tuple[str, ...] = ()
+    images: tuple[str, ...] = ()
+
+    sku_code: str = ""
+    sku_name: str = ""
+    barcode: str = ""
+    combo: dict[str, str] = field(default_factory=dict)
+    prices: tuple[Price, ...] = ()
+    range_prices: tuple[RangePrice, ...] = ()
+
+    currency: str = ""
+    parent: str = ""
+    row_id: str = ""
+    invalid_fields: tuple[Field, ...] = ()
+
+    @property
+    def describes_sku(self) -> bool:
+        """False for a row that only adds to its product, such as one more image."""
+        has_identity = self.sku_code or self.sku_name or self.barcode or self.combo
+        return bool(has_identity or self.prices or self.range_prices)
+
+
+class SkippedRowError(InvalidCellError):
+    """source is the field whose cell the problem shows."""
+
+    def __init__(self, source: Field | None, code: ProblemCode, /, **parameters: str | int) -> None:
+        super().__init__(code, **parameters)
+        self.source = source
+
+
+def shorten_value(text: str) -> str:
+    is_long = len(text) > MAX_REPORTED_VALUE_LENGTH
+    return f"{text[:MAX_REPORTED_VALUE_LENGTH]}…" if is_long else str(text)
+
+
+class ProblemLog:
+    def __init__(self, columns: Sequence[Column], problems: Sequence[Problem] = ()) -> None:
+        self.columns = columns
+        self.problems = list(problems)
+        self.skipped_row_numbers = {item.row_number for item in problems if not item.is_warning}
+
+    def skip_row(
+        self, row: Row, source: Column | Field | None, code: ProblemCode, /, **parameters: str | int
+    ) -> None:
+        self.skipped_row_numbers.add(row.number)
+        self.add_problem(row, source, code, parameters, is_warning=False)
+
+    def add_warning(
+        self, row: Row, source: Column | Field, code: ProblemCode, /, **parameters: str | int
+    ) -> None:
+        self.add_problem(row, source, code, parameters, is_warning=True)
+
+    def exclude_skipped(self, rows: Sequence[Row]) -> list[Row]:
+        return [row for row in rows if row.number not in self.skipped_row_numbers]
+
+    def add_problem(
+        self,
+        row: Row,
+        source: Column | Field | None,
+        code: ProblemCode,
+        parameters: Parameters,
+        *,
+        is_warning: bool,
+    ) -> None:
+        column = source if isinstance(source, Column) else self.find_column(row, source)
+        value = shorten_value(row.cells[column.index])
+        self.problems.append(Problem(row.number, column.label, value, code, parameters, is_warning))
+
+    def find_column(self, row: Row, source: Field | None) -> Column:
+        """Returns the first filled column of source, or of the row if no column has source."""
+        columns = [item for item in self.columns if item.target and item.target.field == source]
+        return max(
+            columns or self.columns,
+            key=lambda item: (bool(row.cells[item.index]), bool(item.target)),
+        )

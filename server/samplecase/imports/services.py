@@ -1,0 +1,71 @@
+"""Writes an import. The back office's job and the command both call import_products."""
+
+from collections.abc import Callable
+from uuid import UUID
+
+from sqlalchemy import text
+
+from samplecase.accounts.models import Company
+from samplecase.catalog.services import save_products
+from samplecase.database import db
+from samplecase.imports.photos.collection import PhotoCollection
+from samplecase.imports.planning.plan import Plan, build_plan
+from samplecase.imports.saved_mappings import save_mapping
+from samplecase.imports.schemas import Stage
+from samplecase.imports.source import Source
+from samplecase.media.services import save_media
+from samplecase.sync.clock import lock_sync_groups
+from samplecase.sync.models import SyncGroup
+
+MIN_ANALYZED_PRODUCT_COUNT = 1000
+
+# Receives the stage, and its completed and total number of steps.
+ProgressCallback = Callable[[Stage, int, int], None]
+
+
+def prepare_photos(
+    company_id: UUID, photos: PhotoCollection, plan: Plan, report_progress: ProgressCallback
+) -> bool:
+    """Writes the image files that plan lacks. Returns False if a photo proved to be unusable."""
+    pending_photos = list(plan.new_photos_by_media_id.values() - photos.prepared_media.keys())
+    for count, _ in enumerate(photos.prepare_media(company_id, pending_photos), start=1):
+        report_progress(Stage.PREPARING_PHOTOS, count, len(pending_photos))
+    return all(photo in photos.prepared_media for photo in pending_photos)
+
+
+def write_plan(company: Company, plan: Plan, photos: PhotoCollection) -> None:
+    new_media = []
+    for media_id, photo in plan.new_photos_by_media_id.items():
+        media = photos.prepared_media[photo]
+        media.id = media_id
+        new_media.append(media)
+    save_media(company.id, new_media)
+    db.session.add_all([*plan.new_categories, *plan.new_tags])
+    if plan.report.new_currencies:
+        company.currencies = [*company.currencies, *plan.report.new_currencies]
+    db.session.flush()
+    save_products(company.id, plan.drafts)
+    # With stale statistics, paging the new rows to devices is several times slower.
+    if len(plan.drafts) >= MIN_ANALYZED_PRODUCT_COUNT:
+        db.session.execute(text("ANALYZE (SKIP_LOCKED) products, skus"))
+
+
+def import_products(
+    company: Company, source: Source, report_progress: ProgressCallback = lambda *_: None
+) -> Plan:
+    """Writes source in the session's transaction, which the caller commits."""
+    # Photos take most of the time, so they are prepared before the catalog is locked.
+    if source.photos.list_photos():
+        prepare_photos(company.id, source.photos, build_plan(company, source), report_progress)
+
+    report_progress(Stage.COMPARING, 0, 1)
+    lock_sync_groups(company.id, SyncGroup.CATALOG)
+    plan = build_plan(company, source)
+    while not prepare_photos(company.id, source.photos, plan, report_progress):
+        plan = build_plan(company, source)
+
+    report_progress(Stage.SAVING, 0, 1)
+    write_plan(company, plan, source.photos)
+    if plan.report.products.total:
+        save_mapping(company, source.columns)
+    return plan

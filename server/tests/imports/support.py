@@ -1,0 +1,80 @@
+"""Builds files, imports them and reads the result."""
+
+from io import BytesIO
+from pathlib import Path
+from zipfile import ZIP_DEFLATED, ZipFile
+
+from xlsxwriter import Workbook
+
+from samplecase.catalog.services import load_product_drafts
+from samplecase.database import db
+from samplecase.imports.export import build_product_sheet
+from samplecase.imports.reading.table import ReadOptions
+from samplecase.imports.services import import_products
+from samplecase.imports.source import ImportRequest, open_source
+
+SAMPLE_PATH = Path(__file__).parent / "products.csv"
+SAMPLE_TEXT = SAMPLE_PATH.read_text(encoding="utf-8")
+
+
+def build_workbook(rows, edit_workbook=None):
+    output = BytesIO()
+    with Workbook(output) as workbook:
+        worksheet = workbook.add_worksheet("Products")
+        for index, row in enumerate(rows):
+            worksheet.write_row(index, 0, row)
+        if edit_workbook:
+            edit_workbook(workbook, worksheet)
+    return output.getvalue()
+
+
+def build_archive(contents_by_name, base=b""):
+    output = BytesIO(base)
+    with ZipFile(output, "a", ZIP_DEFLATED) as archive:
+        for name, content in contents_by_name.items():
+            archive.writestr(name, content)
+    return output.getvalue()
+
+
+def list_problems(report):
+    return [(problem.row_number, problem.code) for problem in report.problems]
+
+
+class Importer:
+    def __init__(self, company, directory):
+        self.company = company
+        self.directory = directory
+
+    def write_file(self, name, content):
+        path = self.directory / name
+        path.parent.mkdir(parents=True, exist_ok=True)
+        path.write_bytes(content.encode() if isinstance(content, str) else content)
+        return path
+
+    def import_file(self, content, *, photos=None, mapping=None, **options):
+        """content is CSV text, a file's bytes, or None for photos only. Returns the report."""
+        request = ImportRequest(
+            None if content is None else self.write_file("spreadsheet", content),
+            ReadOptions(**options),
+            mapping or {},
+            [(name, self.write_file(name, photo)) for name, photo in (photos or {}).items()],
+        )
+        with open_source(self.company, request) as source:
+            plan = import_products(self.company, source)
+        db.session.commit()
+        return plan.report
+
+    def load_products(self):
+        return {product.code: product for product in load_product_drafts(self.company.id)}
+
+    def export_cells(self, *headers):
+        """Returns, for each SKU, the export's cells under headers as text."""
+        sheet = build_product_sheet(self.company)
+        titles = [column.title for column in sheet.columns]
+        return [
+            tuple(
+                "" if (cell := row[titles.index(header)]) is None else str(cell)
+                for header in headers
+            )
+            for row in sheet.rows
+        ]

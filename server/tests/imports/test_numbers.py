@@ -1,0 +1,91 @@
+from decimal import Decimal
+
+import pytest
+from babel.numbers import format_decimal
+from hypothesis import given
+from hypothesis import strategies as st
+
+from samplecase.imports.parsing.numbers import parse_amount
+from samplecase.imports.problems import InvalidCellError
+from tests.imports.support import build_workbook, list_problems
+
+
+@pytest.mark.parametrize(
+    ("text", "currency", "expected"),
+    [
+        (".5", "USD", "0.5"),
+        ("$1,250.00", "USD", "1250"),
+        ("US$ 0.85/pc", "USD", "0.85"),
+        ("1.250,5 €", "EUR", "1250.5"),
+        ("12,-", "EUR", "12"),
+        ("0,125", "EUR", "0.125"),
+        ("CHF 1'250.50", "CHF", "1250.5"),
+        ("￥１２．５", "CNY", "12.5"),
+        ("12元/个", "CNY", "12"),
+        ("1.25E+03", "USD", "1250"),
+    ],
+)
+def test_amount_is_read(text, currency, expected):
+    assert parse_amount(text, currency, None) == Decimal(expected)
+
+
+@pytest.mark.parametrize(
+    ("text", "expected_code"),
+    [
+        ("1,250", "ambiguous_number"),
+        ("1.250", "ambiguous_number"),
+        ("ask", "not_a_number"),
+        ("NaN", "not_a_number"),
+        ("10-12", "not_a_number"),
+        ("10 12", "not_a_number"),
+        ("$10$12", "not_a_number"),
+        ("$12/dozen", "not_a_number"),
+        ("€5", "wrong_currency"),
+        ("-1", "negative_price"),
+        ("100000000", "number_too_large"),
+    ],
+)
+def test_amount_is_refused(text, expected_code):
+    with pytest.raises(InvalidCellError, match=expected_code):
+        parse_amount(text, "USD", None)
+
+
+@given(
+    amount=st.decimals(min_value=0, max_value=99_999_999, places=2),
+    locale=st.sampled_from(["en_US", "de_DE", "fr_FR", "de_CH", "en_IN"]),
+)
+def test_amount_with_cents_is_read_in_every_locale(amount, locale):
+    text = format_decimal(amount, "#,##0.00", locale=locale)
+
+    assert parse_amount(text, "USD", None) == amount
+
+
+def test_other_cells_decide_an_ambiguous_number(importer):
+    importer.import_file("Name;Price\nLamp;1.250\nMug;9,50")
+
+    assert importer.export_cells("Price USD") == [("1250.00",), ("9.50",)]
+
+
+def test_ambiguous_number_is_reported_when_other_cells_disagree(importer):
+    report = importer.import_file("Name;Price\nLamp;1.250\nMug;9,50\nBowl;4.50")
+
+    assert list_problems(report) == [(2, "ambiguous_number")]
+
+
+def test_chosen_separator_decides_an_ambiguous_number(importer):
+    importer.import_file("Name;Price\nLamp;1,250", decimal_separator=".")
+
+    assert importer.export_cells("Price USD") == [("1250.00",)]
+
+
+def test_numeric_cell_is_never_ambiguous(importer):
+    importer.import_file(build_workbook([["Name", "Price"], ["Screw", 1.125], ["Mug", "9,50"]]))
+
+    assert importer.export_cells("Price USD") == [("1.125",), ("9.50",)]
+
+
+def test_calculated_price_is_rounded_with_a_warning(importer):
+    report = importer.import_file(build_workbook([["Name", "Price"], ["Mug", 72 / 7.1]]))
+
+    assert list_problems(report) == [(2, "rounded_price")]
+    assert importer.export_cells("Price USD") == [("10.1408",)]

@@ -1,0 +1,141 @@
+from io import BytesIO
+
+import pytest
+
+from tests.factories import build_image_bytes, update_record
+from tests.imports.support import SAMPLE_TEXT
+
+
+def create_job(browser, content):
+    data = None if content is None else {"file": (BytesIO(content.encode()), "prices.csv")}
+    return browser.post("/admin/imports", data).response.location
+
+
+def open_columns(browser, content):
+    return browser.post(f"{create_job(browser, content)}/check")
+
+
+def open_review(browser, content):
+    return open_columns(browser, content).submit()
+
+
+def test_review_shows_the_counts_and_writes_nothing(browser, importer):
+    page = open_review(browser, SAMPLE_TEXT)
+
+    assert page.get_texts(".statistic dd")[0] == "4 products · 6 SKUs"
+    assert importer.load_products() == {}
+
+
+def test_confirmed_review_is_imported_once(browser, importer):
+    review_page = open_review(browser, SAMPLE_TEXT)
+    review_page.submit()
+
+    page = review_page.submit()
+
+    assert "4 products were saved" in page.text
+    assert len(importer.load_products()) == 4
+
+
+def test_problem_names_its_row_column_value_and_remedy(browser):
+    page = open_review(browser, "Name,Price\nMug,<b>ask</b>")
+
+    assert page.get_texts("#problems td") == [
+        "2",
+        "Price",
+        "<b>ask</b>",
+        "Enter a number, or leave the cell empty.",
+        "Skipped",
+    ]
+
+
+def test_problem_is_translated(browser, admin):
+    update_record(admin, language="zh")
+
+    assert "请输入数字，或把单元格留空。" in open_review(browser, "Name,Price\nMug,ask").text
+
+
+def test_problem_rows_are_downloaded_with_the_row_that_names_their_product(browser):
+    page = open_review(browser, "Code,Name,Color,Price\nA,Jar,Oat,5\nB,Mug,Sage,9\n,,Oat,ask")
+
+    rows = list(browser.download_workbook(f"{page.url}/problem-rows").active.values)
+
+    assert rows[1:] == [
+        ("B", "Mug", "Sage", "9", 3, None),
+        (None, None, "Oat", "ask", 4, "Price: Enter a number, or leave the cell empty."),
+    ]
+
+
+def test_any_column_can_become_an_attribute_or_a_range_price(browser, importer):
+    page = open_columns(browser, "Name,Glaze,Bulk\nMug,Matte,7.5")
+
+    page.submit(
+        {
+            "columns-1-field": "attribute",
+            "columns-2-field": "range_price",
+            "columns-2-currency": "eur",
+            "columns-2-min_qty": "48",
+        }
+    ).submit()
+
+    assert importer.export_cells("Attribute: Glaze", "Price EUR from 48") == [("Matte", "7.50")]
+
+
+def test_range_price_needs_a_currency_and_a_quantity(browser):
+    page = open_columns(browser, "Name,Bulk\nMug,7.5")
+
+    page = page.submit({"columns-1-field": "range_price", "columns-1-currency": "dollars"})
+
+    assert set(page.get_errors()) == {"columns-1-currency", "columns-1-min_qty"}
+
+
+@pytest.mark.parametrize(
+    ("changes", "expected_text"),
+    [
+        ({"columns-0-field": ""}, "Match at least one column"),
+        ({"columns-1-field": "name"}, "matched to the same field: Name, Price"),
+    ],
+)
+def test_unusable_mapping_is_refused(browser, changes, expected_text):
+    page = open_columns(browser, "Name,Price\nMug,9").submit(changes)
+
+    assert page.status_code == 422
+    assert expected_text in page.text
+
+
+def test_changed_header_row_shows_its_columns(browser):
+    page = open_columns(browser, "Name,Price\nBez,VK\nMug,9").submit({"header_row_number": "2"})
+
+    assert page.get_texts("tbody th") == ["Bez", "VK"]
+
+
+def test_photos_are_imported_without_a_spreadsheet(browser, sample_importer):
+    job_url = create_job(browser, None)
+    browser.post(f"{job_url}/photos", {"file": (BytesIO(build_image_bytes()), "MG-101.png")})
+
+    browser.post(f"{job_url}/check").submit()
+
+    assert len(sample_importer.load_products()["MG-101"].image_ids) == 1
+
+
+def test_unreadable_file_says_what_to_do(browser):
+    assert "save it as XLSX or CSV" in open_columns(browser, "%PDF-1.7").text
+
+
+def test_long_list_is_paged(browser):
+    page = open_review(
+        browser, "Name,Price\n" + "".join(f"Mug {number},9\n" for number in range(51))
+    )
+
+    assert browser.open(f"{page.url}/new_products?page=2").get_texts("td:first-child") == ["Mug 50"]
+
+
+def test_template_formats_code_columns_as_text(browser):
+    worksheet = browser.download_workbook("/admin/imports/template").active
+
+    assert [worksheet.column_dimensions[letter].number_format for letter in "AKM"] == ["@"] * 3
+
+
+def test_export_follows_the_filter_of_the_product_list(browser, sample_importer):
+    worksheet = browser.download_workbook("/admin/imports/export?all=1&q=chandelier").active
+
+    assert [cell.value for cell in worksheet["A"]] == ["Product code", "0042"]

@@ -1,0 +1,102 @@
+import os
+from datetime import UTC, datetime, timedelta
+from io import BytesIO
+
+import pytest
+from celery import Celery
+from sqlalchemy import make_url, text
+
+from samplecase.database import db
+from samplecase.imports.jobs import files, services
+from samplecase.imports.jobs.tasks import run_import_step
+from samplecase.imports.models import ImportJob, ImportStatus
+from tests.api_requests import pull_tables
+from tests.factories import update_record
+from tests.imports.support import SAMPLE_TEXT
+from tests.processes import run_module, wait_until
+
+WORKER_ARGUMENTS = [
+    "celery",
+    "--app=samplecase.worker",
+    "worker",
+    "--concurrency=1",
+    "--without-mingle",
+    "--without-gossip",
+]
+
+
+@pytest.fixture
+def job(admin):
+    """A confirmed job that no worker has taken."""
+    job = services.create_job(admin)
+    services.attach_spreadsheet(job, "products.csv", BytesIO(SAMPLE_TEXT.encode()))
+    return update_record(job, status=ImportStatus.IMPORTING)
+
+
+def read_status(job):
+    services.fail_if_abandoned(job)
+    db.session.commit()
+    return job.status
+
+
+@pytest.mark.skipif(not os.environ.get("REDIS_URL"), reason="REDIS_URL is not set")
+def test_killed_worker_leaves_the_catalog_and_fails_the_job(job, api, environment):
+    expected = pull_tables(api)
+    redis_url = os.environ["REDIS_URL"]
+    queue_name = make_url(environment["DATABASE_URL"]).database
+    with Celery(broker=redis_url, set_as_current=False) as celery:
+        celery.send_task(run_import_step.name, [job.id], queue=queue_name)
+    waiting_query = text(
+        "SELECT true FROM pg_locks WHERE relation = 'skus'::regclass AND NOT granted"
+    )
+
+    # The table lock stops the worker after it has written the categories, tags and products.
+    with db.engine.connect() as connection:
+        connection.execute(text("LOCK TABLE skus IN SHARE MODE"))
+        with run_module(WORKER_ARGUMENTS, environment | {"REDIS_URL": redis_url}):
+            wait_until(lambda: connection.scalar(waiting_query))
+            assert read_status(job) == ImportStatus.IMPORTING
+
+    wait_until(lambda: read_status(job) == ImportStatus.FAILED)
+    assert pull_tables(api) == expected
+
+
+def test_error_while_saving_leaves_the_catalog_and_fails_the_job(job, api, monkeypatch):
+    def fail_saving(*_arguments):
+        raise OSError("the disk is full")
+
+    expected = pull_tables(api)
+    monkeypatch.setattr("samplecase.imports.services.save_products", fail_saving)
+
+    run_import_step(job.id)
+
+    assert pull_tables(api) == expected
+    assert job.failure.code == "interrupted"
+
+
+def test_queued_job_waits_for_a_worker(job):
+    assert read_status(job) == ImportStatus.IMPORTING
+
+
+def test_job_that_timed_out_in_the_queue_is_not_run_later(job, importer):
+    update_record(job, queued_at=datetime.now(UTC) - timedelta(minutes=16))
+    assert read_status(job) == ImportStatus.FAILED
+
+    run_import_step(job.id)
+
+    assert importer.load_products() == {}
+
+
+def test_uploads_are_deleted_after_the_import(job):
+    run_import_step(job.id)
+
+    assert not files.resolve_job_path(job, files.SPREADSHEET).exists()
+
+
+def test_expired_job_is_deleted_with_its_files(job, admin):
+    job_id, path = job.id, files.resolve_job_path(job, files.SPREADSHEET)
+    update_record(job, queued_at=datetime.now(UTC) - timedelta(days=31))
+
+    services.create_job(admin)
+
+    assert (db.session.get(ImportJob, job_id), path.exists()) == (None, False)
