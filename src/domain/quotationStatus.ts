@@ -1,19 +1,15 @@
 import {type LocalQuotation, QuotationError, type QuotationStatus} from './quotation';
 
-export const SERVER_STATUSES: readonly QuotationStatus[] = [
-  'submitted',
-  'accepted',
-  'shipped',
-  'rejected',
-];
-
 /** A refused quotation has the status `signed`. */
 export const UNSENT_STATUSES: readonly QuotationStatus[] = ['signed', 'queued'];
 
 export const QUOTATION_STATUSES: readonly QuotationStatus[] = [
   'draft',
   ...UNSENT_STATUSES,
-  ...SERVER_STATUSES,
+  'submitted',
+  'accepted',
+  'shipped',
+  'rejected',
 ];
 
 export type SigningBlocker = 'noLines' | 'blockedLines' | 'noClient';

@@ -1,10 +1,10 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {SAGE_MUG_ID} from '../factories';
 import {TestServer} from '../server/TestServer';
 import {OTHER_SALESPERSON} from '../server/users';
 import {chooseOption} from '../catalogSteps';
-import {fillField, pressButton, renderCart, SAGE_MUG_NAME} from '../quotationSteps';
+import {fillField, pressButton, renderCart, SAGE_MUG_NAME, signCart} from '../quotationSteps';
 
 const MUG_QUANTITY = `Quantity of ${SAGE_MUG_NAME}`;
 const MUG_DISCOUNT = `Discount, ${SAGE_MUG_NAME}`;
@@ -130,6 +130,19 @@ describe('lines', () => {
     expect(screen.getByLabelText('Total $132.00')).toBeOnTheScreen();
   });
 
+  test('several notices are listed together and dismissed at once', async () => {
+    const app = await renderCart();
+    app.server.updateRow('skus', SAGE_MUG_ID, {prices: [{currency: 'USD', amount: '11.00'}]});
+    app.server.updateRow('products', app.server.seed.mug.id, {minBatch: '10'});
+    await app.sync();
+
+    await pressButton('Review');
+    expect(screen.getByText(/The quantity is now 20\./)).toBeOnTheScreen();
+    await pressButton('Got it');
+
+    await waitFor(() => expect(screen.queryByText('2 things changed in this draft.')).toBeNull());
+  });
+
   test('a failed save is shown and leaves the draft unchanged', async () => {
     const app = await renderCart();
     app.services.sqlite.failStatements(/replace into "quotations"/);
@@ -151,6 +164,32 @@ describe('drafts', () => {
     await pressButton(/^Quote cart/);
 
     expect(await screen.findByLabelText('Total $240.00')).toBeOnTheScreen();
+  });
+
+  test('the notes, terms and validity reach the PDF', async () => {
+    const {services} = await renderCart();
+    await pressButton('Notes and terms');
+    await fillField('Notes', 'Deliver before Easter.');
+    await pressButton('Valid until');
+    fireEvent(screen.getByTestId('date-picker'), 'change', '2099-05-01');
+    await pressButton('Done');
+    await pressButton('Apply');
+
+    await signCart();
+
+    expect(services.pdfRenderer.renderedDocuments[0].html).toMatch(
+      /1 May 2099.*Deliver before Easter\..*Payment within 30 days\./s,
+    );
+  });
+
+  test('deleting a draft asks, then empties the cart', async () => {
+    await renderCart();
+    await pressButton('More');
+    await pressButton('Delete draft');
+
+    await pressButton('Delete');
+
+    expect(await screen.findByText('The cart is empty')).toBeOnTheScreen();
   });
 
   test('two taps switch to another open draft', async () => {

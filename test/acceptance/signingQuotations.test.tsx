@@ -18,6 +18,15 @@ async function syncNewMugPrice(app) {
   await app.sync();
 }
 
+/** Goes from the client picker to the preview. */
+async function signAsNewClient() {
+  await fillField('Search, or type a new name', 'Casa Oliva');
+  await pressButton(/^Create/);
+  await drawSignature();
+  await fillField('Signer name', 'Ana Oliva');
+  await pressButton('Accept');
+}
+
 describe('signing', () => {
   test('Accept is disabled while the canvas is empty', async () => {
     await renderCart();
@@ -171,6 +180,19 @@ describe('submitting', () => {
     expect(await screen.findByText(/^Enter one email address/)).toBeOnTheScreen();
   });
 
+  test('a quotation stays queued and shows the error of a client that the server refused', async () => {
+    const app = await renderCart({client: null});
+    app.server.faults.failAll('validationError', 'POST /clients/sync');
+    await pressButton('Review and sign');
+    await signAsNewClient();
+    await submitQuotation();
+    await app.sync();
+
+    await pressButton('Queued');
+
+    expect(await screen.findByText(/^Waiting for its client/)).toBeOnTheScreen();
+  });
+
   test('a refused quotation shows the reason, and Retry submits it', async () => {
     const app = await renderCart();
     await pressButton(/^Order discount/);
@@ -205,11 +227,7 @@ test('a new client with three scanned products is signed and queued in 10 taps o
   await pressButton('Done');
   await screen.findByLabelText('Total $256.00');
   await pressButton('Review and sign');
-  await fillField('Search, or type a new name', 'Casa Oliva');
-  await pressButton(/^Create/);
-  await drawSignature();
-  await fillField('Signer name', 'Ana Oliva');
-  await pressButton('Accept');
+  await signAsNewClient();
   await submitQuotation();
 
   expect(await screen.findByRole('button', {name: 'Queued'})).toHaveTextContent(

@@ -1,10 +1,10 @@
 import type {Page} from '@playwright/test';
 
-import logins from '../../dev/logins.json';
 import type {LocalQuotation} from '../../src/domain/quotation';
 import {renderQuotationHtml} from '../../src/pdf/quotationHtml';
 import {buildDraft, buildQuoteLines} from '../drafts';
-import {buildCompany, buildQuoteLine, PNG_BASE64} from '../factories';
+import {buildClientMutation, buildCompany, buildQuoteLine, PNG_BASE64} from '../factories';
+import {signInToApi} from './support/api';
 import {expect, test} from './support/fixtures';
 import {readPdf} from './support/readPdf';
 
@@ -24,8 +24,19 @@ async function printSignedQuotation(page: Page, values: Partial<LocalQuotation>)
 
 test('the shared PDF has the lines, totals and signature, and no hidden field', async ({
   device,
+  request,
+  serverUrl,
+  salesperson,
 }) => {
-  await device.signIn(logins[0]);
+  const client = buildClientMutation({
+    name: 'Nordlicht Living',
+    contact: 'Marta Keller',
+    custom: {email: 'buying@nordlicht.example', creditLimit: '40000'},
+    hiddenKeys: ['creditLimit'],
+  });
+  const postJson = await signInToApi(request, serverUrl, salesperson);
+  await postJson('/clients/sync', {clients: [client]});
+  await device.signIn(salesperson);
   await device.getByText(/ready for offline use/).waitFor();
   await device.setConnection('offline');
   await device.pressButton(/^Quote cart/);

@@ -1,15 +1,14 @@
-import type {APIRequestContext} from '@playwright/test';
 import Big from 'big.js';
 import fc from 'fast-check';
 import {v7 as createUuid} from 'uuid';
 
-import logins from '../../dev/logins.json';
 import {NO_DISCOUNT} from '../../src/domain/discounts';
 import {setOrderDiscount} from '../../src/domain/draft';
 import {addItems, setLineDiscountAndNote} from '../../src/domain/draftLines';
 import type {LocalQuotation} from '../../src/domain/quotation';
 import {buildCatalog, buildCatalogEntry, buildDraft} from '../drafts';
-import {buildPromotion, buildSubmission} from '../factories';
+import {buildClientMutation, buildPromotion, buildSubmission} from '../factories';
+import {signInToApi} from './support/api';
 import {expect, test} from './support/fixtures';
 
 const MAX_LINE_COUNT = 20;
@@ -57,21 +56,15 @@ function addLine(initialDraft: LocalQuotation, skuId: string, input: LineInput) 
   return setLineDiscountAndNote(draft, skuId, {...NO_DISCOUNT, ...discount, note: ''});
 }
 
-async function signIn(request: APIRequestContext, serverUrl: string) {
-  const {email, password} = logins[0];
-  const response = await request.post(`${serverUrl}/auth/login`, {
-    data: {email, password, region: 'domestic'},
-  });
-  return response.json();
-}
-
 test('the server accepts every total that the app computes', async ({
   request,
   serverUrl,
+  salesperson,
   database,
 }) => {
-  const {accessToken, user} = await signIn(request, serverUrl);
-  const [client] = database.queryRows(`SELECT id FROM clients WHERE owner_id = '${user.id}'`);
+  const postJson = await signInToApi(request, serverUrl, salesperson);
+  const client = buildClientMutation();
+  await postJson('/clients/sync', {clients: [client]});
   const skus = database.queryRows(`SELECT id FROM skus LIMIT ${MAX_LINE_COUNT}`);
   const halfCentLine: LineInput = {
     amount: '2.01',
@@ -90,19 +83,16 @@ test('the server accepts every total that the app computes', async ({
     const {lines, subtotal, total} = setOrderDiscount(draft, orderDiscountPct);
     const data = buildSubmission({
       number: createUuid(),
-      clientId: String(client.id),
+      clientId: client.id,
       lines,
       orderDiscountPct,
       subtotal,
       total,
     });
 
-    const response = await request.post(`${serverUrl}/quotations`, {
-      data,
-      headers: {Authorization: `Bearer ${accessToken}`},
-    });
+    const storedQuotation = await postJson('/quotations', data);
 
-    expect(await response.json()).toMatchObject({status: 'submitted', subtotal, total});
+    expect(storedQuotation).toMatchObject({status: 'submitted', subtotal, total});
   }
 
   await fc.assert(

@@ -1,24 +1,26 @@
 import {getEditableDraft, getQuotation, saveQuotation} from '../../database/quotations';
 import type {LocalQuotation} from '../../domain/quotation';
 import {clearSignature, queueQuotation, signDraft} from '../../domain/quotationStatus';
+import type {Stroke} from '../../domain/signature';
 import {cartClosed} from '../cart/cartSlice';
 import {attachClient, refreshDraft} from '../cart/draftOperations';
 import {type AccountContext, localApi, withAccount} from '../localApi';
 import {requestSync} from '../sync/syncThunks';
+import {encodeSignaturePng} from './encodeSignaturePng';
 import {getQuotationDirectory, prepareQuotationPdf} from './quotationPdf';
 
 type SigningRequest = {
   /** The draft as the client saw it. */
   draft: LocalQuotation;
   signerName: string;
-  /** A PNG file in base64. */
-  signaturePng: string;
+  strokes: readonly Stroke[];
 };
 
 export type SubmissionRequest = {quotationId: string; copyRecipientEmail: string | null};
 
 async function signQuotation(context: AccountContext, request: SigningRequest): Promise<void> {
-  const {draft, signerName, signaturePng} = request;
+  const {draft, signerName, strokes} = request;
+  const signaturePng = encodeSignaturePng(strokes);
   const signaturePath = `${getQuotationDirectory(context.directory, draft.id)}/signature.png`;
   await context.db.transaction().execute(async db => {
     await getEditableDraft(db, draft.id);

@@ -27,8 +27,8 @@ export function DetailsSheet({draft, editDraft, onClose}: Props) {
     }
   });
 
-  function validateValidUntil(validUntil: string) {
-    return validUntil >= formatCalendarDate(new Date()) || t('quotations.details.validUntilPast');
+  function validateValidUntil(date: string) {
+    return date >= formatCalendarDate(new Date()) || t('quotations.details.validUntilPast');
   }
 
   return (

@@ -25,7 +25,7 @@ export function PdfLanguageChip({draft}: {draft: LocalQuotation}) {
         variant="header"
         label={languageName}
         aria-label={`${t('quotations.pdfLanguage')}, ${languageName}`}
-        trailingIcon="chevron-down"
+        icon="document-text-outline"
         className="mr-2.5"
         onPress={() => setIsOpen(true)}
       />

@@ -14,7 +14,6 @@ import type {LocalQuotation} from '../../../domain/quotation';
 import {isSignatureDrawn, SIGNATURE_SIZE, type Stroke} from '../../../domain/signature';
 import {signingApi} from '../../../features/quotations/signingApi';
 import {useRunMutation} from '../../../features/quotations/useRunMutation';
-import {encodeSignaturePng} from '../encodeSignaturePng';
 import {SignaturePad} from './SignaturePad';
 import {SigningSummary} from './SigningSummary';
 
@@ -46,8 +45,7 @@ export function SigningForm({draft}: {draft: LocalQuotation}) {
       setError('signerName', {message}, {shouldFocus: true});
       return;
     }
-    const signaturePng = encodeSignaturePng(strokes);
-    await runMutation(signingApi.endpoints.signQuotation, {draft, signerName, signaturePng});
+    await runMutation(signingApi.endpoints.signQuotation, {draft, signerName, strokes});
   });
 
   const pad = (
