@@ -1,7 +1,7 @@
 import {FlashList, type FlashListRef} from '@shopify/flash-list';
 import {memo, type ReactNode, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {type ScaledSize, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {CART_PILL_CLEARANCE} from '../../../components/CartPill';
@@ -14,26 +14,11 @@ import {useAppSelector} from '../../../features/hooks';
 import {hideSoftKeyboard} from '../../../features/scanning/hideSoftKeyboard';
 import {useLayoutSize} from '../../../hooks/useLayoutSize';
 import {SkuPickerSheet} from '../../product/SkuPickerSheet';
+import {calculateColumnCount} from '../calculateColumnCount';
 import {AddButton} from './AddButton';
 import {ProductCard, ProductCardSkeleton} from './ProductCard';
 
-/** `heightRatio` caps `width` at a part of the window's height, for a phone in landscape. */
-const TARGET_CELL_SIZES = {
-  grid: {width: 210, heightRatio: 0.38},
-  list: {width: 520, heightRatio: Infinity},
-  large: {width: 420, heightRatio: 0.6},
-};
 const SKELETON_ROW_COUNT = 6;
-
-function calculateColumnCount(
-  displayMode: DisplayMode,
-  listWidth: number,
-  window: ScaledSize,
-): number {
-  const {width, heightRatio} = TARGET_CELL_SIZES[displayMode];
-  const cellWidth = Math.min(width, window.height * heightRatio) * Math.max(1, window.fontScale);
-  return Math.max(1, Math.round(listWidth / cellWidth));
-}
 
 type CellProps = {
   results: SearchResults;
