@@ -1,10 +1,10 @@
 import type {Client, ClientFieldDef, ClientSnapshot} from '../api/types';
+import {isRecipientEmail} from './copyRecipient';
 
 type ClientFieldValues = Pick<Client, 'custom' | 'hiddenKeys'>;
 
 export type ClientField = ClientFieldDef & {value: string; isHidden: boolean};
 
-const EMAIL_PATTERN = /^[^\s@?&,;]+@[^\s@?&,;]+\.[^\s@?&,;]+$/;
 const EMAIL_LABEL_PATTERN = /e-?mail|邮箱|邮件/i;
 const PHONE_LABEL_PATTERN = /phone|mobile|\btel\b|whatsapp|电话|手机/i;
 const PHONE_NUMBER_PATTERN = /\+?\d[\d\s().-]{3,}\d/;
@@ -34,34 +34,15 @@ export function listClientFields(
   }));
 }
 
-/** The fields that may leave the device in a quotation: defined, filled in and not hidden. */
-function listPrintableFields(
-  client: ClientFieldValues,
-  definitions: ClientFieldDef[],
-): ClientSnapshot['fields'] {
-  return definitions
-    .map(({key, label}) => ({key, label, value: getFieldValue(client, key)}))
-    .filter(({key, value}) => value !== '' && !client.hiddenKeys.includes(key));
-}
-
+/** Returns the client as a quotation prints it: the fields that are defined and not hidden. */
 export function createClientSnapshot(
   client: ClientFieldValues & Pick<Client, 'name' | 'contact'>,
   definitions: ClientFieldDef[],
 ): ClientSnapshot {
-  return {
-    name: client.name,
-    contact: client.contact,
-    fields: listPrintableFields(client, definitions),
-  };
-}
-
-/** Returns the first email address in a field that is not hidden, or null. */
-export function getClientEmail(
-  client: ClientFieldValues,
-  definitions: ClientFieldDef[],
-): string | null {
-  const fields = listPrintableFields(client, definitions);
-  return fields.find(field => EMAIL_PATTERN.test(field.value))?.value ?? null;
+  const fields = definitions
+    .map(({key, label}) => ({key, label, value: getFieldValue(client, key)}))
+    .filter(({key, value}) => value !== '' && !client.hiddenKeys.includes(key));
+  return {name: client.name, contact: client.contact, fields};
 }
 
 export function isEmailField({key, label}: Pick<ClientField, 'key' | 'label'>): boolean {
@@ -80,8 +61,8 @@ export function getContactLink({
   label,
   value,
 }: Pick<ClientField, 'key' | 'label' | 'value'>): ContactLink | null {
-  if (EMAIL_PATTERN.test(value)) {
-    return {type: 'email', url: `mailto:${encodeURI(value)}`};
+  if (isRecipientEmail(value)) {
+    return {type: 'email', url: `mailto:${encodeURIComponent(value).replace('%40', '@')}`};
   }
   // "(0)" marks a trunk prefix that is not dialed after a country code.
   const phoneNumber = value.normalize('NFKC').replace('(0)', '').match(PHONE_NUMBER_PATTERN)?.[0];
