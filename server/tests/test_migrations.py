@@ -8,6 +8,7 @@ from samplecase.app import MIGRATIONS_DIRECTORY
 from samplecase.config import load_config
 from samplecase.database import Base, db
 from samplecase.sync.tables import list_sync_tables
+from tests import factories
 
 
 def test_migrations_produce_the_schema_of_the_models():
@@ -36,3 +37,14 @@ def test_migrations_are_reversible(environment, empty_database_url):
 
         assert inspect(db.engine).get_table_names() == ["alembic_version"]
         db.engine.dispose()
+
+
+def test_priced_currencies_are_derived_for_existing_products(company):
+    prices = [{"currency": currency, "amount": "1"} for currency in ("USD", "EUR")]
+    skus = [factories.build_sku_draft(prices=prices), factories.build_sku_draft(prices=prices[:1])]
+    product = factories.create_product(company, skus=skus)
+
+    downgrade(revision="0002")
+    upgrade()
+
+    assert product.priced_currencies == ["USD"]

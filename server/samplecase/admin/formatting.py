@@ -3,12 +3,14 @@
 from collections.abc import Callable
 from datetime import UTC, date, datetime, timedelta
 from decimal import Decimal
+from functools import cache
 from uuid import UUID
 
 import flask_babel
 from babel import dates, numbers
-from flask import url_for
+from flask import get_template_attribute, url_for
 from flask_babel import gettext as _
+from markupsafe import Markup
 
 from samplecase.media.schemas import MediaSize
 
@@ -51,12 +53,19 @@ def format_initials(name: str) -> str:
     return "".join([word[0] for word in name.split() if word[0].isalnum()][:2]).upper()
 
 
+@cache
+def render_icon_svg(name: str) -> Markup:
+    """Cached, because a long table has thousands of icons."""
+    return Markup(get_template_attribute("bootstrap5/utils.html", "render_icon")(name))
+
+
 def build_media_url(media_id: UUID | str, size: str = MediaSize.THUMBNAIL) -> str:
     return url_for("admin.media.download_media", media_id=media_id, size=size)
 
 
 TEMPLATE_FILTERS: dict[str, Callable[..., str]] = {
     "compact_number": format_compact_number,
+    "icon_svg": render_icon_svg,
     "initials": format_initials,
     "media_url": build_media_url,
     "money": format_money,

@@ -23,6 +23,7 @@ class CategoryNode:
     ancestor_names: tuple[str, ...]
     is_first_child: bool
     is_last_child: bool
+    has_children: bool
 
 
 def load_children_by_parent(company_id: UUID) -> defaultdict[UUID | None, list[Category]]:
@@ -40,7 +41,13 @@ def load_category_tree(company_id: UUID) -> list[CategoryNode]:
     def build_nodes(parent_id: UUID | None, ancestor_names: tuple[str, ...]) -> list[CategoryNode]:
         children = children_by_parent[parent_id]
         return [
-            CategoryNode(child, ancestor_names, child is children[0], child is children[-1])
+            CategoryNode(
+                child,
+                ancestor_names,
+                is_first_child=child is children[0],
+                is_last_child=child is children[-1],
+                has_children=bool(children_by_parent[child.id]),
+            )
             for child in children
         ]
 
@@ -60,6 +67,15 @@ def find_subtree_ids(company_id: UUID, root_ids: Iterable[UUID]) -> set[UUID]:
         if node.category.parent_id in subtree_ids:
             subtree_ids.add(node.category.id)
     return subtree_ids
+
+
+def find_path_ids(nodes: Sequence[CategoryNode], category_id: UUID | None) -> set[UUID | None]:
+    """Returns category_id and the ids of its ancestors, with None for the top level."""
+    path_ids = {None, category_id}
+    for node in reversed(nodes):
+        if node.category.id in path_ids:
+            path_ids.add(node.category.parent_id)
+    return path_ids
 
 
 def count_subtree_products(company_id: UUID, nodes: Sequence[CategoryNode]) -> Counter[UUID | None]:

@@ -80,3 +80,12 @@ def test_content_of_a_deleted_category_moves_to_its_parent(browser, company, par
 
     assert product.category_id == parent.id
     assert read_tree(browser) == ["Drinkware", "Drinkware / Latte"]
+
+
+def test_large_tree_shows_only_the_open_branch(browser, company, parent, child, monkeypatch):
+    monkeypatch.setattr("samplecase.admin.views.categories.MAX_EXPANDED_TREE_SIZE", 3)
+    create_category(company, name="Lamps", parent=create_category(company, name="Lighting"))
+
+    page = browser.open(f"/admin/categories?open={parent.id}")
+
+    assert page.get_texts("td > .tree-node") == ["Drinkware", "Drinkware / Mugs", "Lighting"]

@@ -18,16 +18,23 @@ from samplecase.database import db, select_records
 from samplecase.queries import count_rows
 from samplecase.sync.models import SyncGroup
 
+MAX_EXPANDED_TREE_SIZE = 100
+
 blueprint = Blueprint("categories", __name__, url_prefix="/categories")
 
 
 @blueprint.get("")
 def list_categories() -> str:
+    """A large tree shows only its top level and the branch that leads to ?open=."""
     company_id = get_company().id
     nodes = categories.load_category_tree(company_id)
+    is_collapsible = len(nodes) > MAX_EXPANDED_TREE_SIZE
+    open_ids = categories.find_path_ids(nodes, request.args.get("open", type=UUID))
     return render_template(
         "admin/categories/list.html",
-        nodes=nodes,
+        nodes=[node for node in nodes if not is_collapsible or node.category.parent_id in open_ids],
+        is_collapsible=is_collapsible,
+        open_ids=open_ids,
         category_product_counts=categories.count_subtree_products(company_id, nodes),
         tags=db.session.scalars(select_records(Tag, company_id).order_by(Tag.name)).all(),
         tag_product_counts=count_products_by_tag(company_id),
@@ -64,7 +71,7 @@ def move_category(category_id: UUID, direction: str) -> Response:
     category = get_company_record(Category, category_id)
     categories.reorder_category(category, OFFSETS_BY_DIRECTION[direction])
     db.session.commit()
-    return redirect(url_for(".list_categories", _anchor=str(category_id)))
+    return redirect(url_for(".list_categories", open=category.parent_id, _anchor=str(category_id)))
 
 
 @blueprint.route("/<uuid:category_id>/delete", methods=["GET", "POST"])

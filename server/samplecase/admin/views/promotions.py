@@ -3,6 +3,8 @@ from uuid import UUID
 
 from flask import Blueprint, flash, redirect, render_template, url_for
 from flask_babel import gettext as _
+from sqlalchemy import func
+from sqlalchemy.orm import defer
 from werkzeug import Response
 
 from samplecase.admin.access import get_company, get_company_record, lock_on_submit
@@ -26,8 +28,15 @@ def provide_schedule_context() -> dict[str, object]:
 def list_promotions() -> str:
     filters = PromotionFilterForm()
     query = select_records(Promotion, get_company().id)
-    page = load_page(query.order_by(Promotion.end_at.desc(), Promotion.id), filters)
-    return render_template("admin/promotions/list.html", filters=filters, page=page)
+    # A promotion can cover the whole catalog, so only the number of its products is read.
+    count_query = query.with_only_columns(Promotion.id, func.cardinality(Promotion.product_ids))
+    row_query = query.options(defer(Promotion.product_ids))
+    return render_template(
+        "admin/promotions/list.html",
+        filters=filters,
+        page=load_page(row_query.order_by(Promotion.end_at.desc(), Promotion.id), filters),
+        product_counts=dict(db.session.execute(count_query).all()),
+    )
 
 
 @blueprint.route("/new", methods=["GET", "POST"])

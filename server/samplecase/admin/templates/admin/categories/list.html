@@ -20,7 +20,15 @@
         {% for name in node.ancestor_names[-MAX_INDENT_DEPTH:] %}
           <span class="tree-indent"><span class="visually-hidden">{{ name }} /</span></span>
         {% endfor %}
-        {{ ui.icon("folder2") }}<span class="tree-name {{ 'fw-semibold' if not node.ancestor_names }}">{{ category.name }}</span>
+        {% if is_collapsible and node.has_children %}
+          {% set is_open = category.id in open_ids %}
+          <a class="tree-node row-link" aria-expanded="{{ is_open | lower }}"
+             href="{{ url_for('.list_categories', open=category.parent_id if is_open else category.id, _anchor=category.id | string) }}">
+            {{ ui.icon("chevron-down" if is_open else "chevron-right") }}{{ category.name }}
+          </a>
+        {% else %}
+          {{ ui.icon("folder2") }}<span class="tree-name {{ 'fw-semibold' if not node.ancestor_names }}">{{ category.name }}</span>
+        {% endif %}
       </div>
     </td>
     {{ product_count_cell(category_product_counts[category.id], category=category.id) }}

@@ -1,5 +1,4 @@
 {# General parts of a page. Extra keyword arguments of a button become its HTML attributes. #}
-{% from "bootstrap5/utils.html" import render_icon %}
 
 {% macro stylesheet(name) -%}
   <link rel="stylesheet" href="{{ url_for('admin.static', filename='css/' ~ name ~ '.css') }}">
@@ -16,7 +15,7 @@
 
 {# name is that of a Bootstrap icon. #}
 {% macro icon(name) -%}
-  <span class="icon" aria-hidden="true">{{ render_icon(name) }}</span>
+  <span class="icon" aria-hidden="true">{{ name | icon_svg }}</span>
 {%- endmacro %}
 
 {# tone is accent, gray, violet, amber, blue, green, cyan or rose. #}
