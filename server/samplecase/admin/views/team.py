@@ -22,7 +22,6 @@ from samplecase.queries import count_rows_by
 blueprint = Blueprint("team", __name__, url_prefix="/team")
 
 
-@blueprint.before_request
 def lock_team_on_submit() -> None:
     if request.method == "POST":
         team.lock_team(get_company().id)
@@ -50,6 +49,7 @@ def choose_owner_code(form: MemberForm) -> str:
 
 @blueprint.route("/invite", methods=["GET", "POST"])
 def invite_member() -> Response:
+    lock_team_on_submit()
     form = InvitationForm({})
     if form.validate_on_submit():
         try:
@@ -75,6 +75,7 @@ def invite_member() -> Response:
 
 @blueprint.route("/<uuid:user_id>", methods=["GET", "POST"])
 def edit_member(user_id: UUID) -> Response:
+    lock_team_on_submit()
     user = get_company_record(User, user_id)
     form = MemberForm(get_attribute_values(user, "name", "email", "role", "owner_code"))
     if form.validate_on_submit():
@@ -98,6 +99,7 @@ def edit_member(user_id: UUID) -> Response:
 
 @blueprint.route("/<uuid:user_id>/password-link", methods=["GET", "POST"])
 def send_password_link(user_id: UUID) -> Response:
+    lock_team_on_submit()
     user = get_company_record(User, user_id)
     if not PageForm().validate_on_submit():
         return render_form("admin/team/password_link.html", user=user)
@@ -112,6 +114,7 @@ def send_password_link(user_id: UUID) -> Response:
 
 @blueprint.route("/<uuid:user_id>/deactivate", methods=["GET", "POST"])
 def deactivate_member(user_id: UUID) -> Response:
+    lock_team_on_submit()
     user = get_company_record(User, user_id)
     if team.is_last_admin(user):
         return render_form("admin/team/last_admin.html", user=user)
@@ -132,6 +135,7 @@ def deactivate_member(user_id: UUID) -> Response:
 
 @blueprint.route("/<uuid:user_id>/reactivate", methods=["GET", "POST"])
 def reactivate_member(user_id: UUID) -> Response:
+    lock_team_on_submit()
     user = get_company_record(User, user_id)
     if not PageForm().validate_on_submit():
         return render_form("admin/team/reactivate.html", user=user)
