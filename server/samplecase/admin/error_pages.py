@@ -22,7 +22,7 @@ def describe_status(status_code: int) -> tuple[str, str]:
         case 429:
             return _("Too many attempts"), _("Wait a while, then try again.")
         case _:
-            return _("Something went wrong"), _("Nothing was changed. Go back and try again.")
+            return _("Something went wrong"), _("Go back and try again.")
 
 
 def render_error_page(status_code: int, title: str, advice: str) -> tuple[str, int]:

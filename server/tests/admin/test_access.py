@@ -1,6 +1,8 @@
+from unittest.mock import Mock
 from uuid import uuid4
 
 from samplecase.accounts.schemas import Role
+from samplecase.admin.views import dashboard
 from tests.browser import Browser, build_sample_path
 from tests.factories import update_record
 
@@ -34,3 +36,12 @@ def test_unknown_address_gets_an_error_page_with_the_menu(browser):
     assert page.status_code == 404
     assert page.get_texts("h1") == ["Page not found"]
     assert "Dashboard" in page.get_texts(".sidebar-link")
+
+
+def test_unhandled_exception_gets_an_error_page(app, browser, monkeypatch):
+    monkeypatch.setitem(app.config, "PROPAGATE_EXCEPTIONS", False)
+    monkeypatch.setattr(dashboard, "check_setup_steps", Mock(side_effect=RuntimeError))
+
+    page = browser.open("/admin/")
+
+    assert (page.status_code, page.get_texts("h1")) == (500, ["Something went wrong"])

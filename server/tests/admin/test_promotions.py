@@ -4,6 +4,7 @@ import pytest
 from sqlalchemy import select
 
 from samplecase.catalog.models import Promotion
+from samplecase.catalog.services import save_products
 from samplecase.database import db
 from tests import factories
 from tests.factories import create_product
@@ -92,3 +93,14 @@ def test_deleted_promotion_leaves_the_list(browser, company):
     browser.open(f"/admin/promotions/{promotion.id}/delete").submit()
 
     assert browser.open("/admin/promotions").get_texts(".row-link") == []
+
+
+def test_save_keeps_the_products_that_the_page_does_not_list(browser, company):
+    drafts = [factories.build_product_draft() for _index in range(205)]
+    save_products(company.id, drafts)
+    promotion = factories.create_promotion(company, products=drafts)
+
+    page = browser.open(f"/admin/promotions/{promotion.id}").submit({"name": "Renamed"})
+
+    assert page.get_texts(".option-label")[-1] == "5 more"
+    assert (promotion.name, len(promotion.product_ids)) == ("Renamed", 205)

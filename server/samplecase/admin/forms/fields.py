@@ -12,11 +12,10 @@ from wtforms import widgets
 from wtforms.validators import DataRequired, InputRequired, Length, Optional, Regexp
 
 from samplecase.admin.forms.numbers import format_number_input
+from samplecase.limits import MAX_NAME_LENGTH
 from samplecase.schemas import EMAIL_PATTERN, UNSTORABLE_CHARACTERS
 
 REQUIRED_MESSAGE = lazy_gettext("Fill in this field.")
-MAX_NAME_LENGTH = 500
-MAX_CODE_LENGTH = 200
 MIN_DATE = date(1900, 1, 1)
 MAX_DATE = date(2999, 12, 31)
 

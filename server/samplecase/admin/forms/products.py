@@ -8,13 +8,7 @@ from wtforms import BooleanField
 
 from samplecase.admin.access import get_company
 from samplecase.admin.forms.base import EditForm, FilterForm
-from samplecase.admin.forms.fields import (
-    MAX_CODE_LENGTH,
-    MultilineField,
-    NumberField,
-    TextField,
-    add_error,
-)
+from samplecase.admin.forms.fields import MultilineField, NumberField, TextField, add_error
 from samplecase.admin.forms.numbers import parse_quantity
 from samplecase.admin.forms.record_fields import MediaField, PickerField
 from samplecase.admin.sku_grid.combinations import update_combinations
@@ -25,6 +19,7 @@ from samplecase.catalog.models import Product
 from samplecase.catalog.queries import is_in_categories, matches_search
 from samplecase.database import generate_id
 from samplecase.errors import DuplicateValueError
+from samplecase.limits import MAX_CODE_LENGTH
 
 
 class ProductFilterForm(FilterForm):

@@ -6,9 +6,10 @@ from sqlalchemy import ColumnElement, true
 
 from samplecase.admin.access import get_company
 from samplecase.admin.forms.base import FilterForm, PageForm
-from samplecase.admin.forms.fields import MAX_CODE_LENGTH, DateField, MultilineField, TextField
+from samplecase.admin.forms.fields import DateField, MultilineField, TextField
 from samplecase.admin.forms.record_fields import UserField
 from samplecase.dates import get_day_end, get_day_start
+from samplecase.limits import MAX_CODE_LENGTH
 from samplecase.quotations.models import Quotation
 from samplecase.quotations.queries import matches_search
 from samplecase.quotations.schemas import QuotationStatus

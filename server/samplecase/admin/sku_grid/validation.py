@@ -6,12 +6,12 @@ from decimal import Decimal
 
 from flask_babel import gettext as _
 
-from samplecase.admin.forms.fields import MAX_CODE_LENGTH, MAX_NAME_LENGTH
 from samplecase.admin.forms.numbers import parse_price, parse_quantity
 from samplecase.admin.sku_grid.combinations import get_dimensions
 from samplecase.admin.sku_grid.inputs import RangeInput, SkuGrid, SkuInput
 from samplecase.catalog.drafts import SkuDraft
 from samplecase.catalog.schemas import Price, ProductAttribute, RangePrice
+from samplecase.limits import MAX_CODE_LENGTH, MAX_NAME_LENGTH
 
 
 def find_attribute_error(name: str, values: list[str], name_counts: Counter[str]) -> str | None:

@@ -191,6 +191,7 @@
 
 .empty-state p {
   max-width: 420px;
+  text-wrap: balance;
   margin-bottom: 8px;
   color: var(--text-muted);
 }
@@ -235,6 +236,16 @@
 
 .dialog:has(.picker) {
   overflow: visible;
+}
+
+/* The form is inert while it is being submitted. */
+.dialog:has([inert]) {
+  cursor: progress;
+}
+
+.dialog [inert] {
+  opacity: 0.55;
+  transition: opacity 0.2s 0.2s;
 }
 
 .dialog::backdrop {

@@ -54,3 +54,13 @@
   padding: 16px 20px;
   border-top: 1px solid var(--border);
 }
+
+@media (max-width: 991px) {
+  .bar-chart time {
+    white-space: nowrap;
+  }
+
+  .bar-chart li:nth-child(odd) time {
+    opacity: 0;
+  }
+}

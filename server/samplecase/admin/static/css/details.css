@@ -1,7 +1,8 @@
 /* Parts of the pages that show one record. */
 .details {
   display: grid;
-  gap: 12px;
+  grid-template-columns: repeat(auto-fit, minmax(200px, 1fr));
+  gap: 12px 24px;
 }
 
 .details dt {

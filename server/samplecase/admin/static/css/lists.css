@@ -190,7 +190,8 @@
 }
 
 .bulk-actions .btn {
-  --bs-btn-padding-x: 12px;
+  --bs-btn-padding-x: 10px;
+  --bs-btn-font-size: 0.8125rem;
   --bs-btn-color: var(--surface);
   --bs-btn-bg: var(--dark-raised);
   --bs-btn-border-color: transparent;

@@ -110,28 +110,26 @@
 }
 
 .sku-grid .table tbody th {
-  min-width: 120px;
-  padding-top: 16px;
+  padding-block: 10px 0;
   font-weight: 600;
 }
 
 .sku-grid .table td.field-error {
-  padding: 0 20px 6px;
-  text-align: right;
+  color: var(--danger);
 }
 
 .sku-grid .name-column {
-  min-width: 170px;
+  min-width: 150px;
 }
 
 .sku-grid .code-column {
-  width: 148px;
-  min-width: 140px;
+  width: 17%;
+  min-width: 132px;
 }
 
 .sku-grid .price-column {
-  width: 88px;
-  min-width: 82px;
+  width: 10%;
+  min-width: 74px;
 }
 
 .sku-grid [inputmode='decimal'] {
@@ -151,4 +149,11 @@
   gap: 4px 24px;
   padding: 12px 20px;
   border-top: 1px solid var(--border);
+}
+
+/* With many currencies the table scrolls sideways, and the buttons stay in view. */
+.sku-grid .table .row-actions {
+  position: sticky;
+  right: 0;
+  background: var(--surface);
 }

@@ -14,7 +14,7 @@
       {% if week.value %}<text x="50%" y="{{ 100 - height }}%" dy="-7">{{ week.value | compact_number }}</text>{% endif %}
       <rect x="16%" y="{{ 100 - height }}%" width="68%" height="{{ height }}%" rx="{{ 6 if height > 5 else 1 }}"/>
     </svg>
-    {{ week.monday | month_and_day }}
+    <time datetime="{{ week.monday }}">{{ week.monday | month_and_day }}</time>
   </li>
 {% endmacro %}
 

@@ -24,7 +24,6 @@
         {% call ui.card(_("Photos"), _("Drag to reorder. The first photo is the cover.")) %}
           {{ pickers.uploader(form.image_ids, _("Add photos"), is_label_hidden=true) }}
         {% endcall %}
-        {% include "admin/products/attributes.html" %}
       </div>
       <div class="card-stack">
         {% call ui.card() %}{{ forms.switch(form.active) }}{% endcall %}
@@ -37,6 +36,7 @@
         {% endcall %}
       </div>
     </div>
+    {% include "admin/products/attributes.html" %}
     {% include "admin/products/sku_grid.html" %}
     <div class="columns columns-equal">
       {% call ui.card(_("Related products")) %}

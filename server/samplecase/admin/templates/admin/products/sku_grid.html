@@ -1,7 +1,8 @@
 {% import "admin/macros/ui.html" as ui %}
 {% import "admin/macros/lists.html" as lists %}
 {% set grid = form.grid %}
-{% set has_variants = grid.skus | length > 1 or grid.combined_value_keys %}
+{% set has_several_skus = grid.skus | length > 1 %}
+{% set column_count = grid.currencies | length + 4 %}
 
 {% macro cell(name, text, label, error, placeholder="", is_number=false) %}
   <td>
@@ -13,13 +14,13 @@
 {# The cells are too narrow for their messages. #}
 {% macro error_row(errors) %}
   {% if errors %}
-    <tr><td class="field-error" colspan="{{ grid.currencies | length + 5 }}">{{ errors.values() | unique | join(" ") }}</td></tr>
+    <tr><td class="field-error" colspan="{{ column_count }}">{{ errors.values() | unique | join(" ") }}</td></tr>
   {% endif %}
 {% endmacro %}
 
 {% macro range_row(sku_id, min_qty="", amounts={}, errors={}) %}
   <tr class="range-row" data-item>
-    <td colspan="{{ 3 if has_variants else 2 }}">{{ ui.icon("arrow-return-right") }} {{ _("From quantity") }}</td>
+    <td colspan="2">{{ ui.icon("arrow-return-right") }} {{ _("From quantity") }}</td>
     {{ cell(sku_id ~ "-range-min_qty", min_qty, _("From quantity"), errors.min_qty, is_number=true) }}
     {% for currency in grid.currencies %}
       {{ cell(sku_id ~ "-range-" ~ currency, amounts[currency], _("Quantity price %(currency)s", currency=currency), errors[currency], is_number=true) }}
@@ -30,8 +31,10 @@
 
 {% macro sku_rows(sku) %}
   <tbody data-item data-sku-id="{{ sku.id }}">
+    {% if sku.value_keys %}
+      <tr><th scope="rowgroup" colspan="{{ column_count }}">{{ grid.get_combo(sku) | map("last") | join(" / ") }}</th></tr>
+    {% endif %}
     <tr>
-      {% if has_variants %}<th scope="row">{{ grid.get_combo(sku) | map("last") | join(" / ") or "—" }}</th>{% endif %}
       {{ cell(sku.id ~ "-name", sku.name, _("SKU name"), sku.errors.name, grid.generate_name(sku, form.name.data)) }}
       {{ cell(sku.id ~ "-code", sku.code, _("SKU code"), sku.errors.code, grid.generate_code(sku, form.code.data)) }}
       {{ cell(sku.id ~ "-barcode", sku.barcode, _("Barcode"), sku.errors.barcode) }}
@@ -42,7 +45,7 @@
         <input type="hidden" name="sku_id" value="{{ sku.id }}">
         <input type="hidden" name="{{ sku.id }}-value_keys" value="{{ sku.value_keys | urlencode }}">
         {{ ui.icon_button("plus-lg", _("Add a quantity price"), data_add_range=true) }}
-        {{ ui.icon_button("trash", _("Remove SKU"), data_remove_item=true, data_grid_action="") if grid.skus | length > 1 }}
+        {{ ui.icon_button("trash", _("Remove SKU"), data_remove_item=true, data_grid_action="") if has_several_skus }}
       </td>
     </tr>
     {{ error_row(sku.errors) }}
@@ -54,14 +57,13 @@
 {% endmacro %}
 
 <div class="sku-grid" id="sku-grid" data-items>
-  {% set count_badge = ui.badge(ngettext("%(num)d SKU", "%(num)d SKUs", grid.skus | length)) if has_variants %}
+  {% set count_badge = ui.badge(ngettext("%(num)d SKU", "%(num)d SKUs", grid.skus | length)) if has_several_skus %}
   {% call ui.card(_("Prices and codes"), _("Gray names and codes are filled in for you. Press + on a row to add a lower price for larger quantities."), count_badge, is_flush=true) %}
     <input type="hidden" name="combined_value_keys" value="{{ grid.combined_value_keys | join(' ') }}">
     {{ ui.banner(grid.error, "rose", role="alert") if grid.error }}
     {% call lists.table(_("SKUs")) %}
       <thead>
         <tr>
-          {% if has_variants %}<th>{{ _("Variant") }}</th>{% endif %}
           <th class="name-column">{{ _("SKU name") }}</th>
           <th class="code-column">{{ _("SKU code") }}</th>
           <th class="code-column">{{ _("Barcode") }}</th>
@@ -73,7 +75,7 @@
     {% endcall %}
     {% set missing_count = 0 if grid.error else count_missing_combinations(grid) %}
     <div class="sku-grid-actions">
-      {% if grid.skus | length > 1 %}
+      {% if has_several_skus %}
         <button type="button" class="text-button" data-grid-action="copy-prices">{{ ui.icon("copy") }}{{ _("Use the first SKU’s prices for all") }}</button>
       {% endif %}
       {% if missing_count %}

@@ -21,7 +21,7 @@
     {% endcall %}
   {% else %}
     {% call ui.card() %}
-      <dl class="details field-row">
+      <dl class="details">
         {{ ui.detail(_("Last sync"), last_sync(user)) }}
         {{ ui.detail(_("Clients"), ui.link(_("See their clients"), url_for("admin.clients.list_clients", owner=user.id))) }}
         {{ ui.detail(_("Quotations"), ui.link(_("See their quotations"), url_for("admin.quotations.list_quotations", owner=user.id))) }}
