@@ -35,6 +35,7 @@ from samplecase.media import routes as media_routes
 from samplecase.openapi import init_openapi
 from samplecase.quotations import routes as quotation_routes
 from samplecase.sync import routes as sync_routes
+from samplecase.web_library.blueprint import blueprint as web_library_blueprint
 
 MIGRATIONS_DIRECTORY = Path(__file__).parent / "migrations"
 
@@ -45,6 +46,7 @@ BLUEPRINTS = (
     quotation_routes.blueprint,
     media_routes.blueprint,
     health_routes.blueprint,
+    web_library_blueprint,
     account_commands.blueprint,
     import_commands.blueprint,
     mail_commands.blueprint,

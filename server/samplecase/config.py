@@ -31,6 +31,8 @@ def load_config(environment: Mapping[str, str]) -> dict[str, Any]:
         raise ConfigurationError(
             f"MAIL_SECURITY must be none, starttls or tls, got {mail_security!r}"
         )
+    if bool(environment.get("WECHAT_APP_ID")) != bool(environment.get("WECHAT_APP_SECRET")):
+        raise ConfigurationError("WECHAT_APP_ID and WECHAT_APP_SECRET must be set together")
     uses_https = not public_url.startswith("http://")
 
     return {
@@ -71,4 +73,10 @@ def load_config(environment: Mapping[str, str]) -> dict[str, Any]:
         "MAIL_USERNAME": environment.get("MAIL_USERNAME"),
         "MAIL_PASSWORD": environment.get("MAIL_PASSWORD"),
         "MAIL_DEFAULT_SENDER": environment.get("MAIL_SENDER", "samplecase@localhost"),
+        "WECHAT_APP_ID": environment.get("WECHAT_APP_ID"),
+        "WECHAT_APP_SECRET": environment.get("WECHAT_APP_SECRET"),
+        "WECHAT_AUTHORIZATION_URL": environment.get(
+            "WECHAT_AUTHORIZATION_URL", "https://open.weixin.qq.com"
+        ),
+        "WECHAT_API_URL": environment.get("WECHAT_API_URL", "https://api.weixin.qq.com"),
     }

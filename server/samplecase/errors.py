@@ -62,5 +62,10 @@ class LimitExceededError(ServiceError):
         self.limit = limit
 
 
+class IncompleteUploadError(ServiceError):
+    status_code = 400
+    code = ErrorCode.BAD_REQUEST
+
+
 class UnsupportedFileError(ServiceError):
     code = ErrorCode.UNSUPPORTED_FILE

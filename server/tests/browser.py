@@ -12,6 +12,7 @@ from werkzeug.datastructures import MultiDict
 
 from samplecase.accounts.browser_sessions import start_browser_session
 from samplecase.database import db
+from samplecase.web_library import sessions as library_sessions
 from tests.factories import PASSWORD
 
 
@@ -80,10 +81,10 @@ class Browser:
     def open(self, url, **options):
         return self.send_request("GET", url, **options)
 
-    def post(self, url, data=None):
+    def post(self, url, data=None, **options):
         """Posts with a valid CSRF token, as the pages' scripts do."""
         token = self.open("/admin/sign-in").html.select_one("meta[name=csrf-token]")["content"]
-        return self.send_request("POST", url, data=data, headers={"X-CSRFToken": token})
+        return self.send_request("POST", url, data=data, headers={"X-CSRFToken": token}, **options)
 
     def sign_in(self, user, password=PASSWORD):
         return self.open("/admin/sign-in").submit({"email": user.email, "password": password})
@@ -105,6 +106,11 @@ def add_session_cookie(http_client, user):
         session_values = dict(session)
     with http_client.session_transaction() as client_session:
         client_session.update(session_values)
+
+
+def add_library_cookie(http_client, user):
+    value = library_sessions.create_cookie_value(user)
+    http_client.set_cookie(library_sessions.COOKIE_NAME, value, path=library_sessions.COOKIE_PATH)
 
 
 def create_browser(user):

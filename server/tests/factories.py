@@ -28,6 +28,8 @@ from samplecase.sync.models import SyncGroup
 
 PASSWORD = "correct-password"
 PDF_BYTES = b"%PDF-1.7\n1 0 obj\n<<>>\nendobj\n%%EOF\n"
+VIDEO_BYTES = b"\0\0\0\x10ftypisom\0\0\0\1"
+OPEN_XML_BYTES = b"PK\3\4 archive"
 
 sequence = count(1)
 
@@ -83,6 +85,13 @@ def build_image_bytes(*, size=(40, 30), color="teal", mode="RGB", image_format="
 def create_image(company, **image_options):
     image = prepare_image(company.id, BytesIO(build_image_bytes(**image_options)))
     return commit_record(save_media(company.id, [image])[0])
+
+
+def build_pdf_bytes(page_colors):
+    first_page, *other_pages = [Image.new("RGB", (200, 100), color) for color in page_colors]
+    output = BytesIO()
+    first_page.save(output, "PDF", save_all=True, append_images=other_pages)
+    return output.getvalue()
 
 
 def create_document(company, *, content=PDF_BYTES, file_name="Price list.pdf", **values):

@@ -40,6 +40,18 @@ def run_module(arguments, environment, **options):
         process.wait()
 
 
+@contextmanager
+def run_gunicorn(arguments, environment):
+    """Yields the port. A connection waits in the listen queue until gunicorn has started."""
+    with reserve_port() as listener:
+        listener.listen()
+        options = [f"--bind=fd://{listener.fileno()}", "--no-control-socket"]
+        with run_module(
+            ["gunicorn", *options, *arguments], environment, pass_fds=[listener.fileno()]
+        ):
+            yield get_port(listener)
+
+
 def wait_until(predicate, timeout_seconds=60):
     deadline = time.monotonic() + timeout_seconds
     while not predicate():

@@ -31,3 +31,8 @@ def test_cookies_are_secure_unless_the_public_url_is_plain_http(settings, expect
 def test_unknown_mail_security_is_refused():
     with pytest.raises(ConfigurationError, match="MAIL_SECURITY"):
         load_config(REQUIRED_SETTINGS | {"MAIL_SECURITY": "yes"})
+
+
+def test_wechat_app_id_without_its_secret_is_refused():
+    with pytest.raises(ConfigurationError, match="WECHAT_APP_SECRET"):
+        load_config(REQUIRED_SETTINGS | {"WECHAT_APP_ID": "wx-test"})

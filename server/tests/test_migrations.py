@@ -7,6 +7,7 @@ from sqlalchemy import inspect, text
 from samplecase.app import MIGRATIONS_DIRECTORY
 from samplecase.config import load_config
 from samplecase.database import Base, db
+from samplecase.documents.queries import list_folders
 from samplecase.sync.tables import list_sync_tables
 from tests import factories
 
@@ -48,3 +49,14 @@ def test_priced_currencies_are_derived_for_existing_products(company):
     upgrade()
 
     assert product.priced_currencies == ["USD"]
+
+
+def test_folders_are_created_for_existing_documents(company):
+    for folder in ("", "Sales/Hotels", "Sales/Shops"):
+        factories.create_document(company, folder=folder)
+
+    downgrade(revision="0004")
+    upgrade()
+
+    paths = [folder.path for folder in list_folders(company.id)]
+    assert paths == ["Sales", "Sales/Hotels", "Sales/Shops"]

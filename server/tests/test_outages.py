@@ -1,17 +1,15 @@
 """Runs gunicorn and the Celery worker while Redis and the mail server are down, then back."""
 
-import json
 import os
 from contextlib import contextmanager
-from urllib.request import ProxyHandler, Request, build_opener
 
 import pytest
 from aiosmtpd.controller import Controller
 from aiosmtpd.handlers import Message
 
-from tests import factories
 from tests.factories import PDF_BYTES
-from tests.processes import get_port, reserve_port, run_module, wait_until
+from tests.http_client import HttpClient
+from tests.processes import get_port, reserve_port, run_gunicorn, run_module, wait_until
 
 
 class Inbox(Message):
@@ -23,42 +21,16 @@ class Inbox(Message):
         self.messages.append(message)
 
 
-class HttpClient:
-    def __init__(self, port):
-        self.base_url = f"http://127.0.0.1:{port}"
-        self.headers = {"Content-Type": "application/json"}
-
-    def send_request(self, method, path, body=None):
-        request = Request(self.base_url + path, body, self.headers, method=method)
-        with build_opener(ProxyHandler({})).open(request, timeout=60) as response:
-            return json.load(response)
-
-    def submit_quotation(self, user, **options):
-        credentials = {"email": user.email, "password": factories.PASSWORD, "region": "domestic"}
-        tokens = self.send_request("POST", "/auth/login", json.dumps(credentials).encode())
-        self.headers["Authorization"] = f"Bearer {tokens['accessToken']}"
-        submission = factories.build_submission(user, **options)
-        self.send_request("POST", "/quotations", submission.model_dump_json().encode())
-        self.send_request("PUT", f"/quotations/{submission.id}/pdf", PDF_BYTES)
-
-
 @pytest.fixture(scope="module")
 def server_without_redis_or_mail(environment):
-    with reserve_port() as http_socket, reserve_port() as refusing_socket:
-        http_socket.listen()
+    with reserve_port() as refusing_socket:
         settings = {
             "REDIS_URL": f"redis://127.0.0.1:{get_port(refusing_socket)}",
             "MAIL_SERVER": "127.0.0.1",
             "MAIL_PORT": str(get_port(refusing_socket)),
         }
-        arguments = [
-            "gunicorn",
-            f"--bind=fd://{http_socket.fileno()}",
-            "--no-control-socket",
-            "samplecase.app:create_app()",
-        ]
-        with run_module(arguments, environment | settings, pass_fds=[http_socket.fileno()]):
-            yield HttpClient(get_port(http_socket))
+        with run_gunicorn(["samplecase.app:create_app()"], environment | settings) as port:
+            yield HttpClient(port)
 
 
 @contextmanager
@@ -95,6 +67,15 @@ def test_login_submission_and_sync_work(server_without_redis_or_mail, admin, sal
     tables = server_without_redis_or_mail.send_request("GET", "/sync")["tables"]
 
     assert [row["status"] for row in tables["quotations"]["rows"]] == ["submitted"]
+
+
+def test_uploaded_document_reaches_the_device_by_sync(server_without_redis_or_mail, admin):
+    server_without_redis_or_mail.upload_document(admin, "Lookbook.pdf")
+
+    server_without_redis_or_mail.log_in(admin)
+    tables = server_without_redis_or_mail.send_request("GET", "/sync")["tables"]
+
+    assert [row["title"] for row in tables["documents"]["rows"]] == ["Lookbook"]
 
 
 def test_health_check_names_redis(server_without_redis_or_mail):

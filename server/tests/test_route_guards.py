@@ -11,7 +11,7 @@ from sqlalchemy import select
 from samplecase.admin.access import csrf
 from samplecase.database import Base, db
 from tests import factories
-from tests.browser import add_session_cookie, build_sample_path
+from tests.browser import add_library_cookie, add_session_cookie, build_sample_path
 
 COMPANY_MARKER = "CompanyConfidential"
 OWNER_MARKER = "OwnerConfidential"
@@ -25,6 +25,9 @@ PUBLIC_ENDPOINTS = {
     "auth.log_in",
     "auth.send_password_link",
     "health.get_health",
+    "web_library.pages.download_signed_file",
+    "web_library.sign_in.finish_wechat_authorization",
+    "web_library.sign_in.sign_in",
 }
 # These answer any salesperson of the company, with nothing of another salesperson.
 SALESPERSON_ENDPOINTS = {
@@ -32,6 +35,12 @@ SALESPERSON_ENDPOINTS = {
     "media.download_media",
     "quotations.create_quotation",
     "sync.get_changes",
+    "web_library.pages.download_document",
+    "web_library.pages.redirect_to_signed_link",
+    "web_library.pages.search_documents",
+    "web_library.pages.send_brand_stylesheet",
+    "web_library.pages.show_document",
+    "web_library.pages.show_folder",
 }
 
 
@@ -53,7 +62,7 @@ def protected_rows(app, company, salesperson, monkeypatch):
     factories.create_category(company, name=COMPANY_MARKER)
     factories.create_tag(company, name=COMPANY_MARKER)
     factories.create_promotion(company, name=COMPANY_MARKER)
-    factories.create_document(company, title=COMPANY_MARKER)
+    factories.create_document(company, title=COMPANY_MARKER, folder=COMPANY_MARKER)
     image = factories.create_image(company)
     product = factories.create_product(company, name=COMPANY_MARKER, image_ids=[image.id])
     factories.create_quotation(
@@ -70,11 +79,12 @@ def has_id_argument(rule):
 
 
 def create_http_client(app, user):
-    """Returns a client with both of the user's credentials: an access token and a cookie."""
+    """Returns a client with all of the user's credentials: an access token and both cookies."""
     if user is None:
         return app.test_client()
     http_client = factories.create_api_client(user)
     add_session_cookie(http_client, user)
+    add_library_cookie(http_client, user)
     return http_client
 
 

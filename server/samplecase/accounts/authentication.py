@@ -94,11 +94,15 @@ def issue_tokens(user: User, session_id: UUID) -> TokenPair:
     )
 
 
-def start_session(user: User) -> TokenPair:
+def create_device_session(user: User) -> DeviceSession:
     session = DeviceSession(user_id=user.id)
     db.session.add(session)
     db.session.flush()
-    return issue_tokens(user, session.id)
+    return session
+
+
+def start_session(user: User) -> TokenPair:
+    return issue_tokens(user, create_device_session(user).id)
 
 
 def end_session(session_id: UUID) -> None:

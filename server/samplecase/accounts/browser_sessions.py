@@ -6,7 +6,7 @@ from uuid import UUID
 from flask_login import LoginManager, UserMixin, current_user, login_user, logout_user
 from sqlalchemy import select
 
-from samplecase.accounts.authentication import end_session
+from samplecase.accounts.authentication import create_device_session, end_session
 from samplecase.accounts.models import DeviceSession, User
 from samplecase.database import db
 
@@ -37,10 +37,7 @@ def find_browser_user() -> User | None:
 
 
 def start_browser_session(user: User) -> None:
-    session = DeviceSession(user_id=user.id)
-    db.session.add(session)
-    db.session.flush()
-    login_user(BrowserSession(session.id, user))
+    login_user(BrowserSession(create_device_session(user).id, user))
 
 
 def end_browser_session() -> None:

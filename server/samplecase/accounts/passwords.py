@@ -34,8 +34,9 @@ def verify_password(password: str, password_hash: str | None) -> bool:
 
 
 def revoke_credentials(user: User) -> None:
-    """Invalidates the user's app tokens, back-office cookies and password links."""
+    """Invalidates the user's app tokens, cookies, password links and WeChat binding."""
     user.credentials_version += 1
+    user.wechat_openid = None
     db.session.execute(delete(DeviceSession).where(DeviceSession.user_id == user.id))
 
 

@@ -42,6 +42,7 @@ def build_menu() -> list[MenuItem]:
         MenuItem(_("Promotions"), "tags", "admin.promotions.list_promotions"),
         MenuItem(_("Import"), "cloud-arrow-up", "admin.imports.show_upload"),
         MenuItem(_("Clients"), "people", "admin.clients.list_clients"),
+        MenuItem(_("Library"), "journals", "admin.library.show_folder"),
         MenuItem(_("Team"), "person-badge", "admin.team.list_members"),
         MenuItem(_("Branding"), "palette", "admin.company.edit_branding"),
         MenuItem(_("Settings"), "gear", "admin.company.edit_settings"),

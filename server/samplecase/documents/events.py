@@ -39,7 +39,7 @@ def init_event_publisher(app: Flask) -> None:
 
 def init_event_server(app: Flask, async_mode: Literal["gevent", "threading"]) -> None:
     """Replaces app's publisher with a server that also accepts sockets at /socket.io."""
-    server = SocketIO(
+    server = SocketIO(  # type: ignore[call-arg]
         app,
         message_queue=app.config["REDIS_URL"],
         channel=get_channel_name(app),

@@ -4,7 +4,7 @@ A prepare function writes the files and returns an unsaved Media, or the company
 for the same content. save_media then inserts the rows.
 """
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Collection, Sequence
 from pathlib import PurePath
 from typing import IO
 from uuid import UUID
@@ -16,6 +16,7 @@ from samplecase.media.images import decode_image, encode_image, get_content_type
 from samplecase.media.models import Media, MediaKind
 from samplecase.media.schemas import MediaSize
 from samplecase.media.storage import (
+    ReceivedFile,
     build_relative_path,
     create_temporary_path,
     move_into_storage,
@@ -42,6 +43,15 @@ def get_media_path(media: Media, size: MediaSize = MediaSize.ORIGINAL) -> str:
 
 def get_file_extension(file_name: str) -> str:
     return PurePath(file_name).suffix.removeprefix(".").lower()
+
+
+def get_accepted_extension(file_name: str, accepted_extensions: Collection[str]) -> str:
+    extension = get_file_extension(file_name)
+    if extension not in accepted_extensions:
+        raise UnsupportedFileError(
+            f"the file extension must be one of {', '.join(accepted_extensions)}, got {extension!r}"
+        )
+    return extension
 
 
 def prepare_image(company_id: UUID, stream: IO[bytes]) -> Media:
@@ -72,44 +82,25 @@ def prepare_image(company_id: UUID, stream: IO[bytes]) -> Media:
     return media
 
 
-def prepare_file(
-    company_id: UUID,
-    stream: IO[bytes],
-    *,
-    file_name: str,
-    kind: MediaKind,
-    content_types: Mapping[str, str],
-    max_bytes: int,
-) -> Media:
-    """Stores stream unchanged. content_types maps each accepted file extension to its type."""
-    extension = get_file_extension(file_name)
-    if extension not in content_types:
-        raise UnsupportedFileError(
-            f"the file extension must be one of {', '.join(content_types)}, got {extension!r}"
-        )
-    with receive_file(stream, max_bytes=max_bytes) as file:
-        if file.size == 0:
-            raise UnsupportedFileError("the file is empty")
-        media = Media(
-            company_id=company_id,
-            kind=kind,
-            content_hash=file.content_hash,
-            content_type=content_types[extension],
-            original_size=file.size,
-        )
-        move_into_storage(file.temporary_path, get_media_path(media))
+def prepare_file(company_id: UUID, file: ReceivedFile, kind: MediaKind, content_type: str) -> Media:
+    """Stores file unchanged."""
+    if file.size == 0:
+        raise UnsupportedFileError("the file is empty")
+    media = Media(
+        company_id=company_id,
+        kind=kind,
+        content_hash=file.content_hash,
+        content_type=content_type,
+        original_size=file.size,
+    )
+    move_into_storage(file.temporary_path, get_media_path(media))
     return media
 
 
 def prepare_audio(company_id: UUID, stream: IO[bytes], *, file_name: str) -> Media:
-    return prepare_file(
-        company_id,
-        stream,
-        file_name=file_name,
-        kind=MediaKind.AUDIO,
-        content_types=AUDIO_CONTENT_TYPES,
-        max_bytes=MAX_AUDIO_BYTES,
-    )
+    extension = get_accepted_extension(file_name, AUDIO_CONTENT_TYPES)
+    with receive_file(stream, max_bytes=MAX_AUDIO_BYTES) as file:
+        return prepare_file(company_id, file, MediaKind.AUDIO, AUDIO_CONTENT_TYPES[extension])
 
 
 def save_media(company_id: UUID, prepared_media: Sequence[Media]) -> list[Media]:

@@ -11,8 +11,11 @@ from uuid import UUID, uuid4
 
 from flask import current_app
 
-from samplecase.errors import LimitExceededError
+from samplecase.errors import IncompleteUploadError, LimitExceededError
 from samplecase.limits import MEGABYTE
+
+# A PDF's signature can be anywhere in this many leading bytes.
+HEADER_BYTES = 1024
 
 
 @dataclass(frozen=True)
@@ -23,7 +26,7 @@ class ReceivedFile:
 
     def read_header(self) -> bytes:
         with self.temporary_path.open("rb") as file:
-            return file.read(16)
+            return file.read(HEADER_BYTES)
 
 
 def build_relative_path(company_id: UUID, kind: str, content_hash: str) -> str:
@@ -47,8 +50,13 @@ def create_temporary_path() -> Iterator[Path]:
 
 
 @contextmanager
-def receive_file(stream: IO[bytes], *, max_bytes: int) -> Iterator[ReceivedFile]:
-    """Streams to a temporary file, which is deleted on exit unless it was moved into storage."""
+def receive_file(
+    stream: IO[bytes], *, max_bytes: int, expected_size: int | None = None
+) -> Iterator[ReceivedFile]:
+    """Streams to a temporary file, which is deleted on exit unless it was moved into storage.
+
+    Pass expected_size for a request body: under gunicorn, a dropped connection just ends it.
+    """
     with create_temporary_path() as path:
         digest = hashlib.sha256()
         size = 0
@@ -59,6 +67,8 @@ def receive_file(stream: IO[bytes], *, max_bytes: int) -> Iterator[ReceivedFile]
                     raise LimitExceededError("file_bytes", limit=max_bytes)
                 digest.update(chunk)
                 file.write(chunk)
+        if expected_size is not None and size != expected_size:
+            raise IncompleteUploadError(f"expected {expected_size} bytes, got {size}")
         yield ReceivedFile(path, digest.hexdigest(), size)
 
 

@@ -46,11 +46,6 @@ class NumberTakenError(ServiceError):
     code = ErrorCode.NUMBER_TAKEN
 
 
-class IncompleteUploadError(ServiceError):
-    status_code = 400
-    code = ErrorCode.BAD_REQUEST
-
-
 class StatusTransitionError(ServiceError):
     pass
 
@@ -130,9 +125,9 @@ def attach_pdf(
 ) -> Quotation:
     """Stores the signed PDF and queues the client's copy. Only the first upload has an effect."""
     quotation = get_own_quotation(quotation_id, sender)
-    with receive_file(stream, max_bytes=MAX_QUOTATION_PDF_BYTES) as file:
-        if expected_size is not None and file.size != expected_size:
-            raise IncompleteUploadError(f"expected {expected_size} bytes, got {file.size}")
+    with receive_file(
+        stream, max_bytes=MAX_QUOTATION_PDF_BYTES, expected_size=expected_size
+    ) as file:
         if not file.read_header().startswith(b"%PDF-"):
             raise UnsupportedFileError("the request body must be a PDF file")
 

@@ -5,7 +5,7 @@ import pytest
 from samplecase.documents.services import replace_document_file
 from samplecase.errors import UnsupportedFileError
 from tests import factories
-from tests.factories import PDF_BYTES
+from tests.factories import OPEN_XML_BYTES, PDF_BYTES
 
 
 @pytest.fixture
@@ -50,8 +50,14 @@ def test_unsupported_type_is_refused(company, file_name):
         factories.create_document(company, file_name=file_name)
 
 
-def test_renamed_page_is_not_served_as_a_page(api, company):
-    document = factories.create_document(company, content=b"<html></html>", file_name="page.pdf")
+@pytest.mark.parametrize("file_name", ["page.pdf", "page.docx", "page.xls", "page.png", "page.mp4"])
+def test_renamed_page_is_refused(company, file_name):
+    with pytest.raises(UnsupportedFileError):
+        factories.create_document(company, content=b"<html></html>", file_name=file_name)
+
+
+def test_page_with_a_pdf_signature_is_not_served_as_a_page(api, company):
+    document = factories.create_document(company, content=b"<html><!-- %PDF-1.7 --></html>")
 
     response = api.get(document.url)
 
@@ -59,3 +65,25 @@ def test_renamed_page_is_not_served_as_a_page(api, company):
         "application/pdf",
         "nosniff",
     )
+
+
+@pytest.mark.parametrize(
+    ("content", "file_name", "expected"),
+    [
+        (factories.build_image_bytes(), "Poster.jpg", ("Poster.png", "image/png")),
+        (b"\0\0\0\x14ftypqt  ", "Tour.mp4", ("Tour.mov", "video/quicktime")),
+    ],
+    ids=["image", "video"],
+)
+def test_misnamed_file_gets_its_true_type(api, company, content, file_name, expected):
+    document = factories.create_document(company, content=content, file_name=file_name)
+
+    assert (document.file_name, api.get(document.url).mimetype) == expected
+
+
+def test_upload_under_the_right_name_corrects_the_content_type(company):
+    factories.create_document(company, content=OPEN_XML_BYTES, file_name="Sizes.docx")
+
+    document = factories.create_document(company, content=OPEN_XML_BYTES, file_name="Sizes.xlsx")
+
+    assert document.content_type.endswith("spreadsheetml.sheet")

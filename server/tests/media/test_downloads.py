@@ -2,11 +2,12 @@ import pytest
 
 from tests import factories
 from tests.api_requests import pull_tables
+from tests.factories import VIDEO_BYTES
 
 
 @pytest.fixture
 def video(company):
-    return factories.create_document(company, content=b"0123456789", file_name="Tour.mp4")
+    return factories.create_document(company, content=VIDEO_BYTES, file_name="Tour.mp4")
 
 
 @pytest.mark.parametrize("size", ["thumbnail", "large", "original"])
@@ -20,7 +21,7 @@ def test_synced_size_equals_the_downloaded_size(api, company, size):
 
 
 @pytest.mark.parametrize(
-    ("byte_range", "expected"), [("2-4", b"234"), ("7-", b"789"), ("-2", b"89")]
+    ("byte_range", "expected"), [("4-7", b"ftyp"), ("8-", b"isom\0\0\0\1"), ("-2", b"\0\1")]
 )
 def test_range_request_gets_those_bytes(api, video, byte_range, expected):
     response = api.get(video.url, headers={"Range": f"bytes={byte_range}"})
@@ -33,7 +34,7 @@ def test_range_past_the_end_gets_416(api, video):
 
 
 def test_size_is_ignored_for_a_file_that_is_not_an_image(api, video):
-    assert api.get(f"{video.url}?size=thumbnail").data == b"0123456789"
+    assert api.get(f"{video.url}?size=thumbnail").data == VIDEO_BYTES
 
 
 def test_shared_caches_may_not_store_media(api, video):

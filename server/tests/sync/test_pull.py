@@ -5,7 +5,7 @@ import pytest
 
 from samplecase.accounts.schemas import Role
 from samplecase.catalog.services import delete_products, save_products
-from samplecase.documents.services import delete_document
+from samplecase.documents.services import delete_documents
 from samplecase.sync.schemas import SyncResponse
 from tests import factories
 from tests.api_requests import get_row_ids, pull_tables
@@ -145,7 +145,7 @@ def test_deleted_document_is_removed(api, company):
     document = factories.create_document(company)
     first_tables = pull_tables(api)
 
-    delete_document(document.id, company_id=company.id)
+    delete_documents([document.id], company_id=company.id)
 
     assert pull_tables(api, first_tables)["documents"]["removedIds"] == [str(document.id)]
 

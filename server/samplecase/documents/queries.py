@@ -1,0 +1,74 @@
+"""Reads of the library, shared by the back office and the web library."""
+
+from collections.abc import Iterable
+from dataclasses import dataclass
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, func
+from sqlalchemy.orm import InstrumentedAttribute
+
+from samplecase.catalog.models import Product
+from samplecase.database import db, matches_any, select_records
+from samplecase.documents.models import Document, Folder
+from samplecase.queries import count_rows_by
+from samplecase.search_text import build_search_text, build_sort_name, normalize_text
+
+
+@dataclass(frozen=True)
+class FolderSummary:
+    folder: Folder
+    # Includes the documents of its subfolders.
+    document_count: int
+
+
+def is_within(path_column: InstrumentedAttribute[str], path: str) -> ColumnElement[bool]:
+    """Matches path itself and every path below it."""
+    return (path_column + "/").startswith(f"{path}/", autoescape=True)
+
+
+def has_attachment(document_ids: Iterable[UUID]) -> ColumnElement[bool]:
+    return Product.attachment_ids.bool_op("&&")(list(document_ids))
+
+
+def find_folder(company_id: UUID, path: str) -> Folder | None:
+    return db.session.scalar(select_records(Folder, company_id).where(Folder.path == path))
+
+
+def list_folders(company_id: UUID) -> list[Folder]:
+    """Returns every folder in tree order: by name, each before its subfolders."""
+    return sorted(
+        db.session.scalars(select_records(Folder, company_id)),
+        key=lambda folder: [(build_sort_name(name), name) for name in folder.path.split("/")],
+    )
+
+
+def list_enclosing_folders(company_id: UUID, path: str) -> list[Folder]:
+    """Returns the folders from the top level down to the one at path."""
+    return [folder for folder in list_folders(company_id) if folder.contains_path(path)]
+
+
+def summarize_subfolders(company_id: UUID, parent_path: str) -> list[FolderSummary]:
+    counts_by_path = count_rows_by(select_records(Document, company_id), Document.folder)
+    return [
+        FolderSummary(
+            folder,
+            sum(count for path, count in counts_by_path.items() if folder.contains_path(path)),
+        )
+        for folder in list_folders(company_id)
+        if folder.parent_path == parent_path
+    ]
+
+
+def select_documents_by_title(company_id: UUID) -> Select[Document]:
+    return select_records(Document, company_id).order_by(func.lower(Document.title), Document.id)
+
+
+def build_search_condition(company_id: UUID, search: str) -> ColumnElement[bool]:
+    """Matches the documents whose title, folder or file name has every word, also as pinyin."""
+    terms = normalize_text(search).split()
+    query = select_records(Document, company_id).with_only_columns(
+        Document.id, Document.title, Document.folder, Document.file_name
+    )
+    search_texts = {id: build_search_text(names) for id, *names in db.session.execute(query)}
+    matching_ids = [id for id, text in search_texts.items() if all(term in text for term in terms)]
+    return matches_any(Document.id, matching_ids)

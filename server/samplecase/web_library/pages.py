@@ -1,0 +1,126 @@
+"""Folders, search and documents."""
+
+from uuid import UUID
+
+from flask import Blueprint, abort, make_response, redirect, render_template, url_for
+from werkzeug import Response
+
+from samplecase.admin.brand_colors import WHITE, derive_palette, mix_colors
+from samplecase.admin.forms.base import FilterForm
+from samplecase.database import db, get_record, select_records
+from samplecase.documents import queries
+from samplecase.documents.models import Document, Folder
+from samplecase.documents.pdf_pages import list_page_sizes
+from samplecase.documents.responses import send_document_file, send_page_image
+from samplecase.web_library.sessions import (
+    create_file_token,
+    find_document_by_file_token,
+    get_library_user,
+)
+from samplecase.web_library.sign_in import is_wechat_browser
+
+RECENT_DOCUMENT_COUNT = 10
+# Enough white for a contrast of 4.5:1 on the dark surfaces, even for a black brand color.
+DARK_ACCENT_WHITE_RATIO = 0.6
+
+blueprint = Blueprint("pages", __name__)
+
+
+def get_document(document_id: UUID) -> Document:
+    return get_record(Document, document_id, company_id=get_library_user().company_id)
+
+
+def build_folder_url(path: str) -> str:
+    folder = queries.find_folder(get_library_user().company_id, path)
+    return url_for(".show_folder", folder_id=folder.id if folder else None)
+
+
+def list_recent_documents(company_id: UUID) -> list[Document]:
+    """Leaves out the top level's documents, which the same page lists."""
+    query = select_records(Document, company_id).where(Document.folder != "")
+    newest_first = query.order_by(Document.updated_at.desc(), Document.id)
+    return list(db.session.scalars(newest_first.limit(RECENT_DOCUMENT_COUNT)))
+
+
+@blueprint.get("/")
+@blueprint.get("/folders/<uuid:folder_id>")
+def show_folder(folder_id: UUID | None = None) -> str:
+    company_id = get_library_user().company_id
+    folder = get_record(Folder, folder_id, company_id=company_id) if folder_id else None
+    path = folder.path if folder else ""
+    query = queries.select_documents_by_title(company_id).where(Document.folder == path)
+    return render_template(
+        "web_library/folder.html",
+        folder=folder,
+        back_url=build_folder_url(folder.parent_path) if folder else None,
+        enclosing_folders=queries.list_enclosing_folders(company_id, path),
+        subfolders=queries.summarize_subfolders(company_id, path),
+        documents=db.session.scalars(query).all(),
+        recent_documents=[] if folder else list_recent_documents(company_id),
+    )
+
+
+@blueprint.get("/search")
+def search_documents() -> str:
+    company_id, search = get_library_user().company_id, FilterForm().search
+    query = queries.select_documents_by_title(company_id)
+    documents = db.session.scalars(query.where(queries.build_search_condition(company_id, search)))
+    return render_template(
+        "web_library/search.html",
+        search=search,
+        back_url=url_for(".show_folder"),
+        documents=documents.all(),
+    )
+
+
+@blueprint.get("/documents/<uuid:document_id>")
+def show_document(document_id: UUID) -> str:
+    document = get_document(document_id)
+    return render_template(
+        "web_library/document.html",
+        document=document,
+        back_url=build_folder_url(document.folder),
+        page_sizes=list_page_sizes(document),
+        is_wechat_browser=is_wechat_browser(),
+    )
+
+
+@blueprint.get("/documents/<uuid:document_id>/pages/<int:page_number>")
+def download_page_image(document_id: UUID, page_number: int) -> Response:
+    return send_page_image(get_document(document_id), page_number)
+
+
+@blueprint.get("/documents/<uuid:document_id>/file")
+def download_document(document_id: UUID) -> Response:
+    return send_document_file(get_document(document_id))
+
+
+@blueprint.get("/documents/<uuid:document_id>/open")
+def redirect_to_signed_link(document_id: UUID) -> Response:
+    """Signs the link when it is followed, so that it cannot expire on an open page."""
+    document = get_document(document_id)
+    token = create_file_token(document)
+    return redirect(url_for(".download_signed_file", token=token, file_name=document.file_name))
+
+
+@blueprint.get("/files/<token>/<file_name>")
+def download_signed_file(token: str, file_name: str) -> Response:
+    """Needs no cookie: WeChat on Android hands the URL to another browser, which has none.
+
+    file_name is ignored. Such a browser can name its download after the URL.
+    """
+    return send_document_file(find_document_by_file_token(token) or abort(410))
+
+
+@blueprint.get("/brand.css")
+def send_brand_stylesheet() -> Response:
+    company = get_library_user().company
+    response = make_response(
+        render_template(
+            "web_library/brand.css.jinja",
+            palette=derive_palette(company.primary_color, company.button_color),
+            dark_accent=mix_colors(company.primary_color, WHITE, DARK_ACCENT_WHITE_RATIO),
+        )
+    )
+    response.mimetype = "text/css"
+    return response

@@ -1,0 +1,92 @@
+"""The web library's cookie and signed file links. Both name a DeviceSession and end with it.
+
+The cookie is not the back office's, so that an administrator's silent WeChat sign-in gives access
+to the library alone.
+"""
+
+from datetime import timedelta
+from uuid import UUID
+
+from flask import abort, current_app, g, request
+from itsdangerous import BadData, URLSafeTimedSerializer
+from werkzeug import Response
+
+from samplecase.accounts.authentication import create_device_session, end_session
+from samplecase.accounts.browser_sessions import BrowserSession, load_browser_session
+from samplecase.accounts.models import User
+from samplecase.database import get_record
+from samplecase.documents.models import Document
+
+COOKIE_NAME = "library_session"
+COOKIE_PATH = "/library"
+COOKIE_LIFETIME = timedelta(days=30)
+FILE_LINK_SALT = "library-file"
+FILE_LINK_LIFETIME = timedelta(minutes=10)
+
+
+def create_serializer(salt: str) -> URLSafeTimedSerializer:
+    return URLSafeTimedSerializer(current_app.config["SECRET_KEY"], salt=salt)
+
+
+def load_cookie_session() -> BrowserSession | None:
+    try:
+        session_id = create_serializer(COOKIE_NAME).loads(
+            request.cookies.get(COOKIE_NAME, ""), max_age=int(COOKIE_LIFETIME.total_seconds())
+        )
+    except BadData:
+        return None
+    return load_browser_session(session_id)
+
+
+def find_library_session() -> BrowserSession | None:
+    if "library_session" not in g:
+        g.library_session = load_cookie_session()
+    library_session: BrowserSession | None = g.library_session
+    return library_session
+
+
+def get_library_session() -> BrowserSession:
+    return find_library_session() or abort(403)
+
+
+def get_library_user() -> User:
+    return get_library_session().user
+
+
+def create_cookie_value(user: User) -> str:
+    return create_serializer(COOKIE_NAME).dumps(create_device_session(user).id.hex)
+
+
+def start_library_session(user: User, response: Response) -> None:
+    response.set_cookie(
+        COOKIE_NAME,
+        create_cookie_value(user),
+        max_age=COOKIE_LIFETIME,
+        path=COOKIE_PATH,
+        secure=current_app.config["SESSION_COOKIE_SECURE"],
+        httponly=True,
+        samesite="Lax",
+    )
+
+
+def end_library_session(response: Response) -> None:
+    end_session(get_library_session().id)
+    response.delete_cookie(COOKIE_NAME, path=COOKIE_PATH)
+
+
+def create_file_token(document: Document) -> str:
+    return create_serializer(FILE_LINK_SALT).dumps([get_library_session().id.hex, document.id.hex])
+
+
+def find_document_by_file_token(token: str) -> Document | None:
+    """Returns None when token is invalid or expired, or its session has ended."""
+    try:
+        session_id, document_id = create_serializer(FILE_LINK_SALT).loads(
+            token, max_age=int(FILE_LINK_LIFETIME.total_seconds())
+        )
+    except BadData:
+        return None
+    library_session = load_browser_session(session_id)
+    if library_session is None:
+        return None
+    return get_record(Document, UUID(document_id), company_id=library_session.user.company_id)
