@@ -27,7 +27,10 @@ DECIMAL_PATTERN = re.compile(r"^[0-9]{1,20}(\.[0-9]{1,20})?$")
 
 
 def remove_unstorable_characters(value: object) -> object:
-    return UNSTORABLE_CHARACTERS.sub("", value) if isinstance(value, str) else value
+    # isprintable is several times faster than the pattern, and true for nearly all text.
+    if not isinstance(value, str) or value.isprintable():
+        return value
+    return UNSTORABLE_CHARACTERS.sub("", value)
 
 
 def validate_decimal_input(value: object) -> object:

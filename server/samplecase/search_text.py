@@ -8,13 +8,15 @@ from functools import lru_cache
 from pypinyin import lazy_pinyin
 
 CHINESE_PHRASE = re.compile(r"[\u3400-\u9fff]+")
+NON_ASCII_TEXT = re.compile(r"[^\x00-\x7f]+")
+
+
+def remove_combining_marks(match: re.Match[str]) -> str:
+    return "".join(char for char in match[0] if unicodedata.category(char) != "Mn")
 
 
 def normalize_text(text: str) -> str:
-    if text.isascii():
-        return text.lower()
-    characters = unicodedata.normalize("NFKD", text)
-    return "".join(char for char in characters if unicodedata.category(char) != "Mn").lower()
+    return NON_ASCII_TEXT.sub(remove_combining_marks, unicodedata.normalize("NFKD", text)).lower()
 
 
 @lru_cache(maxsize=10_000)

@@ -5,7 +5,8 @@ or loading each value through SQLAlchemy.
 """
 
 from collections.abc import Iterable, Mapping, Sequence
-from typing import Any
+from concurrent.futures import ThreadPoolExecutor
+from typing import Any, NamedTuple
 from uuid import UUID
 
 from pydantic_core import to_json
@@ -28,8 +29,14 @@ from samplecase.catalog.drafts import ProductDraft, SkuDraft
 from samplecase.catalog.models import Product, Sku
 from samplecase.database import db
 
-PRODUCT_BATCH_SIZE = 1000
+PRODUCT_BATCH_SIZE = 500
 PRODUCT_FIELD_NAMES = [name for name in ProductDraft.model_fields if name != "skus"]
+
+
+class EncodedRows(NamedTuple):
+    # Empty when there are no rows.
+    column_names: list[str]
+    document: str
 
 
 def build_json_object(
@@ -57,12 +64,16 @@ def read_drafts(product_query: Select[Product]) -> list[ProductDraft]:
     return [ProductDraft.model_validate_json(document) for document in documents]
 
 
-def upsert_changed_rows(model: type[Product] | type[Sku], rows: list[dict[str, Any]]) -> None:
+def encode_rows(rows: list[dict[str, Any]]) -> EncodedRows:
+    return EncodedRows(list(rows[0]) if rows else [], to_json(rows).decode())
+
+
+def upsert_changed_rows(model: type[Product] | type[Sku], rows: EncodedRows) -> None:
     """Leaves an identical row untouched, so that devices do not pull it again."""
-    if not rows:
+    names = rows.column_names
+    if not names:
         return
-    names = list(rows[0])
-    document = cast(literal(to_json(rows).decode(), Text), JSON)
+    document = cast(literal(rows.document, Text), JSON)
     row_type = literal_column(f"NULL::{model.__tablename__}", Text)
     records = func.json_populate_recordset(row_type, document).table_valued(*names)
     statement = insert(model).from_select(names, select(records))
@@ -99,9 +110,15 @@ def build_sku_rows(company_id: UUID, draft: ProductDraft) -> list[dict[str, Any]
 def write_drafts(
     company_id: UUID, drafts: Sequence[ProductDraft], tag_names: Mapping[UUID, str]
 ) -> None:
-    for start in range(0, len(drafts), PRODUCT_BATCH_SIZE):
+    def encode_batch(start: int) -> tuple[EncodedRows, EncodedRows]:
         batch = drafts[start : start + PRODUCT_BATCH_SIZE]
         product_rows = [build_product_row(company_id, draft, tag_names) for draft in batch]
         sku_rows = [row for draft in batch for row in build_sku_rows(company_id, draft)]
-        upsert_changed_rows(Product, product_rows)
-        upsert_changed_rows(Sku, sku_rows)
+        return encode_rows(product_rows), encode_rows(sku_rows)
+
+    # The thread encodes the next batch while this one waits for PostgreSQL.
+    with ThreadPoolExecutor(max_workers=1) as executor:
+        starts = range(0, len(drafts), PRODUCT_BATCH_SIZE)
+        for product_rows, sku_rows in executor.map(encode_batch, starts):
+            upsert_changed_rows(Product, product_rows)
+            upsert_changed_rows(Sku, sku_rows)

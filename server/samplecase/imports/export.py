@@ -13,6 +13,7 @@ from samplecase.catalog.drafts import ProductDraft
 from samplecase.catalog.models import Product
 from samplecase.catalog.services import load_product_drafts
 from samplecase.database import db, select_records
+from samplecase.garbage_collection import defer_garbage_collection
 from samplecase.imports.fields import (
     TEMPLATE_HEADERS,
     Field,
@@ -65,7 +66,8 @@ def load_reference_names(company: Company) -> ReferenceNames:
 
 def build_product_sheet(company: Company, *conditions: ColumnElement[bool]) -> Sheet:
     """Returns one row for each SKU of the products that match conditions. Images stays empty."""
-    products = load_product_drafts(company.id, *conditions)
+    with defer_garbage_collection():
+        products = load_product_drafts(company.id, *conditions)
     names = load_reference_names(company)
     targets = list_targets(company, products)
 

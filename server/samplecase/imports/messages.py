@@ -67,8 +67,8 @@ PROBLEM_MESSAGES = {
     ProblemCode.CONFLICTING_VALUE: lazy_gettext(
         "Row %(row)s has another value for this product, and that one is used."
     ),
-    ProblemCode.DATE_AS_CODE: lazy_gettext(
-        "Excel turned this code into a date. Format the column as text and type it again."
+    ProblemCode.UNEXPECTED_DATE: lazy_gettext(
+        "Excel turned this text into a date. Format the column as text and type it again."
     ),
     ProblemCode.EXTRA_CELLS: lazy_gettext(
         "This row has more cells than the header. Put quotation marks around a value that "

@@ -6,6 +6,7 @@ from dataclasses import dataclass, field
 from pathlib import Path
 
 from samplecase.accounts.models import Company
+from samplecase.garbage_collection import defer_garbage_collection
 from samplecase.imports.parsing.columns import (
     Column,
     ColumnMapping,
@@ -55,7 +56,7 @@ def choose_columns(company: Company, table: Table, mapping: ColumnMapping) -> li
 
 @contextmanager
 def open_source(company: Company, request: ImportRequest) -> Iterator[Source]:
-    with ExitStack() as open_files:
+    with defer_garbage_collection(), ExitStack() as open_files:
         photos = PhotoCollection(list_photos(request.photo_files, open_files), {})
         path, options = request.spreadsheet_path, request.read_options
         if path is None:

@@ -59,6 +59,16 @@ def test_currency_column_under_a_cost_heading_is_not_matched():
     assert headers == ["Product code", "", "Price USD"]
 
 
+def test_range_price_has_the_currency_of_the_price_before_it():
+    assert match_headers(["Price EUR", "50+"]) == ["Price EUR", "Price EUR from 50"]
+
+
+def test_range_price_has_the_currency_of_the_heading_above_it():
+    headers = match_headers(["Code", "500pcs"], rows_above=[["", "FOB Price (EUR)"]])
+
+    assert headers == ["Product code", "Price EUR from 500"]
+
+
 def test_best_of_several_price_columns_is_matched():
     assert match_headers(["Sale price", "Regular price", "RRP"]) == ["", "Price USD", ""]
 

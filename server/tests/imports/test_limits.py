@@ -11,8 +11,9 @@ from tests.imports.support import build_archive, build_workbook, list_problems
 
 
 @pytest.mark.skipif(sys.platform != "linux", reason="only Linux enforces the memory limit")
-def test_workbook_with_a_cell_in_the_last_corner_is_refused(importer):
-    content = build_workbook([["Name"]], lambda _, worksheet: worksheet.write("XFD1048576", "x"))
+@pytest.mark.parametrize("cell", ["XFD1048576", "CP1048576"])
+def test_workbook_with_a_distant_cell_is_refused(importer, cell):
+    content = build_workbook([["Name"]], lambda _, worksheet: worksheet.write(cell, "x"))
 
     with pytest.raises(ImportFailedError, match="file_too_complex"):
         read_table(importer.write_file("corner.xlsx", content), ReadOptions())

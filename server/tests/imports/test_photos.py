@@ -109,9 +109,17 @@ def test_archive_is_read_without_its_system_files(importer):
     assert (list_photos(importer, "A"), report.unused_photos) == ([RED], [])
 
 
-def test_archive_from_chinese_windows_keeps_its_names(importer):
-    archive = build_archive({"@@@@@@@@@@.png": RED}).replace(b"@" * 10, "陶瓷马克杯".encode("gbk"))
-
+@pytest.mark.parametrize(
+    "archive",
+    [
+        pytest.param(build_archive({"陶瓷马克杯.png": RED}), id="UTF-8"),
+        pytest.param(
+            build_archive({"@@@@@@@@@@.png": RED}).replace(b"@" * 10, "陶瓷马克杯".encode("gbk")),
+            id="GBK",
+        ),
+    ],
+)
+def test_archive_keeps_its_chinese_names(importer, archive):
     importer.import_file("名称,单价\n陶瓷马克杯,5", photos={"photos.zip": archive})
 
     assert list_photos(importer, "陶瓷马克杯") == [RED]

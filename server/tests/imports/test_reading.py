@@ -83,13 +83,16 @@ def test_leading_zeros_of_a_cell_format_are_kept(importer):
     assert list(importer.load_products()) == ["0042"]
 
 
-def test_code_that_became_a_date_is_reported(importer):
+@pytest.mark.parametrize("header", ["Code", "Size"])
+def test_text_that_became_a_date_is_reported(importer, header):
     def write_code(workbook, worksheet):
         worksheet.write("A2", date(2027, 3, 1), workbook.add_format({"num_format": "d-mmm"}))
 
-    report = importer.import_file(build_workbook([["Code", "Name"], [None, "Lamp"]], write_code))
+    report = importer.import_file(
+        build_workbook([[header, "Name", "Price"], [None, "Lamp", 9]], write_code)
+    )
 
-    assert list_problems(report) == [(2, "date_as_code")]
+    assert list_problems(report) == [(2, "unexpected_date")]
 
 
 def test_formula_error_is_reported(importer):

@@ -13,6 +13,7 @@ from tests.imports.support import SAMPLE_TEXT, Importer, list_problems
     [
         "SKU code,Price USD\nMG-101-SAG,10.40",
         "Item No.,Price\nmg-101-sag,10.40",
+        "SKU,Name,Price\nMG-101-SAG,Everyday Mug Sage,10.40",
         "Barcode,Price\n2000001010013,10.40",
         "Product code,color,Price\nMG-101,Sage,10.40",
         "SKU code,Name,Tags,Barcode,Price CNY,Price USD\nMG-101-SAG,,,,,10.40",
@@ -63,6 +64,15 @@ def test_later_sku_code_replaces_a_generated_one(importer):
     importer.import_file("Code,Color,SKU\nA,Sage,A-001")
 
     assert importer.export_cells("SKU code") == [("A-001",)]
+
+
+@pytest.mark.parametrize("header", ["Barcode", "SKU name"])
+def test_new_sku_does_not_replace_one_that_the_file_leaves_out(importer, header):
+    importer.import_file(f"Code,Name,{header}\nA,Mug,111\nA,Mug,222")
+
+    importer.import_file(f"Code,Name,{header}\nA,Mug,111\nA,Mug,333")
+
+    assert importer.export_cells(header) == [("111",), ("222",), ("333",)]
 
 
 def test_barcode_that_lost_its_leading_zero_is_unchanged(sample_importer):

@@ -21,6 +21,7 @@ export const BACK_OFFICE_VIEWS: Record<string, View> = {
   category: {path: 'categories', dialog: 'categories/new'},
   promotions: {path: 'promotions'},
   promotion: {path: 'promotions', row: 'New season'},
+  import: {path: 'imports'},
   clients: {path: 'clients'},
   client: {path: 'clients', row: 'Harbour House Hotel'},
   'new-client': {path: 'clients/new'},

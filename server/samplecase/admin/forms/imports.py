@@ -88,7 +88,9 @@ def build_column_values(label: str, header: str, base_currency: str) -> dict[str
 
 
 class ColumnsForm(PageForm):
-    sheet_name = SelectField(lazy_gettext("Sheet"))
+    sheet_name = SelectField(
+        lazy_gettext("Sheet"), description=lazy_gettext("One sheet is imported at a time.")
+    )
     header_row_number = IntegerField(
         lazy_gettext("Header row"),
         [

@@ -20,10 +20,11 @@ FIELD_ALIASES = {
         "产品编号, 产品编码, 产品代码, 产品货号, 商品编号, 商品编码, 商品代码, 商品货号, 货号, "
         "货品编号, 物料编码, 物料编号, 存货编码, 料号, 貨號, 產品編號, code, ref, ref no, "
         "reference, model no, model number, model #, model, 产品型号, 型号, 型號, 编码, "
-        "product id, item id, 编号"
+        "internal reference, product id, item id, 编号"
     ),
     Field.NAME: (
         "name, product name, item name, title, product title, article name, style name, "
+        "product service name, goods name, commodity name, "
         "产品名称, 商品名称, 品名, 名称, 货品名称, 物料名称, 存货名称, 商品名, 商品标题, 名稱, "
         f"產品名稱, {NAMES_IN_A_LANGUAGE}, product, commodity, item, article, 产品, 商品, 标题"
     ),
@@ -32,14 +33,15 @@ FIELD_ALIASES = {
     ),
     Field.CATEGORY_LIST: "categories",
     Field.CATEGORY: (
-        "category, category path, main category, product type, type, product category, "
+        "category, category path, main category, product category, product type, type, "
         "product group, item group, 分类, 类别, 商品分类, 产品分类, 商品类别, 产品类别, 一级分类, "
         "大类, 品类, 类目, 存货分类, 分類, department, group, collection, series, 系列"
     ),
     Field.SUBCATEGORY: "subcategory, subgroup, 二级分类, 三级分类, 子分类, 中类, 小类",
     Field.DESCRIPTION: (
         "description, body html, product description, item description, long description, "
-        "description of goods, short description, desc, details, 描述, 产品描述, 商品描述, "
+        "sales description, description of goods, short description, "
+        "desc, details, 描述, 产品描述, 商品描述, "
         "产品说明, 产品介绍, 商品详情, 详情, 简介, 说明"
     ),
     Field.TAGS: "tags, tag, labels, keywords, 标签, 商品标签",
@@ -80,16 +82,17 @@ FIELD_ALIASES = {
 PRICE_ALIASES = (
     "new price, 新价格, 新单价, price, unit price, variant price, regular price, selling price, "
     "sales price, sell price, 销售价, 销售价格, 销售单价, 售价, 单价, 价格, 报价, 价, 單價, 價格, "
-    "wholesale price, wholesale, trade price, dealer price, 批发价, fob, exw, cif, 出厂价, "
+    "wholesale price, wholesale, trade price, trade, dealer price, dealer, distributor price, "
+    "经销价, 批发价, fob, exw, cif, 出厂价, "
     "list price, base price, net price, retail price, retail, rrp, msrp, 零售价, 建议零售价, "
-    "吊牌价, sale price"
+    "吊牌价, sales price rate, sale price"
 )
 
 # The header becomes the attribute's name.
 ATTRIBUTE_ALIASES = (
     "color, colour, size, material, finish, capacity, flavor, flavour, scent, variant, spec, "
     "specification, 颜色, 尺寸, 尺码, 规格, 规格型号, 规格名称, 产品规格, 商品规格, 产品尺寸, "
-    "材质, 容量, 口味, 款式, 顏色, 規格"
+    "variation name, variation, 材质, 容量, 口味, 款式, 顏色, 規格"
 )
 
 # What the company pays must never reach a client, so a header with one of these is not matched.

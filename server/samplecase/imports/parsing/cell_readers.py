@@ -5,7 +5,7 @@ from functools import lru_cache
 
 from samplecase.catalog.schemas import Price, RangePrice
 from samplecase.imports.fields import Field, Target
-from samplecase.imports.parsing.cells import TEXT_PARSERS, parse_name
+from samplecase.imports.parsing.cells import TEXT_PARSERS, parse_attribute_value
 from samplecase.imports.parsing.numbers import parse_amount, parse_quantity, round_amount
 from samplecase.imports.problems import ProblemCode
 from samplecase.imports.rows import Row
@@ -67,7 +67,7 @@ def create_cell_reader(
     target: Target, decimal_separator: str | None, option_names: dict[str, str]
 ) -> CellReader:
     """Readers share option_names, since Shopify names an option in a product's first row only."""
-    parse_text = cache_cells(parse_name)
+    parse_text = cache_cells(parse_attribute_value)
 
     def read_attribute(row: Row, text: str) -> None:
         if value := parse_text(text):

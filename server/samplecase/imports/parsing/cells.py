@@ -16,6 +16,7 @@ MAX_DESCRIPTION_LENGTH = 32_767
 FORMULA_ERRORS = {"#N/A", "#REF!", "#VALUE!", "#DIV/0!", "#NAME?", "#NUM!", "#NULL!", "#SPILL!"}
 # People type these for "none".
 PLACEHOLDERS = {"-", "--", "–", "—", "——", "/"}
+NO_BARCODE_VALUES = {"n/a", "na", "none", "null", "tbc", "无", "暂无"}
 
 # "12E5" can be a real code; a spreadsheet writes a decimal part or a plus sign.
 SCIENTIFIC_NOTATION = re.compile(r"\d(?:[.,]\d+E\+?|E\+)\d+", re.IGNORECASE)
@@ -35,9 +36,19 @@ def parse_name(text: str) -> str:
     return validate_length(" ".join(decode_entities(text).split()), MAX_NAME_LENGTH)
 
 
-def parse_code(text: str) -> str:
+def refuse_date(text: str) -> None:
+    """A spreadsheet turns the code MAR-1 or the size 1/2 into a date, and the text is lost."""
     if isinstance(text, DateText):
-        raise InvalidCellError(ProblemCode.DATE_AS_CODE)
+        raise InvalidCellError(ProblemCode.UNEXPECTED_DATE)
+
+
+def parse_attribute_value(text: str) -> str:
+    refuse_date(text)
+    return parse_name(text)
+
+
+def parse_code(text: str) -> str:
+    refuse_date(text)
     if SCIENTIFIC_NOTATION.fullmatch(text):
         raise InvalidCellError(ProblemCode.SHORTENED_CODE)
     # Exports protect a code's leading zeros as '0042 or ="0042".
@@ -50,6 +61,8 @@ def parse_barcode(text: str) -> str:
     barcode = parse_code(text)
     if barcode.isascii() and barcode.isdigit():
         return barcode
+    if barcode.lower() in NO_BARCODE_VALUES:
+        return ""
     if match := INTEGER_AS_FLOAT.fullmatch(barcode):
         return match[1]
     return fold_text(barcode).replace(" ", "") if SPACED_DIGITS.fullmatch(barcode) else barcode
@@ -104,12 +117,10 @@ TEXT_PARSERS: dict[Field, Callable[[str], str | tuple[str, ...]]] = {
     Field.SKU_CODE: parse_code,
     Field.SKU_NAME: parse_name,
     Field.BARCODE: parse_barcode,
-    Field.ATTRIBUTE: parse_name,
+    Field.ATTRIBUTE: parse_attribute_value,
     Field.SUBCATEGORY: parse_category_path,
     Field.CATEGORY_LIST: parse_category_list,
     Field.CURRENCY: parse_currency,
-    Field.OPTION_NAME: parse_name,
-    Field.OPTION_VALUE: parse_name,
     Field.PARENT: parse_code,
     Field.ROW_ID: parse_code,
     Field.GROUP_MEMBERS: refuse_grouped_product,

@@ -1,9 +1,9 @@
 """Decides what each column of a table is imported as."""
 
 from collections import Counter
-from collections.abc import Mapping, Sequence
+from collections.abc import Iterator, Mapping, Sequence
 from dataclasses import dataclass, replace
-from itertools import islice
+from itertools import filterfalse, islice
 
 from xlsxwriter.utility import xl_col_to_name
 
@@ -49,19 +49,25 @@ def read_headers(table: Table, column_count: int) -> list[str]:
     headers = pad_row(table.header_row)
     if table.header_row_number == 1:
         return headers
-    # A header such as "USD" is a cost when the row above groups it under "Cost".
     group_cells = pad_row(table.rows[table.header_row_number - 2])
     group_name = ""
     # The first column is left out, because a title starts there.
     for index in range(1, min(len(headers), len(group_cells))):
         group_name = group_cells[index] or group_name
-        if is_cost_header(group_name) and is_price_header(headers[index]):
+        if qualifies_price(group_name, headers[index]):
             headers[index] = f"{group_name} {headers[index]}"
     return headers
 
 
 def is_price_header(header: str) -> bool:
     return any(candidate.target.field in PRICE_FIELDS for candidate in list_candidates(header))
+
+
+def qualifies_price(group_name: str, header: str) -> bool:
+    """True for "Cost" above "USD" and "Price EUR" above "500+", but not for "Buyer: Lin"."""
+    if not group_name or ":" in fold_text(group_name) or not is_price_header(header):
+        return False
+    return is_cost_header(group_name) or is_price_header(f"{group_name} {header}")
 
 
 def list_columns(table: Table) -> list[Column]:
@@ -87,17 +93,22 @@ def is_contradicted_by_values(column: Column) -> bool:
     return header in LINE_NUMBER_HEADERS and column.samples == line_numbers
 
 
-def list_column_candidates(column: Column, base_currency: str) -> list[Candidate]:
-    """Gives a price without a currency the one that its cells show, or else base_currency."""
-    if is_contradicted_by_values(column):
-        return []
-    candidates = []
-    for target, rank in list_candidates(column.header, base_currency):
-        if target.field in PRICE_FIELDS and not target.currency:
-            cell_currency = find_currency(fold_text(" ".join(column.samples[:1])), base_currency)
-            target = target._replace(currency=cell_currency or base_currency)
-        candidates.append(Candidate(target, rank))
-    return candidates
+def list_table_candidates(
+    columns: Sequence[Column], base_currency: str
+) -> Iterator[tuple[Column, Candidate]]:
+    """Gives each price a currency: its header's, or else its cells'.
+
+    Without either, a range price has that of the price before it, and a price has base_currency.
+    """
+    currency = base_currency
+    for column in filterfalse(is_contradicted_by_values, columns):
+        for target, rank in list_candidates(column.header, base_currency):
+            if target.field in PRICE_FIELDS:
+                cell_currency = find_currency(fold_text("".join(column.samples[:1])), currency)
+                default_currency = currency if target.min_qty else base_currency
+                currency = target.currency or cell_currency or default_currency
+                target = target._replace(currency=currency)
+            yield column, Candidate(target, rank)
 
 
 def find_unusable_fields(columns: Sequence[Column]) -> set[Field]:
@@ -126,8 +137,7 @@ def match_columns(
     field_order = list(Field)
     matches = sorted(
         (field_order.index(target.field), not column.samples, rank, column.index, target)
-        for column in columns
-        for target, rank in list_column_candidates(column, base_currency)
+        for column, (target, rank) in list_table_candidates(columns, base_currency)
         if target.field not in unusable_fields
     )
     for *_, column_index, target in matches:

@@ -15,7 +15,9 @@ DECIMAL_SEPARATORS = (".", ",")
 
 # Most cells match this, which has one reading and needs no cleaning.
 PLAIN_NUMBER = re.compile(r"[0-9]{1,15}(\.[0-9]{1,2})?")
-PIECE_SUFFIX = re.compile(r"(?:/|per)?\s*(?:pcs?\.?|pieces?|units?|each|ea|[个件只套])$")
+PIECE_SUFFIX = re.compile(
+    r"(?:/|per)?\s*(?:pcs?\.?|pieces?|units?|sets?|pairs?|each|ea|[个件只套双])$"
+)
 # The "-" of "12,-", which stands for no cents.
 NO_CENTS_SUFFIX = re.compile(r"(?<=\d[.,])[-–]+$")
 

@@ -48,7 +48,7 @@ class PhotoCollection:
         if photo not in self.content_hashes and photo not in self.refusal_reasons:
             try:
                 self.content_hashes[photo] = inspect_photo(photo)
-            except PHOTO_ERRORS as error:
+            except (*PHOTO_ERRORS, OSError, EOFError) as error:
                 self.refuse_photo(photo, error)
         return None if photo in self.refusal_reasons else self.content_hashes[photo]
 

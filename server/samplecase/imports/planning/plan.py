@@ -83,6 +83,16 @@ def find_new_currencies(company: Company, changed_rows: Sequence[Row]) -> list[s
     return sorted(currencies - set(company.currencies))
 
 
+def add_row_results(report: Report, source: Source, log: ProblemLog) -> None:
+    report.row_count = source.table.count_data_rows()
+    report.skipped_row_count = len(log.skipped_row_numbers)
+    report.problems = sorted(log.problems, key=lambda item: (item.is_warning, item.row_number))
+    report.problem_count = len(log.problems)
+    # A stored SKU that the file does not list is not counted.
+    sku_row_count = sum(row.describes_sku for row in log.exclude_skipped(source.rows))
+    report.skus.unchanged = max(sku_row_count - report.skus.total, 0)
+
+
 def build_plan(company: Company, source: Source) -> Plan:
     log = ProblemLog(source.columns, source.problems)
     index = CatalogIndex(company.id)
@@ -102,21 +112,17 @@ def build_plan(company: Company, source: Source) -> Plan:
     drafts = []
     changed_rows = []
     for group, product in merged_products:
-        values = merger.list_changed_values(group, product)
+        stored_product = stored_products.get(group.id)
+        values = merger.list_changed_values(group, stored_product or product)
         values["image_ids"] = images.merge_image_ids(group, product.image_ids)
         draft = product.model_copy(update=values)
-        comparison.add_product(stored_products.get(group.id), draft)
-        if draft != stored_products.get(group.id):
+        comparison.add_product(stored_product, draft)
+        if draft != stored_product:
             drafts.append(draft)
             changed_rows += log.exclude_skipped(group.rows)
 
     report = comparison.report
-    sku_row_count = sum(row.describes_sku for row in log.exclude_skipped(source.rows))
-    report.skus.unchanged = max(sku_row_count - report.skus.total, 0)
-    report.row_count = source.table.count_data_rows()
-    report.skipped_row_count = len(log.skipped_row_numbers)
-    report.problems = sorted(log.problems, key=lambda item: (item.is_warning, item.row_number))
-    report.problem_count = len(log.problems)
+    add_row_results(report, source, log)
     report.new_category_count = len(merger.categories.new_categories)
     report.new_tag_count = len(merger.tags.new_tags)
     report.new_currencies = find_new_currencies(company, changed_rows)

@@ -5,7 +5,7 @@ from typing import Any
 from uuid import UUID
 
 from samplecase.catalog.drafts import ProductDraft
-from samplecase.imports.fields import Field, Target
+from samplecase.imports.fields import Field
 from samplecase.imports.planning.catalog_index import CatalogIndex, CodeIndex
 from samplecase.imports.planning.equivalence import is_changed
 from samplecase.imports.planning.grouping import ProductGroup
@@ -120,10 +120,17 @@ class ProductMerger:
 
     def list_changed_values(self, group: ProductGroup, product: ProductDraft) -> dict[str, Any]:
         imported_rows = self.log.exclude_skipped(group.rows)
-        stored_cells = build_product_cells(product, self.names)
+        stored_cells = {
+            target.field: cell for target, cell in build_product_cells(product, self.names).items()
+        }
+        # A price list's Name column can hold the names of stored SKUs.
+        sku_names = {sku.name for sku in product.skus} - {product.name}
+        naming_rows = [row for row in imported_rows if group.is_new or row.name not in sku_names]
         values: dict[str, Any] = {}
         for field in PRODUCT_FIELDS:
-            row = self.find_source_row(group, imported_rows, field)
-            if row and is_changed(field, getattr(row, field), stored_cells[Target(field)]):
+            row = self.find_source_row(
+                group, naming_rows if field == Field.NAME else imported_rows, field
+            )
+            if row and is_changed(field, getattr(row, field), stored_cells[field]):
                 values |= self.resolve_value(field, row, product)
         return values

@@ -14,6 +14,10 @@ from samplecase.imports.problems import ProblemCode
 from samplecase.imports.rows import Row, SkippedRowError
 
 
+def get_identifier(row: Row) -> str:
+    return row.sku_code or build_barcode_key(row.barcode) or ("" if row.combo else row.sku_name)
+
+
 class SkuMatcher:
     """Matches each stored SKU to at most one row."""
 
@@ -25,8 +29,7 @@ class SkuMatcher:
 
     @cached_property
     def listed_identifiers(self) -> set[str]:
-        barcodes = {build_barcode_key(row.barcode) for row in self.group.rows}
-        return ({row.sku_code for row in self.group.rows} | barcodes) - {""}
+        return {get_identifier(row) for row in self.group.rows} - {""}
 
     @cached_property
     def skus_by_combo(self) -> dict[ComboKey, list[SkuDraft]]:
@@ -36,11 +39,9 @@ class SkuMatcher:
         return skus
 
     def is_available(self, sku: SkuDraft, row: Row) -> bool:
-        """A SKU that another row names by code or barcode is reserved for that row."""
-        identifiers = {sku.code, build_barcode_key(sku.barcode)} - {
-            row.barcode,
-            build_barcode_key(row.barcode),
-        }
+        """A SKU that another row identifies is reserved for that row."""
+        identifiers = {sku.code, build_barcode_key(sku.barcode), sku.name}
+        identifiers -= {row.barcode, build_barcode_key(row.barcode), row.sku_name}
         return sku.code in self.unmatched_skus and identifiers.isdisjoint(self.listed_identifiers)
 
     def find_by_code(self, row: Row, code: str) -> SkuDraft | None:
@@ -50,32 +51,47 @@ class SkuMatcher:
         sku = self.unmatched_skus.get(build_default_code(self.group.code, row.combo))
         return sku if sku and row.combo and self.is_available(sku, row) else None
 
-    def find_by_values(self, row: Row) -> SkuDraft | None:
-        """Tries the barcode, then the same attributes, then attributes that do not conflict."""
-        combo_key = build_combo_key(row.combo)
-        if barcode_key := build_barcode_key(row.barcode):
-            skus = [
-                sku
-                for sku in self.unmatched_skus.values()
-                if build_barcode_key(sku.barcode) == barcode_key and self.is_available(sku, row)
-            ]
-            if skus:
-                return max(skus, key=lambda sku: build_combo_key(sku.combo) == combo_key)
-
-        compatible_skus = self.skus_by_combo.get(combo_key) or [
+    def find_by_barcode(self, row: Row) -> SkuDraft | None:
+        """Of several SKUs with the barcode, prefers the one with the row's attributes."""
+        barcode_key, combo_key = build_barcode_key(row.barcode), build_combo_key(row.combo)
+        skus = [
             sku
-            for stored_key, skus in self.skus_by_combo.items()
-            if stored_key < combo_key or stored_key > combo_key
-            for sku in skus
+            for sku in self.unmatched_skus.values()
+            if barcode_key
+            and build_barcode_key(sku.barcode) == barcode_key
+            and self.is_available(sku, row)
         ]
-        skus = [sku for sku in compatible_skus if self.is_available(sku, row)]
+        return max(skus, key=lambda sku: build_combo_key(sku.combo) == combo_key, default=None)
+
+    def list_skus_with_combo(self, row: Row) -> list[SkuDraft]:
+        """Returns the SKUs with the row's attributes, or else those with more or fewer of them."""
+        combo_key = build_combo_key(row.combo)
+        if combo_key not in self.skus_by_combo:
+            return [
+                sku
+                for stored_key, skus in self.skus_by_combo.items()
+                if stored_key < combo_key or stored_key > combo_key
+                for sku in skus
+            ]
+        skus = self.skus_by_combo[combo_key]
+        # Where attributes do not tell SKUs apart, an unknown name or barcode means a new SKU.
+        if len(skus) > 1 and (row.sku_name or row.barcode):
+            skus = [sku for sku in skus if sku.name == row.sku_name]
+        return [sku for sku in skus if self.is_available(sku, row)]
+
+    def find_by_combo(self, row: Row) -> SkuDraft | None:
+        skus = self.list_skus_with_combo(row)
         if len(skus) > 1:
             raise SkippedRowError(Field.PRODUCT_CODE, ProblemCode.AMBIGUOUS_SKU)
-        return skus[0] if skus else None
+        return skus[0] if skus and self.is_available(skus[0], row) else None
 
     def match_row(self, row: Row, code: str) -> SkuDraft | None:
         """Returns None for a new SKU. code is the result of SkuCodeRegistry.resolve_code."""
-        identity = code or (build_combo_key(row.combo), build_barcode_key(row.barcode))
+        identity = code or (
+            build_combo_key(row.combo),
+            build_barcode_key(row.barcode),
+            row.sku_name,
+        )
         first_row_number = self.row_numbers_by_identity.setdefault(identity, row.number)
         if first_row_number != row.number:
             source = Field.SKU_CODE if code else None
@@ -83,7 +99,11 @@ class SkuMatcher:
         if not self.unmatched_skus:
             return None
 
-        sku = self.find_by_code(row, code) if code else self.find_by_values(row)
+        sku = (
+            self.find_by_code(row, code)
+            if code
+            else self.find_by_barcode(row) or self.find_by_combo(row)
+        )
         if sku:
             del self.unmatched_skus[sku.code]
             self.row_numbers_by_identity[sku.code] = row.number

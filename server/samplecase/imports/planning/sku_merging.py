@@ -53,6 +53,7 @@ def update_sku(sku: SkuDraft, row: Row, code: str, product: ProductDraft) -> Sku
 
 
 def build_sku_name(row: Row, product_name: str) -> str:
+    """A Name cell that differs from the product's names the SKU."""
     own_name = row.sku_name or (row.name if row.name != product_name else "")
     return own_name or " ".join([product_name, *row.combo.values()])[:MAX_NAME_LENGTH]
 
@@ -71,7 +72,7 @@ class SkuMerger:
     ) -> SkuDraft:
         sku = SkuDraft(
             code=code or self.codes.generate_code(group, row.combo),
-            name=build_sku_name(row, product.name),
+            name=build_sku_name(row, group.rows[0].name or product.name),
             combo=merge_combo({}, row.combo, product.attributes),
             barcode=row.barcode or None,
             prices=list(row.prices),

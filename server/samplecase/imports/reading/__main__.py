@@ -44,8 +44,11 @@ def load_result(path: Path, options: ReadOptions) -> Table | Failure:
         return error.failure
     except PasswordError:
         return Failure(FailureCode.PASSWORD_PROTECTED)
-    except (CalamineError, BadZipFile, ParseError):
-        return Failure(FailureCode.UNREADABLE_FILE)
+    except (CalamineError, BadZipFile, ParseError) as error:
+        is_too_large = "limit exceeded" in str(error)
+        return Failure(
+            FailureCode.FILE_TOO_COMPLEX if is_too_large else FailureCode.UNREADABLE_FILE
+        )
     except MemoryError:
         return Failure(FailureCode.FILE_TOO_COMPLEX)
 

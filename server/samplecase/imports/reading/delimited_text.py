@@ -20,7 +20,7 @@ OTHER_FORMAT_PREFIXES = ("<", "%PDF", "{")
 
 def detect_encoding(data: bytes) -> str | None:
     """Returns None for binary data."""
-    result = chardet.detect(data, include_encodings=DETECTED_ENCODINGS, max_bytes=len(data))
+    result = chardet.detect(data, include_encodings=DETECTED_ENCODINGS, max_bytes=MAX_IMPORT_BYTES)
     return result["encoding"]
 
 

@@ -16,12 +16,10 @@ logger = logging.getLogger(__name__)
 def read_table(path: Path, options: ReadOptions) -> Table:
     """Reads a spreadsheet in a subprocess with a memory limit and a timeout.
 
-    A 5 KB workbook with cells in A1 and XFD1048576 makes calamine abort its process.
+    calamine allocates every cell between a sheet's corners and aborts its process if it cannot,
+    which a 5 KB workbook with two distant cells is enough to cause.
     """
-    byte_count = path.stat().st_size
-    if byte_count == 0:
-        raise ImportFailedError(FailureCode.NO_ROWS)
-    if byte_count > MAX_IMPORT_BYTES:
+    if path.stat().st_size > MAX_IMPORT_BYTES:
         raise ImportFailedError(FailureCode.FILE_TOO_LARGE, limit=MAX_IMPORT_BYTES // MEGABYTE)
 
     try:

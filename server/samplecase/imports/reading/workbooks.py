@@ -2,6 +2,7 @@
 
 import re
 from functools import lru_cache
+from math import isfinite
 from pathlib import Path
 from zipfile import ZipFile, is_zipfile
 
@@ -32,7 +33,7 @@ def format_cell(value: object) -> str:
             return clean_text(value)
         case bool():
             return str(value).upper()
-        case int() | float():
+        case int() | float() if isfinite(value):
             # A spreadsheet keeps 15 digits. A longer number gets an exponent and is reported.
             return NumberText(format(value, ".15G"))
         case _:

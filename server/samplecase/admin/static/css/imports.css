@@ -164,7 +164,6 @@
 }
 
 .column-table table {
-  min-width: 760px;
   table-layout: fixed;
 }
 
@@ -254,7 +253,7 @@
 }
 
 .cell-value {
-  min-width: 110px;
+  min-width: 140px;
   max-width: 320px;
   overflow-wrap: anywhere;
 }
@@ -266,4 +265,45 @@
 .table .new-value {
   color: var(--accent);
   font-weight: 600;
+}
+
+@media (max-width: 767px) {
+  .import-steps,
+  .import-steps li {
+    gap: 6px;
+    font-size: 0.75rem;
+  }
+
+  .import-steps .icon {
+    font-size: 1rem;
+  }
+
+  .column-table thead {
+    display: none;
+  }
+
+  .column-table tr {
+    display: grid;
+    grid-template-columns: minmax(0, 1fr);
+    gap: 6px;
+    padding: 12px 16px;
+  }
+
+  .column-table tr + tr {
+    border-top: 1px solid var(--border);
+  }
+
+  .column-table .table tbody tr > * {
+    width: auto;
+    padding: 0;
+    border: 0;
+  }
+
+  .column-target .when-attribute {
+    flex-basis: 50%;
+  }
+
+  .column-target :is(.when-price, .when-range-price) {
+    flex-basis: 72px;
+  }
 }

@@ -32,7 +32,7 @@
         <tbody>
           {% for job in jobs %}
             <tr>
-              <td><a class="row-link text-break" href="{{ url_for('.show_job', job_id=job.id) }}">{{ imports.job_name(job) }}</a></td>
+              <td class="cell-value"><a class="row-link" href="{{ url_for('.show_job', job_id=job.id) }}">{{ imports.job_name(job) }}</a></td>
               <td>{{ job.creator.name }}</td>
               <td class="text-nowrap">{{ job.created_at | timestamp }}</td>
               <td>{{ imports.status_badge(job) }}</td>

@@ -1,0 +1,19 @@
+import gc
+from collections.abc import Iterator
+from contextlib import contextmanager
+
+DEFAULT_THRESHOLDS = gc.get_threshold()
+BULK_THRESHOLD = 1_000_000
+
+
+@contextmanager
+def defer_garbage_collection() -> Iterator[None]:
+    """Makes cycle collection rare while a bulk operation builds objects that all stay alive.
+
+    At the default threshold, rescanning them takes a quarter of a large import's Python time.
+    """
+    gc.set_threshold(BULK_THRESHOLD)
+    try:
+        yield
+    finally:
+        gc.set_threshold(*DEFAULT_THRESHOLDS)
