@@ -6,17 +6,18 @@ from smtplib import SMTPDataError, SMTPRecipientsRefused
 
 from celery import shared_task
 from celery.signals import worker_ready
-from flask_mail import Mail, Message
+from flask_mail import Message
 from sqlalchemy import func, select
 
 from samplecase.database import db
 from samplecase.mail.models import OutgoingEmail
+from samplecase.mail.smtp import VerifyingMail
 from samplecase.media.storage import resolve_path
 
 MAX_RETRY_DELAY_MINUTES = 30
 
 logger = logging.getLogger(__name__)
-mail = Mail()
+mail = VerifyingMail()
 
 
 def build_message(email: OutgoingEmail) -> Message:
@@ -53,8 +54,7 @@ def deliver_email(email: OutgoingEmail) -> None:
     db.session.delete(email)
 
 
-# Flask-Mail sets no socket timeout; the time limit frees a worker from an unresponsive server.
-@shared_task(soft_time_limit=300, time_limit=360)
+@shared_task
 def send_due_emails() -> None:
     # The row lock keeps concurrent runs from sending the same email.
     query = (
