@@ -2,7 +2,7 @@ import {v7 as createUuid} from 'uuid';
 
 import type {Product, Promotion, QuoteLine, Sku} from '../src/api/types';
 import {createDraft} from '../src/domain/draft';
-import {type CatalogEntry, type CatalogSnapshot, replaceLines} from '../src/domain/draftPricing';
+import {type SkuDetails, type CatalogSnapshot, replaceLines} from '../src/domain/draftPricing';
 import type {LocalQuotation} from '../src/domain/quotation';
 import {buildCompany, buildProduct, buildQuoteLine, buildSku, buildUser} from './factories';
 
@@ -12,11 +12,11 @@ export function buildCatalogEntry(
   sku: Partial<Sku> = {},
   product: Partial<Product> = {},
   promotions: Promotion[] = [],
-): CatalogEntry {
+): SkuDetails {
   return {sku: buildSku(sku), product: buildProduct(product), promotions};
 }
 
-export function buildCatalog(entries: CatalogEntry[], pricedAt = PRICED_AT): CatalogSnapshot {
+export function buildCatalog(entries: SkuDetails[], pricedAt = PRICED_AT): CatalogSnapshot {
   return {entriesBySkuId: new Map(entries.map(entry => [entry.sku.id, entry])), pricedAt};
 }
 

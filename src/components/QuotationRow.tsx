@@ -6,6 +6,7 @@ import {formatMoney} from '../domain/money';
 import {useDraftActions} from '../features/cart/useDraftActions';
 import {useCurrentUser} from '../features/session/useCurrentUser';
 import {useFormatters} from '../hooks/useFormatters';
+import {useIsLargeText} from '../hooks/useIsLargeText';
 import {useAppNavigation} from '../navigation/useAppNavigation';
 import {Badge} from './Badge';
 import {Row} from './Row';
@@ -26,6 +27,7 @@ export function QuotationRow({quotation, variant = 'default', selected, onPress}
   const {formatDay} = useFormatters();
   const {openDraft} = useDraftActions();
   const navigation = useAppNavigation();
+  const isLargeText = useIsLargeText();
   const user = useCurrentUser();
   const {id, number, status, ownerId, ownerName} = quotation;
   const labels =
@@ -49,8 +51,9 @@ export function QuotationRow({quotation, variant = 'default', selected, onPress}
       {...labels}
       selected={selected}
       aria-selected={selected}
-      trailing={
-        <View className="items-end gap-0.5">
+      trailing={null}
+      details={
+        <View className={isLargeText ? 'items-start gap-0.5' : 'items-end gap-0.5'}>
           <Text weight="bold">{formatMoney(quotation.total, quotation.currency)}</Text>
           {quotation.isRefused ? (
             <Badge label={t('quotations.list.refused')} tone="rose" />

@@ -13,6 +13,8 @@ type Props = AccessibilityProps & {
   subtitle?: string;
   /** Muted text at the trailing edge. */
   value?: string;
+  /** Content at the trailing edge that, like `value`, moves below the title at large text sizes. */
+  details?: ReactNode;
   leading?: ReactNode;
   /** Replaces the chevron of a pressable row; `null` removes it. */
   trailing?: ReactNode;
@@ -25,6 +27,7 @@ export function Row({
   titleColor,
   subtitle,
   value,
+  details,
   leading,
   onPress,
   trailing = onPress && <Icon name="chevron-forward" size={18} color="textMuted" />,
@@ -57,9 +60,9 @@ export function Row({
             {subtitle}
           </Text>
         ) : null}
-        {isLargeText && valueText}
+        {isLargeText && (details ?? valueText)}
       </View>
-      {!isLargeText && valueText}
+      {!isLargeText && (details ?? valueText)}
       {trailing}
     </>
   );

@@ -1,14 +1,15 @@
 import {type Expression, sql} from 'kysely';
 
-import type {Product, Promotion, Sku} from '../api/types';
+import type {Sku} from '../api/types';
 import {listEquivalentGtins} from '../domain/barcode';
+import type {SkuDetails} from '../domain/draftPricing';
 import {parseJson} from './columns';
 import {listProducts} from './products';
 import {createPromotionLookup} from './promotions';
 import type {Database} from './schema';
 import {selectValues} from './selectValues';
 
-export type SkuDetails = {sku: Sku; product: Product; promotions: Promotion[]};
+export type {SkuDetails};
 
 async function listSkus(db: Database, condition: Expression<boolean>): Promise<Sku[]> {
   const rows = await db

@@ -11,17 +11,17 @@ import {getVariantName} from './variants';
 
 const BLOCKED_LINE_TOTAL = '0.00';
 
-export type CatalogEntry = {sku: Sku; product: Product; promotions: Promotion[]};
+export type SkuDetails = {sku: Sku; product: Product; promotions: Promotion[]};
 
 /** The catalog at pricedAt. A requested SKU that has no entry was removed from the catalog. */
-export type CatalogSnapshot = {entriesBySkuId: ReadonlyMap<string, CatalogEntry>; pricedAt: Date};
+export type CatalogSnapshot = {entriesBySkuId: ReadonlyMap<string, SkuDetails>; pricedAt: Date};
 
 type LineDescription = Pick<
   QuoteLine,
   'skuId' | 'code' | 'name' | 'productName' | 'variantName' | 'secondaryName' | 'unit' | 'imageUrl'
 >;
 
-function describeLine({sku, product}: CatalogEntry): LineDescription {
+function describeLine({sku, product}: SkuDetails): LineDescription {
   return {
     skuId: sku.id,
     code: sku.code,
@@ -35,7 +35,7 @@ function describeLine({sku, product}: CatalogEntry): LineDescription {
 }
 
 /** Returns a line with a qty of 0, to be given a quantity and priced. */
-export function createEmptyLine(entry: CatalogEntry): LocalLine {
+export function createEmptyLine(entry: SkuDetails): LocalLine {
   return {
     ...describeLine(entry),
     ...NO_DISCOUNT,

@@ -6,6 +6,7 @@ import {Text} from '../../../components/Text';
 import {findDiscountedUnitPrice} from '../../../domain/discounts';
 import {formatMoney} from '../../../domain/money';
 import type {LocalLine} from '../../../domain/quotation';
+import {useIsLargeText} from '../../../hooks/useIsLargeText';
 
 type Props = {line: LocalLine; currency: string};
 
@@ -37,13 +38,18 @@ function UnitPriceText({line, currency}: Props) {
 
 /** A line's photo, name, unit price and total, with `caption` below the price. */
 export function LineSummary({line, currency, caption}: Props & {caption?: string | null}) {
+  const isLargeText = useIsLargeText();
+
   return (
     <View className="gap-2">
       <View className="flex-row items-center gap-3">
         <MediaImage url={line.imageUrl} size="thumbnail" className="h-12 w-12 rounded-input" />
         <View className="flex-1">
           <View className="flex-row flex-wrap justify-between gap-x-3">
-            <Text weight="semibold" numberOfLines={2} className="grow basis-24">
+            <Text
+              weight="semibold"
+              numberOfLines={2}
+              className={isLargeText ? 'w-full' : 'grow basis-24'}>
               {line.productName}
             </Text>
             {!line.blockedReason && (

@@ -22,10 +22,10 @@ function SignedActions({quotationId}: {quotationId: string}) {
   const {t} = useTranslation();
   const {duplicateQuotation} = useDraftActions();
   const [isReopening, setIsReopening] = useState(false);
-  const buttonProps = {variant: 'secondary', size: 'small', className: 'flex-1'} as const;
+  const buttonProps = {variant: 'secondary', size: 'small', className: 'grow'} as const;
 
   return (
-    <View className="flex-row gap-3">
+    <View className="flex-row flex-wrap gap-3">
       <Button
         {...buttonProps}
         icon="create-outline"

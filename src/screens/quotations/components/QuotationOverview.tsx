@@ -45,7 +45,7 @@ export function QuotationOverview({quotation}: {quotation: LocalQuotation}) {
         title={clientName}
         subtitle={quotation.number}
         leading={<Avatar name={clientName} />}
-        trailing={<StatusBadge status={quotation.status} />}
+        details={<StatusBadge status={quotation.status} />}
       />
       <View className="gap-1.5 px-3.5 py-3">
         <Text variant="display">{formatMoney(quotation.total, quotation.currency)}</Text>

@@ -55,7 +55,7 @@ function SubmitSheet({quotation, onQueued, onClose}: Props & {onClose: () => voi
           title={clientName}
           subtitle={quotation.number}
           leading={<Avatar name={clientName} />}
-          trailing={<Text weight="bold">{formatMoney(quotation.total, quotation.currency)}</Text>}
+          details={<Text weight="bold">{formatMoney(quotation.total, quotation.currency)}</Text>}
         />
         <Controller
           control={control}

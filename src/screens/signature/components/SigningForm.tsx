@@ -28,9 +28,9 @@ const MAX_PAD_HEIGHT_RATIO = 0.55;
 export function SigningForm({draft}: {draft: LocalQuotation}) {
   const {t} = useTranslation();
   const runMutation = useRunMutation();
-  const {width, height} = useWindowDimensions();
+  const {width, height, fontScale} = useWindowDimensions();
   const isLandscape = width > height;
-  const isCompact = height < FULL_LAYOUT_MIN_HEIGHT;
+  const isCompact = height / fontScale < FULL_LAYOUT_MIN_HEIGHT;
   const maxPadWidth =
     (height * MAX_PAD_HEIGHT_RATIO * SIGNATURE_SIZE.width) / SIGNATURE_SIZE.height;
   const [strokes, setStrokes] = useState<Stroke[]>([]);
