@@ -5,7 +5,7 @@ import type {Connect, Plugin} from 'vite';
 
 import {getLaunchOptions} from './chromium.mts';
 
-async function printPdf(html: string): Promise<Buffer> {
+export async function printPdf(html: string): Promise<Buffer> {
   const browser = await chromium.launch(getLaunchOptions());
   try {
     // Offline, so that an image that is not embedded is missing, as it would be on a phone.

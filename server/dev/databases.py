@@ -14,15 +14,15 @@ def connect_to_cluster(database_url: str) -> psycopg.Connection[TupleRow]:
     return psycopg.connect(database_url, dbname="postgres", autocommit=True, connect_timeout=10)
 
 
-def create_database(database_url: str) -> None:
+def create_database(database_url: str, template_name: str = "template0") -> None:
     """Does nothing when the database exists."""
     name = get_database_name(database_url)
     with connect_to_cluster(database_url) as connection:
         if not connection.execute(
             "SELECT 1 FROM pg_database WHERE datname = %s", [name]
         ).fetchone():
-            statement = sql.SQL("CREATE DATABASE {} TEMPLATE template0 ENCODING 'UTF8'")
-            connection.execute(statement.format(sql.Identifier(name)))
+            statement = sql.SQL("CREATE DATABASE {} TEMPLATE {} ENCODING 'UTF8'")
+            connection.execute(statement.format(*map(sql.Identifier, [name, template_name])))
 
 
 def drop_database(database_url: str) -> None:

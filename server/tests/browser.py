@@ -8,8 +8,8 @@ from bs4 import BeautifulSoup
 from flask import current_app, session
 from openpyxl import load_workbook
 from sqlalchemy import event
-from werkzeug.datastructures import MultiDict
 
+from dev.html_forms import read_form_values
 from samplecase.accounts.browser_sessions import start_browser_session
 from samplecase.database import db
 from samplecase.web_library import sessions as library_sessions
@@ -18,17 +18,6 @@ from tests.factories import PASSWORD
 
 def get_text(element):
     return " ".join(element.get_text(" ").split())
-
-
-def read_control_value(control):
-    """Returns None for a control that the browser would not submit."""
-    if control.name == "textarea":
-        return control.text.lstrip("\r\n")
-    if control.name == "select":
-        return (control.select_one("[selected]") or control.option)["value"]
-    if control.get("type") in ("checkbox", "radio") and not control.has_attr("checked"):
-        return None
-    return control.get("value", "")
 
 
 class Page:
@@ -48,9 +37,7 @@ class Page:
         return self.html.select_one("main form[method=post]") or self.html.form
 
     def get_form_values(self):
-        controls = self.get_form().select("input[name], select[name], textarea[name]")
-        pairs = [(control["name"], read_control_value(control)) for control in controls]
-        return MultiDict([(name, value) for name, value in pairs if value is not None])
+        return read_form_values(self.get_form())
 
     def get_errors(self):
         """Returns the error message of each refused field by the id of its input."""

@@ -5,7 +5,7 @@ import {createDialect} from './dialect';
 import {migrateDatabase} from './migrate';
 import type {Database, Tables} from './schema';
 
-const PRAGMAS = [
+export const PRAGMAS = [
   'PRAGMA journal_mode = WAL',
   // With NORMAL, a power loss can undo the last commits, such as a signature.
   'PRAGMA synchronous = FULL',

@@ -11,6 +11,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from samplecase.catalog.schemas import Price, ProductAttribute, PromotionType, RangePrice
 from samplecase.database import DeletableRecord, create_sync_index
 from samplecase.json_column import TypedJson
+from samplecase.media.models import get_media_url
 
 
 class Category(DeletableRecord):
@@ -71,6 +72,10 @@ class Product(DeletableRecord):
         order_by="Sku.sort",
         viewonly=True,
     )
+
+    @property
+    def image_urls(self) -> list[str]:
+        return [get_media_url(image_id) for image_id in self.image_ids]
 
 
 class Sku(DeletableRecord):

@@ -23,7 +23,7 @@ const PRODUCT_TABLES = ['products', 'skus', 'promotions'] as const;
 /** Short, so that memory stays constant while the user scrolls or a slideshow loops. */
 const UNUSED_PAGE_LIFETIME_SECONDS = 5;
 
-const catalogApi = localApi.injectEndpoints({
+export const catalogApi = localApi.injectEndpoints({
   endpoints: build => ({
     countProducts: build.query<number, void>({
       queryFn: withAccount(({db}) => countProducts(db)),
