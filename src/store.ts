@@ -21,6 +21,7 @@ import {cartSlice} from './features/cart/cartSlice';
 import {createRepricingMiddleware} from './features/cart/repricingMiddleware';
 import {catalogSlice} from './features/catalog/catalogSlice';
 import {revealedFieldsSlice} from './features/clients/revealedFieldsSlice';
+import {librarySlice} from './features/library/librarySlice';
 import {localApi} from './features/localApi';
 import {presentationSlice} from './features/presentation/presentationSlice';
 import {scannerSlice} from './features/scanning/scannerSlice';
@@ -70,6 +71,7 @@ function createRootReducer(storage: KeyValueStorage) {
     catalog: persistSlice('catalog', resetOnSignOut(catalogSlice.reducer)),
     presentation: persistSlice('presentation', resetOnSignOut(presentationSlice.reducer)),
     revealedFields: resetOnSignOut(revealedFieldsSlice.reducer),
+    library: resetOnSignOut(librarySlice.reducer),
     [localApi.reducerPath]: localApi.reducer,
   });
 }

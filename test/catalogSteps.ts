@@ -5,7 +5,8 @@ import {setSerialDevice} from '../src/features/scanning/scannerSlice';
 import {renderApp} from './renderApp';
 
 export async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', {name}));
+  const button = await screen.findByRole('button', {name});
+  await act(async () => fireEvent.press(button));
 }
 
 export async function chooseOption(menuName, optionName) {

@@ -16,6 +16,7 @@ import type {
   Tag,
   User,
 } from '../src/api/types';
+import type {LocalDocument} from '../src/domain/document';
 import {calculateLineTotal, calculateOrderTotals} from '../src/domain/pricing';
 import {normalizeSearchText} from '../src/domain/searchText';
 
@@ -176,6 +177,11 @@ export function buildDocument(overrides: Partial<Document> = {}): Document {
     updatedAt: TIMESTAMP,
     ...overrides,
   };
+}
+
+export function buildLocalDocument(overrides: Partial<LocalDocument> = {}): LocalDocument {
+  const localValues = {localPath: null, localVersion: null, seenVersion: 1, notifiedVersion: 1};
+  return {...localValues, ...buildDocument(overrides)};
 }
 
 function buildClientContent() {

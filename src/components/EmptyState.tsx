@@ -1,3 +1,4 @@
+import type {PropsWithChildren} from 'react';
 import {ScrollView, View} from 'react-native';
 
 import type {Tone} from '../theme/tokens';
@@ -15,7 +16,14 @@ type Props = {
   action?: {label: string; icon?: IconName; onPress: () => void};
 };
 
-export function EmptyState({icon, tone, title, message, action}: Props) {
+export function EmptyState({
+  icon,
+  tone,
+  title,
+  message,
+  action,
+  children,
+}: PropsWithChildren<Props>) {
   return (
     <ScrollView
       contentContainerClassName="grow items-center justify-center p-8"
@@ -28,6 +36,7 @@ export function EmptyState({icon, tone, title, message, action}: Props) {
         <Text color="textMuted" className="text-center">
           {message}
         </Text>
+        {children}
         {action && <Button variant="secondary" className="mt-4" {...action} />}
       </View>
     </ScrollView>

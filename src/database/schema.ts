@@ -1,4 +1,4 @@
-import type {Generated, GeneratedAlways, Kysely} from 'kysely';
+import type {GeneratedAlways, Kysely} from 'kysely';
 
 import type {
   ApiError,
@@ -6,7 +6,6 @@ import type {
   Client,
   ClientMutation,
   Company,
-  Document,
   Media,
   MediaSize,
   Product,
@@ -15,6 +14,7 @@ import type {
   SyncTableName,
   Tag,
 } from '../api/types';
+import type {LocalDocument} from '../domain/document';
 import type {LocalQuotation} from '../domain/quotation';
 import type {JsonText, SqlBoolean} from './columns';
 
@@ -46,15 +46,6 @@ export type ClientsTable = WithNullable<Columns<Client>, 'updatedAt'> & {
 /** The signed PDF at `pdfPath` is unsent work while `pdfUrl` is null. */
 export type QuotationsTable = Columns<LocalQuotation>;
 
-export type DocumentsTable = Columns<Document> & {
-  localPath: string | null;
-  localVersion: number | null;
-  /** The last version that the user has seen; null for a new document. */
-  seenVersion: number | null;
-  /** The last version that a notification has announced. */
-  notifiedVersion: number | null;
-};
-
 /** The media files that are complete on this device. */
 export type MediaFilesTable = {mediaId: string; size: MediaSize; path: string};
 
@@ -73,7 +64,7 @@ export type Tables = {
   products: Columns<Product>;
   skus: Columns<Sku>;
   media: Columns<Media>;
-  documents: DocumentsTable;
+  documents: Columns<LocalDocument>;
   clients: ClientsTable;
   quotations: QuotationsTable;
   mediaFiles: MediaFilesTable;

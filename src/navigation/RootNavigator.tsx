@@ -10,10 +10,12 @@ import {useTranslation} from 'react-i18next';
 import {ErrorState} from '../components/ErrorState';
 import {Screen} from '../components/Screen';
 import {useAppDispatch, useAppSelector} from '../features/hooks';
+import {usePushConnection} from '../features/library/usePushConnection';
 import {selectIsPresenting} from '../features/presentation/presentationSlice';
 import {selectSessionStatus, selectUser} from '../features/session/sessionSlice';
 import {restoreSession} from '../features/session/sessionThunks';
 import {selectLastSyncAt} from '../features/sync/syncSlice';
+import {useServices} from '../services/ServicesContext';
 import type {RootState} from '../store';
 import {useTheme} from '../theme/useTheme';
 import {renewSessionRoutes, signInRoutes} from './routes/account';
@@ -49,8 +51,9 @@ function selectRoutes(state: RootState): RouteDefinition[] {
 export function RootNavigator() {
   const {t} = useTranslation();
   const {scheme, colors} = useTheme();
+  const {push} = useServices();
   const dispatch = useAppDispatch();
-  const navigationRef = useNavigationContainerRef();
+  const navigationRef = useNavigationContainerRef<RootStackParamList>();
   const sessionStatus = useAppSelector(selectSessionStatus);
   const userId = useAppSelector(selectUser)?.id;
   const routes = useAppSelector(selectRoutes);
@@ -71,6 +74,17 @@ export function RootNavigator() {
       navigationRef.reset({routes: [{name: 'Home'}, ...keptRoutes]});
     }
   }, [navigationRef, routes]);
+
+  usePushConnection();
+
+  // `push` keeps a press until the Document route exists and this listener is added.
+  useEffect(() => {
+    if (routes === signedInRoutes) {
+      return push.onNotificationPress(documentId =>
+        navigationRef.navigate('Document', {documentId}),
+      );
+    }
+  }, [navigationRef, push, routes]);
 
   if (sessionStatus === 'restoring') {
     return <Screen />;

@@ -26,7 +26,7 @@ export type RootStackParamList = {
   Clients: {selectedClientId?: string} | undefined;
   Client: {clientId: string};
   ClientForm: {clientId?: string; initialName?: string};
-  Library: {folder?: string};
+  Library: {folder?: string; selectedDocumentId?: string};
   Document: {documentId: string};
 };
 

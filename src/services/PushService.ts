@@ -7,6 +7,8 @@ export type PushRegistration = {
   serverUrl: string;
   /** Called for each connection attempt. Returns a current access token, or null without a session. */
   getAccessToken: () => Promise<string | null>;
+  /** Called on connecting after an outage. The server does not repeat the messages sent during it. */
+  onReconnect: () => void;
 };
 
 export type DocumentNotification = {

@@ -16,12 +16,13 @@ function connectSocket(getAccessToken = jest.fn()) {
   });
   const createSocket = (io as jest.Mock).mockReturnValue(socket);
   const onMessage = jest.fn();
+  const onReconnect = jest.fn();
   const unregister = connectPushSocket(
-    {serverUrl: 'https://sales.example.com', getAccessToken},
+    {serverUrl: 'https://sales.example.com', getAccessToken, onReconnect},
     onMessage,
   );
   const [, {auth}] = createSocket.mock.lastCall;
-  return {socket, onMessage, unregister, getCredentials: () => new Promise(auth)};
+  return {socket, onMessage, onReconnect, unregister, getCredentials: () => new Promise(auth)};
 }
 
 test('delivers document events', () => {
@@ -74,4 +75,21 @@ test('cancels a pending retry when the registration ends', () => {
   jest.advanceTimersByTime(30_000);
 
   expect(socket.connect).not.toHaveBeenCalled();
+});
+
+test.each(['connect_error', 'disconnect'])('reports a connection that follows a %s', event => {
+  const {socket, onReconnect} = connectSocket();
+
+  socket.emit(event);
+  socket.emit('connect');
+
+  expect(onReconnect).toHaveBeenCalledTimes(1);
+});
+
+test('does not report the first connection as a reconnection', () => {
+  const {socket, onReconnect} = connectSocket();
+
+  socket.emit('connect');
+
+  expect(onReconnect).not.toHaveBeenCalled();
 });

@@ -8,7 +8,7 @@ const MAX_RECONNECTION_DELAY_MS = 60_000;
 
 /** Receives the company's document events over an authenticated Socket.IO connection. */
 export function connectPushSocket(
-  {serverUrl, getAccessToken}: PushRegistration,
+  {serverUrl, getAccessToken, onReconnect}: PushRegistration,
   onMessage: (message: PushMessage) => void,
 ): Unsubscribe {
   const socket = io(serverUrl, {
@@ -20,19 +20,26 @@ export function connectPushSocket(
     },
   });
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let hasHadOutage = false;
 
-  // The client reconnects by itself after a network failure, but not after the server refuses or
-  // closes the connection.
-  function retryIfRefused() {
+  function handleOutage() {
+    hasHadOutage = true;
     clearTimeout(retryTimer);
+    // The client reconnects by itself after a network failure, but not after the server refuses or
+    // closes the connection.
     if (!socket.active) {
       retryTimer = setTimeout(() => socket.connect(), REFUSAL_RETRY_DELAY_MS);
     }
   }
 
   socket.on('document', onMessage);
-  socket.on('connect_error', retryIfRefused);
-  socket.on('disconnect', retryIfRefused);
+  socket.on('connect_error', handleOutage);
+  socket.on('disconnect', handleOutage);
+  socket.on('connect', () => {
+    if (hasHadOutage) {
+      onReconnect();
+    }
+  });
 
   return () => {
     clearTimeout(retryTimer);

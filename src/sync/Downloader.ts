@@ -13,7 +13,7 @@ import type {DownloadBlock} from './status';
 import type {SyncContext} from './SyncContext';
 
 const WORKER_COUNT = 4;
-const CELLULAR_LIMIT_BYTES = 100_000_000;
+export const CELLULAR_LIMIT_BYTES = 100_000_000;
 const TABLES_WITH_FILES: SyncTableName[] = ['company', 'products', 'media', 'documents'];
 
 function sumByteCounts(downloads: Download[]): number {

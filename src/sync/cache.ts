@@ -1,5 +1,6 @@
 import {sql} from 'kysely';
 
+import {clearLocalCopy} from '../database/documents';
 import {selectValues} from '../database/selectValues';
 import type {FileService} from '../services/FileService';
 import {listUnreferencedMediaFiles} from './requiredFiles';
@@ -73,11 +74,7 @@ async function reconcileDocumentFiles(account: AccountResources): Promise<void> 
 
   for (const {localPath} of documents) {
     if (localPath !== null && !paths.includes(localPath)) {
-      await db
-        .updateTable('documents')
-        .set({localPath: null, localVersion: null})
-        .where('localPath', '=', localPath)
-        .execute();
+      await clearLocalCopy(db, localPath);
     }
   }
   // Matching by id spares the file of a download that is still in progress.

@@ -10,6 +10,8 @@ export type Account = {
   /** The `FileService` directory that holds all of this account's files. */
   directory: string;
   syncEngine: SyncEngine;
+  /** By document id, the controller of the last download that the user started. */
+  downloadControllers: Map<string, AbortController>;
 };
 
 /** The thunks' extra argument: what is not serializable and so cannot be in the state. */

@@ -42,7 +42,7 @@ function openAccount(user: User, login?: LoginResponse): AppThunk<Promise<void>>
       const lastSyncAt = await getLastSyncAt(db);
       const listener = createSyncListener(db, dispatch);
       const syncEngine = new SyncEngine({db, api, services, directory, listener});
-      extra.account = {db, api, directory, syncEngine};
+      extra.account = {db, api, directory, syncEngine, downloadControllers: new Map()};
       dispatch(accountOpened({user, company, lastSyncAt}));
     } catch (error) {
       await closeDatabase(db);
@@ -106,6 +106,7 @@ export function signOut(): AppThunk<Promise<void>> {
       return; // A concurrent sign-out has closed it.
     }
 
+    account?.downloadControllers.forEach(controller => controller.abort());
     extra.account = null;
     dispatch(signedOut());
     dispatch(localApi.util.resetApiState());

@@ -2,11 +2,11 @@ import {useLayoutEffect, type PropsWithChildren} from 'react';
 import {useColorScheme} from 'react-native';
 
 import {i18n} from '../../i18n/i18n';
-import {resolveLanguage} from '../../i18n/languages';
 import {useServices} from '../../services/ServicesContext';
 import {ThemeProvider} from '../../theme/ThemeProvider';
 import {useAppSelector} from '../hooks';
 import {selectCompany} from '../session/sessionSlice';
+import {resolveLanguageSetting} from './settingsSlice';
 
 /** Applies the language and appearance settings and the company's colors. */
 export function SettingsProvider({children}: PropsWithChildren) {
@@ -16,9 +16,7 @@ export function SettingsProvider({children}: PropsWithChildren) {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
 
   useLayoutEffect(() => {
-    i18n.changeLanguage(
-      language === 'system' ? resolveLanguage(...system.getLanguageCodes()) : language,
-    );
+    i18n.changeLanguage(resolveLanguageSetting(language, system));
   }, [language, system]);
 
   return (

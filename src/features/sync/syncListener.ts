@@ -2,6 +2,7 @@ import {getCompany} from '../../database/company';
 import type {Database} from '../../database/schema';
 import type {AppDispatch} from '../../store';
 import type {SyncListener} from '../../sync/SyncContext';
+import {announceDocumentChanges} from '../library/notificationThunks';
 import {localApi} from '../localApi';
 import {MEDIA_DOWNLOAD_TAG} from '../media/mediaApi';
 import {companyChanged, userChanged} from '../session/sessionSlice';
@@ -20,6 +21,10 @@ export function createSyncListener(db: Database, dispatch: AppDispatch): SyncLis
         dispatch(companyChanged(await getCompany(db)));
       }
       dispatch(localApi.util.invalidateTags(tableNames));
+      // Awaited, so that a background task does not end before its notifications are shown.
+      if (tableNames.includes('documents')) {
+        await dispatch(announceDocumentChanges());
+      }
     },
   };
 }

@@ -4,10 +4,8 @@ import {ProductScreen} from '../../screens/product/ProductScreen';
 import {CameraScannerScreen} from '../../screens/scanner/CameraScannerScreen';
 import {ScannerSettingsScreen} from '../../screens/scanner/ScannerSettingsScreen';
 import {SlideshowScreen} from '../../screens/slideshow/SlideshowScreen';
+import {EDGE_SWIPE_ONLY} from '../screenOptions';
 import type {RouteDefinition} from '../types';
-
-/** From iOS 26, a swipe anywhere goes back by default, which would compete with the image pager. */
-const EDGE_SWIPE_ONLY = {fullScreenGestureEnabled: false};
 
 export const catalogRoutes: RouteDefinition[] = [
   {name: 'Catalog', component: CatalogScreen},

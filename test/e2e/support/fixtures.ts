@@ -9,6 +9,8 @@ import {DevicePage, type Credentials} from './DevicePage';
 import {getServerEnvironment, runCommand, startServer, vitePath} from './processes';
 
 type Fixtures = {
+  /** An option for `test.use`. With it, the server's socket events pass through this Redis. */
+  redisUrl: string | undefined;
   /** This test's own copy of the demo company. */
   database: {name: string; queryRows: (sql: string) => Record<string, unknown>[]};
   /** A new user of that company, with no client or quotation. */
@@ -21,6 +23,8 @@ type Fixtures = {
 };
 
 export const test = base.extend<Fixtures>({
+  redisUrl: [undefined, {option: true}],
+
   async database({}, runTest) {
     const templateName = process.env.TEMPLATE_DATABASE_NAME!;
     const name = createDatabaseName();
@@ -53,12 +57,12 @@ export const test = base.extend<Fixtures>({
     await runTest(credentials);
   },
 
-  async serverUrl({database}, runTest, testInfo) {
+  async serverUrl({database, redisUrl}, runTest, testInfo) {
     const port = await getPort();
     const url = `http://127.0.0.1:${port}`;
     const stopServer = await startServer(pythonPath, ['-m', 'dev', 'serve', `--port=${port}`], {
       cwd: serverDirectory,
-      env: getServerEnvironment(database.name),
+      env: {...getServerEnvironment(database.name), REDIS_URL: redisUrl},
       readyUrl: `${url}/health`,
       logPath: testInfo.outputPath('server.log'),
     });

@@ -25,6 +25,8 @@ export const common = {
   loadFailed: 'This couldn’t be loaded. Nothing was lost.',
   saveFailed: 'Couldn’t save',
   saveFailedHint: 'Check that this device has free storage, then try again.',
+  shareFailed: 'Couldn’t open the share sheet',
+  pageNumber: '{{pageNumber}} / {{pageCount}}',
   quantity: {
     label: 'Quantity of {{name}}',
     increase: 'Increase quantity of {{name}}',

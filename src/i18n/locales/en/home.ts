@@ -25,7 +25,6 @@ export const home = {
   clientCount_one: '{{count}} client',
   clientCount_other: '{{count}} clients',
   library: 'Library',
-  libraryHint: 'Sales documents',
   syncedAt: 'Synced {{time}}',
   failureCount: '{{count}} failed',
   paused: 'Paused',

@@ -126,8 +126,6 @@ export const quotations = {
     downloadFailed: 'This PDF is on the server. Check your connection and try again.',
     notUploadedTitle: 'No PDF yet',
     notUploaded: 'It appears here after the device it was signed on has synced.',
-    pageNumber: '{{pageNumber}} / {{pageCount}}',
-    shareFailed: 'Couldn’t open the share sheet',
   },
   submit: {
     action: 'Submit',

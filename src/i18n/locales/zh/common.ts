@@ -27,6 +27,8 @@ export const common: typeof english = {
   loadFailed: '加载失败，数据没有丢失。',
   saveFailed: '保存失败',
   saveFailedHint: '请确认本机还有存储空间，然后重试。',
+  shareFailed: '无法打开分享面板',
+  pageNumber: '{{pageNumber}} / {{pageCount}}',
   quantity: {
     label: '{{name}}的数量',
     increase: '增加{{name}}的数量',

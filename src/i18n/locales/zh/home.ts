@@ -27,7 +27,6 @@ export const home: typeof english = {
   clientCount_one: '{{count}} 位客户',
   clientCount_other: '{{count}} 位客户',
   library: '资料库',
-  libraryHint: '销售资料',
   syncedAt: '{{time}}同步',
   failureCount: '{{count}} 项失败',
   paused: '已暂停',

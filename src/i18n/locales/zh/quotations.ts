@@ -128,8 +128,6 @@ export const quotations: typeof english = {
     downloadFailed: '这份 PDF 在服务器上，请检查网络后重试。',
     notUploadedTitle: '暂无 PDF',
     notUploaded: '签字所用的设备同步后即可查看。',
-    pageNumber: '{{pageNumber}} / {{pageCount}}',
-    shareFailed: '无法打开分享面板',
   },
   submit: {
     action: '提交',

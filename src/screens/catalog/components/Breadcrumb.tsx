@@ -2,6 +2,7 @@ import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, ScrollView, View} from 'react-native';
 
+import {BreadcrumbLink} from '../../../components/BreadcrumbLink';
 import {Icon} from '../../../components/Icon';
 import {Sheet} from '../../../components/Sheet';
 import {Text} from '../../../components/Text';
@@ -9,8 +10,6 @@ import type {CategoryNode} from '../../../domain/categoryTree';
 import {formatDecimal} from '../../../domain/decimal';
 import {useIsWideLayout} from '../../../hooks/useIsWideLayout';
 import {CategoryTree} from './CategoryTree';
-
-const SEGMENT_CLASS = 'min-h-11 min-w-11 flex-row items-center gap-1.5 pr-1.5 active:opacity-60';
 
 type Props = {
   tree: CategoryNode[];
@@ -44,27 +43,17 @@ export function Breadcrumb({tree, path, productCount, onSelect}: Props) {
         onLayout={() => scrollRef.current?.scrollToEnd({animated: false})}
         onContentSizeChange={() => scrollRef.current?.scrollToEnd({animated: false})}>
         {ancestors.map(ancestor => (
-          <Pressable
+          <BreadcrumbLink
             key={ancestor.id ?? 'root'}
-            role="link"
-            className={SEGMENT_CLASS}
-            onPress={() => onSelect(ancestor.id)}>
-            <Text
-              variant="caption"
-              weight="semibold"
-              color="accent"
-              numberOfLines={1}
-              className="max-w-48">
-              {ancestor.name}
-            </Text>
-            <Icon name="chevron-forward" size={14} color="textMuted" />
-          </Pressable>
+            label={ancestor.name}
+            onPress={() => onSelect(ancestor.id)}
+          />
         ))}
         <Pressable
           role={canOpenTree ? 'button' : 'heading'}
           aria-label={t('catalog.categories.choose', {name})}
           disabled={!canOpenTree}
-          className={SEGMENT_CLASS}
+          className="min-h-11 min-w-11 flex-row items-center gap-1.5 pr-1.5 active:opacity-60"
           onPress={() => setIsTreeOpen(true)}>
           <Text variant="caption" weight="semibold" numberOfLines={1} className="max-w-48">
             {name}

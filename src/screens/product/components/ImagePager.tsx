@@ -8,7 +8,8 @@ import {Icon} from '../../../components/Icon';
 import {Text} from '../../../components/Text';
 import {useMediaUri} from '../../../features/media/useMediaUri';
 import {type Size, useLayoutSize} from '../../../hooks/useLayoutSize';
-import {MAX_ZOOM_SCALE, usePagerGestures} from '../usePagerGestures';
+import {getZoomableImageStyle} from '../../../hooks/useZoom';
+import {usePagerGestures} from '../usePagerGestures';
 
 type ResizeMode = 'cover' | 'contain';
 
@@ -29,8 +30,6 @@ function PageImage({url, size, resizeMode}: PageProps) {
       </>
     );
   }
-  // Both platforms decode an image at its layout size. It is laid out at the largest zoom and
-  // scaled down, so that zooming in reveals the file's own pixels.
   return (
     <Image
       testID="product-photo"
@@ -38,11 +37,7 @@ function PageImage({url, size, resizeMode}: PageProps) {
       resizeMode={resizeMode}
       resizeMethod="none"
       accessibilityIgnoresInvertColors
-      style={{
-        width: size.width * MAX_ZOOM_SCALE,
-        height: size.height * MAX_ZOOM_SCALE,
-        transform: [{scale: 1 / MAX_ZOOM_SCALE}],
-      }}
+      style={getZoomableImageStyle(size)}
       onError={() => setFailedUri(uri)}
     />
   );

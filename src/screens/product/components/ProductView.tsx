@@ -10,6 +10,7 @@ import {useAppSelector} from '../../../features/hooks';
 import {selectIsPresenting} from '../../../features/presentation/presentationSlice';
 import {useIsWideLayout} from '../../../hooks/useIsWideLayout';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
+import {ProductAttachments} from '../../library/components/ProductAttachments';
 import {useSkuSelection} from '../useSkuSelection';
 import {AddControls} from './AddControls';
 import {ProductActions} from './ProductActions';
@@ -43,6 +44,7 @@ export function ProductView({details}: {details: ProductDetails}) {
       <ProductHeading product={product} selection={selection} />
       <SkuOptions selection={selection} onOrderVariants={() => setIsOrderingVariants(true)} />
       {product.description !== '' && <Text color="gray">{product.description}</Text>}
+      {!isPresenting && <ProductAttachments attachmentIds={product.attachmentIds} />}
     </View>
   );
   const bottomBar = selection && !isPresenting && (

@@ -1,45 +1,18 @@
-import {useState, type ReactNode} from 'react';
+import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Badge} from '../../../components/Badge';
 import {BottomBar} from '../../../components/BottomBar';
 import {Button} from '../../../components/Button';
 import {EmptyState} from '../../../components/EmptyState';
 import {ErrorState} from '../../../components/ErrorState';
+import {PdfPages} from '../../../components/PdfPages';
 import {Spinner} from '../../../components/Spinner';
 import {Text} from '../../../components/Text';
 import type {LocalQuotation} from '../../../domain/quotation';
 import {useQuotationPdf} from '../../../features/quotations/useQuotationPdf';
 import {useToast} from '../../../features/toast/useToast';
 import {useServices} from '../../../services/ServicesContext';
-
-function PdfPages({path, onRetry}: {path: string; onRetry: () => void}) {
-  const {t} = useTranslation();
-  const {files, views} = useServices();
-  const [position, setPosition] = useState({pageNumber: 1, pageCount: 1});
-  const [hasFailed, setHasFailed] = useState(false);
-
-  if (hasFailed) {
-    return <ErrorState onRetry={onRetry} />;
-  }
-  return (
-    <View className="flex-1 bg-gray-soft">
-      <views.PdfView
-        uri={files.getUri(path)}
-        onPageChange={(pageNumber, pageCount) => setPosition({pageNumber, pageCount})}
-        onError={() => setHasFailed(true)}
-      />
-      {position.pageCount > 1 && (
-        <Badge
-          tone="gray"
-          label={t('quotations.preview.pageNumber', position)}
-          className="absolute bottom-3 self-center"
-        />
-      )}
-    </View>
-  );
-}
 
 type Props = {
   quotation: LocalQuotation;
@@ -59,7 +32,7 @@ export function PdfPreview({quotation, mainAction, onRetry}: Props) {
   function sharePdf(path: string) {
     share
       .shareFile({path, fileName: `${quotation.number}.pdf`, contentType: 'application/pdf'})
-      .catch(() => showToast({type: 'error', title: t('quotations.preview.shareFailed')}));
+      .catch(() => showToast({type: 'error', title: t('common.shareFailed')}));
   }
 
   return (

@@ -1,0 +1,76 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+
+import type {Document} from '../../api/types';
+import {hasCurrentCopy, type LocalDocument} from '../../domain/document';
+import type {FailureReason} from '../../sync/failures';
+
+export type DocumentDownload =
+  | {status: 'queued'}
+  | {status: 'running'; receivedByteCount: number}
+  | {status: 'failed'; reason: FailureReason};
+
+type LibraryState = {
+  downloadsById: Partial<Record<string, DocumentDownload>>;
+  /** The documents whose download waits for consent to use cellular data. */
+  documentsAwaitingConsent: Document[];
+};
+
+const initialState: LibraryState = {downloadsById: {}, documentsAwaitingConsent: []};
+
+export function isInProgress(download: DocumentDownload | undefined): boolean {
+  return download?.status === 'queued' || download?.status === 'running';
+}
+
+/** A failure is obsolete once a sync has downloaded the document as a product's attachment. */
+function findDownload(state: LibraryState, document: LocalDocument): DocumentDownload | undefined {
+  return hasCurrentCopy(document) ? undefined : state.downloadsById[document.id];
+}
+
+export const librarySlice = createSlice({
+  name: 'library',
+  initialState,
+  reducers: {
+    downloadsQueued(state, {payload: documentIds}: PayloadAction<string[]>) {
+      for (const documentId of documentIds) {
+        if (!isInProgress(state.downloadsById[documentId])) {
+          state.downloadsById[documentId] = {status: 'queued'};
+        }
+      }
+    },
+    downloadChanged(state, {payload}: PayloadAction<{id: string; download: DocumentDownload}>) {
+      state.downloadsById[payload.id] = payload.download;
+    },
+    downloadsEnded(state, {payload: documentIds}: PayloadAction<string[]>) {
+      for (const documentId of documentIds) {
+        delete state.downloadsById[documentId];
+      }
+    },
+    consentRequested(state, action: PayloadAction<Document[]>) {
+      state.documentsAwaitingConsent = action.payload;
+    },
+    consentAnswered(state) {
+      state.documentsAwaitingConsent = [];
+    },
+  },
+  selectors: {
+    selectDownload: findDownload,
+    selectIsQueued: (state, documentId: string) =>
+      state.downloadsById[documentId]?.status === 'queued',
+    selectInProgressCount: (state, documents: LocalDocument[]) =>
+      documents.filter(document => isInProgress(findDownload(state, document))).length,
+    selectFailedCount: (state, documents: LocalDocument[]) =>
+      documents.filter(document => findDownload(state, document)?.status === 'failed').length,
+    selectDocumentsAwaitingConsent: state => state.documentsAwaitingConsent,
+  },
+});
+
+export const {downloadsQueued, downloadChanged, downloadsEnded, consentRequested, consentAnswered} =
+  librarySlice.actions;
+
+export const {
+  selectDownload,
+  selectIsQueued,
+  selectInProgressCount,
+  selectFailedCount,
+  selectDocumentsAwaitingConsent,
+} = librarySlice.selectors;
