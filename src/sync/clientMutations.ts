@@ -2,6 +2,7 @@ import type {Selectable} from 'kysely';
 import {v7 as createUuid} from 'uuid';
 
 import type {ApiError, ClientMutation, ClientPushResult} from '../api/types';
+import {parseClientContent} from '../database/clients';
 import {parseJson, serializeJson} from '../database/columns';
 import type {ClientsTable, Database} from '../database/schema';
 import {markClientPending} from '../database/unsentWork';
@@ -9,14 +10,7 @@ import {removeServerRows, upsertServerRow} from './serverRows';
 
 function createMutation(row: Selectable<ClientsTable>): ClientMutation {
   return {
-    id: row.id,
-    name: row.name,
-    contact: row.contact,
-    important: row.important === 1,
-    active: row.active === 1,
-    custom: parseJson(row.custom),
-    hiddenKeys: parseJson(row.hiddenKeys),
-    notes: parseJson(row.notes),
+    ...parseClientContent(row),
     mutationId: createUuid(),
     baseUpdatedAt: row.updatedAt,
     notesOnly: row.pendingEdit === 'notes',
