@@ -10,6 +10,7 @@ from sqlalchemy import select
 
 from samplecase.admin.access import csrf
 from samplecase.database import Base, db
+from samplecase.imports.jobs.services import create_job
 from tests import factories
 from tests.browser import add_library_cookie, add_session_cookie, build_sample_path
 
@@ -63,6 +64,7 @@ def protected_rows(app, company, salesperson, monkeypatch):
     factories.create_tag(company, name=COMPANY_MARKER)
     factories.create_promotion(company, name=COMPANY_MARKER)
     factories.create_document(company, title=COMPANY_MARKER, folder=COMPANY_MARKER)
+    factories.update_record(create_job(salesperson), file_name=COMPANY_MARKER, status="importing")
     image = factories.create_image(company)
     product = factories.create_product(company, name=COMPANY_MARKER, image_ids=[image.id])
     factories.create_quotation(

@@ -75,6 +75,14 @@ def test_new_sku_does_not_replace_one_that_the_file_leaves_out(importer, header)
     assert importer.export_cells(header) == [("111",), ("222",), ("333",)]
 
 
+def test_codes_that_differ_in_letter_case_within_a_file_are_two_products(importer):
+    importer.import_file("Code,Name\nAB,Mug")
+
+    importer.import_file("Code,Name\nab,Bowl\nAB,Mug")
+
+    assert importer.export_cells("Product code", "Name") == [("AB", "Mug"), ("ab", "Bowl")]
+
+
 def test_barcode_that_lost_its_leading_zero_is_unchanged(sample_importer):
     report = sample_importer.import_file("Barcode,Price\n36000291452,13")
 

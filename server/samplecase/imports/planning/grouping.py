@@ -31,6 +31,7 @@ class RowGrouper:
         self.index = index
         self.log = log
         self.groups_by_code: dict[str, ProductGroup] = {}
+        self.listed_codes = {row.product_code or row.sku_code for row in rows}
         self.barcode_counts = Counter(build_barcode_key(row.barcode) for row in rows)
 
     def get_stored_group(self, product: StoredProduct) -> ProductGroup:
@@ -38,13 +39,19 @@ class RowGrouper:
             self.groups_by_code[product.code] = ProductGroup(product.id, product.code, is_new=False)
         return self.groups_by_code[product.code]
 
+    def is_same_code(self, code: str, stored_code: str) -> bool:
+        """A file that lists both "ab" and the stored "AB" means two products."""
+        return code == stored_code or stored_code not in self.listed_codes
+
     def get_group_by_code(self, code: str) -> ProductGroup:
         if group := self.groups_by_code.get(code):
             return group
-        if product := self.index.products.find_value(code):
+        product = self.index.products.find_value(code)
+        if product and self.is_same_code(code, product.code):
             return self.get_stored_group(product)
         # A price list's "Item No." column can hold SKU codes.
-        if sku := self.index.skus.find_value(code):
+        sku = self.index.skus.find_value(code)
+        if sku and self.is_same_code(code, sku.code):
             return self.get_stored_group(sku.product)
         self.groups_by_code[code] = ProductGroup(generate_id(), code, is_new=True)
         return self.groups_by_code[code]
