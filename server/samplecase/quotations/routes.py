@@ -4,13 +4,23 @@ from flask import Response, request
 
 from samplecase.accounts.authentication import create_authenticated_blueprint, get_api_user
 from samplecase.database import db
-from samplecase.limits import MAX_QUOTATION_PDF_BYTES
+from samplecase.limits import MAX_QUOTATION_PDF_BYTES, MEGABYTE
 from samplecase.openapi import ACCESS_TOKEN, describe_download, describe_file
 from samplecase.quotations.files import send_pdf, send_signature
 from samplecase.quotations.schemas import QuotationSchema, QuotationSubmission
 from samplecase.quotations.services import attach_pdf, get_readable_quotation, submit_quotation
 
 blueprint = create_authenticated_blueprint("quotations", __name__)
+
+
+@blueprint.after_request
+def drain_unauthorized_body(response: Response) -> Response:
+    """nginx can turn a response to an unread body into 502, and the app renews its token on 401."""
+    if response.status_code == 401 and 0 < (request.content_length or 0) < MAX_QUOTATION_PDF_BYTES:
+        request.max_content_length = MAX_QUOTATION_PDF_BYTES
+        while request.stream.read(MEGABYTE):
+            continue
+    return response
 
 
 @blueprint.post("/quotations")

@@ -1,5 +1,8 @@
+from io import BytesIO
+
 import pytest
 
+from samplecase.limits import MAX_JSON_BYTES
 from tests import factories
 from tests.api_requests import put_pdf
 from tests.factories import PDF_BYTES
@@ -16,6 +19,14 @@ def test_uploaded_pdf_is_served_unchanged(api, quotation):
     response = api.get(pdf_url)
 
     assert (response.mimetype, response.data) == ("application/pdf", PDF_BYTES)
+
+
+def test_unauthorized_upload_is_read_to_its_end_before_the_refusal(anonymous_api, quotation):
+    body = BytesIO(PDF_BYTES + bytes(MAX_JSON_BYTES))
+
+    response = anonymous_api.put(f"/quotations/{quotation.id}/pdf", input_stream=body)
+
+    assert (response.status_code, len(body.read())) == (401, 0)
 
 
 def test_second_upload_does_not_replace_the_signed_pdf(api, quotation):
