@@ -35,7 +35,7 @@ def test_title_and_folder_stay_text(library_browser, company):
 
     page = library_browser.open("/library/")
 
-    assert page.get_texts(".document-row") == ["<i>Pitch PDF · 35 Bytes · <i>Sales"]
+    assert page.get_texts(".document-row") == ["<i>Pitch PDF · 1 KB · <i>Sales"]
 
 
 def test_language_follows_the_browser(library_browser):

@@ -23,7 +23,7 @@
     "image": _("Picture"),
     "video": _("Video"),
   } -%}
-  {{ labels_by_kind[document.kind] }} · {{ document.size | filesizeformat }}
+  {{ labels_by_kind[document.kind] }} · {{ document.size | file_size }}
   {%- if has_folder and document.folder %} · {{ document.folder | replace("/", " / ") }}{% endif %}
 {%- endmacro %}
 
