@@ -1,10 +1,13 @@
 import {version} from '../../package.json';
+import {i18n} from '../../src/i18n/i18n';
+import type {Language} from '../../src/i18n/languages';
 import type {Services} from '../../src/services/Services';
 import {FakeBackgroundFetch} from '../standIns/FakeBackgroundFetch';
 import {FakeNetwork} from '../standIns/FakeNetwork';
 import {FakePermission} from '../standIns/FakePermission';
 import {FakeSerialScanner} from '../standIns/FakeSerialScanner';
 import {FakeShare} from '../standIns/FakeShare';
+import {setFontScale} from './fontScale';
 import {getFocusedField, pressEnter, trackFocus, typeText} from './keyboard';
 import {BrowserFiles} from './services/BrowserFiles';
 import {browserFonts} from './services/browserFonts';
@@ -12,7 +15,7 @@ import {BrowserPush} from './services/BrowserPush';
 import {browserKeychain, browserKeyValueStorage} from './services/browserStorage';
 import {browserSystem} from './services/browserSystem';
 import {createBrowserSqlite} from './services/createBrowserSqlite';
-import {cameraScanEmitter, CameraView} from './views/CameraView';
+import {cameraErrorEmitter, cameraScanEmitter, CameraView} from './views/CameraView';
 import {DatePicker} from './views/DatePicker';
 import {MusicPlayer} from './views/MusicPlayer';
 import {PdfView} from './views/PdfView';
@@ -110,6 +113,15 @@ export async function createDevice() {
     return 'none';
   }
 
+  function failCamera(): void {
+    cameraErrorEmitter.emit();
+  }
+
+  /** Translates the open screen without a visit to Settings. */
+  async function setLanguage(language: Language): Promise<void> {
+    await i18n.changeLanguage(language);
+  }
+
   function restartApp(): void {
     location.reload();
   }
@@ -120,5 +132,14 @@ export async function createDevice() {
     restartApp();
   }
 
-  return {services, document, scanCode, restartApp, eraseData};
+  return {
+    services,
+    document,
+    scanCode,
+    failCamera,
+    setFontScale,
+    setLanguage,
+    restartApp,
+    eraseData,
+  };
 }

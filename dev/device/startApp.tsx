@@ -4,6 +4,7 @@ import {App} from '../../src/App';
 import {registerBackgroundSync} from '../../src/features/sync/backgroundSync';
 import {createDevice} from './createDevice';
 import {extendReactNativeWeb} from './extendReactNativeWeb';
+import {installFontScaling} from './fontScale';
 import {ignoreClicksAfterDrag} from './ignoreClicksAfterDrag';
 import {SystemBanner} from './SystemBanner';
 import {SystemBars} from './SystemBars';
@@ -11,6 +12,7 @@ import {SystemBars} from './SystemBars';
 export async function startApp(): Promise<void> {
   extendReactNativeWeb();
   ignoreClicksAfterDrag();
+  installFontScaling();
 
   const root = createRoot(document.getElementById('root')!);
   root.render(<p className="startup-hint">If the preview is open in another tab, close it.</p>);

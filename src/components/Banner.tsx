@@ -17,8 +17,8 @@ type Props = {
 
 export function Banner({
   message,
-  icon = 'information-circle-outline',
   tone = 'amber',
+  icon = tone === 'rose' ? 'alert-circle-outline' : 'information-circle-outline',
   action,
   rounded = false,
 }: Props) {

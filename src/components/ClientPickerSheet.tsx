@@ -110,14 +110,14 @@ function ClientPicker({selectedClientId, onSelect}: PickerProps) {
   );
 }
 
-type Props = PickerProps & {visible?: boolean; onClose: () => void};
+type Props = PickerProps & {onClose: () => void};
 
 /** Searches the clients and creates one from the typed name. Calls `onClose`, then `onSelect`. */
-export function ClientPickerSheet({visible, selectedClientId, onSelect, onClose}: Props) {
+export function ClientPickerSheet({selectedClientId, onSelect, onClose}: Props) {
   const {t} = useTranslation();
 
   return (
-    <Sheet visible={visible} title={t('clients.picker.title')} scrollable={false} onClose={onClose}>
+    <Sheet title={t('clients.picker.title')} scrollable={false} onClose={onClose}>
       <ClientPicker
         selectedClientId={selectedClientId}
         onSelect={client => {

@@ -8,7 +8,6 @@ import {Text} from './Text';
 const MAX_WIDTH = 380;
 
 type Props = {
-  visible?: boolean;
   title: string;
   message: string;
   confirmLabel: string;
@@ -20,7 +19,6 @@ type Props = {
 };
 
 export function ConfirmDialog({
-  visible = true,
   title,
   message,
   confirmLabel,
@@ -32,9 +30,6 @@ export function ConfirmDialog({
 }: Props) {
   const {t} = useTranslation();
 
-  if (!visible) {
-    return null;
-  }
   return (
     <Overlay position="center" maxWidth={MAX_WIDTH} onClose={onCancel}>
       <ScrollView className="grow-0 rounded-3xl bg-surface" keyboardShouldPersistTaps="handled">

@@ -10,7 +10,6 @@ export function LoadErrorBanner({onRetry}: {onRetry: () => void}) {
     <Banner
       rounded
       tone="rose"
-      icon="alert-circle-outline"
       message={t('common.loadFailed')}
       action={{label: t('common.tryAgain'), onPress: () => onRetry()}}
     />

@@ -13,7 +13,6 @@ export type Option<Value> = {
 };
 
 type Props<Value> = {
-  visible?: boolean;
   title: string;
   options: readonly Option<Value>[];
   /** The checked option. Without it, the sheet is a menu of actions. */

@@ -1,22 +1,72 @@
 import {clsx} from 'clsx';
-import type {PropsWithChildren} from 'react';
+import {createContext, useContext, type PropsWithChildren, type ReactNode} from 'react';
 import {Modal, Pressable, StyleSheet, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {useIsShortLayout} from '../hooks/useIsShortLayout';
 import {ThemeScope} from '../theme/ThemeScope';
 import {FadeIn} from './FadeIn';
 import {ToastHost} from './ToastHost';
 
-type Props = PropsWithChildren<{
+const IsInsideModalContext = createContext(false);
+
+type LayerProps = PropsWithChildren<{
   position: 'bottom' | 'center';
-  maxWidth?: number;
+  maxWidth: number;
   onClose: () => void;
 }>;
 
-/** The modal layer of sheets and dialogs: a backdrop, and content that avoids the keyboard. */
-export function Overlay({position, maxWidth, onClose, children}: Props) {
+function Layer({
+  position,
+  maxWidth,
+  isCovered,
+  onClose,
+  children,
+}: LayerProps & {isCovered: boolean}) {
   const insets = useSafeAreaInsets();
+  const isShort = useIsShortLayout();
+
+  return (
+    <View aria-hidden={isCovered} className="absolute inset-0">
+      <FadeIn style={StyleSheet.absoluteFill}>
+        <View className="flex-1 bg-black/60" />
+      </FadeIn>
+      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+        <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={onClose} />
+        <View
+          pointerEvents="box-none"
+          className={clsx(
+            'flex-1 items-center',
+            isShort ? 'pt-2' : 'pt-6',
+            position === 'bottom' ? 'justify-end' : 'justify-center px-6 pb-6',
+          )}
+          style={{marginTop: insets.top}}>
+          <FadeIn offset={32} style={[styles.content, {maxWidth}]}>
+            {children}
+          </FadeIn>
+        </View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+type Props = LayerProps & {
+  /**
+   * An overlay above this one. It shares the native modal, because iOS can leave a modal presented
+   * when it closes together with a nested one.
+   */
+  dialog?: ReactNode;
+};
+
+/** The modal of a sheet or a dialog: a backdrop, and content that avoids the keyboard. */
+export function Overlay({dialog, ...layerProps}: Props) {
+  const isInsideModal = useContext(IsInsideModalContext);
+  const layer = <Layer {...layerProps} isCovered={Boolean(dialog)} />;
+
+  if (isInsideModal) {
+    return layer;
+  }
 
   // iOS cannot present a modal while another one animates out, so the modal has no animation.
   return (
@@ -26,25 +76,10 @@ export function Overlay({position, maxWidth, onClose, children}: Props) {
       navigationBarTranslucent
       animationType="none"
       supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}>
+      onRequestClose={layerProps.onClose}>
       <ThemeScope>
-        <FadeIn style={StyleSheet.absoluteFill}>
-          <View className="flex-1 bg-black/60" />
-        </FadeIn>
-        <KeyboardAvoidingView behavior="padding" style={styles.container}>
-          <Pressable aria-hidden tabIndex={-1} className="absolute inset-0" onPress={onClose} />
-          <View
-            pointerEvents="box-none"
-            className={clsx(
-              'flex-1 items-center',
-              position === 'bottom' ? 'justify-end pt-6' : 'justify-center p-6',
-            )}
-            style={{marginTop: insets.top}}>
-            <FadeIn offset={32} style={[styles.content, {maxWidth}]}>
-              {children}
-            </FadeIn>
-          </View>
-        </KeyboardAvoidingView>
+        {layer}
+        <IsInsideModalContext.Provider value>{dialog}</IsInsideModalContext.Provider>
         <ToastHost position="top" />
       </ThemeScope>
     </Modal>

@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import type {QuotationSummary} from '../database/quotationList';
+import {joinDetails} from '../domain/joinDetails';
 import {formatMoney} from '../domain/money';
 import {useDraftActions} from '../features/cart/useDraftActions';
 import {useCurrentUser} from '../features/session/useCurrentUser';
@@ -35,7 +36,7 @@ export function QuotationRow({quotation, variant = 'default', selected, onPress}
       ? {title: number, subtitle: formatDay(quotation.createdAt)}
       : {
           title: quotation.clientName ?? t('quotations.noClient'),
-          subtitle: ownerId === user.id ? number : `${number} · ${ownerName}`,
+          subtitle: joinDetails(number, ownerId !== user.id && ownerName),
         };
 
   function openQuotation() {

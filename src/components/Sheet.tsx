@@ -1,20 +1,21 @@
 import {clsx} from 'clsx';
 import {useState, type PropsWithChildren, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ScrollView, View} from 'react-native';
+import {View} from 'react-native';
+import {useKeyboardState} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {useIsShortLayout} from '../hooks/useIsShortLayout';
 import {useIsWideLayout} from '../hooks/useIsWideLayout';
 import {DiscardChangesDialog} from './DiscardChangesDialog';
 import {IconButton} from './IconButton';
 import {Overlay} from './Overlay';
+import {SheetScrollView} from './SheetScrollView';
 import {Text} from './Text';
 
 const MAX_WIDTH = 520;
 
 type Props = PropsWithChildren<{
-  /** The children are unmounted while this is false. */
-  visible?: boolean;
   title: string;
   /** Buttons in a row below the content. */
   footer?: ReactNode;
@@ -22,36 +23,46 @@ type Props = PropsWithChildren<{
   scrollable?: boolean;
   /** Makes the sheet ask before it closes. */
   hasChanges?: boolean;
+  /** A `ConfirmDialog` to show above the sheet. */
+  dialog?: ReactNode;
   onClose: () => void;
 }>;
 
-/** A bottom sheet on a phone and a centered panel in the wide layout. */
+/** A bottom sheet on a phone and a centered panel on a tablet. */
 export function Sheet({
-  visible = true,
   title,
   footer,
   scrollable = true,
   hasChanges = false,
+  dialog,
   onClose,
   children,
 }: Props) {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
+  const isShort = useIsShortLayout();
+  const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
   const [isConfirming, setIsConfirming] = useState(false);
-  const requestClose = hasChanges ? () => setIsConfirming(true) : onClose;
+  const isCentered = isWide && !isShort;
+  // Android's back button calls this while the question is open too, and then cancels it.
+  const requestClose = hasChanges ? () => setIsConfirming(!isConfirming) : onClose;
 
-  if (!visible) {
-    return null;
-  }
+  const discardDialog = isConfirming && (
+    <DiscardChangesDialog onDiscard={onClose} onKeepEditing={() => setIsConfirming(false)} />
+  );
   return (
-    <Overlay position={isWide ? 'center' : 'bottom'} maxWidth={MAX_WIDTH} onClose={requestClose}>
+    <Overlay
+      position={isCentered ? 'center' : 'bottom'}
+      maxWidth={MAX_WIDTH}
+      dialog={discardDialog || dialog}
+      onClose={requestClose}>
       <View
         className={clsx(
           'shrink overflow-hidden rounded-t-3xl bg-surface',
-          isWide && 'rounded-b-3xl',
+          isCentered && 'rounded-b-3xl',
         )}
-        style={!isWide && {paddingBottom: insets.bottom}}>
+        style={!isCentered && !isKeyboardVisible && {paddingBottom: insets.bottom}}>
         <View className="flex-row items-center py-2 pl-4 pr-1.5">
           <Text role="heading" variant="heading" numberOfLines={2} className="flex-1">
             {title}
@@ -64,23 +75,14 @@ export function Sheet({
           />
         </View>
         {scrollable ? (
-          <ScrollView className="grow-0" keyboardShouldPersistTaps="handled">
-            <View className={clsx('gap-3 px-4', !footer && 'pb-4')}>{children}</View>
-          </ScrollView>
+          <SheetScrollView className={clsx('gap-3 px-4', !footer && 'pb-4')}>
+            {children}
+          </SheetScrollView>
         ) : (
           <View className="h-[520px] shrink">{children}</View>
         )}
         {footer && <View className="flex-row gap-3 p-4">{footer}</View>}
       </View>
-      {isConfirming && (
-        <DiscardChangesDialog
-          onDiscard={() => {
-            setIsConfirming(false);
-            onClose();
-          }}
-          onKeepEditing={() => setIsConfirming(false)}
-        />
-      )}
     </Overlay>
   );
 }

@@ -24,6 +24,13 @@ export function AppSection({device}: {device: Device}) {
         <DenialCheckbox label="Deny camera" permission={device.services.cameraPermission} />
         <DenialCheckbox label="Deny notifications" permission={device.services.push} />
       </div>
+      <label>
+        <input
+          type="checkbox"
+          onChange={event => device.setFontScale(event.target.checked ? 2 : 1)}
+        />
+        200% text size
+      </label>
       <div className="row">
         <button onClick={device.restartApp}>
           <Icon name="refresh" />

@@ -96,8 +96,7 @@ export function CartScreen() {
       {renderContent()}
       {clientPicker && (
         <ClientPickerSheet
-          visible
-          selectedClientId={draft?.clientId ?? undefined}
+          selectedClientId={draft?.clientId}
           onSelect={client => selectClient(client.id)}
           onClose={() => setClientPicker(null)}
         />

@@ -64,6 +64,7 @@ export function QuotationsScreen() {
     return search.trim() !== '' || status !== null ? (
       <EmptyState
         icon="search-outline"
+        tone="gray"
         title={t('quotations.list.noResultsTitle')}
         message={t('quotations.list.noResultsMessage')}
       />

@@ -12,6 +12,7 @@ import {ScrollContent} from '../../components/ScrollContent';
 import {SectionLabel} from '../../components/SectionLabel';
 import {SessionExpiredBanner} from '../../components/SessionExpiredBanner';
 import {Text} from '../../components/Text';
+import {joinDetails} from '../../domain/joinDetails';
 import {useCompany} from '../../features/company/useCompany';
 import {useAppSelector} from '../../features/hooks';
 import {selectSerialDevice} from '../../features/scanning/scannerSlice';
@@ -42,7 +43,7 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
               {user.email}
             </Text>
             <Text variant="caption" color="textMuted">
-              {t(`settings.roles.${user.role}`)} · {company.name}
+              {joinDetails(t(`settings.roles.${user.role}`), company.name)}
             </Text>
           </View>
         </Card>
@@ -50,7 +51,7 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
         <SectionLabel title={t('settings.device')} />
         <RowGroup>
           <Row
-            title={t('settings.scanner')}
+            title={t('catalog.scanner.title')}
             value={scanner?.name}
             leading={<IconBox icon="barcode-outline" tone="green" />}
             onPress={() => navigation.navigate('ScannerSettings')}

@@ -61,9 +61,7 @@ export function ForgotPasswordScreen({navigation, route}: ScreenProps<'ForgotPas
           returnKeyType="send"
           onSubmitEditing={() => submitForm()}
         />
-        {submitError !== undefined && (
-          <Banner rounded tone="rose" icon="alert-circle-outline" message={submitError} />
-        )}
+        {submitError !== undefined && <Banner rounded tone="rose" message={submitError} />}
         <Button
           label={t('account.reset.submit')}
           loading={formState.isSubmitting}

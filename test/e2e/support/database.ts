@@ -28,6 +28,13 @@ export function dropDatabase(databaseName: string) {
   runSql(maintenanceUrl, `DROP DATABASE ${databaseName} WITH (FORCE)`);
 }
 
+/** Changes synced rows as the back office would, so that devices pull them. */
+export function updateSyncedRows(databaseName: string, sql: string) {
+  const lockSql = `SELECT lock_sync_group(id, sync_group)
+    FROM companies, unnest(ARRAY['catalog', 'clients', 'documents', 'quotations']) AS sync_group`;
+  runSql(getDatabaseUrl(databaseName), `${lockSql}; ${sql}`);
+}
+
 export function queryRows(databaseName: string, sql: string): Record<string, unknown>[] {
   const jsonSql = `SELECT coalesce(json_agg(result), '[]') FROM (${sql}) AS result`;
   return JSON.parse(runSql(getDatabaseUrl(databaseName), jsonSql));

@@ -39,7 +39,7 @@ export const catalog = {
     regular: 'Was {{price}}',
     perUnit: 'per {{unit}}',
     soldBy: 'sold by {{minBatch}}',
-    currency: 'Currency of the catalog and quote',
+    currency: 'Show prices in',
     currencyTitle: 'Currency',
     tiersTitle: 'Quantity prices',
     andUp: '{{qty}} and up',

@@ -43,10 +43,7 @@ export const clients = {
     inactive: 'This client is inactive.',
     reactivate: 'Reactivate',
     syncError: 'Not sent. {{reason}}',
-    quotations: 'Quotations',
     noQuotations: 'No quotations for this client yet.',
-    newQuotation: 'New quotation',
-    reorder: 'Reorder',
   },
   notes: {
     title: 'Notes',

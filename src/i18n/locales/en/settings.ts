@@ -12,7 +12,6 @@ export const settings = {
     overseas: 'Fastest when you’re abroad',
   },
   device: 'This device',
-  scanner: 'Barcode scanner',
   notifications: {
     title: 'Notifications',
     hint: 'New and updated documents',

@@ -41,7 +41,7 @@ export const catalog: typeof english = {
     regular: '原价 {{price}}',
     perUnit: '每 {{unit}}',
     soldBy: '{{minBatch}} 起批',
-    currency: '目录和报价的币种',
+    currency: '选择币种',
     currencyTitle: '币种',
     tiersTitle: '阶梯价',
     andUp: '{{qty}} 及以上',

@@ -16,7 +16,7 @@ export const common: typeof english = {
   save: '保存',
   seeAll: '查看全部',
   share: '分享',
-  tryAgain: '再试一次',
+  tryAgain: '重试',
   undo: '撤销',
   loading: '加载中…',
   clearSearch: '清除搜索',

@@ -11,7 +11,6 @@ export const settings: typeof english = {
   dark: '深色',
   regionHints: {domestic: '在国内使用时更快', overseas: '在海外使用时更快'},
   device: '本机',
-  scanner: '扫码枪',
   notifications: {
     title: '通知',
     hint: '资料新增或更新时提醒',

@@ -12,7 +12,6 @@ export function BlockedLinesBanner({draft}: {draft: LocalQuotation}) {
   return skuIds.length === 0 ? null : (
     <Banner
       tone="rose"
-      icon="alert-circle-outline"
       message={t('quotations.cart.blockedLines', {count: skuIds.length})}
       action={{label: t('common.remove'), onPress: () => removeLines(skuIds)}}
     />

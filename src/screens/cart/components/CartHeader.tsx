@@ -68,22 +68,24 @@ function DraftMenu({quotationId, number, hasLines}: MenuProps) {
         label={t('common.more')}
         onPress={() => setOpenModal('menu')}
       />
-      <OptionSheet
-        visible={openModal === 'menu'}
-        title={number}
-        options={options}
-        onSelect={action => actions[action]()}
-        onClose={() => setOpenModal(null)}
-      />
-      <ConfirmDialog
-        visible={openModal === 'deleteDialog'}
-        destructive
-        title={t('quotations.drafts.deleteTitle')}
-        message={t('quotations.drafts.deleteMessage', {number})}
-        confirmLabel={t('common.delete')}
-        onConfirm={deleteDraft}
-        onCancel={() => setOpenModal(null)}
-      />
+      {openModal === 'menu' && (
+        <OptionSheet
+          title={number}
+          options={options}
+          onSelect={action => actions[action]()}
+          onClose={() => setOpenModal(null)}
+        />
+      )}
+      {openModal === 'deleteDialog' && (
+        <ConfirmDialog
+          destructive
+          title={t('quotations.drafts.deleteTitle')}
+          message={t('quotations.drafts.deleteMessage', {number})}
+          confirmLabel={t('common.delete')}
+          onConfirm={deleteDraft}
+          onCancel={() => setOpenModal(null)}
+        />
+      )}
     </>
   );
 }

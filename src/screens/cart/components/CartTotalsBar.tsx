@@ -9,11 +9,11 @@ import {Text} from '../../../components/Text';
 import type {LocalQuotation} from '../../../domain/quotation';
 import {findSigningBlocker} from '../../../domain/quotationStatus';
 import {useCompany} from '../../../features/company/useCompany';
+import {useIsNarrowLayout} from '../../../hooks/useIsNarrowLayout';
 import {
   type OrderDiscountTexts,
   QuotationTotals,
 } from '../../quotations/components/QuotationTotals';
-import {useIsNarrowLayout} from '../useIsNarrowLayout';
 import {OrderDiscountSheet} from './OrderDiscountSheet';
 
 type DiscountButtonProps = {discount: OrderDiscountTexts | null; onPress: () => void};

@@ -5,21 +5,17 @@ import {View} from 'react-native';
 import {Avatar} from '../../../components/Avatar';
 import {Card} from '../../../components/Card';
 import {Chip} from '../../../components/Chip';
+import {CurrencySheet} from '../../../components/CurrencySheet';
 import {IconBox} from '../../../components/IconBox';
-import {OptionSheet} from '../../../components/OptionSheet';
 import {Row} from '../../../components/Row';
 import {useCartCurrency} from '../../../features/cart/useCart';
-import {useSetCartCurrency} from '../../../features/cart/useSetCartCurrency';
-import {useCompany} from '../../../features/company/useCompany';
-import {useIsNarrowLayout} from '../useIsNarrowLayout';
+import {useIsNarrowLayout} from '../../../hooks/useIsNarrowLayout';
 
 type Props = {clientName?: string; quotationNumber?: string; onChooseClient: () => void};
 
 function CurrencyChip() {
   const {t} = useTranslation();
-  const {currencies} = useCompany();
   const currency = useCartCurrency();
-  const setCartCurrency = useSetCartCurrency();
   const [isOpen, setIsOpen] = useState(false);
 
   return (
@@ -30,14 +26,7 @@ function CurrencyChip() {
         trailingIcon="chevron-down"
         onPress={() => setIsOpen(true)}
       />
-      <OptionSheet
-        visible={isOpen}
-        title={t('quotations.cart.currency')}
-        options={currencies.map(code => ({value: code, label: code}))}
-        value={currency}
-        onSelect={setCartCurrency}
-        onClose={() => setIsOpen(false)}
-      />
+      {isOpen && <CurrencySheet onClose={() => setIsOpen(false)} />}
     </>
   );
 }

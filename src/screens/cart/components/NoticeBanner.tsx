@@ -62,19 +62,20 @@ export function NoticeBanner({notices, currency, onDismiss}: Props) {
         message={t('quotations.notices.summary', {noticeCount: notices.length})}
         action={{label: t('quotations.notices.review'), onPress: () => setIsOpen(true)}}
       />
-      <Sheet
-        visible={isOpen}
-        title={t('quotations.notices.title')}
-        footer={<Button {...dismissAction} className="flex-1" />}
-        onClose={() => setIsOpen(false)}>
-        <RowGroup>
-          {notices.map(notice => (
-            <Text key={getNoticeKey(notice)} className="px-3.5 py-3">
-              {describeNotice(notice, currency, t)}
-            </Text>
-          ))}
-        </RowGroup>
-      </Sheet>
+      {isOpen && (
+        <Sheet
+          title={t('quotations.notices.title')}
+          footer={<Button {...dismissAction} className="flex-1" />}
+          onClose={() => setIsOpen(false)}>
+          <RowGroup>
+            {notices.map(notice => (
+              <Text key={getNoticeKey(notice)} className="px-3.5 py-3">
+                {describeNotice(notice, currency, t)}
+              </Text>
+            ))}
+          </RowGroup>
+        </Sheet>
+      )}
     </>
   );
 }

@@ -69,13 +69,14 @@ export function Breadcrumb({tree, path, productCount, onSelect}: Props) {
           })}
         </Text>
       )}
-      <Sheet
-        visible={isTreeOpen}
-        scrollable={false}
-        title={t('catalog.categories.title')}
-        onClose={() => setIsTreeOpen(false)}>
-        <CategoryTree tree={tree} path={path} onSelect={handleTreeSelect} />
-      </Sheet>
+      {isTreeOpen && (
+        <Sheet
+          scrollable={false}
+          title={t('catalog.categories.title')}
+          onClose={() => setIsTreeOpen(false)}>
+          <CategoryTree tree={tree} path={path} onSelect={handleTreeSelect} />
+        </Sheet>
+      )}
     </View>
   );
 }

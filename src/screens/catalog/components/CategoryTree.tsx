@@ -1,5 +1,5 @@
 import {FlashList} from '@shopify/flash-list';
-import clsx from 'clsx';
+import {clsx} from 'clsx';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, StyleSheet, View} from 'react-native';

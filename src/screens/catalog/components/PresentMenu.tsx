@@ -53,33 +53,32 @@ export function PresentMenu({category, tags}: Props) {
         label={t(isPresenting ? 'catalog.presentation.slideshow' : 'catalog.presentation.title')}
         onPress={isPresenting ? handleSlideshowPress : () => setIsOpen(true)}
       />
-      <Sheet
-        visible={isOpen}
-        title={t('catalog.presentation.title')}
-        onClose={() => setIsOpen(false)}>
-        <RowGroup>
-          <Row
-            title={t('catalog.presentation.slideshow')}
-            subtitle={t('catalog.presentation.slideshowHint', {scope})}
-            leading={<IconBox icon="play-outline" />}
-            onPress={handleSlideshowPress}
-          />
-        </RowGroup>
-        <RowGroup>
-          <Row
-            title={t('catalog.presentation.start')}
-            subtitle={t('catalog.presentation.startHint')}
-            leading={<IconBox icon="lock-closed-outline" tone="violet" />}
-            onPress={handlePresentationPress}
-          />
-          <SwitchRow
-            title={t('catalog.presentation.hidePrices')}
-            leading={<IconBox icon="eye-off-outline" tone="gray" />}
-            value={hidesPrices}
-            onChange={value => dispatch(setHidesPrices(value))}
-          />
-        </RowGroup>
-      </Sheet>
+      {isOpen && (
+        <Sheet title={t('catalog.presentation.title')} onClose={() => setIsOpen(false)}>
+          <RowGroup>
+            <Row
+              title={t('catalog.presentation.slideshow')}
+              subtitle={t('catalog.presentation.slideshowHint', {scope})}
+              leading={<IconBox icon="play-outline" />}
+              onPress={handleSlideshowPress}
+            />
+          </RowGroup>
+          <RowGroup>
+            <Row
+              title={t('catalog.presentation.start')}
+              subtitle={t('catalog.presentation.startHint')}
+              leading={<IconBox icon="lock-closed-outline" tone="violet" />}
+              onPress={handlePresentationPress}
+            />
+            <SwitchRow
+              title={t('catalog.presentation.hidePrices')}
+              leading={<IconBox icon="eye-off-outline" tone="gray" />}
+              value={hidesPrices}
+              onChange={value => dispatch(setHidesPrices(value))}
+            />
+          </RowGroup>
+        </Sheet>
+      )}
     </>
   );
 }

@@ -39,14 +39,15 @@ export function SortMenu({variant}: {variant: 'header' | 'chip'}) {
           {...buttonProps}
         />
       )}
-      <OptionSheet
-        visible={isOpen}
-        title={title}
-        options={PRODUCT_SORT_ORDERS.map(value => ({value, label: t(`catalog.sort.${value}`)}))}
-        value={sortOrder}
-        onSelect={value => dispatch(setSortOrder(value))}
-        onClose={() => setIsOpen(false)}
-      />
+      {isOpen && (
+        <OptionSheet
+          title={title}
+          options={PRODUCT_SORT_ORDERS.map(value => ({value, label: t(`catalog.sort.${value}`)}))}
+          value={sortOrder}
+          onSelect={value => dispatch(setSortOrder(value))}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
     </>
   );
 }
@@ -66,18 +67,19 @@ export function DisplayModeMenu() {
         label={title}
         onPress={() => setIsOpen(true)}
       />
-      <OptionSheet
-        visible={isOpen}
-        title={title}
-        options={DISPLAY_MODES.map(value => ({
-          value,
-          label: t(`catalog.display.${value}`),
-          icon: DISPLAY_MODE_ICONS[value],
-        }))}
-        value={displayMode}
-        onSelect={value => dispatch(setDisplayMode(value))}
-        onClose={() => setIsOpen(false)}
-      />
+      {isOpen && (
+        <OptionSheet
+          title={title}
+          options={DISPLAY_MODES.map(value => ({
+            value,
+            label: t(`catalog.display.${value}`),
+            icon: DISPLAY_MODE_ICONS[value],
+          }))}
+          value={displayMode}
+          onSelect={value => dispatch(setDisplayMode(value))}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
     </>
   );
 }

@@ -47,13 +47,13 @@ function ClientBottomBar({client}: {client: LocalClient}) {
     <BottomBar>
       {lastOrder && (
         <Button
-          label={t('clients.detail.reorder')}
+          label={t('quotations.detail.reorder')}
           variant="secondary"
           onPress={() => duplicateQuotation(lastOrder.id)}
         />
       )}
       <Button
-        label={t('clients.detail.newQuotation')}
+        label={t('quotations.newQuotation')}
         icon="add"
         className="flex-1"
         onPress={() => startDraft(client.id)}
@@ -80,7 +80,6 @@ export function ClientDetail({client, showsActions = false, onDelete}: Props) {
       {client.syncError && (
         <Banner
           tone="rose"
-          icon="alert-circle-outline"
           message={t('clients.detail.syncError', {
             reason: describeFailureReason(client.syncError.code, t),
           })}

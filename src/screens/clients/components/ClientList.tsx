@@ -87,6 +87,7 @@ export function ClientList({clients, query, selectedClientId, onSelect}: Props) 
       {visibleClients.length === 0 ? (
         <EmptyState
           icon="search-outline"
+          tone="gray"
           title={t('clients.noResultsTitle')}
           message={query === '' ? t('clients.emptyMessage') : t('clients.noResultsMessage')}
           action={{

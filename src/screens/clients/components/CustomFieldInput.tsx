@@ -48,14 +48,15 @@ function PickerInput({control, initialField, index, ...fieldProps}: InputProps &
         onPress={() => setIsOpen(true)}
         onClear={clearValue}
       />
-      <OptionSheet
-        visible={isOpen}
-        title={fieldProps.label}
-        options={options.map(option => ({value: option, label: option}))}
-        value={value}
-        onSelect={onChange}
-        onClose={() => setIsOpen(false)}
-      />
+      {isOpen && (
+        <OptionSheet
+          title={fieldProps.label}
+          options={options.map(option => ({value: option, label: option}))}
+          value={value}
+          onSelect={onChange}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
     </>
   );
 }

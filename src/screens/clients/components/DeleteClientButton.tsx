@@ -42,19 +42,20 @@ export function DeleteClientButton({
           onPress={() => setIsConfirming(true)}
         />
       </RowGroup>
-      <ConfirmDialog
-        visible={isConfirming}
-        destructive
-        title={t('clients.delete.title', {name: client.name})}
-        message={
-          client.isRemovable
-            ? t('clients.delete.removeMessage')
-            : t('clients.delete.deactivateMessage')
-        }
-        confirmLabel={t('common.delete')}
-        onConfirm={deleteClient}
-        onCancel={() => setIsConfirming(false)}
-      />
+      {isConfirming && (
+        <ConfirmDialog
+          destructive
+          title={t('clients.delete.title', {name: client.name})}
+          message={
+            client.isRemovable
+              ? t('clients.delete.removeMessage')
+              : t('clients.delete.deactivateMessage')
+          }
+          confirmLabel={t('common.delete')}
+          onConfirm={deleteClient}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
     </>
   );
 }

@@ -19,7 +19,7 @@ export function QuotationSection({clientId}: {clientId: string}) {
   return (
     <>
       <SectionLabel
-        title={t('clients.detail.quotations')}
+        title={t('quotations.list.title')}
         action={quotations.length > rowCount ? expandAction : undefined}
       />
       {isError && <LoadErrorBanner onRetry={refetch} />}

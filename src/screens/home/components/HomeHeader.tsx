@@ -7,6 +7,7 @@ import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 import {Avatar} from '../../../components/Avatar';
 import {HeaderButton} from '../../../components/HeaderButton';
 import {Text} from '../../../components/Text';
+import {joinDetails} from '../../../domain/joinDetails';
 import {useCompany} from '../../../features/company/useCompany';
 import {useAppSelector} from '../../../features/hooks';
 import {useMediaUri} from '../../../features/media/useMediaUri';
@@ -67,10 +68,10 @@ function ConnectionStatus() {
     <View className="flex-row items-center gap-1.5">
       <View className={clsx('h-2 w-2 rounded-full', isOnline ? 'bg-online' : 'bg-star')} />
       <Text variant="caption" weight="medium" color="onBrand" className="shrink">
-        {t('home.status', {
-          connection: isOnline ? t('home.online') : t('home.offline'),
-          readiness: isReady ? t('home.ready') : incompleteText,
-        })}
+        {joinDetails(
+          isOnline ? t('home.online') : t('home.offline'),
+          isReady ? t('home.ready') : incompleteText,
+        )}
       </Text>
     </View>
   );

@@ -28,7 +28,7 @@ export function CatalogTile() {
     <Tile
       icon="grid-outline"
       tone="accent"
-      title={t('home.catalog')}
+      title={t('catalog.title')}
       subtitle={count === undefined ? undefined : t('home.productCount', {count})}
       onPress={() => navigation.navigate('Catalog')}
     />
@@ -51,7 +51,7 @@ export function CartTile() {
     <Tile
       icon="cart-outline"
       tone="amber"
-      title={t('home.cart')}
+      title={t('quotations.cart.title')}
       subtitle={subtitle}
       onPress={() => navigation.navigate('Cart')}
     />
@@ -73,7 +73,7 @@ export function QuotationsTile() {
     <Tile
       icon="document-text-outline"
       tone="blue"
-      title={isAdmin ? t('home.submittedQuotations') : t('home.quotations')}
+      title={isAdmin ? t('quotations.list.adminTitle') : t('quotations.list.title')}
       subtitle={counts && subtitle}
       badge={
         unsentCount > 0

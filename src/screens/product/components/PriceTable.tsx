@@ -1,17 +1,16 @@
-import clsx from 'clsx';
+import {clsx} from 'clsx';
 import type {TFunction} from 'i18next';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 
 import {Banner} from '../../../components/Banner';
-import {OptionSheet} from '../../../components/OptionSheet';
+import {CurrencySheet} from '../../../components/CurrencySheet';
 import {SectionLabel} from '../../../components/SectionLabel';
 import {Text} from '../../../components/Text';
 import {formatMoney} from '../../../domain/money';
 import {calculateSavingPercent, type PriceTier} from '../../../domain/priceTiers';
 import {formatQuantity, subtractQuantity} from '../../../domain/quantity';
-import {useSetCartCurrency} from '../../../features/cart/useSetCartCurrency';
 import {useCompany} from '../../../features/company/useCompany';
 import {useAppSelector} from '../../../features/hooks';
 import {selectIsPresenting} from '../../../features/presentation/presentationSlice';
@@ -59,7 +58,6 @@ function TierCell({tier, selection}: {tier: PriceTier; selection: SkuSelection})
 export function PriceTable({selection}: {selection: SkuSelection}) {
   const {t} = useTranslation();
   const {currencies} = useCompany();
-  const setCartCurrency = useSetCartCurrency();
   const isPresenting = useAppSelector(selectIsPresenting);
   const [isChoosingCurrency, setIsChoosingCurrency] = useState(false);
   const {tiers, currentTier, currency, cartQty} = selection;
@@ -94,14 +92,7 @@ export function PriceTable({selection}: {selection: SkuSelection}) {
           })}
         </Text>
       )}
-      <OptionSheet
-        visible={isChoosingCurrency}
-        title={t('catalog.price.currency')}
-        options={currencies.map(value => ({value, label: value}))}
-        value={currency}
-        onSelect={setCartCurrency}
-        onClose={() => setIsChoosingCurrency(false)}
-      />
+      {isChoosingCurrency && <CurrencySheet onClose={() => setIsChoosingCurrency(false)} />}
     </View>
   );
 }

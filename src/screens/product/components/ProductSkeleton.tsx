@@ -1,18 +1,16 @@
-import clsx from 'clsx';
+import {clsx} from 'clsx';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Header} from '../../../components/Header';
-import {IconButton} from '../../../components/IconButton';
 import {Screen} from '../../../components/Screen';
 import {Skeleton} from '../../../components/Skeleton';
 import {useIsWideLayout} from '../../../hooks/useIsWideLayout';
-import {useAppNavigation} from '../../../navigation/useAppNavigation';
+import {FloatingBackButton} from './FloatingBackButton';
 
 export function ProductSkeleton() {
   const {t} = useTranslation();
-  const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
 
@@ -33,12 +31,7 @@ export function ProductSkeleton() {
       </View>
       {!isWide && (
         <View className="absolute left-4 mt-1.5" style={{top: insets.top}}>
-          <IconButton
-            variant="floating"
-            icon="chevron-back"
-            label={t('common.back')}
-            onPress={() => navigation.goBack()}
-          />
+          <FloatingBackButton />
         </View>
       )}
     </Screen>

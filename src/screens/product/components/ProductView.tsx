@@ -13,12 +13,13 @@ import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {ProductAttachments} from '../../library/components/ProductAttachments';
 import {useSkuSelection} from '../useSkuSelection';
 import {AddControls} from './AddControls';
+import {PhoneLayout} from './PhoneLayout';
 import {ProductActions} from './ProductActions';
 import {ProductHeading} from './ProductHeading';
-import {PhoneLayout, WideLayout} from './ProductLayouts';
 import {RelatedProducts} from './RelatedProducts';
 import {SkuOptions} from './SkuOptions';
 import {VariantOrderSheet} from './VariantOrderSheet';
+import {WideLayout} from './WideLayout';
 
 /** Holds the screen's state above the layouts, so that a rotation keeps it. */
 export function ProductView({details}: {details: ProductDetails}) {

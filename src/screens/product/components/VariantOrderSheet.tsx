@@ -3,7 +3,6 @@ import {useTranslation} from 'react-i18next';
 
 import type {Sku} from '../../../api/types';
 import {Button} from '../../../components/Button';
-import {DiscardChangesDialog} from '../../../components/DiscardChangesDialog';
 import {ListSheet} from '../../../components/ListSheet';
 import {QuantityStepper, type QuantityStepperHandle} from '../../../components/QuantityStepper';
 import {Row} from '../../../components/Row';
@@ -32,7 +31,6 @@ export function VariantOrderSheet({details, onClose}: Props) {
   const steppersRef = useRef(new Map<string, QuantityStepperHandle | null>());
   const [qtyBySkuId, setQtyBySkuId] = useState<Partial<Record<string, string>>>({});
   const [isAdding, setIsAdding] = useState(false);
-  const [isConfirmingClose, setIsConfirmingClose] = useState(false);
 
   const getQty = (sku: Sku) => qtyBySkuId[sku.id] ?? '0';
   const chosenSkus = skus.filter(sku => getQty(sku) !== '0');
@@ -106,19 +104,9 @@ export function VariantOrderSheet({details, onClose}: Props) {
       items={skus}
       getKey={sku => sku.id}
       renderRow={renderRow}
-      footer={
-        <>
-          <Button className="flex-1" label={addLabel} loading={isAdding} onPress={handleAdd} />
-          {/* iOS presents a second modal only from inside the first. */}
-          {isConfirmingClose && (
-            <DiscardChangesDialog
-              onDiscard={onClose}
-              onKeepEditing={() => setIsConfirmingClose(false)}
-            />
-          )}
-        </>
-      }
-      onClose={chosenSkus.length === 0 ? onClose : () => setIsConfirmingClose(true)}
+      footer={<Button className="flex-1" label={addLabel} loading={isAdding} onPress={handleAdd} />}
+      hasChanges={chosenSkus.length > 0}
+      onClose={onClose}
     />
   );
 }

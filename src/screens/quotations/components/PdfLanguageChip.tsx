@@ -29,14 +29,15 @@ export function PdfLanguageChip({draft}: {draft: LocalQuotation}) {
         className="mr-2.5"
         onPress={() => setIsOpen(true)}
       />
-      <OptionSheet
-        visible={isOpen}
-        title={t('quotations.pdfLanguage')}
-        options={PDF_LANGUAGE_OPTIONS}
-        value={draft.pdfLanguage}
-        onSelect={pdfLanguage => editDraft({type: 'setDetails', details: {pdfLanguage}})}
-        onClose={() => setIsOpen(false)}
-      />
+      {isOpen && (
+        <OptionSheet
+          title={t('quotations.pdfLanguage')}
+          options={PDF_LANGUAGE_OPTIONS}
+          value={draft.pdfLanguage}
+          onSelect={pdfLanguage => editDraft({type: 'setDetails', details: {pdfLanguage}})}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
     </>
   );
 }

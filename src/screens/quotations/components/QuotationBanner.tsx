@@ -14,20 +14,13 @@ export function QuotationBanner({details}: {details: QuotationDetails}) {
 
   if (submitError !== null) {
     const reason = describeFailureReason(submitError.code, t);
-    return (
-      <Banner
-        tone="rose"
-        icon="alert-circle-outline"
-        message={t('quotations.detail.refused', {reason})}
-      />
-    );
+    return <Banner tone="rose" message={t('quotations.detail.refused', {reason})} />;
   }
   if (status === 'queued' && clientError !== null && clientId !== null) {
     const reason = describeFailureReason(clientError.code, t);
     return (
       <Banner
         tone="rose"
-        icon="alert-circle-outline"
         message={t('quotations.detail.waitingForClient', {reason})}
         action={{
           label: t('quotations.detail.openClient'),

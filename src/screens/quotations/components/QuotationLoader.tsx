@@ -24,6 +24,7 @@ export function QuotationLoader({quotationId, children}: Props) {
     return (
       <EmptyState
         icon="document-outline"
+        tone="gray"
         title={t('quotations.notFound.title')}
         message={t('quotations.notFound.message')}
       />

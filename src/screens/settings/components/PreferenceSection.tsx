@@ -33,7 +33,7 @@ function PreferenceRow<Value extends string>({leading, ...sheetProps}: Preferenc
         leading={leading}
         onPress={() => setIsOpen(true)}
       />
-      <OptionSheet visible={isOpen} onClose={() => setIsOpen(false)} {...sheetProps} />
+      {isOpen && <OptionSheet onClose={() => setIsOpen(false)} {...sheetProps} />}
     </>
   );
 }

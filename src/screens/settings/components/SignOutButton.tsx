@@ -36,18 +36,21 @@ export function SignOutButton() {
         className="mt-2"
         onPress={() => setStep('confirming')}
       />
-      <ConfirmDialog
-        visible={step !== 'idle'}
-        destructive
-        title={t('settings.signOut.title')}
-        message={
-          summary ? t('settings.signOut.unsentMessage', {summary}) : t('settings.signOut.message')
-        }
-        confirmLabel={summary ? t('settings.signOut.confirmUnsent') : t('settings.signOut.confirm')}
-        loading={step === 'signingOut'}
-        onConfirm={handleConfirm}
-        onCancel={() => setStep('idle')}
-      />
+      {step !== 'idle' && (
+        <ConfirmDialog
+          destructive
+          title={t('settings.signOut.title')}
+          message={
+            summary ? t('settings.signOut.unsentMessage', {summary}) : t('settings.signOut.message')
+          }
+          confirmLabel={
+            summary ? t('settings.signOut.confirmUnsent') : t('settings.signOut.confirm')
+          }
+          loading={step === 'signingOut'}
+          onConfirm={handleConfirm}
+          onCancel={() => setStep('idle')}
+        />
+      )}
     </>
   );
 }

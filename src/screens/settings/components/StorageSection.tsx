@@ -39,18 +39,19 @@ function ClearCacheRow() {
         leading={<IconBox icon="trash-outline" tone="gray" />}
         onPress={() => setStep('confirming')}
       />
-      <ConfirmDialog
-        visible={step !== 'idle'}
-        destructive
-        title={t('settings.clearCache.title')}
-        message={
-          isOnline ? t('settings.clearCache.message') : t('settings.clearCache.offlineMessage')
-        }
-        confirmLabel={t('common.clear')}
-        loading={step === 'clearing'}
-        onConfirm={handleConfirm}
-        onCancel={() => setStep('idle')}
-      />
+      {step !== 'idle' && (
+        <ConfirmDialog
+          destructive
+          title={t('settings.clearCache.title')}
+          message={
+            isOnline ? t('settings.clearCache.message') : t('settings.clearCache.offlineMessage')
+          }
+          confirmLabel={t('common.clear')}
+          loading={step === 'clearing'}
+          onConfirm={handleConfirm}
+          onCancel={() => setStep('idle')}
+        />
+      )}
     </>
   );
 }

@@ -79,9 +79,7 @@ export function SignInForm({initialEmail = ''}: {initialEmail?: string}) {
           onChange={value => dispatch(changeRegion(value))}
         />
       </Field>
-      {submitError !== undefined && (
-        <Banner rounded tone="rose" icon="alert-circle-outline" message={submitError} />
-      )}
+      {submitError !== undefined && <Banner rounded tone="rose" message={submitError} />}
       <View className="gap-1">
         <Button
           label={t('account.signIn')}

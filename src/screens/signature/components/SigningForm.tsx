@@ -14,6 +14,7 @@ import type {LocalQuotation} from '../../../domain/quotation';
 import {isSignatureDrawn, SIGNATURE_SIZE, type Stroke} from '../../../domain/signature';
 import {signingApi} from '../../../features/quotations/signingApi';
 import {useRunMutation} from '../../../features/quotations/useRunMutation';
+import {useIsLandscape} from '../../../hooks/useIsLandscape';
 import {SignaturePad} from './SignaturePad';
 import {SigningSummary} from './SigningSummary';
 
@@ -28,8 +29,8 @@ const MAX_PAD_HEIGHT_RATIO = 0.55;
 export function SigningForm({draft}: {draft: LocalQuotation}) {
   const {t} = useTranslation();
   const runMutation = useRunMutation();
-  const {width, height, fontScale} = useWindowDimensions();
-  const isLandscape = width > height;
+  const {height, fontScale} = useWindowDimensions();
+  const isLandscape = useIsLandscape();
   const isCompact = height / fontScale < FULL_LAYOUT_MIN_HEIGHT;
   const maxPadWidth =
     (height * MAX_PAD_HEIGHT_RATIO * SIGNATURE_SIZE.width) / SIGNATURE_SIZE.height;

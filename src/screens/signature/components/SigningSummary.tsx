@@ -37,13 +37,11 @@ export function SigningSummary({draft, isCompact}: {draft: LocalQuotation; isCom
           />
         </>
       )}
-      <Sheet
-        visible={isReviewing}
-        title={reviewLabel}
-        scrollable={false}
-        onClose={() => setIsReviewing(false)}>
-        <ReadOnlyLineList quotation={draft} />
-      </Sheet>
+      {isReviewing && (
+        <Sheet title={reviewLabel} scrollable={false} onClose={() => setIsReviewing(false)}>
+          <ReadOnlyLineList quotation={draft} />
+        </Sheet>
+      )}
     </Card>
   );
 }

@@ -1,6 +1,6 @@
-import clsx from 'clsx';
+import {clsx} from 'clsx';
 import {useEffect} from 'react';
-import {Image, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {Image, StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle, useSharedValue, withTiming} from 'react-native-reanimated';
 
 import {Badge} from '../../../components/Badge';
@@ -11,6 +11,7 @@ import type {ProductSummary} from '../../../database/productSummaries';
 import {joinDetails} from '../../../domain/joinDetails';
 import {useListPrice} from '../../../features/catalog/useListPrice';
 import {useMediaUri} from '../../../features/media/useMediaUri';
+import {useIsLandscape} from '../../../hooks/useIsLandscape';
 import type {Slide} from '../useSlides';
 
 const FADE_DURATION_MS = 700;
@@ -44,8 +45,7 @@ function SlideCaption({product}: {product: ProductSummary}) {
 type Props = {slide: Slide; isVisible: boolean; isCurrent: boolean};
 
 export function SlideView({slide: {product, imageIndex}, isVisible, isCurrent}: Props) {
-  const {width, height} = useWindowDimensions();
-  const isLandscape = width > height;
+  const isLandscape = useIsLandscape();
   const uri = useMediaUri(product.imageUrls[imageIndex], 'large');
   const opacity = useSharedValue(0);
   const fadeStyle = useAnimatedStyle(() => ({opacity: opacity.get()}));

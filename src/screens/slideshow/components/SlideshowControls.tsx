@@ -84,17 +84,18 @@ export function SlideshowControls({
           />
         )}
       </View>
-      <OptionSheet
-        visible={isChoosingInterval}
-        title={t('catalog.slideshow.interval')}
-        options={SLIDE_INTERVALS_SECONDS.map(seconds => ({
-          value: seconds,
-          label: t('catalog.slideshow.secondsOption', {seconds}),
-        }))}
-        value={slideIntervalSeconds}
-        onSelect={seconds => dispatch(setSlideInterval(seconds))}
-        onClose={() => setIsChoosingInterval(false)}
-      />
+      {isChoosingInterval && (
+        <OptionSheet
+          title={t('catalog.slideshow.interval')}
+          options={SLIDE_INTERVALS_SECONDS.map(seconds => ({
+            value: seconds,
+            label: t('catalog.slideshow.secondsOption', {seconds}),
+          }))}
+          value={slideIntervalSeconds}
+          onSelect={seconds => dispatch(setSlideInterval(seconds))}
+          onClose={() => setIsChoosingInterval(false)}
+        />
+      )}
     </View>
   );
 }

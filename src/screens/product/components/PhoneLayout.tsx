@@ -1,31 +1,18 @@
-import clsx from 'clsx';
-import {type ReactNode, useState} from 'react';
-import {useTranslation} from 'react-i18next';
+import {clsx} from 'clsx';
+import {useState} from 'react';
 import {ScrollView, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {Header} from '../../../components/Header';
-import {IconButton} from '../../../components/IconButton';
 import {Screen} from '../../../components/Screen';
 import {ScreenStatusBar} from '../../../components/ScreenStatusBar';
 import {Text} from '../../../components/Text';
-import {useAppNavigation} from '../../../navigation/useAppNavigation';
+import {FloatingBackButton} from './FloatingBackButton';
 import {ImagePager, type PagerProps} from './ImagePager';
-import {Thumbnails} from './Thumbnails';
+import type {ProductLayoutProps} from './ProductLayoutProps';
 
 /** How far the details overlap the photo on a phone. */
 const DETAILS_OVERLAP = 24;
 const MAX_PHOTO_HEIGHT_RATIO = 0.5;
-
-type LayoutProps = {
-  title: string;
-  pager: PagerProps;
-  actions: ReactNode;
-  fullScreenButton: ReactNode;
-  information: ReactNode;
-  relatedProducts: ReactNode;
-  bottomBar: ReactNode;
-};
 
 function PageDots({imageUrls, index}: PagerProps) {
   return (
@@ -53,9 +40,7 @@ export function PhoneLayout({
   information,
   relatedProducts,
   bottomBar,
-}: LayoutProps) {
-  const {t} = useTranslation();
-  const navigation = useAppNavigation();
+}: ProductLayoutProps) {
   const insets = useSafeAreaInsets();
   const window = useWindowDimensions();
   const [isScrolled, setIsScrolled] = useState(false);
@@ -75,12 +60,7 @@ export function PhoneLayout({
           isScrolled ? 'border-border bg-surface' : 'border-transparent',
         )}
         style={{paddingTop: insets.top + 6}}>
-        <IconButton
-          variant="floating"
-          icon="chevron-back"
-          label={t('common.back')}
-          onPress={() => navigation.goBack()}
-        />
+        <FloatingBackButton />
         <View pointerEvents="none" className="flex-1">
           {isScrolled && (
             <Text variant="large" weight="bold" numberOfLines={1}>
@@ -106,61 +86,6 @@ export function PhoneLayout({
         </View>
       </ScrollView>
       {bottomBar}
-    </Screen>
-  );
-}
-
-export function WideLayout({
-  title,
-  pager,
-  actions,
-  fullScreenButton,
-  information,
-  relatedProducts,
-  bottomBar,
-}: LayoutProps) {
-  const insets = useSafeAreaInsets();
-  const window = useWindowDimensions();
-  const scrollProps = {
-    keyboardShouldPersistTaps: 'handled',
-    contentContainerStyle: {paddingBottom: insets.bottom},
-  } as const;
-  const gallery = (
-    <View className="w-[52%] gap-3 p-4" style={{marginBottom: insets.bottom}}>
-      <View className="aspect-square w-full shrink self-center overflow-hidden rounded-card bg-surface-raised">
-        <ImagePager resizeMode="contain" {...pager} />
-        <View className="absolute bottom-3 right-3">{fullScreenButton}</View>
-      </View>
-      <Thumbnails {...pager} />
-    </View>
-  );
-
-  // In landscape the gallery fills the height. In portrait, related products span the space below.
-  return (
-    <Screen header={<Header title={title} actions={actions} />}>
-      {window.width > window.height ? (
-        <View className="flex-1 flex-row">
-          {gallery}
-          <View className="flex-1 border-l border-border">
-            <ScrollView {...scrollProps}>
-              {information}
-              {relatedProducts}
-            </ScrollView>
-            {bottomBar}
-          </View>
-        </View>
-      ) : (
-        <>
-          <ScrollView {...scrollProps}>
-            <View className="flex-row items-start">
-              {gallery}
-              <View className="-ml-3 flex-1">{information}</View>
-            </View>
-            {relatedProducts}
-          </ScrollView>
-          {bottomBar}
-        </>
-      )}
     </Screen>
   );
 }

@@ -1,0 +1,24 @@
+import {useTranslation} from 'react-i18next';
+
+import {useCartCurrency} from '../features/cart/useCart';
+import {useSetCartCurrency} from '../features/cart/useSetCartCurrency';
+import {useCompany} from '../features/company/useCompany';
+import {OptionSheet} from './OptionSheet';
+
+/** Sets the cart's currency, in which the catalog shows its prices too. */
+export function CurrencySheet({onClose}: {onClose: () => void}) {
+  const {t} = useTranslation();
+  const {currencies} = useCompany();
+  const currency = useCartCurrency();
+  const setCartCurrency = useSetCartCurrency();
+
+  return (
+    <OptionSheet
+      title={t('catalog.price.currency')}
+      options={currencies.map(code => ({value: code, label: code}))}
+      value={currency}
+      onSelect={setCartCurrency}
+      onClose={onClose}
+    />
+  );
+}
