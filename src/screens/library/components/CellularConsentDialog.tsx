@@ -19,9 +19,11 @@ export function CellularConsentDialog() {
   const isFocused = useIsFocused();
   const documents = useAppSelector(selectDocumentsAwaitingConsent);
 
+  if (!isFocused || documents.length === 0) {
+    return null;
+  }
   return (
     <ConfirmDialog
-      visible={isFocused && documents.length > 0}
       title={t('library.download.cellularTitle')}
       message={t('library.download.cellularMessage', {size: formatFileSize(sumSizes(documents))})}
       confirmLabel={t('library.download.start')}

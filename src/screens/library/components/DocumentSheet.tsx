@@ -17,14 +17,11 @@ import {DocumentIcon} from './DocumentIcon';
 
 type Props = {document: LocalDocument; onClose: () => void};
 
-function RemoveCopyButton({document, onClose}: Props) {
+function RemoveCopyButton({document, onPress}: {document: LocalDocument; onPress: () => void}) {
   const {t} = useTranslation();
-  const runMutation = useRunMutation();
   const {data: isAttachment, isLoading} = useIsProductAttachmentQuery(document.id);
-  const [isConfirming, setIsConfirming] = useState(false);
-  const copy = getLocalCopy(document);
 
-  if (copy === null) {
+  if (getLocalCopy(document) === null) {
     return null;
   }
   if (isAttachment) {
@@ -33,27 +30,13 @@ function RemoveCopyButton({document, onClose}: Props) {
     );
   }
   return (
-    <>
-      <Button
-        variant="destructive"
-        icon="trash-outline"
-        label={t('library.details.remove')}
-        disabled={isLoading}
-        onPress={() => setIsConfirming(true)}
-      />
-      <ConfirmDialog
-        visible={isConfirming}
-        destructive
-        title={t('library.details.removeTitle')}
-        message={t('library.details.removeMessage')}
-        confirmLabel={t('common.remove')}
-        onConfirm={() => {
-          onClose();
-          runMutation(libraryApi.endpoints.removeLocalCopy, copy);
-        }}
-        onCancel={() => setIsConfirming(false)}
-      />
-    </>
+    <Button
+      variant="destructive"
+      icon="trash-outline"
+      label={t('library.details.remove')}
+      disabled={isLoading}
+      onPress={onPress}
+    />
   );
 }
 
@@ -61,10 +44,27 @@ export function DocumentSheet({document, onClose}: Props) {
   const {t} = useTranslation();
   const {formatDateTime} = useFormatters();
   const describeFile = useDescribeFile();
+  const runMutation = useRunMutation();
+  const [isConfirming, setIsConfirming] = useState(false);
   const {version, localVersion} = document;
+  const copy = getLocalCopy(document);
+
+  const removalDialog = isConfirming && copy && (
+    <ConfirmDialog
+      destructive
+      title={t('library.details.removeTitle')}
+      message={t('library.details.removeMessage')}
+      confirmLabel={t('common.remove')}
+      onConfirm={() => {
+        onClose();
+        runMutation(libraryApi.endpoints.removeLocalCopy, copy);
+      }}
+      onCancel={() => setIsConfirming(false)}
+    />
+  );
 
   return (
-    <Sheet title={document.title} onClose={onClose}>
+    <Sheet title={document.title} dialog={removalDialog} onClose={onClose}>
       <RowGroup>
         <Row
           leading={<DocumentIcon fileType={document.fileType} />}
@@ -85,7 +85,7 @@ export function DocumentSheet({document, onClose}: Props) {
           }
         />
       </RowGroup>
-      <RemoveCopyButton document={document} onClose={onClose} />
+      <RemoveCopyButton document={document} onPress={() => setIsConfirming(true)} />
     </Sheet>
   );
 }
