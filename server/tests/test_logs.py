@@ -37,7 +37,7 @@ def test_logs_have_no_personal_data_or_token(api, salesperson, caplog):
 def test_database_error_is_logged_without_the_failing_row(
     app, api, salesperson, caplog, monkeypatch
 ):
-    def violate_constraint(*_arguments):
+    def violate_constraint(*_arguments, **_options):
         db.session.execute(text("UPDATE users SET name = NULL"))
 
     monkeypatch.setitem(app.config, "PROPAGATE_EXCEPTIONS", False)

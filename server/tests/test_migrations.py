@@ -23,7 +23,9 @@ def test_every_synced_table_has_the_clock_trigger(salesperson):
 
     table_names = set(db.session.scalars(query))
 
-    assert table_names == {table.model.__tablename__ for table in list_sync_tables(salesperson)}
+    assert table_names == {
+        table.model.__tablename__ for table in list_sync_tables(salesperson.role)
+    }
 
 
 def test_migrations_are_reversible(environment, empty_database_url):

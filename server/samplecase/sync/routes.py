@@ -16,6 +16,8 @@ blueprint = create_authenticated_blueprint("sync", __name__)
 @blueprint.doc(operation_id="pullChanges", security=ACCESS_TOKEN)
 def get_changes(query: SyncQuery) -> Response:
     """Pull one page of changed rows and removals"""
-    response_json = pull_changes(get_api_user(), parse_since(query.since))
+    response_json = pull_changes(
+        get_api_user(), parse_since(query.since), include_counts=query.include_counts
+    )
     db.session.commit()
     return Response(response_json, mimetype="application/json")

@@ -18,6 +18,8 @@ from samplecase.schemas import Schema
 class SyncQuery(Schema):
     since: str = "{}"
     """A JSON object of table name to cursor. An absent or null cursor starts from the beginning."""
+    include_counts: bool = True
+    """Counting reads every remaining row, so request it for the first page of a pull only."""
 
 
 class TablePage(Schema):
@@ -25,8 +27,8 @@ class TablePage(Schema):
     cursor: str | None
     """Opaque. The table's value in the next request's since; null until it has had a row."""
     has_more: bool
-    remaining_count: int
-    """The number of rows and removals after this page."""
+    remaining_count: int | None
+    """The number of rows and removals after this page; null without includeCounts."""
 
 
 class CompanyPage(TablePage):

@@ -5,8 +5,10 @@ import pytest
 
 from samplecase.accounts.schemas import Role
 from samplecase.catalog.services import delete_products, save_products
+from samplecase.database import db
 from samplecase.documents.services import delete_documents
 from samplecase.sync.schemas import SyncResponse
+from samplecase.sync.tables import list_sync_tables
 from tests import factories
 from tests.api_requests import get_row_ids, pull_tables
 
@@ -35,6 +37,17 @@ def test_first_pull_returns_every_table_in_the_documented_shape(api, company, sa
     )
 
     assert {len(page.rows) for _, page in response.tables} == {1}
+
+
+def test_pulled_rows_equal_the_output_of_their_schemas(api, company, salesperson):
+    create_one_row_per_table(company, salesperson)
+
+    pages = pull_tables(api)
+
+    for table in list_sync_tables(salesperson.role):
+        [row] = pages[table.name]["rows"]
+        record = db.session.get(table.model, row["id"])
+        assert row == table.schema.model_validate(record).model_dump(mode="json")
 
 
 def test_pull_without_changes_is_empty_and_keeps_the_cursors(api, company, salesperson):
@@ -105,6 +118,14 @@ def test_table_that_did_not_fit_in_the_response_has_more(api, company, salespers
         "hasMore": True,
         "remainingCount": 1,
     }
+
+
+def test_pull_without_counts_still_reports_more_rows(api, company):
+    save_products(company.id, [factories.build_product_draft() for _ in range(1000)])
+
+    page = api.get("/sync?includeCounts=false").json["tables"]["skus"]
+
+    assert (page["hasMore"], page["remainingCount"]) == (True, None)
 
 
 def test_deleted_product_is_removed_with_its_skus(api, company):

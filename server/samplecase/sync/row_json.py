@@ -1,0 +1,73 @@
+"""SQL expressions that give the same JSON as a row's schema, in a fraction of the CPU time."""
+
+from typing import Any
+
+from pydantic.alias_generators import to_camel
+from sqlalchemy import (
+    DateTime,
+    Numeric,
+    Select,
+    SQLColumnExpression,
+    Text,
+    case,
+    cast,
+    func,
+    select,
+)
+
+from samplecase.accounts.models import User
+from samplecase.catalog.models import Product
+from samplecase.database import Base
+from samplecase.media.models import MEDIA_URL_PREFIX
+from samplecase.quotations.models import Quotation, QuoteLine
+from samplecase.quotations.schemas import QuoteLineSchema
+from samplecase.schemas import Schema
+
+
+def build_column_value(column: SQLColumnExpression[Any]) -> SQLColumnExpression[Any]:
+    if isinstance(column.type, Numeric):
+        return cast(column, Text)
+    if isinstance(column.type, DateTime):
+        # The connection's time zone is UTC. Pydantic omits a fraction of zero.
+        return func.replace(func.to_char(column, 'YYYY-MM-DD"T"HH24:MI:SS.US"Z"'), ".000000", "")
+    return column
+
+
+def build_field_value(model: type[Base], field_name: str) -> SQLColumnExpression[Any]:
+    match model.__tablename__, field_name:
+        case "products", "image_urls":
+            urls = select(func.concat(MEDIA_URL_PREFIX, func.unnest(Product.image_ids)))
+            return func.array(urls.correlate(Product).scalar_subquery())
+        case "quotations", "lines":
+            lines = (
+                select_fields(QuoteLine, QuoteLineSchema)
+                .where(QuoteLine.quotation_id == Quotation.id)
+                .order_by(QuoteLine.line_index)
+                .correlate(Quotation)
+            )
+            return func.array(convert_rows_to_json(lines))
+        case "quotations", "owner_name":
+            owner_name = select(User.name).where(User.id == Quotation.owner_id)
+            return owner_name.correlate(Quotation).scalar_subquery()
+        case "quotations", "signature_url":
+            return func.concat("/quotations/", Quotation.id, "/signature")
+        case "quotations", "pdf_url":
+            pdf_url = func.concat("/quotations/", Quotation.id, "/pdf")
+            return case((Quotation.pdf_hash.is_not(None), pdf_url))
+        case _:
+            return build_column_value(getattr(model, field_name))
+
+
+def select_fields(model: type[Base], schema: type[Schema]) -> Select[*tuple[Any, ...]]:
+    names = schema.model_fields
+    return select(*(build_field_value(model, name).label(to_camel(name)) for name in names))
+
+
+def convert_rows_to_json(query: Select[*tuple[Any, ...]]) -> SQLColumnExpression[Any]:
+    rows = query.subquery()
+    return select(func.row_to_json(rows.table_valued())).select_from(rows).scalar_subquery()
+
+
+def build_row_json(model: type[Base], schema: type[Schema]) -> SQLColumnExpression[str]:
+    """Returns the JSON text of the enclosing query's current row of model."""
+    return cast(convert_rows_to_json(select_fields(model, schema).correlate(model)), Text)
