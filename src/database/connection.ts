@@ -6,11 +6,14 @@ import {migrateDatabase} from './migrate';
 import type {Database, Tables} from './schema';
 
 export const PRAGMAS = [
+  // Nearly halves the cost of a first sync's commits. It has no effect after journal_mode.
+  'PRAGMA page_size = 16384',
   'PRAGMA journal_mode = WAL',
   // With NORMAL, a power loss can undo the last commits, such as a signature.
   'PRAGMA synchronous = FULL',
-  // 16 MB holds the search index of 20,000 products.
-  'PRAGMA cache_size = -16000',
+  // 32 MB holds the search index of 20,000 products beside the rows on screen.
+  'PRAGMA cache_size = -32000',
+  'PRAGMA temp_store = MEMORY',
 ];
 
 /** Opens or creates a database and migrates it to the current schema. */

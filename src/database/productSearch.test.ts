@@ -37,11 +37,18 @@ describe('query', () => {
     expect(await searchNames({query}, server)).toEqual(['Crème Jug']);
   });
 
-  test.each(['%', '_', "'", '"', '\\'])('treats %s as an ordinary character', async query => {
-    const server = new TestServer();
-    const {name} = server.addProduct({name: `Chef's 9" 100% a_b\\c`});
+  test.each(['%', '_', '*', '?', '[', ']', "'", '"', '\\'])(
+    'treats %s as an ordinary character',
+    async query => {
+      const server = new TestServer();
+      const {name} = server.addProduct({name: `Chef's 9" 100% [*?] a_b\\c`});
 
-    expect(await searchNames({query}, server)).toEqual([name]);
+      expect(await searchNames({query}, server)).toEqual([name]);
+    },
+  );
+
+  test('accepts a pasted word of 60,000 characters', async () => {
+    expect(await searchNames({query: 'a'.repeat(60_000)})).toEqual([]);
   });
 
   test('accepts a pasted text of 2,000 words', async () => {

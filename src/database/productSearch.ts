@@ -4,6 +4,9 @@ import {parseSearchTerms} from '../domain/searchText';
 import {type JsonText, parseJson} from './columns';
 import type {Database} from './schema';
 
+/** SQLite refuses a GLOB pattern above 50,000 bytes. */
+const MAX_TERM_LENGTH = 1_000;
+
 export const PRODUCT_SORT_ORDERS = [
   'name',
   'lowestPrice',
@@ -28,16 +31,21 @@ export type ProductSearch = ProductFilter & {
   currency: string;
 };
 
+/** GLOB scans about twice as fast as instr(). Brackets make its wildcards literal. */
+function buildTermCondition(term: string): RawBuilder<unknown> {
+  const pattern = term.slice(0, MAX_TERM_LENGTH).replace(/[*?[]/g, '[$&]');
+  return sql`searchText GLOB ${`*${pattern}*`}`;
+}
+
 function buildCondition({
   query = '',
   categoryId,
   tagIds = [],
   requiresImage,
 }: ProductFilter): RawBuilder<unknown> {
-  // Unlike LIKE, instr() has no wildcards to escape.
   const conditions = [
     sql`true`,
-    ...parseSearchTerms(query).map(term => sql`instr(searchText, ${term})`),
+    ...parseSearchTerms(query).map(buildTermCondition),
     ...tagIds.map(tagId => sql`instr(tagIds, ${JSON.stringify(tagId)})`),
   ];
   if (categoryId) {

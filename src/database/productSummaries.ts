@@ -1,7 +1,7 @@
 import {sql} from 'kysely';
 
 import type {Product, Promotion} from '../api/types';
-import {parseJson} from './columns';
+import {parseJson, type SqlBoolean} from './columns';
 import {createPromotionLookup} from './promotions';
 import type {Database} from './schema';
 
@@ -40,9 +40,9 @@ export async function listProductSummaries(
       sql<string | null>`(
         SELECT iif(count(*) = 1, skus.id, NULL) FROM skus WHERE productId = products.id
       )`.as('onlySkuId'),
-      sql<number>`(
-        SELECT count(DISTINCT prices) FROM skus WHERE productId = products.id
-      )`.as('priceCount'),
+      sql<SqlBoolean | null>`(
+        SELECT min(prices) != max(prices) FROM skus WHERE productId = products.id
+      )`.as('hasSeveralPrices'),
     ])
     .orderBy('keys.key')
     .execute();
@@ -51,12 +51,12 @@ export async function listProductSummaries(
     rows.map(row => row.id),
   );
 
-  return rows.map(({priceCount, ...row}) => ({
+  return rows.map(row => ({
     ...row,
     imageUrls: parseJson(row.imageUrls),
     tagIds: parseJson(row.tagIds),
     listPrices: parseJson(row.listPrices),
-    hasSeveralPrices: priceCount > 1,
+    hasSeveralPrices: row.hasSeveralPrices === 1,
     promotions: listPromotions(row.id),
   }));
 }

@@ -14,12 +14,12 @@ export async function createPromotionLookup(
   productIds: readonly string[],
 ): Promise<(productId: string) => Promotion[]> {
   const rows = await db
-    .selectFrom(['promotions', sql<{value: string}>`json_each(productIds)`.as('product')])
-    .select(['promotions.id', 'promotions.type', 'promotions.value'])
-    .select(['name', 'currency', 'startAt', 'endAt', 'updatedAt'])
-    .select(sql<JsonText<string[]>>`json_group_array(product.value)`.as('productIds'))
-    .where('product.value', 'in', selectValues(productIds))
-    .groupBy('promotions.id')
+    .selectFrom('productPromotions')
+    .innerJoin('promotions', 'promotions.id', 'promotionId')
+    .select(['id', 'name', 'type', 'value', 'currency', 'startAt', 'endAt', 'updatedAt'])
+    .select(sql<JsonText<string[]>>`json_group_array(productId)`.as('productIds'))
+    .where('productId', 'in', selectValues(productIds))
+    .groupBy('promotionId')
     .execute();
   const promotions = rows.map(row => ({...row, productIds: parseJson(row.productIds)}));
   return productId => promotions.filter(promotion => promotion.productIds.includes(productId));

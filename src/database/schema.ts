@@ -49,6 +49,22 @@ export type QuotationsTable = Columns<LocalQuotation>;
 /** The media files that are complete on this device. */
 export type MediaFilesTable = {mediaId: string; size: MediaSize; path: string};
 
+/** The download queue. A trigger deletes a row when its file enters `mediaFiles`. */
+export type MissingMediaFilesTable = {
+  queueIndex: number;
+  mediaId: string;
+  size: MediaSize;
+  byteCount: number;
+  contentType: string;
+  /** The name of the product, or of the company. */
+  name: string;
+  /** Null for a branding file. */
+  photoNumber: number | null;
+};
+
+/** The scan that filled `missingMediaFiles`. A trigger deletes it when a file leaves the cache. */
+type MediaScanTable = {catalogVersion: string; mediaCount: number};
+
 export type SyncCursorsTable = {
   tableName: SyncTableName;
   cursor: string | null;
@@ -61,6 +77,8 @@ export type Tables = {
   categories: Columns<Category>;
   tags: Columns<Tag>;
   promotions: Columns<Promotion>;
+  /** Maintained by triggers on `promotions`. */
+  productPromotions: {productId: string; promotionId: string};
   products: Columns<Product>;
   skus: Columns<Sku>;
   media: Columns<Media>;
@@ -68,6 +86,8 @@ export type Tables = {
   clients: ClientsTable;
   quotations: QuotationsTable;
   mediaFiles: MediaFilesTable;
+  missingMediaFiles: MissingMediaFilesTable;
+  mediaScan: MediaScanTable;
   syncCursors: SyncCursorsTable;
 };
 

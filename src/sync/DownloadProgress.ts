@@ -7,23 +7,25 @@ import type {SyncContext} from './SyncContext';
 const FLUSH_INTERVAL_MS = 400;
 const MAX_UNSAVED_FILE_COUNT = 500;
 
+function getFileProgress(totalCount: number, missingCount: number): FileProgress {
+  return {totalCount, completedCount: totalCount - missingCount};
+}
+
 /** Records finished downloads in batches, to avoid a commit and a render for every image. */
 export class DownloadProgress {
   private readonly context: SyncContext;
   private readonly totalCounts: DownloadPlan['totalCounts'];
-  /** The number of files that each incomplete item still lacks. */
-  private readonly missingCounts = {
-    images: new Map<string, number>(),
-    attachments: new Map<string, number>(),
-  };
   private readonly failuresById = new Map<string, SyncFailure>();
   private readonly unsavedFiles: MediaFilesTable[] = [];
   private flushTime = 0;
+  /** The images that lacked a size at the last flush. */
+  private missingImageCount = 0;
+  private missingAttachmentCount: number;
 
   constructor(context: SyncContext, plan: DownloadPlan) {
     this.context = context;
     this.totalCounts = plan.totalCounts;
-    plan.downloads.forEach(download => this.changeMissingCount(download, 1));
+    this.missingAttachmentCount = plan.attachmentDownloads.length;
   }
 
   get failures(): SyncFailure[] {
@@ -31,11 +33,13 @@ export class DownloadProgress {
   }
 
   get isComplete(): boolean {
-    return this.missingCounts.images.size + this.missingCounts.attachments.size === 0;
+    return this.missingImageCount + this.missingAttachmentCount === 0;
   }
 
   async addSuccess(download: Download, mediaFile: MediaFilesTable | null): Promise<void> {
-    this.changeMissingCount(download, -1);
+    if (download.group === 'attachments') {
+      this.missingAttachmentCount -= 1;
+    }
     if (mediaFile !== null) {
       this.unsavedFiles.push(mediaFile);
     }
@@ -62,25 +66,15 @@ export class DownloadProgress {
       }
       listener.onMediaDownload();
     }
+    const {imageCount} = await db
+      .selectFrom('missingMediaFiles')
+      .select(db.fn.count<number>('mediaId').distinct().as('imageCount'))
+      .executeTakeFirstOrThrow();
+    this.missingImageCount = imageCount;
     listener.onStatusChange({
-      images: this.getFileProgress('images'),
-      attachments: this.getFileProgress('attachments'),
+      images: getFileProgress(this.totalCounts.images, this.missingImageCount),
+      attachments: getFileProgress(this.totalCounts.attachments, this.missingAttachmentCount),
       downloadFailures: this.failures,
     });
-  }
-
-  private getFileProgress(group: Download['group']): FileProgress {
-    const totalCount = this.totalCounts[group];
-    return {totalCount, completedCount: totalCount - this.missingCounts[group].size};
-  }
-
-  private changeMissingCount({group, item}: Download, difference: number): void {
-    const counts = this.missingCounts[group];
-    const missingCount = (counts.get(item.id) ?? 0) + difference;
-    if (missingCount === 0) {
-      counts.delete(item.id);
-    } else {
-      counts.set(item.id, missingCount);
-    }
   }
 }

@@ -5,6 +5,7 @@ import {createSyncedDevice, type TestDevice} from '../../test/TestDevice';
 import {findMediaFile} from '../database/mediaFiles';
 import {selectOfflineReadiness} from '../features/sync/syncSlice';
 import {allowCellularDownloads, clearCache, requestSync} from '../features/sync/syncThunks';
+import {DOWNLOAD_BATCH_SIZE} from './downloadPlan';
 
 let server: TestServer;
 let device: TestDevice;
@@ -47,6 +48,33 @@ test('downloads all thumbnails before any large image', async () => {
   await device.sync();
 
   expect(listRequestedSizes()).toEqual([...Array(5).fill('thumbnail'), ...Array(5).fill('large')]);
+});
+
+test('downloads more files than one batch holds', async () => {
+  const photoCount = DOWNLOAD_BATCH_SIZE / 2 + 1;
+  addPhotos(photoCount);
+
+  await device.sync();
+
+  expect(server.listRequests('GET /media')).toHaveLength(2 * photoCount);
+  expect(getReadiness()).toBe('ready');
+});
+
+test('downloads a photo that two products share once', async () => {
+  server.addProduct({imageUrls: addPhotos(1)});
+
+  await device.sync();
+
+  expect(listRequestedSizes()).toEqual(['thumbnail', 'large']);
+});
+
+test('does not scan the photos of an unchanged catalog after a restart', async () => {
+  device.services.sqlite.failStatements(/json_each\(imageUrls\)/);
+
+  await device.restart();
+  await device.waitForSync();
+
+  expect(device.syncStatus.error).toBeNull();
 });
 
 test.each(['dropRequest', 'captivePortal'] as const)(

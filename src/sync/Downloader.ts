@@ -1,7 +1,7 @@
-import type {SyncTableName} from '../api/types';
 import {getAvailableByteCount, reconcileCachedFiles, removeCachedFiles} from './cache';
-import {createDownloadPlan, type Download} from './downloadPlan';
+import {createDownloadPlan, type Download, type DownloadPlan} from './downloadPlan';
 import {DownloadProgress} from './DownloadProgress';
+import {DownloadQueue} from './DownloadQueue';
 import {
   getFailureReason,
   isConnectionFailure,
@@ -9,16 +9,13 @@ import {
   type FailureReason,
   type SyncFailure,
 } from './failures';
-import type {DownloadBlock} from './status';
+import {getCatalogVersion} from './requiredFiles';
 import type {SyncContext} from './SyncContext';
 
 const WORKER_COUNT = 4;
 export const CELLULAR_LIMIT_BYTES = 100_000_000;
-const TABLES_WITH_FILES: SyncTableName[] = ['company', 'products', 'media', 'documents'];
 
-function sumByteCounts(downloads: Download[]): number {
-  return downloads.reduce((sum, download) => sum + download.byteCount, 0);
-}
+type DownloadRun = {progress: DownloadProgress; signal: AbortSignal; shouldStop: () => boolean};
 
 /** Keeps the cached images and attachments in step with the catalog. Calls must not overlap. */
 export class Downloader {
@@ -50,17 +47,14 @@ export class Downloader {
     const plan = await createDownloadPlan(this.context);
     const progress = new DownloadProgress(this.context, plan);
     await progress.flush();
-    const {downloads, downloadBlock} = await this.applyLimits(plan.downloads);
-    listener.onStatusChange({downloadBlock});
-
-    const stack = this.moveFailuresToEnd(downloads).reverse();
-    const takeDownload = () => (signal.aborted || shouldPause() ? undefined : stack.pop());
-    await Promise.all(
-      Array.from({length: WORKER_COUNT}, () => this.runWorker(takeDownload, progress, signal)),
-    );
+    this.completeState = progress.isComplete ? state : null;
+    await this.downloadWithinLimits(plan, {
+      progress,
+      signal,
+      shouldStop: () => signal.aborted || shouldPause(),
+    });
     this.failures = progress.failures;
     await progress.flush();
-    this.completeState = plan.downloads.length === 0 ? state : null;
     if (progress.isComplete) {
       this.isCellularAllowed = false;
     }
@@ -77,53 +71,43 @@ export class Downloader {
   private async readCatalogState(): Promise<string> {
     const {db} = this.context;
     const localCopies = await db.selectFrom('documents').select('localVersion').execute();
-    const cursors = await db
-      .selectFrom('syncCursors')
-      .select('cursor')
-      .where('tableName', 'in', TABLES_WITH_FILES)
-      .orderBy('tableName')
-      .execute();
-    return JSON.stringify([cursors, localCopies]);
+    return JSON.stringify([await getCatalogVersion(db), localCopies]);
   }
 
-  /** Returns the downloads that the connection and the free space allow, and why the rest wait. */
-  private async applyLimits(
-    downloads: Download[],
-  ): Promise<{downloads: Download[]; downloadBlock: DownloadBlock | null}> {
-    const {network, files} = this.context.services;
-    const byteCount = sumByteCounts(downloads);
-    const {isCellular} = await network.getState();
-    if (isCellular && byteCount > CELLULAR_LIMIT_BYTES && !this.isCellularAllowed) {
-      return {downloads: [], downloadBlock: {reason: 'cellular', byteCount}};
+  /** Downloads what the connection and the free space allow, and reports why the rest waits. */
+  private async downloadWithinLimits(plan: DownloadPlan, run: DownloadRun): Promise<void> {
+    const {listener, services} = this.context;
+    const {isCellular} = await services.network.getState();
+    if (isCellular && plan.byteCount > CELLULAR_LIMIT_BYTES && !this.isCellularAllowed) {
+      listener.onStatusChange({downloadBlock: {reason: 'cellular', byteCount: plan.byteCount}});
+      return;
     }
 
-    let availableByteCount = await getAvailableByteCount(files);
-    for (const [index, download] of downloads.entries()) {
-      availableByteCount -= download.byteCount;
-      if (availableByteCount < 0) {
-        return {
-          downloads: downloads.slice(0, index),
-          downloadBlock: {reason: 'lowStorage', byteCount: sumByteCounts(downloads.slice(index))},
-        };
+    const availableByteCount = await getAvailableByteCount(services.files);
+    const hasSpace = plan.byteCount <= availableByteCount;
+    const queue = new DownloadQueue(plan, this.failedIds, availableByteCount);
+    let workerCount = WORKER_COUNT;
+    while (workerCount > 0) {
+      const downloads = await queue.takeBatch();
+      const byteCount = queue.remainingByteCount;
+      listener.onStatusChange({downloadBlock: hasSpace ? null : {reason: 'lowStorage', byteCount}});
+      if (downloads.length === 0 || run.shouldStop()) {
+        return;
       }
+      const workers = Array.from({length: workerCount}, () => this.runWorker(downloads, run));
+      workerCount = (await Promise.all(workers)).filter(canContinue => canContinue).length;
     }
-    return {downloads, downloadBlock: null};
   }
 
-  /** Files that always fail would otherwise end every worker before the others get a turn. */
-  private moveFailuresToEnd(downloads: Download[]): Download[] {
-    return [
-      ...downloads.filter(download => !this.failedIds.has(download.item.id)),
-      ...downloads.filter(download => this.failedIds.has(download.item.id)),
-    ];
-  }
-
-  /** A worker ends at its first connection failure, so an unreachable server costs one timeout. */
+  /**
+   * Takes from `downloads` until none is left. Returns false at its first connection failure, so an
+   * unreachable server costs one timeout.
+   */
   private async runWorker(
-    takeDownload: () => Download | undefined,
-    progress: DownloadProgress,
-    signal: AbortSignal,
-  ): Promise<void> {
+    downloads: Download[],
+    {progress, signal, shouldStop}: DownloadRun,
+  ): Promise<boolean> {
+    const takeDownload = () => (shouldStop() ? undefined : downloads.shift());
     for (let download = takeDownload(); download !== undefined; download = takeDownload()) {
       try {
         await progress.addSuccess(download, await download.run(signal));
@@ -141,9 +125,10 @@ export class Downloader {
           reason === 'size_mismatch' ||
           reason === 'storage_full'
         ) {
-          return;
+          return false;
         }
       }
     }
+    return true;
   }
 }

@@ -3,7 +3,12 @@ import {sql} from 'kysely';
 import {clearLocalCopy} from '../database/documents';
 import {selectValues} from '../database/selectValues';
 import type {FileService} from '../services/FileService';
-import {listUnreferencedMediaFiles} from './requiredFiles';
+import {
+  countRequiredMedia,
+  getCatalogVersion,
+  listUnreferencedMediaFiles,
+  queueMissingMediaFiles,
+} from './requiredFiles';
 import type {AccountResources} from './SyncContext';
 
 /** Downloads leave this much free, so that quotations can still be signed and saved. */
@@ -51,18 +56,32 @@ export async function getStorageUsage(account: AccountResources): Promise<Storag
   return {imageByteCount, documentByteCount, recordByteCount, freeByteCount};
 }
 
-async function reconcileMediaFiles(account: AccountResources): Promise<void> {
-  const {db, services} = account;
-  // A device backup contains the database but not the downloads.
-  if (!(await services.files.exists(getMediaDirectory(account)))) {
-    await db.deleteFrom('mediaFiles').execute();
-  }
+async function removeUnreferencedMediaFiles({db, services}: AccountResources): Promise<void> {
   // The rows go first: after an interruption, a row without its file would never be repaired.
   const paths = (await listUnreferencedMediaFiles(db)).map(mediaFile => mediaFile.path);
   await db.deleteFrom('mediaFiles').where('path', 'in', selectValues(paths)).execute();
   for (const path of paths) {
     await services.files.remove(path);
   }
+}
+
+/** Scanning reads every product, so its result is kept until the catalog or the cache changes. */
+async function reconcileMediaFiles(account: AccountResources): Promise<void> {
+  const {db, services} = account;
+  // A device backup contains the database but not the downloads.
+  if (!(await services.files.exists(getMediaDirectory(account)))) {
+    await db.deleteFrom('mediaFiles').execute();
+  }
+  const catalogVersion = await getCatalogVersion(db);
+  const lastScan = await db.selectFrom('mediaScan').select('catalogVersion').executeTakeFirst();
+  if (lastScan?.catalogVersion === catalogVersion) {
+    return;
+  }
+  await db.deleteFrom('mediaScan').execute();
+  await removeUnreferencedMediaFiles(account);
+  await queueMissingMediaFiles(db);
+  const mediaCount = await countRequiredMedia(db);
+  await db.insertInto('mediaScan').values({catalogVersion, mediaCount}).execute();
 }
 
 async function reconcileDocumentFiles(account: AccountResources): Promise<void> {
@@ -85,7 +104,7 @@ async function reconcileDocumentFiles(account: AccountResources): Promise<void> 
   }
 }
 
-/** Deletes the files that nothing refers to, and the references to files that are gone. */
+/** Deletes unused files and the references to lost ones, and queues the missing media files. */
 export async function reconcileCachedFiles(account: AccountResources): Promise<void> {
   await reconcileMediaFiles(account);
   await reconcileDocumentFiles(account);
@@ -99,6 +118,5 @@ export async function removeCachedFiles(account: AccountResources): Promise<void
   await services.files.remove(getMediaDirectory(account));
   await services.files.remove(getDocumentDirectory(account));
   await services.files.remove(getDownloadedPdfDirectory(account));
-  await db.deleteFrom('mediaFiles').execute();
-  await reconcileDocumentFiles(account);
+  await reconcileCachedFiles(account);
 }

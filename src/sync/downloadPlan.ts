@@ -1,16 +1,12 @@
+import {sql} from 'kysely';
+
 import {downloadFile} from '../api/transfers';
 import {MEDIA_URL_PREFIX} from '../database/mediaFiles';
-import type {MediaFilesTable} from '../database/schema';
+import type {MediaFilesTable, MissingMediaFilesTable} from '../database/schema';
 import {getMediaDirectory} from './cache';
 import {downloadDocument} from './documentFiles';
 import type {SyncFailure} from './failures';
-import {
-  countRequiredMedia,
-  listAttachments,
-  listMissingMediaFiles,
-  type Attachment,
-  type MissingMediaFile,
-} from './requiredFiles';
+import {listAttachments, type Attachment} from './requiredFiles';
 import type {SyncContext} from './SyncContext';
 
 export type Download = {
@@ -23,10 +19,16 @@ export type Download = {
 };
 
 export type DownloadPlan = {
-  /** The missing files, most urgent first. */
-  downloads: Download[];
+  /** Returns the next missing media files, most urgent first, and finally an empty array. */
+  readMediaDownloads: () => Promise<Download[]>;
+  attachmentDownloads: Download[];
+  /** The size of all the missing files. */
+  byteCount: number;
   totalCounts: Record<Download['group'], number>;
 };
+
+/** A large catalog lacks 120,000 files at first, too many to handle in one JavaScript task. */
+export const DOWNLOAD_BATCH_SIZE = 500;
 
 // Image decoders read the format from the content, but the iOS player needs the true extension.
 const AUDIO_EXTENSIONS: Record<string, string> = {
@@ -38,7 +40,7 @@ function getExtension(contentType: string): string {
   return AUDIO_EXTENSIONS[contentType] ?? contentType.replace(/^.*\W/, '');
 }
 
-function planMediaDownload(context: SyncContext, file: MissingMediaFile): Download {
+function planMediaDownload(context: SyncContext, file: MissingMediaFilesTable): Download {
   const {mediaId, size, byteCount, name, photoNumber} = file;
   return {
     item:
@@ -70,16 +72,35 @@ function planAttachmentDownload(context: SyncContext, attachment: Attachment): D
   };
 }
 
-/** Finds the missing files from the database alone, without a file check for each. */
+function createMediaReader(context: SyncContext): DownloadPlan['readMediaDownloads'] {
+  let lastIndex = 0;
+  return async () => {
+    const files = await context.db
+      .selectFrom('missingMediaFiles')
+      .selectAll()
+      .where('queueIndex', '>', lastIndex)
+      .orderBy('queueIndex')
+      .limit(DOWNLOAD_BATCH_SIZE)
+      .execute();
+    lastIndex = files.at(-1)?.queueIndex ?? lastIndex;
+    return files.map(file => planMediaDownload(context, file));
+  };
+}
+
+/** Finds the missing files without a file check for each. Call `reconcileCachedFiles` first. */
 export async function createDownloadPlan(context: SyncContext): Promise<DownloadPlan> {
-  const mediaFiles = await listMissingMediaFiles(context.db);
-  const attachments = await listAttachments(context.db);
+  const {db} = context;
+  const {mediaCount, mediaByteCount} = await db
+    .selectFrom('mediaScan')
+    .select('mediaCount')
+    .select(sql<number>`(SELECT total(byteCount) FROM missingMediaFiles)`.as('mediaByteCount'))
+    .executeTakeFirstOrThrow();
+  const attachments = await listAttachments(db);
   const missingAttachments = attachments.filter(row => row.localVersion !== row.version);
   return {
-    downloads: [
-      ...mediaFiles.map(file => planMediaDownload(context, file)),
-      ...missingAttachments.map(attachment => planAttachmentDownload(context, attachment)),
-    ],
-    totalCounts: {images: await countRequiredMedia(context.db), attachments: attachments.length},
+    readMediaDownloads: createMediaReader(context),
+    attachmentDownloads: missingAttachments.map(row => planAttachmentDownload(context, row)),
+    byteCount: missingAttachments.reduce((sum, row) => sum + row.size, mediaByteCount),
+    totalCounts: {images: mediaCount, attachments: attachments.length},
   };
 }

@@ -42,16 +42,21 @@ test('sends one request when nothing has changed', async () => {
   expect(server.requests).toHaveLength(1);
 });
 
-test('reports the received and remaining rows between pages', async () => {
-  addProducts(5);
+test.each([
+  [1, {receivedCount: 2, remainingCount: 5}],
+  [2, {receivedCount: 4, remainingCount: 3}],
+])('reports the received and remaining rows after page %i', async (pageCount, expected) => {
+  addProducts(7);
   server.pageSize = 2;
-  server.faults.holdNextResponse('GET /sync').release();
-  const secondPage = server.faults.holdNextResponse('GET /sync');
+  for (let index = 0; index < pageCount; index++) {
+    server.faults.holdNextResponse('GET /sync').release();
+  }
+  const nextPage = server.faults.holdNextResponse('GET /sync');
 
   device.sync();
-  await secondPage.handled;
+  await nextPage.handled;
 
-  expect(device.syncStatus.received.products).toEqual({receivedCount: 2, remainingCount: 3});
+  expect(device.syncStatus.received.products).toEqual(expected);
 });
 
 test('receives all 1,200 changes when the app is terminated while it writes the second page', async () => {

@@ -1,20 +1,9 @@
 import {sql} from 'kysely';
 
-import type {Document, MediaSize} from '../api/types';
+import type {Document} from '../api/types';
 import {MEDIA_URL_PREFIX} from '../database/mediaFiles';
 import type {Database, MediaFilesTable} from '../database/schema';
 import type {DocumentVersion} from './documentFiles';
-
-export type MissingMediaFile = {
-  mediaId: string;
-  size: MediaSize;
-  byteCount: number;
-  contentType: string;
-  /** The name of the product, or of the company. */
-  name: string;
-  /** Null for a branding file. */
-  photoNumber: number | null;
-};
 
 export type Attachment = DocumentVersion & Pick<Document, 'title'> & {localVersion: number | null};
 
@@ -37,11 +26,15 @@ export async function countRequiredMedia(db: Database): Promise<number> {
   return rows[0].mediaCount;
 }
 
-/** Lists thumbnails before large images, and within each, branding and cover photos first. */
-export async function listMissingMediaFiles(db: Database): Promise<MissingMediaFile[]> {
-  const {rows} = await sql<MissingMediaFile>`
+/** Queues thumbnails before large images, and within each, branding and cover photos first. */
+export async function queueMissingMediaFiles(db: Database): Promise<void> {
+  await db.deleteFrom('missingMediaFiles').execute();
+  // OR IGNORE keeps the most urgent use of an image that several products share.
+  await sql`
     WITH sizes (size, priority) AS (VALUES ('thumbnail', 1), ('large', 2), ('original', 3))
-    SELECT mediaId, size, contentType, name, min(photoNumber) AS photoNumber,
+    INSERT OR IGNORE INTO missingMediaFiles
+      (mediaId, size, contentType, name, photoNumber, byteCount)
+    SELECT mediaId, size, contentType, name, photoNumber,
       CASE size
         WHEN 'thumbnail' THEN thumbnailSize
         WHEN 'large' THEN largeSize
@@ -52,10 +45,19 @@ export async function listMissingMediaFiles(db: Database): Promise<MissingMediaF
     CROSS JOIN sizes
     LEFT JOIN mediaFiles USING (mediaId, size)
     WHERE byteCount IS NOT NULL AND mediaFiles.path IS NULL
-    GROUP BY mediaId, size
     ORDER BY priority, photoNumber
   `.execute(db);
-  return rows;
+}
+
+/** Returns a text that changes whenever a pull can have changed the required files. */
+export async function getCatalogVersion(db: Database): Promise<string> {
+  const cursors = await db
+    .selectFrom('syncCursors')
+    .select('cursor')
+    .where('tableName', 'in', ['company', 'products', 'media', 'documents'])
+    .orderBy('tableName')
+    .execute();
+  return JSON.stringify(cursors);
 }
 
 /** Lists the cached files that no product, branding setting or unsent quotation refers to. */

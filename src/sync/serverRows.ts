@@ -5,8 +5,8 @@ import type {Database} from '../database/schema';
 import {selectValues} from '../database/selectValues';
 import {SYNC_TABLES} from './tables';
 
-/** An array inside a JSON text. SQLite reads it, so JavaScript never parses a page of rows. */
-type JsonArray = {json: string; path: string};
+/** An array inside JSON text or JSONB. SQLite reads it, so JavaScript never parses a page of rows. */
+type JsonArray = {json: string | RawBuilder<unknown>; path: string};
 
 function getWritableCondition(tableName: SyncTableName): RawBuilder<boolean> {
   return SYNC_TABLES[tableName].writableCondition ?? sql`true`;

@@ -29,7 +29,7 @@ export function pullChanges(
   data: ServerData,
   user: User,
   cursors: Cursors,
-  pageSize: number,
+  {pageSize, includeCounts}: {pageSize: number; includeCounts: boolean},
 ): SyncResponse {
   let availableCount = pageSize;
   const tables = SYNC_TABLE_NAMES.map(tableName => {
@@ -46,7 +46,7 @@ export function pullChanges(
         removedIds: page.filter(stored => stored.isRemoved).map(stored => stored.row.id),
         cursor: page.at(-1)?.revision.toString() ?? cursor,
         hasMore: changes.length > page.length,
-        remainingCount: changes.length - page.length,
+        remainingCount: includeCounts ? changes.length - page.length : null,
       },
     ];
   });

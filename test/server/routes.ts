@@ -25,7 +25,10 @@ async function handleAuthorizedRequest(server: TestServer, request: Request) {
   switch (getRoute(request)) {
     case 'GET /sync': {
       const cursors = JSON.parse(searchParams.get('since') ?? '{}');
-      return Response.json(pullChanges(server, user, cursors, server.pageSize));
+      const includeCounts = searchParams.get('includeCounts') !== 'false';
+      return Response.json(
+        pullChanges(server, user, cursors, {pageSize: server.pageSize, includeCounts}),
+      );
     }
     case 'POST /clients/sync': {
       const {clients}: {clients: ClientMutation[]} = JSON.parse(await request.text());

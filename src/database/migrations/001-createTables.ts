@@ -40,14 +40,31 @@ export const createTables = [
   `CREATE TABLE promotions (
     id TEXT PRIMARY KEY,
     name TEXT NOT NULL,
-    productIds TEXT NOT NULL,
     type TEXT NOT NULL,
     value TEXT NOT NULL,
     currency TEXT,
     startAt TEXT NOT NULL,
     endAt TEXT NOT NULL,
-    updatedAt TEXT NOT NULL
+    updatedAt TEXT NOT NULL,
+    productIds TEXT NOT NULL
   ) STRICT`,
+
+  // An index of promotions.productIds, which can name the whole catalog.
+  `CREATE TABLE productPromotions (
+    productId TEXT NOT NULL,
+    promotionId TEXT NOT NULL,
+    PRIMARY KEY (productId, promotionId)
+  ) STRICT, WITHOUT ROWID`,
+  `CREATE TRIGGER promotions_insert AFTER INSERT ON promotions BEGIN
+    INSERT INTO productPromotions SELECT DISTINCT value, NEW.id FROM json_each(NEW.productIds);
+  END`,
+  `CREATE TRIGGER promotions_update AFTER UPDATE OF productIds ON promotions BEGIN
+    DELETE FROM productPromotions WHERE promotionId = OLD.id;
+    INSERT INTO productPromotions SELECT DISTINCT value, NEW.id FROM json_each(NEW.productIds);
+  END`,
+  `CREATE TRIGGER promotions_delete AFTER DELETE ON promotions BEGIN
+    DELETE FROM productPromotions WHERE promotionId = OLD.id;
+  END`,
 
   `CREATE TABLE products (
     id TEXT PRIMARY KEY,
@@ -72,7 +89,7 @@ export const createTables = [
   ) STRICT`,
   // Covers every column that a search filters or sorts by, so a search never reads the table.
   `CREATE INDEX products_search
-    ON products (sortName, searchText, categoryId, tagIds, listPrices, createdAt, code, id)`,
+    ON products (sortName, searchText, categoryId, tagIds, listPrices, createdAt, code)`,
   'CREATE INDEX products_category ON products (categoryId)',
   'CREATE INDEX products_code ON products (code COLLATE NOCASE)',
 
@@ -107,6 +124,23 @@ export const createTables = [
     path TEXT NOT NULL,
     PRIMARY KEY (mediaId, size)
   ) STRICT, WITHOUT ROWID`,
+
+  `CREATE TABLE missingMediaFiles (
+    queueIndex INTEGER PRIMARY KEY,
+    mediaId TEXT NOT NULL,
+    size TEXT NOT NULL,
+    byteCount INTEGER NOT NULL,
+    contentType TEXT NOT NULL,
+    name TEXT NOT NULL,
+    photoNumber INTEGER,
+    UNIQUE (mediaId, size)
+  ) STRICT`,
+  `CREATE TRIGGER mediaFiles_insert AFTER INSERT ON mediaFiles BEGIN
+    DELETE FROM missingMediaFiles WHERE mediaId = NEW.mediaId AND size = NEW.size;
+  END`,
+
+  'CREATE TABLE mediaScan (catalogVersion TEXT NOT NULL, mediaCount INTEGER NOT NULL) STRICT',
+  'CREATE TRIGGER mediaFiles_delete AFTER DELETE ON mediaFiles BEGIN DELETE FROM mediaScan; END',
 
   `CREATE TABLE documents (
     id TEXT PRIMARY KEY,
@@ -151,6 +185,7 @@ export const createTables = [
     )
   ) STRICT`,
   'CREATE INDEX clients_sync_state ON clients (syncState)',
+  'CREATE INDEX clients_active ON clients (active)',
 
   // `lines` is last, so that SQLite reads the other columns without its overflow pages.
   `CREATE TABLE quotations (
