@@ -1,4 +1,4 @@
-import {buildCategory} from '../../test/factories';
+import {buildCategory, buildPromotion} from '../../test/factories';
 import {TestServer} from '../../test/server/TestServer';
 import {createSyncedDevice} from '../../test/TestDevice';
 import {searchProductRowIds} from './productSearch';
@@ -94,5 +94,34 @@ describe('sortOrder', () => {
     ['highestPrice', ['Moon Vase', 'Hearth Teapot', 'Everyday Mug', 'Washed Linen']],
   ])('%s compares numbers and puts unpriced products last', async (sortOrder, expected) => {
     expect(await searchNames({sortOrder, currency: 'CNY'})).toEqual(expected);
+  });
+
+  test.each([
+    ['a percentage', [{value: '70'}], 'Hearth Teapot'],
+    ['an amount', [{type: 'fixedOff', value: '16', currency: 'USD'}], 'Hearth Teapot'],
+    [
+      'an amount in another currency',
+      [{type: 'fixedOff', value: '16', currency: 'EUR'}],
+      'Everyday Mug',
+    ],
+    ['an ended promotion', [{value: '70', endAt: '2021-01-01T00:00:00Z'}], 'Everyday Mug'],
+    ['a future promotion', [{value: '70', startAt: '2099-01-01T00:00:00Z'}], 'Everyday Mug'],
+    [
+      'two promotions, which do not stack',
+      [{value: '50'}, {type: 'fixedOff', value: '12', currency: 'USD'}],
+      'Everyday Mug',
+    ],
+  ])('lowestPrice follows the displayed price with %s', async (_name, promotions, expected) => {
+    const server = new TestServer();
+    for (const values of promotions) {
+      server.saveRow(
+        'promotions',
+        buildPromotion({productIds: [server.seed.teapot.id], ...values}),
+      );
+    }
+
+    const [firstName] = await searchNames({sortOrder: 'lowestPrice'}, server);
+
+    expect(firstName).toBe(expected);
   });
 });

@@ -63,14 +63,40 @@ function buildCondition({
   return sql.join(conditions, sql` AND `);
 }
 
-function buildOrdering({sortOrder, currency}: ProductSearch): RawBuilder<unknown> {
+/**
+ * Joins each product's largest active reductions. The price orders repeat `applyBestPromotion` in
+ * SQL, because sorting in JavaScript would read the price of every match.
+ */
+function joinReductions(currency: string): RawBuilder<unknown> {
+  const now = sql`julianday(${new Date().toISOString()})`;
+  const value = sql`CAST(promotions.value AS REAL)`;
+  // Without the cast to TEXT, SQLite builds no automatic index for the join.
+  return sql`LEFT JOIN (
+    SELECT CAST(product.value AS TEXT) AS productId,
+      max(${value}) FILTER (WHERE promotions.type = 'percent') AS percentOff,
+      max(${value}) FILTER (WHERE promotions.type = 'fixedOff' AND currency = ${currency}) AS amountOff
+    FROM promotions, json_each(productIds) AS product
+    WHERE julianday(startAt) <= ${now} AND ${now} < julianday(endAt)
+    GROUP BY productId
+  ) ON productId = products.id`;
+}
+
+function buildOrdering({sortOrder, currency}: ProductSearch): {
+  join?: RawBuilder<unknown>;
+  orderBy: RawBuilder<unknown>;
+} {
+  const join = joinReductions(currency);
   const listPrice = sql`CAST(listPrices ->> ${currency} AS REAL)`;
+  const price = sql`max(0, min(
+    ${listPrice} * (1 - ifnull(percentOff, 0) / 100),
+    ${listPrice} - ifnull(amountOff, 0)
+  ))`;
   const orderings = {
-    name: sql`sortName`,
-    lowestPrice: sql`${listPrice} ASC NULLS LAST, sortName`,
-    highestPrice: sql`${listPrice} DESC NULLS LAST, sortName`,
-    newest: sql`createdAt DESC, sortName`,
-    code: sql`code COLLATE NOCASE`,
+    name: {orderBy: sql`sortName`},
+    lowestPrice: {join, orderBy: sql`${price} ASC NULLS LAST, sortName`},
+    highestPrice: {join, orderBy: sql`${price} DESC NULLS LAST, sortName`},
+    newest: {orderBy: sql`createdAt DESC, sortName`},
+    code: {orderBy: sql`code COLLATE NOCASE`},
   };
   return orderings[sortOrder];
 }
@@ -80,11 +106,12 @@ function buildOrdering({sortOrder, currency}: ProductSearch): RawBuilder<unknown
  * The rowids cross the native boundary as one JSON value instead of one row each.
  */
 export async function searchProductRowIds(db: Database, search: ProductSearch): Promise<number[]> {
+  const {join = sql``, orderBy} = buildOrdering(search);
   const {rows} = await sql<{rowIds: JsonText<number[]>}>`
     SELECT json_group_array(rowid) AS rowIds FROM (
-      SELECT rowid FROM products INDEXED BY products_search
+      SELECT products.rowid AS rowid FROM products INDEXED BY products_search ${join}
       WHERE ${buildCondition(search)}
-      ORDER BY ${buildOrdering(search)}
+      ORDER BY ${orderBy}
     )`.execute(db);
   return rows[0] === undefined ? [] : parseJson(rows[0].rowIds);
 }
