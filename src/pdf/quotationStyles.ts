@@ -10,6 +10,8 @@ type StyleOptions = {
   photoDataUris: readonly string[];
 };
 
+const NO_PHOTO_RULES = '.photo { display: none; } td.line-note { padding-left: 0; }';
+
 function renderPageNumberContent(pageNumberText: string): string {
   return pageNumberText
     .split(/\[(pages?)\]/)
@@ -102,7 +104,7 @@ export function renderQuotationStyles({
     }
     .unit { display: inline-block; width: max-content; max-width: 50pt; white-space: normal; }
     td.line-note { padding: 0 0 7pt 49pt; color: ${colors.gray}; }
-    ${photoRules.join('\n')}
+    ${photoRules.length > 0 ? photoRules.join('\n') : NO_PHOTO_RULES}
 
     footer { break-inside: avoid; }
     .totals { width: fit-content; min-width: 44%; margin: 14pt 0 0 auto; break-inside: avoid; }
