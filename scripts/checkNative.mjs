@@ -85,6 +85,10 @@ async function checkReleaseBundle(platform) {
   console.log(`${platform}: ${sources.length} modules compile to Hermes bytecode`);
 }
 
+// A release bundle requires both settings. These bundles are never run.
+process.env.DOMESTIC_SERVER_URL = 'https://domestic.invalid';
+process.env.OVERSEAS_SERVER_URL = 'https://overseas.invalid';
+
 await rm(OUTPUT_DIRECTORY, {recursive: true, force: true});
 await mkdir(OUTPUT_DIRECTORY, {recursive: true});
 await checkAutolinking();
