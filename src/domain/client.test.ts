@@ -23,6 +23,14 @@ test('an edited client is found by its new value and its synced pinyin', () => {
   expect(searchClients([client], 'yunqi 0134')).toEqual([client]);
 });
 
+test('an edited client is found by the last word of a long value', () => {
+  const address = Array.from({length: 50}, (_, index) => `word${index}`).join(' ');
+
+  const client = applyClientEdit(syncedClient, {custom: {address}});
+
+  expect(searchClients([client], 'word49')).toEqual([client]);
+});
+
 test.each(['杭州', 'hangzhou'])('a newly hidden value is not found by %s', query => {
   const client = applyClientEdit(syncedClient, {hidden: {address: true}});
 

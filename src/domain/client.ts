@@ -1,5 +1,5 @@
 import type {Client} from '../api/types';
-import {normalizeSearchText, parseSearchTerms} from './searchText';
+import {listDistinctWords, normalizeSearchText, parseSearchTerms} from './searchText';
 
 export const MAX_CLIENT_NAME_LENGTH = 200;
 export const MAX_CLIENT_TEXT_LENGTH = 10_000;
@@ -55,7 +55,7 @@ export function applyClientEdit(client: ClientValues, edit: ClientEdit): ClientV
     active,
     custom: Object.fromEntries(entries),
     hiddenKeys,
-    searchText: parseSearchTerms(searchableTexts.join(' ')).join(' '),
+    searchText: listDistinctWords(searchableTexts.join(' ')).join(' '),
   };
 }
 

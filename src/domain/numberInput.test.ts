@@ -1,4 +1,4 @@
-import {parseNumberInput} from './numberInput';
+import {parseNumberInput, parseSignedNumberInput} from './numberInput';
 
 test.each([
   ['13', '13'],
@@ -24,4 +24,15 @@ test.each([
 
 test.each(['', '.', ',', '-1', '1e3', '12 pcs', '1.2.3', '1,2,3', 'NaN'])('rejects "%s"', text => {
   expect(parseNumberInput(text)).toBeNull();
+});
+
+test.each([
+  ['2,5', '2.5'],
+  ['-1,200', '-1200'],
+  ['－２，５', '-2.5'],
+  ['-0', '0'],
+  ['-', null],
+  ['--1', null],
+])('parses the signed "%s" as %s', (text, expected) => {
+  expect(parseSignedNumberInput(text)).toBe(expected);
 });

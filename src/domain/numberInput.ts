@@ -24,3 +24,10 @@ export function parseNumberInput(text: string): string | null {
   const ungroupedText = asciiText.split(notation.groupSeparator).join('');
   return new Big(ungroupedText.replace(',', '.')).toFixed();
 }
+
+/** Like `parseNumberInput`, but also accepts a leading minus sign. */
+export function parseSignedNumberInput(text: string): string | null {
+  const unsignedText = text.replace(/^\s*[-−－]/, '');
+  const value = parseNumberInput(unsignedText);
+  return value === null || unsignedText === text ? value : new Big(0).minus(value).toFixed();
+}

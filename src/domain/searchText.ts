@@ -9,8 +9,11 @@ export function normalizeSearchText(text: string): string {
     .toLowerCase();
 }
 
-/** Splits query into distinct normalized terms. A row matches when its searchText contains every term. */
+export function listDistinctWords(text: string): string[] {
+  return [...new Set(normalizeSearchText(text).match(/\S+/g))];
+}
+
+/** A row matches query when its searchText contains every term. */
 export function parseSearchTerms(query: string): string[] {
-  const terms = normalizeSearchText(query).split(/\s+/);
-  return [...new Set(terms)].filter(term => term !== '').slice(0, MAX_TERM_COUNT);
+  return listDistinctWords(query).slice(0, MAX_TERM_COUNT);
 }

@@ -47,7 +47,7 @@ test('saves number, date and choice fields in the server’s format', async () =
   const app = await renderClient();
   await pressButton('Edit client');
 
-  await fillField('Credit limit', '1500,5');
+  await fillField('Credit limit', '-1500,5');
   await pressButton('Next visit');
   fireEvent(screen.getByTestId('date-picker'), 'change', '2027-04-14');
   await pressButton('Done');
@@ -57,7 +57,7 @@ test('saves number, date and choice fields in the server’s format', async () =
   await app.sync();
 
   expect(getServerClient(app).custom).toEqual({
-    creditLimit: '1500.5',
+    creditLimit: '-1500.5',
     nextVisit: '2027-04-14',
     segment: 'Retail',
   });

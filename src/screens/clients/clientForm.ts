@@ -3,7 +3,7 @@ import {z} from 'zod';
 
 import {MAX_CLIENT_NAME_LENGTH, MAX_CLIENT_TEXT_LENGTH, type ClientEdit} from '../../domain/client';
 import type {ClientField} from '../../domain/clientFields';
-import {parseNumberInput} from '../../domain/numberInput';
+import {parseSignedNumberInput} from '../../domain/numberInput';
 
 export type ClientFormValues = {name: string; contact: string; fields: ClientField[]};
 
@@ -12,7 +12,7 @@ function getFieldError({type, value}: ClientField, t: TFunction): string | null 
     return t('clients.form.tooLong', {limit: MAX_CLIENT_TEXT_LENGTH});
   }
   const isInvalidNumber =
-    type === 'number' && value.trim() !== '' && parseNumberInput(value) === null;
+    type === 'number' && value.trim() !== '' && parseSignedNumberInput(value) === null;
   return isInvalidNumber ? t('clients.form.invalidNumber') : null;
 }
 
@@ -41,7 +41,7 @@ export function createClientSchema(
 }
 
 function normalizeFieldValue({type, value}: ClientField): string {
-  return type === 'number' ? (parseNumberInput(value) ?? '') : value.trim();
+  return type === 'number' ? (parseSignedNumberInput(value) ?? '') : value.trim();
 }
 
 /** Returns the difference between valid `values` and `initialValues`. */

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {useController, type Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {Pressable, type TextInputProps} from 'react-native';
+import {Platform, Pressable, type TextInputProps} from 'react-native';
 
 import {DateField} from '../../../components/DateField';
 import type {FieldProps} from '../../../components/Field';
@@ -19,7 +19,8 @@ type InputProps = {control: Control<ClientFormValues>; initialField: ClientField
 
 function getKeyboardProps(field: ClientField): TextInputProps {
   if (field.type === 'number') {
-    return {inputMode: 'decimal'};
+    // The decimal keypad has no minus sign.
+    return {keyboardType: Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric'};
   }
   if (isEmailField(field)) {
     return {inputMode: 'email', autoCapitalize: 'none', autoCorrect: false};
