@@ -28,16 +28,22 @@ const sharedConfig = {
     '@shopify/react-native-skia/jestSetup',
     './test/setup/mockNativeModules.js',
   ],
-  setupFilesAfterEnv: ['./test/setup/configureRendering.js'],
   transformIgnorePatterns: [`node_modules/(?!(${untranspiledPackages.join('|')}))`],
+};
+
+// Loading the renderer and the styles takes longer than most unit tests do.
+const renderingConfig = {
+  ...sharedConfig,
+  setupFilesAfterEnv: ['./test/setup/configureRendering.js'],
 };
 
 module.exports = {
   testTimeout: 60000,
   projects: [
-    {...sharedConfig, displayName: 'ios', testMatch: ['**/*.test.{ts,tsx}']},
+    {...sharedConfig, displayName: 'unit', testMatch: ['**/*.test.ts']},
+    {...renderingConfig, displayName: 'ios', testMatch: ['**/*.test.tsx']},
     {
-      ...sharedConfig,
+      ...renderingConfig,
       displayName: 'android',
       testMatch: ['**/test/native/entryPoint.test.tsx'],
       haste: {defaultPlatform: 'android', platforms: ['android', 'native']},

@@ -1,6 +1,6 @@
 import {readFile} from 'node:fs/promises';
 
-import {createWasmFonts} from '../../dev/standIns/createWasmFonts';
+import type {FontService} from '../../src/services/FontService';
 
 const fontPaths = [400, 700].map(weight =>
   require.resolve(
@@ -8,4 +8,13 @@ const fontPaths = [400, 700].map(weight =>
   ),
 );
 
-export const testFonts = createWasmFonts(() => Promise.all(fontPaths.map(path => readFile(path))));
+let wasmFonts: FontService | undefined;
+
+export const testFonts: FontService = {
+  createParagraphBuilder(style) {
+    // Required on first use, so that a test that draws no text does not load Skia.
+    const {createWasmFonts} = require('../../dev/standIns/createWasmFonts');
+    wasmFonts ??= createWasmFonts(() => Promise.all(fontPaths.map(path => readFile(path))));
+    return wasmFonts.createParagraphBuilder(style);
+  },
+};
