@@ -48,10 +48,10 @@ export async function connectSerialScanner(app) {
   return serialScanner;
 }
 
-/** Waits until the stored cart has exactly these quantities, by SKU code. */
+/** Waits until the stored cart has exactly these quantities, by SKU code and in this order. */
 export async function expectCartQuantities(app, expected) {
   await waitFor(async () => {
     const {lines} = await getQuotation(app.db, app.store.getState().cart.activeQuotationId);
-    expect(Object.fromEntries(lines.map(line => [line.code, line.qty]))).toEqual(expected);
+    expect(lines.map(line => [line.code, line.qty])).toEqual(Object.entries(expected));
   });
 }

@@ -6,7 +6,7 @@ import {StyleSheet, View} from 'react-native';
 import type {ClientSummary} from '../database/clients';
 import {findLikelyDuplicate, MAX_CLIENT_NAME_LENGTH, searchClients} from '../domain/client';
 import {clientsApi, useListClientsQuery} from '../features/clients/clientsApi';
-import {useRunMutation} from '../features/quotations/useRunMutation';
+import {useRunMutation} from '../features/useRunMutation';
 import {useLanguage} from '../hooks/useLanguage';
 import {Banner} from './Banner';
 import {Button} from './Button';

@@ -4,6 +4,7 @@ import type {LocalQuotation, QuotationStatus} from '../domain/quotation';
 import {QUOTATION_STATUSES} from '../domain/quotationStatus';
 import {normalizeSearchText, parseSearchTerms} from '../domain/searchText';
 import type {Database} from './schema';
+import {selectValues} from './selectValues';
 
 export type QuotationSummary = Pick<
   LocalQuotation,
@@ -42,7 +43,7 @@ async function buildSearchCondition(db: Database, search: string): Promise<RawBu
       return terms.every(term => text.includes(term));
     })
     .map(row => row.id);
-  return sql`id IN (SELECT value FROM json_each(${JSON.stringify(matchingIds)}))`;
+  return sql`id IN ${selectValues(matchingIds)}`;
 }
 
 /** Lists the newest quotations first. */

@@ -9,8 +9,6 @@ import {createPromotionLookup} from './promotions';
 import type {Database} from './schema';
 import {selectValues} from './selectValues';
 
-export type {SkuDetails};
-
 async function listSkus(db: Database, condition: Expression<boolean>): Promise<Sku[]> {
   const rows = await db
     .selectFrom('skus')

@@ -1,5 +1,6 @@
 import {sql, type Selectable, type SelectQueryBuilder} from 'kysely';
 
+import {UNSENT_STATUSES} from '../domain/quotationStatus';
 import type {ClientsTable, Database, Tables} from './schema';
 
 export type UnsentCounts = {
@@ -47,7 +48,7 @@ export function selectUnsentPdfs(db: Database): SelectQueryBuilder<Tables, 'quot
 export async function countUnsentWork(db: Database): Promise<UnsentCounts> {
   const rowCount = db.fn.countAll<number>().as('rowCount');
   const clients = db.selectFrom('clients').where('syncState', 'in', ['pending', 'error']);
-  const quotations = db.selectFrom('quotations').where('status', 'in', ['signed', 'queued']);
+  const quotations = db.selectFrom('quotations').where('status', 'in', UNSENT_STATUSES);
   return db
     .selectNoFrom([
       clients.select(rowCount).as('clients'),

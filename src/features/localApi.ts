@@ -54,3 +54,11 @@ export function withAccount<Result, Argument = void>(
     }
   };
 }
+
+/** Transactions run one at a time, so concurrent changes never overwrite each other. */
+export function runInTransaction<Result>(
+  context: AccountContext,
+  run: (context: AccountContext) => Promise<Result>,
+): Promise<Result> {
+  return context.db.transaction().execute(db => run({...context, db}));
+}

@@ -58,6 +58,15 @@ test('the toast of a scan does not name the client', async () => {
   expect(screen.queryByText(/Harbor Hotel/)).toBeNull();
 });
 
+test('the toast of a scan does not show the quantity that the cart already held', async () => {
+  const scanner = await connectSerialScanner(await renderPresentation());
+
+  await act(async () => scanner.scan('PT-122'));
+
+  expect(await screen.findByText('Added 4 × Hearth Teapot')).toBeOnTheScreen();
+  expect(screen.queryByText(/in the cart/)).toBeNull();
+});
+
 test('a short press on the lock does not end it', async () => {
   await renderPresentation();
 

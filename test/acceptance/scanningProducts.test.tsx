@@ -112,6 +112,14 @@ describe('serial scanner', () => {
     await expectCartQuantities(app, {'MG-101-SAGE': '300', 'MG-101-OAT': '300'});
   });
 
+  test('the lines follow the order of the scans, whichever lookup is faster', async () => {
+    const {app, scanner} = await renderWithScanner();
+
+    await act(async () => scanner.sendChunk(`PT-122\r${SAGE_MUG}\r`));
+
+    await expectCartQuantities(app, {'PT-122': '4', 'MG-101-SAGE': '12'});
+  });
+
   test('works in the cart, where it adds once', async () => {
     const {app, scanner} = await renderWithScanner();
     await pressButton('Add Hearth Teapot');

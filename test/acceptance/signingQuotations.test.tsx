@@ -1,8 +1,7 @@
 import {act, fireEvent, screen, userEvent} from '@testing-library/react-native';
 
-import {SAGE_MUG_ID} from '../factories';
-import {renderApp} from '../renderApp';
 import {chooseOption} from '../catalogSteps';
+import {SAGE_MUG_ID} from '../factories';
 import {
   drawSignature,
   fillField,
@@ -12,6 +11,8 @@ import {
   signCart,
   submitQuotation,
 } from '../quotationSteps';
+import {renderApp} from '../renderApp';
+import {OTHER_SALESPERSON} from '../server/users';
 
 async function syncNewMugPrice(app) {
   app.server.updateRow('skus', SAGE_MUG_ID, {prices: [{currency: 'USD', amount: '11.00'}]});
@@ -94,6 +95,19 @@ describe('signing', () => {
     expect(app.services.files.listPaths().filter(path => path.includes('/quotations/'))).toEqual(
       [],
     );
+  });
+
+  test('a signed quotation of a reassigned client keeps its signature after Edit', async () => {
+    const app = await renderCart();
+    await signCart();
+    app.server.assignClient(app.server.listRows('clients')[0].id, OTHER_SALESPERSON.id);
+    await app.sync();
+
+    await pressButton('Edit');
+    await pressButton('Clear signature and edit');
+
+    expect(await screen.findByText('This quotation can no longer be changed')).toBeOnTheScreen();
+    expect(screen.getByRole('button', {name: 'Submit'})).toBeOnTheScreen();
   });
 });
 

@@ -1,5 +1,5 @@
 import {deleteDraft} from '../../database/quotations';
-import {type AccountContext, localApi, withAccount} from '../localApi';
+import {type AccountContext, localApi, runInTransaction, withAccount} from '../localApi';
 import {
   addCartItems,
   duplicateQuotation,
@@ -12,29 +12,28 @@ import {
 } from './draftOperations';
 
 export const cartApi = localApi.injectEndpoints({
-  endpoints(builder) {
-    // Transactions run one at a time, so concurrent changes never overwrite each other.
-    function defineTransaction<Result, Argument = void>(
-      run: (context: AccountContext, argument: Argument) => Promise<Result>,
+  endpoints: build => {
+    function defineWrite<Result, Argument = void>(
+      write: (context: AccountContext, argument: Argument) => Promise<Result>,
     ) {
-      return builder.mutation<Result, Argument>({
+      return build.mutation<Result, Argument>({
         queryFn: withAccount((context, argument) =>
-          context.db.transaction().execute(db => run({...context, db}, argument)),
+          runInTransaction(context, transaction => write(transaction, argument)),
         ),
         invalidatesTags: ['quotations'],
       });
     }
 
     return {
-      startDraft: defineTransaction(startDraft),
-      addCartItems: defineTransaction(addCartItems),
-      setCartClient: defineTransaction(setCartClient),
-      editDraft: defineTransaction(editDraft),
-      removeDraftLines: defineTransaction(removeDraftLines),
-      duplicateQuotation: defineTransaction(duplicateQuotation),
-      refreshDraft: defineTransaction(refreshDraft),
-      refreshAllDrafts: defineTransaction(refreshAllDrafts),
-      deleteDraft: defineTransaction(({db}, quotationId: string) => deleteDraft(db, quotationId)),
+      startDraft: defineWrite(startDraft),
+      addCartItems: defineWrite(addCartItems),
+      setCartClient: defineWrite(setCartClient),
+      editDraft: defineWrite(editDraft),
+      removeDraftLines: defineWrite(removeDraftLines),
+      duplicateQuotation: defineWrite(duplicateQuotation),
+      refreshDraft: defineWrite(refreshDraft),
+      refreshAllDrafts: defineWrite(refreshAllDrafts),
+      deleteDraft: defineWrite(({db}, quotationId: string) => deleteDraft(db, quotationId)),
     };
   },
 });

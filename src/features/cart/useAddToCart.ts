@@ -7,24 +7,29 @@ import {joinDetails} from '../../domain/joinDetails';
 import {formatQuantity} from '../../domain/quantity';
 import {useAppSelector} from '../hooks';
 import {selectIsPresenting} from '../presentation/presentationSlice';
-import {useRunMutation} from '../quotations/useRunMutation';
 import {useToast} from '../toast/useToast';
+import {useRunMutation} from '../useRunMutation';
 import {cartApi} from './cartApi';
 import type {CartAddition} from './draftOperations';
 
+/** In presentation mode, it omits the client and what the cart already held. */
 function describeAddition(
   {addedItems, lines, clientName}: CartAddition,
+  isPresenting: boolean,
   t: TFunction,
 ): {title: string; message: string} {
   const [item] = addedItems;
   const [line] = lines;
-  const clientText = clientName && t('quotations.cart.addedForClient', {client: clientName});
+  const clientText =
+    !isPresenting && clientName && t('quotations.cart.addedForClient', {client: clientName});
   if (addedItems.length > 1 || item === undefined || line === undefined) {
     const title = t('quotations.cart.addedMany', {itemCount: addedItems.length});
-    return {title, message: clientText ?? ''};
+    return {title, message: clientText || ''};
   }
   const lineQtyText =
-    line.qty !== item.qty && t('quotations.cart.lineQty', {qty: formatQuantity(line.qty)});
+    !isPresenting &&
+    line.qty !== item.qty &&
+    t('quotations.cart.lineQty', {qty: formatQuantity(line.qty)});
   const blockedText =
     line.blockedReason && t(`quotations.blocked.${line.blockedReason}`, {currency: item.currency});
   return {
@@ -55,8 +60,7 @@ export function useAddToCart(): (items: CartItem[], notice?: string) => Promise<
           quotationId,
           edit: {type: 'undoAddedItems', addedItems},
         });
-      const addition = isPresenting ? {...result.data, clientName: null} : result.data;
-      const {title, message} = describeAddition(addition, t);
+      const {title, message} = describeAddition(result.data, isPresenting, t);
       showToast({
         title,
         message: joinDetails(notice, message),

@@ -2,8 +2,8 @@ import {useTranslation} from 'react-i18next';
 
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 import {useAppDispatch} from '../hooks';
-import {useRunMutation} from '../quotations/useRunMutation';
 import {useToast} from '../toast/useToast';
+import {useRunMutation} from '../useRunMutation';
 import {cartApi} from './cartApi';
 import {draftActivated} from './cartSlice';
 

@@ -1,7 +1,7 @@
 import {useCallback} from 'react';
 
 import type {DraftEdit} from '../../domain/draftEdits';
-import {useRunMutation} from '../quotations/useRunMutation';
+import {useRunMutation} from '../useRunMutation';
 import {cartApi} from './cartApi';
 
 /** Resolves to false after a failure, which a toast has explained. */

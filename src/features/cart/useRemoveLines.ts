@@ -1,8 +1,8 @@
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {useRunMutation} from '../quotations/useRunMutation';
 import {useToast} from '../toast/useToast';
+import {useRunMutation} from '../useRunMutation';
 import {cartApi} from './cartApi';
 import {useEditDraft} from './useEditDraft';
 

@@ -1,5 +1,5 @@
 import {useAppDispatch} from '../hooks';
-import {useRunMutation} from '../quotations/useRunMutation';
+import {useRunMutation} from '../useRunMutation';
 import {cartApi} from './cartApi';
 import {currencyPreferred} from './cartSlice';
 import {useCartId} from './useCart';

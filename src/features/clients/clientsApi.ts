@@ -10,7 +10,7 @@ import {
   type LocalClient,
 } from '../../database/clients';
 import type {ClientEdit} from '../../domain/client';
-import {localApi, withAccount, type AccountContext} from '../localApi';
+import {type AccountContext, localApi, runInTransaction, withAccount} from '../localApi';
 import {requestSync} from '../sync/syncThunks';
 
 export const clientsApi = localApi.injectEndpoints({
@@ -21,9 +21,9 @@ export const clientsApi = localApi.injectEndpoints({
     ) {
       return build.mutation<Result, Argument>({
         queryFn: withAccount(async (context, argument) => {
-          const result = await context.db
-            .transaction()
-            .execute(db => write({...context, db}, argument));
+          const result = await runInTransaction(context, transaction =>
+            write(transaction, argument),
+          );
           context.dispatch(requestSync());
           return result;
         }),

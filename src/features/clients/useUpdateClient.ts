@@ -1,5 +1,5 @@
 import type {ClientEdit} from '../../domain/client';
-import {useRunMutation} from '../quotations/useRunMutation';
+import {useRunMutation} from '../useRunMutation';
 import {clientsApi} from './clientsApi';
 
 /** Returns a function that saves an edit. It shows a failure as a toast and resolves to false. */

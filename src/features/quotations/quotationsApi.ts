@@ -9,16 +9,16 @@ import {findQuotationDetails, type QuotationDetails} from '../../database/quotat
 import {localApi, withAccount} from '../localApi';
 
 export const quotationsApi = localApi.injectEndpoints({
-  endpoints: builder => ({
-    getQuotation: builder.query<QuotationDetails | null, string>({
+  endpoints: build => ({
+    getQuotation: build.query<QuotationDetails | null, string>({
       queryFn: withAccount(({db}, quotationId) => findQuotationDetails(db, quotationId)),
       providesTags: ['quotations', 'clients'],
     }),
-    listQuotations: builder.query<QuotationSummary[], QuotationFilter>({
+    listQuotations: build.query<QuotationSummary[], QuotationFilter>({
       queryFn: withAccount(({db}, filter) => listQuotations(db, filter)),
       providesTags: ['quotations', 'clients'],
     }),
-    countQuotations: builder.query<QuotationCounts, {search: string} | void>({
+    countQuotations: build.query<QuotationCounts, {search: string} | void>({
       queryFn: withAccount(({db}, filter) => countQuotations(db, filter?.search ?? '')),
       providesTags: ['quotations', 'clients'],
     }),

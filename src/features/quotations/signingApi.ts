@@ -4,7 +4,7 @@ import {clearSignature, queueQuotation, signDraft} from '../../domain/quotationS
 import type {Stroke} from '../../domain/signature';
 import {cartClosed} from '../cart/cartSlice';
 import {attachClient, refreshDraft} from '../cart/draftOperations';
-import {type AccountContext, localApi, withAccount} from '../localApi';
+import {type AccountContext, localApi, runInTransaction, withAccount} from '../localApi';
 import {requestSync} from '../sync/syncThunks';
 import {encodeSignaturePng} from './encodeSignaturePng';
 import {getQuotationDirectory, prepareQuotationPdf} from './quotationPdf';
@@ -22,10 +22,11 @@ async function signQuotation(context: AccountContext, request: SigningRequest): 
   const {draft, signerName, strokes} = request;
   const signaturePng = encodeSignaturePng(strokes);
   const signaturePath = `${getQuotationDirectory(context.directory, draft.id)}/signature.png`;
-  await context.db.transaction().execute(async db => {
+  await runInTransaction(context, async transaction => {
+    const {db} = transaction;
     await getEditableDraft(db, draft.id);
     // The snapshot is taken again, because a sync may have hidden one of the client's fields.
-    const currentDraft = await attachClient({...context, db}, draft, draft.clientId);
+    const currentDraft = await attachClient(transaction, draft, draft.clientId);
     const signedAt = new Date().toISOString();
     await saveQuotation(db, signDraft(currentDraft, {signerName, signaturePath, signedAt}));
     await context.services.files.writeBase64(signaturePath, signaturePng);
@@ -34,16 +35,19 @@ async function signQuotation(context: AccountContext, request: SigningRequest): 
 }
 
 async function reopenQuotation(context: AccountContext, quotationId: string): Promise<void> {
-  await context.db.transaction().execute(async db => {
+  await runInTransaction(context, async transaction => {
+    const {db} = transaction;
     await saveQuotation(db, clearSignature(await getQuotation(db, quotationId)));
-    await refreshDraft({...context, db}, quotationId);
+    // The draft of a reassigned client could not be signed again, so this rolls the change back.
+    await getEditableDraft(db, quotationId);
+    await refreshDraft(transaction, quotationId);
   });
   await context.services.files.remove(getQuotationDirectory(context.directory, quotationId));
 }
 
 async function submitQuotation(context: AccountContext, request: SubmissionRequest): Promise<void> {
   await context.dispatch(prepareQuotationPdf(request.quotationId));
-  await context.db.transaction().execute(async db => {
+  await runInTransaction(context, async ({db}) => {
     const quotation = await getQuotation(db, request.quotationId);
     await saveQuotation(db, queueQuotation(quotation, request.copyRecipientEmail));
   });
@@ -51,16 +55,16 @@ async function submitQuotation(context: AccountContext, request: SubmissionReque
 }
 
 export const signingApi = localApi.injectEndpoints({
-  endpoints: builder => ({
-    signQuotation: builder.mutation<void, SigningRequest>({
+  endpoints: build => ({
+    signQuotation: build.mutation<void, SigningRequest>({
       queryFn: withAccount(signQuotation),
       invalidatesTags: ['quotations'],
     }),
-    reopenQuotation: builder.mutation<void, string>({
+    reopenQuotation: build.mutation<void, string>({
       queryFn: withAccount(reopenQuotation),
       invalidatesTags: ['quotations'],
     }),
-    submitQuotation: builder.mutation<void, SubmissionRequest>({
+    submitQuotation: build.mutation<void, SubmissionRequest>({
       queryFn: withAccount(submitQuotation),
       invalidatesTags: ['quotations'],
     }),

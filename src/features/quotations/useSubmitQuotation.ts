@@ -4,8 +4,8 @@ import {useAppSelector} from '../hooks';
 import {selectIsSessionExpired} from '../session/sessionSlice';
 import {useIsOnline} from '../sync/useIsOnline';
 import {useToast} from '../toast/useToast';
+import {useRunMutation} from '../useRunMutation';
 import {signingApi, type SubmissionRequest} from './signingApi';
-import {useRunMutation} from './useRunMutation';
 
 /** Returns a function that queues a quotation, says when it is sent, and resolves to its success. */
 export function useSubmitQuotation(): (request: SubmissionRequest) => Promise<boolean> {

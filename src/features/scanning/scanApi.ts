@@ -1,6 +1,7 @@
 import {hasMatchingProduct} from '../../database/productSearch';
-import {findSkusByCode, type SkuDetails} from '../../database/skus';
+import {findSkusByCode} from '../../database/skus';
 import {findTrailingGtin} from '../../domain/barcode';
+import type {SkuDetails} from '../../domain/draftPricing';
 import {localApi, withAccount} from '../localApi';
 
 /** Text from the search field may be a scan or an ordinary search. */

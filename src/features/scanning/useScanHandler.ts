@@ -1,7 +1,8 @@
+import pLimit from 'p-limit';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import type {SkuDetails} from '../../database/skus';
+import type {SkuDetails} from '../../domain/draftPricing';
 import {useAddToCart} from '../cart/useAddToCart';
 import {useAppDispatch} from '../hooks';
 import {useToast} from '../toast/useToast';
@@ -25,8 +26,11 @@ export function useScanHandler(): ScanHandler {
   const {showToast} = useToast();
   const addToCart = useAddToCart();
   const [ambiguousScans, setAmbiguousScans] = useState<AmbiguousScan[]>([]);
+  // One scan at a time keeps the lines in scan order. It also lets the cart refresh during a burst,
+  // because RTK Query delays invalidation while any mutation is pending.
+  const [runExclusively] = useState(() => pLimit(1));
 
-  async function handleScan(scan: Scan): Promise<boolean> {
+  async function processScan(scan: Scan): Promise<boolean> {
     const {code} = scan;
     const {data: lookup} = await dispatch(
       scanApi.endpoints.lookUpScan.initiate(scan, {track: false}),
@@ -43,7 +47,7 @@ export function useScanHandler(): ScanHandler {
     if (matches.length === 0) {
       showToast({type: 'error', title: t('catalog.scanner.unknownCode', {code})});
     } else if (matches.length === 1) {
-      addToCart(matches.map(({sku}) => ({skuId: sku.id})));
+      await addToCart(matches.map(({sku}) => ({skuId: sku.id})));
     } else {
       setAmbiguousScans(scans => [...scans, {code, matches}]);
     }
@@ -57,5 +61,9 @@ export function useScanHandler(): ScanHandler {
     }
   }
 
-  return {handleScan, ambiguousScan: ambiguousScans[0], resolveAmbiguousScan};
+  return {
+    handleScan: scan => runExclusively(processScan, scan),
+    ambiguousScan: ambiguousScans[0],
+    resolveAmbiguousScan,
+  };
 }

@@ -14,7 +14,7 @@ import {cartApi} from '../../features/cart/cartApi';
 import {selectActiveQuotationId} from '../../features/cart/cartSlice';
 import {useAppSelector} from '../../features/hooks';
 import {useGetQuotationQuery} from '../../features/quotations/quotationsApi';
-import {useRunMutation} from '../../features/quotations/useRunMutation';
+import {useRunMutation} from '../../features/useRunMutation';
 import {QuotationDetail} from '../quotations/components/QuotationDetail';
 import {ScanReceiver} from '../scanner/ScanReceiver';
 import {AddProductButtons} from './components/AddProductButtons';

@@ -2,8 +2,8 @@ import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 
 import {cartApi} from '../../features/cart/cartApi';
-import {useRunMutation} from '../../features/quotations/useRunMutation';
 import {useToast} from '../../features/toast/useToast';
+import {useRunMutation} from '../../features/useRunMutation';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
 
 /**

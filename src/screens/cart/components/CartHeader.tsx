@@ -8,8 +8,8 @@ import {HeaderButton} from '../../../components/HeaderButton';
 import {type Option, OptionSheet} from '../../../components/OptionSheet';
 import {cartApi} from '../../../features/cart/cartApi';
 import {useDraftActions} from '../../../features/cart/useDraftActions';
-import {useRunMutation} from '../../../features/quotations/useRunMutation';
 import {useToast} from '../../../features/toast/useToast';
+import {useRunMutation} from '../../../features/useRunMutation';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {DraftSwitcher} from './DraftSwitcher';
 

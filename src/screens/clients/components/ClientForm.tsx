@@ -16,7 +16,7 @@ import {listClientFields} from '../../../domain/clientFields';
 import {clientsApi} from '../../../features/clients/clientsApi';
 import {useUpdateClient} from '../../../features/clients/useUpdateClient';
 import {useCompany} from '../../../features/company/useCompany';
-import {useRunMutation} from '../../../features/quotations/useRunMutation';
+import {useRunMutation} from '../../../features/useRunMutation';
 import {createClientEdit, createClientSchema, type ClientFormValues} from '../clientForm';
 import {CustomFieldInput} from './CustomFieldInput';
 import {DuplicateWarning} from './DuplicateWarning';

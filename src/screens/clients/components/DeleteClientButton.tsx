@@ -7,8 +7,8 @@ import {Row} from '../../../components/Row';
 import {RowGroup} from '../../../components/RowGroup';
 import type {LocalClient} from '../../../database/clients';
 import {clientsApi} from '../../../features/clients/clientsApi';
-import {useRunMutation} from '../../../features/quotations/useRunMutation';
 import {useToast} from '../../../features/toast/useToast';
+import {useRunMutation} from '../../../features/useRunMutation';
 
 export function DeleteClientButton({
   client,

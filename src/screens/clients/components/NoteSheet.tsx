@@ -6,7 +6,7 @@ import {Sheet} from '../../../components/Sheet';
 import {TextField} from '../../../components/TextField';
 import {MAX_CLIENT_TEXT_LENGTH} from '../../../domain/client';
 import {clientsApi} from '../../../features/clients/clientsApi';
-import {useRunMutation} from '../../../features/quotations/useRunMutation';
+import {useRunMutation} from '../../../features/useRunMutation';
 
 export function NoteSheet({clientId, onClose}: {clientId: string; onClose: () => void}) {
   const {t} = useTranslation();

@@ -10,7 +10,7 @@ import {SectionLabel} from '../../../components/SectionLabel';
 import {isUnseen} from '../../../domain/document';
 import type {DocumentSection, LibraryListing} from '../../../domain/libraryListing';
 import {libraryApi} from '../../../features/library/libraryApi';
-import {useRunMutation} from '../../../features/quotations/useRunMutation';
+import {useRunMutation} from '../../../features/useRunMutation';
 import {DocumentRow} from './DocumentRow';
 import {DocumentSheet} from './DocumentSheet';
 import {FolderGrid} from './FolderGrid';

@@ -10,7 +10,7 @@ import {Sheet} from '../../../components/Sheet';
 import {getLocalCopy, type LocalDocument} from '../../../domain/document';
 import {joinDetails} from '../../../domain/joinDetails';
 import {libraryApi, useIsProductAttachmentQuery} from '../../../features/library/libraryApi';
-import {useRunMutation} from '../../../features/quotations/useRunMutation';
+import {useRunMutation} from '../../../features/useRunMutation';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useDescribeFile} from '../useDescribeFile';
 import {DocumentIcon} from './DocumentIcon';

@@ -4,7 +4,7 @@ import {ConfirmDialog} from '../../../components/ConfirmDialog';
 import {draftActivated} from '../../../features/cart/cartSlice';
 import {useAppDispatch} from '../../../features/hooks';
 import {signingApi} from '../../../features/quotations/signingApi';
-import {useRunMutation} from '../../../features/quotations/useRunMutation';
+import {useRunMutation} from '../../../features/useRunMutation';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 
 type Props = {quotationId: string; onClose: () => void};

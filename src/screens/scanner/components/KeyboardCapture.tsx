@@ -4,7 +4,7 @@ import {Platform, TextInput} from 'react-native';
 import {KeyboardScanBuffer} from '../../../domain/KeyboardScanBuffer';
 
 /** No event reports that another field lost the focus while a hardware keyboard is attached. */
-const FOCUS_POLL_INTERVAL_MS = 400;
+const FOCUS_POLL_INTERVAL_MS = 40;
 
 /** These keyboard types bypass a Chinese input method, which would compose the scanner's keys. */
 const ASCII_KEYBOARD_TYPE = Platform.OS === 'android' ? 'visible-password' : 'ascii-capable';
@@ -15,10 +15,14 @@ export function KeyboardCapture({onScan}: {onScan: (code: string) => void}) {
   const [buffer] = useState(() => new KeyboardScanBuffer());
 
   useEffect(() => {
+    // Two polls must agree, because no field has the focus while it moves between two others.
+    let wasUnfocused = true;
     function claimFocus() {
-      if (!TextInput.State.currentlyFocusedInput()) {
+      const isUnfocused = !TextInput.State.currentlyFocusedInput();
+      if (isUnfocused && wasUnfocused) {
         inputRef.current?.focus();
       }
+      wasUnfocused = isUnfocused;
     }
     claimFocus();
     const timer = setInterval(claimFocus, FOCUS_POLL_INTERVAL_MS);

@@ -13,7 +13,7 @@ import {OfflineBanner} from '../../../components/OfflineBanner';
 import type {LocalQuotation} from '../../../domain/quotation';
 import {isSignatureDrawn, SIGNATURE_SIZE, type Stroke} from '../../../domain/signature';
 import {signingApi} from '../../../features/quotations/signingApi';
-import {useRunMutation} from '../../../features/quotations/useRunMutation';
+import {useRunMutation} from '../../../features/useRunMutation';
 import {useIsLandscape} from '../../../hooks/useIsLandscape';
 import {SignaturePad} from './SignaturePad';
 import {SigningSummary} from './SigningSummary';

@@ -1,7 +1,8 @@
 import DateTimePicker, {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
-import {formatISO, parseISO, startOfToday} from 'date-fns';
+import {parseISO, startOfToday} from 'date-fns';
 import {useEffect, useEffectEvent} from 'react';
 
+import {formatCalendarDate} from '../../../domain/calendarDate';
 import type {DatePickerProps} from '../../DeviceViews';
 
 export function InlineDatePicker({
@@ -19,7 +20,7 @@ export function InlineDatePicker({
       locale={languageCode}
       themeVariant={colorScheme}
       accentColor={accentColor}
-      onValueChange={(_event, date) => onChange(formatLocalDate(date))}
+      onValueChange={(_event, date) => onChange(formatCalendarDate(date))}
     />
   );
 }
@@ -34,7 +35,7 @@ export function DialogDatePicker({value, onChange, onDismiss}: DatePickerProps) 
     DateTimePickerAndroid.open({
       mode: 'date',
       value: getInitialDate(),
-      onValueChange: (_event, date) => handleChange(formatLocalDate(date)),
+      onValueChange: (_event, date) => handleChange(formatCalendarDate(date)),
       onDismiss: () => handleDismiss(),
     });
     return () => {
@@ -47,8 +48,4 @@ export function DialogDatePicker({value, onChange, onDismiss}: DatePickerProps) 
 
 function parseLocalDate(value: string | null): Date {
   return value === null ? startOfToday() : parseISO(value);
-}
-
-function formatLocalDate(date: Date): string {
-  return formatISO(date, {representation: 'date'});
 }

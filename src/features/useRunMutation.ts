@@ -1,13 +1,13 @@
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 
-import {formatDecimal} from '../../domain/decimal';
-import {QUANTITY_LIMIT} from '../../domain/quantity';
-import {MAX_LINE_COUNT, QUOTATION_ERROR_CODES} from '../../domain/quotation';
-import type {AppThunk} from '../../store';
-import {useAppDispatch} from '../hooks';
-import type {LocalError} from '../localApi';
-import {useToast} from '../toast/useToast';
+import {formatDecimal} from '../domain/decimal';
+import {QUANTITY_LIMIT} from '../domain/quantity';
+import {MAX_LINE_COUNT, QUOTATION_ERROR_CODES} from '../domain/quotation';
+import type {AppThunk} from '../store';
+import {useAppDispatch} from './hooks';
+import type {LocalError} from './localApi';
+import {useToast} from './toast/useToast';
 
 type MutationEndpoint<Result, Argument> = {
   initiate: (
