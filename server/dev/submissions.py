@@ -1,18 +1,15 @@
 """Builds quotation submissions as the app does, for the demo seed and the tests."""
 
 import base64
-from datetime import UTC, datetime, timedelta
+from datetime import datetime
 from decimal import Decimal
 
-from samplecase.accounts.schemas import Language
 from samplecase.catalog.models import Sku
 from samplecase.clients.models import Client
 from samplecase.database import generate_id
 from samplecase.media.models import get_media_url
 from samplecase.pricing import calculate_line_total, calculate_total, find_base_price
 from samplecase.quotations.schemas import (
-    ClientSnapshot,
-    ClientSnapshotField,
     QuotationSubmission,
     QuoteLineSchema,
 )
@@ -42,7 +39,6 @@ def build_quote_line(
         secondary_name=product.secondary_name,
         unit=product.unit,
         image_url=get_media_url(product.image_ids[0]) if product.image_ids else None,
-        note="",
         qty=Decimal(qty),
         unit_price=price,
         line_discount_pct=Decimal(line_discount_pct),
@@ -54,15 +50,6 @@ def build_quote_line(
             agreed_unit_price=agreed_price,
         ),
     )
-
-
-def build_client_snapshot(client: Client) -> ClientSnapshot:
-    fields = [
-        ClientSnapshotField(key=field.key, label=field.label, value=client.custom[field.key])
-        for field in client.owner.company.client_field_defs
-        if field.key in client.custom and field.key not in client.hidden_keys
-    ]
-    return ClientSnapshot(name=client.name, contact=client.contact, fields=fields)
 
 
 def build_submission(
@@ -77,26 +64,19 @@ def build_submission(
     copy_recipient_email: str | None = None,
 ) -> QuotationSubmission:
     company = client.owner.company
-    signed_at = signed_at or datetime.now(UTC)
     subtotal = sum((line.line_total for line in lines), Decimal(0))
     return QuotationSubmission(
         id=generate_id(),
         number=number,
-        original_number=None,
         client_id=client.id,
-        client_snapshot=build_client_snapshot(client),
         currency=currency,
         lines=lines,
         order_discount_pct=Decimal(order_discount_pct),
         subtotal=subtotal,
         total=calculate_total(subtotal, Decimal(order_discount_pct)),
-        notes="",
         terms=company.quotation_terms,
-        valid_until=signed_at.date() + timedelta(days=company.quotation_valid_days),
         signer_name=client.contact,
         signature_png=base64.b64encode(signature_png).decode(),
         signed_at=signed_at,
-        pdf_language=Language.ENGLISH,
         copy_recipient_email=copy_recipient_email,
-        created_at=signed_at,
     )

@@ -19,6 +19,7 @@ from samplecase.accounts.authentication import jwt
 from samplecase.accounts.browser_sessions import login_manager
 from samplecase.accounts.rate_limits import limiter
 from samplecase.admin.blueprint import init_admin
+from samplecase.cleanup import commands as cleanup_commands
 from samplecase.clients import routes as client_routes
 from samplecase.config import load_config
 from samplecase.database import db
@@ -48,6 +49,7 @@ BLUEPRINTS = (
     health_routes.blueprint,
     web_library_blueprint,
     account_commands.blueprint,
+    cleanup_commands.blueprint,
     import_commands.blueprint,
     mail_commands.blueprint,
 )

@@ -6,6 +6,8 @@ import click
 from flask import Flask
 from flask.cli import FlaskGroup, NoAppException
 from flask_migrate.cli import db as migration_commands  # type: ignore[import-not-found]
+from psycopg.errors import UndefinedColumn, UndefinedTable
+from sqlalchemy.exc import OperationalError, ProgrammingError
 
 from samplecase.app import BLUEPRINTS, create_app
 from samplecase.config import ConfigurationError
@@ -18,6 +20,12 @@ class CommandGroup(FlaskGroup):
             return super().invoke(ctx)
         except ServiceError as error:
             raise click.ClickException(str(error)) from error
+        except OperationalError as error:
+            raise click.ClickException(f"DATABASE_URL cannot be used: {error.orig}") from error
+        except ProgrammingError as error:
+            if isinstance(error.orig, UndefinedTable | UndefinedColumn):
+                raise click.ClickException(f"{error.orig}. Run: samplecase db upgrade") from error
+            raise
 
 
 def load_app() -> Flask:

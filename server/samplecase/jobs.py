@@ -7,6 +7,7 @@ from functools import partial
 from typing import Any
 
 from celery import Celery, Task
+from celery.schedules import crontab
 from flask import Flask, current_app
 from sqlalchemy import event
 from sqlalchemy.orm import Session
@@ -34,6 +35,10 @@ def init_jobs(app: Flask) -> None:
         task_ignore_result=True,
         beat_schedule={
             "send-due-emails": {"task": "samplecase.mail.tasks.send_due_emails", "schedule": 60},
+            "delete-unused-files": {
+                "task": "samplecase.cleanup.tasks.delete_unused_files",
+                "schedule": crontab(hour=3, minute=0),
+            },
         },
     )
     celery.set_default()

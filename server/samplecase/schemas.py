@@ -1,7 +1,7 @@
 """The base class and field types of the API's schemas."""
 
 import re
-from datetime import UTC, datetime
+from datetime import UTC, date, datetime
 from decimal import Decimal
 from typing import Annotated, Any, Self
 
@@ -14,15 +14,24 @@ from pydantic import (
     Field,
     PlainSerializer,
     WithJsonSchema,
+    model_validator,
 )
 from pydantic.alias_generators import to_camel
 
 from samplecase.errors import ErrorCode, ServiceError
-from samplecase.limits import MAX_CODE_LENGTH, MAX_NAME_LENGTH, PRICE_LIMIT, QUANTITY_LIMIT
+from samplecase.limits import (
+    MAX_CODE_LENGTH,
+    MAX_NAME_LENGTH,
+    MAX_PRICE_DECIMALS,
+    MAX_QUANTITY_DECIMALS,
+    PRICE_LIMIT,
+    QUANTITY_LIMIT,
+)
 
 # PostgreSQL stores neither NUL nor an unpaired surrogate, which a truncated emoji leaves behind.
 UNSTORABLE_CHARACTERS = re.compile(r"[\x00\ud800-\udfff]")
 EMAIL_PATTERN = r"^[^\s@,;<>]+@[^\s@,;<>]+\.[^\s@,;<>]+$"
+COLOR_PATTERN = r"^#[0-9A-Fa-f]{6}$"
 DECIMAL_PATTERN = re.compile(r"^[0-9]{1,20}(\.[0-9]{1,20})?$")
 
 
@@ -49,6 +58,10 @@ def convert_to_utc(value: datetime) -> datetime:
     return value.astimezone(UTC)
 
 
+def remove_time_of_day(value: object) -> object:
+    return value.partition("T")[0] if isinstance(value, str) else value
+
+
 STORABLE = BeforeValidator(remove_unstorable_characters)
 FROM_STRING = BeforeValidator(validate_decimal_input)
 AS_STRING = PlainSerializer(format_decimal, when_used="json")
@@ -58,17 +71,26 @@ Text = Annotated[str, STORABLE]
 Name = Annotated[str, Field(min_length=1, max_length=MAX_NAME_LENGTH), STORABLE]
 Code = Annotated[str, Field(min_length=1, max_length=MAX_CODE_LENGTH), STORABLE]
 Currency = Annotated[str, Field(pattern=r"^[A-Z]{3}$")]
-Color = Annotated[str, Field(pattern=r"^#[0-9A-Fa-f]{6}$")]
+Color = Annotated[str, Field(pattern=COLOR_PATTERN)]
+CalendarDate = Annotated[date, BeforeValidator(remove_time_of_day)]
 Timestamp = Annotated[AwareDatetime, AfterValidator(convert_to_utc)]
 
 UnitAmount = Annotated[
-    Decimal, Field(ge=0, lt=PRICE_LIMIT, decimal_places=4), FROM_STRING, AS_STRING, STRING_SCHEMA
+    Decimal,
+    Field(ge=0, lt=PRICE_LIMIT, decimal_places=MAX_PRICE_DECIMALS),
+    FROM_STRING,
+    AS_STRING,
+    STRING_SCHEMA,
 ]
 TotalAmount = Annotated[
     Decimal, Field(ge=0, max_digits=22, decimal_places=2), FROM_STRING, AS_STRING, STRING_SCHEMA
 ]
 Quantity = Annotated[
-    Decimal, Field(gt=0, lt=QUANTITY_LIMIT, decimal_places=3), FROM_STRING, AS_STRING, STRING_SCHEMA
+    Decimal,
+    Field(gt=0, lt=QUANTITY_LIMIT, decimal_places=MAX_QUANTITY_DECIMALS),
+    FROM_STRING,
+    AS_STRING,
+    STRING_SCHEMA,
 ]
 Percentage = Annotated[
     Decimal, Field(ge=0, le=100, decimal_places=2), FROM_STRING, AS_STRING, STRING_SCHEMA
@@ -82,7 +104,20 @@ class Schema(BaseModel):
         serialize_by_alias=True,
         from_attributes=True,
         use_attribute_docstrings=True,
+        # Keeps clients' data out of logged exceptions.
+        hide_input_in_errors=True,
     )
+
+
+class InputSchema(Schema):
+    """A schema that requests send. A field that is null takes its default, like an absent one."""
+
+    @model_validator(mode="before")
+    @classmethod
+    def remove_null_fields(cls, data: object) -> object:
+        if not isinstance(data, dict):
+            return data
+        return {name: value for name, value in data.items() if value is not None}
 
 
 class ApiError(Schema):

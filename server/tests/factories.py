@@ -22,7 +22,8 @@ from samplecase.clients.schemas import ClientFieldValues
 from samplecase.database import db
 from samplecase.documents import services as document_services
 from samplecase.media.services import prepare_image, save_media
-from samplecase.quotations.services import attach_pdf, submit_quotation
+from samplecase.quotations.services import attach_pdf
+from samplecase.quotations.submission import submit_quotation
 from samplecase.sync.clock import lock_sync_groups
 from samplecase.sync.models import SyncGroup
 

@@ -36,3 +36,21 @@ def test_unknown_mail_security_is_refused():
 def test_wechat_app_id_without_its_secret_is_refused():
     with pytest.raises(ConfigurationError, match="WECHAT_APP_SECRET"):
         load_config(REQUIRED_SETTINGS | {"WECHAT_APP_ID": "wx-test"})
+
+
+@pytest.mark.parametrize("name", ["DATABASE_URL", "MAIL_PORT", "PROXY_COUNT"])
+def test_malformed_setting_is_named(name):
+    with pytest.raises(ConfigurationError, match=name):
+        load_config(REQUIRED_SETTINGS | {name: "yes"})
+
+
+def test_empty_setting_takes_its_default():
+    assert load_config(REQUIRED_SETTINGS | {"MAIL_PORT": ""})["MAIL_PORT"] == 25
+
+
+def test_default_media_directory_does_not_follow_the_working_directory(monkeypatch, tmp_path):
+    expected = load_config(REQUIRED_SETTINGS)["MEDIA_DIRECTORY"]
+
+    monkeypatch.chdir(tmp_path)
+
+    assert load_config(REQUIRED_SETTINGS)["MEDIA_DIRECTORY"] == expected

@@ -6,10 +6,12 @@ A new route is covered without a change here. It fails until it has a guard or i
 from urllib.parse import urlsplit
 
 import pytest
-from sqlalchemy import select
+from sqlalchemy import select, true
 
 from samplecase.admin.access import csrf
 from samplecase.database import Base, db
+from samplecase.exports.models import ExportKind
+from samplecase.exports.services import start_export
 from samplecase.imports.jobs.services import create_job
 from tests import factories
 from tests.browser import add_library_cookie, add_session_cookie, build_sample_path
@@ -73,6 +75,7 @@ def protected_rows(app, company, salesperson, monkeypatch):
         lines=[factories.build_quote_line(product.skus[0])],
         pdf=factories.PDF_BYTES,
     )
+    factories.commit_record(start_export(salesperson, ExportKind.CLIENTS, true()))
     return read_all_rows()
 
 

@@ -13,7 +13,8 @@ from samplecase.clients.services import append_notes, create_client
 from samplecase.database import db, generate_id, select_records
 from samplecase.quotations.models import Quotation
 from samplecase.quotations.schemas import QuotationStatus
-from samplecase.quotations.services import attach_pdf, change_quotation_status, submit_quotation
+from samplecase.quotations.services import attach_pdf, change_quotation_status
+from samplecase.quotations.submission import submit_quotation
 
 
 def get_past_time(days_ago: int) -> datetime:

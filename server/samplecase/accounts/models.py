@@ -66,7 +66,7 @@ class User(CompanyRecord):
     language: Mapped[Language] = mapped_column(default=Language.ENGLISH)
     # NULL until an invited user sets a password.
     password_hash: Mapped[str | None]
-    # Cookies and password links embed this value; incrementing it invalidates them.
+    # Password links embed this value; incrementing it invalidates them.
     credentials_version: Mapped[int] = mapped_column(default=1)
     wechat_openid: Mapped[str | None] = mapped_column(unique=True)
     last_sync_at: Mapped[datetime | None]

@@ -11,9 +11,8 @@ from sqlalchemy import delete
 from samplecase.accounts.models import DeviceSession, User
 from samplecase.database import db
 from samplecase.errors import InvalidValueError
+from samplecase.limits import MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH
 
-MIN_PASSWORD_LENGTH = 8
-MAX_PASSWORD_LENGTH = 1024
 PASSWORD_LINK_LIFETIME = timedelta(days=3)
 
 password_context = CryptContext(schemes=["argon2"])

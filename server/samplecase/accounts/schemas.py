@@ -4,9 +4,10 @@ from uuid import UUID
 
 from pydantic import Field
 
+from samplecase.limits import MAX_EMAIL_LENGTH, MAX_PASSWORD_LENGTH
 from samplecase.schemas import STORABLE, Color, Currency, Schema, Timestamp
 
-LoginEmail = Annotated[str, Field(max_length=320), STORABLE]
+LoginEmail = Annotated[str, Field(max_length=MAX_EMAIL_LENGTH), STORABLE]
 
 
 class Role(StrEnum):
@@ -73,7 +74,7 @@ class UserSchema(Schema):
 
 class LoginRequest(Schema):
     email: LoginEmail
-    password: Annotated[str, Field(max_length=1024), STORABLE]
+    password: Annotated[str, Field(max_length=MAX_PASSWORD_LENGTH), STORABLE]
     region: Region
 
 

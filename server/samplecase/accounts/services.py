@@ -1,5 +1,6 @@
 import re
 
+from babel.numbers import is_currency
 from sqlalchemy import select
 
 from samplecase.accounts.models import Company, User
@@ -37,10 +38,14 @@ class InvalidCredentialsError(ServiceError):
     code = ErrorCode.INVALID_CREDENTIALS
 
 
-def create_company(*, name: str, base_currency: str) -> Company:
+def validate_name(name: str) -> None:
     if not name.strip():
         raise InvalidValueError("name must not be empty", field="name")
-    if not re.fullmatch(r"[A-Z]{3}", base_currency):
+
+
+def create_company(*, name: str, base_currency: str) -> Company:
+    validate_name(name)
+    if not is_currency(base_currency):
         raise InvalidValueError(
             f"base_currency must be an ISO 4217 code such as USD, got {base_currency!r}",
             field="base_currency",
@@ -101,6 +106,7 @@ def create_user(
     company: Company, *, email: str, name: str, role: Role, owner_code: str, password: str | None
 ) -> User:
     """With password=None, the user cannot sign in before using a password link."""
+    validate_name(name)
     user = User(company_id=company.id, name=name, role=role)
     set_email(user, email)
     set_owner_code(user, owner_code)
@@ -117,12 +123,17 @@ def deactivate_user(user: User) -> None:
 
 
 def authenticate_user(email: str, password: str) -> User:
-    """Raises the same error for an unknown email, a wrong password and a deactivated user."""
-    user = find_user_by_email(email)
-    is_password_correct = verify_password(password, user.password_hash if user else None)
-    if user is None or not is_password_correct or not user.active:
-        raise InvalidCredentialsError("email or password is incorrect")
-    return user
+    """Raises the same error for an unknown email, a wrong password and a deactivated user.
+
+    Locks the user, so that a concurrent password change or deactivation revokes the new session.
+    """
+    query = select(User).where(User.email == normalize_email(email))
+    password_hash = db.session.scalar(query.with_only_columns(User.password_hash))
+    if verify_password(password, password_hash):
+        current_query = query.where(User.password_hash == password_hash, User.active)
+        if user := db.session.scalar(current_query.with_for_update(key_share=True)):
+            return user
+    raise InvalidCredentialsError("email or password is incorrect")
 
 
 def request_password_reset(email: str) -> None:

@@ -5,7 +5,7 @@ from flask import Flask
 from flask_babel import get_locale
 from flask_bootstrap import Bootstrap5
 
-from samplecase.admin import labels
+from samplecase import labels
 from samplecase.admin.access import add_page_headers, csrf, get_admin, guard_request
 from samplecase.admin.error_pages import register_error_pages
 from samplecase.admin.formatting import TEMPLATE_FILTERS
@@ -18,6 +18,7 @@ from samplecase.admin.views import (
     company,
     dashboard,
     documents,
+    exports,
     imports,
     library,
     media,
@@ -39,6 +40,7 @@ PAGE_BLUEPRINTS = (
     company.blueprint,
     dashboard.blueprint,
     documents.blueprint,
+    exports.blueprint,
     imports.blueprint,
     library.blueprint,
     media.blueprint,

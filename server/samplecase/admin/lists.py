@@ -7,7 +7,7 @@ from typing import Generic, TypeVar
 from urllib.parse import urlencode
 from uuid import UUID
 
-from flask import request, url_for
+from flask import request
 from sqlalchemy import ColumnElement, Select, func
 
 from samplecase.admin.forms.base import FilterForm
@@ -68,12 +68,11 @@ def load_page(query: Select[RecordT], filters: FilterForm | None = None) -> Page
     return Page(rows.all(), number, page_count, total_row_count, subset_counts)
 
 
-def build_list_url(endpoint: str | None = None, **changes: object) -> str:
-    """Returns the URL of endpoint, by default this page, with the current filters and changes."""
+def build_list_url(path: str | None = None, **changes: object) -> str:
+    """Returns path, by default this page's, with the current filters and changes."""
     parameters = {**request.args.to_dict(), "page": None, **changes}
     query_string = urlencode({name: value for name, value in parameters.items() if value})
-    path = url_for(endpoint) if endpoint else request.path
-    return f"{path}?{query_string}".removesuffix("?")
+    return f"{path or request.path}?{query_string}".removesuffix("?")
 
 
 def build_selection_condition(

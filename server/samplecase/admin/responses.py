@@ -1,5 +1,6 @@
 from collections.abc import Iterable
 from io import BytesIO
+from pathlib import Path
 
 from flask import Response, flash, render_template, request, send_file
 
@@ -20,9 +21,13 @@ def close_dialog(message: str, *, next_url: str | None = None) -> Response:
     return Response(status=204, headers={"Location": next_url} if next_url else None)
 
 
-def send_workbook(file_stem: str, sheets: Iterable[Sheet]) -> Response:
+def send_workbook(file_stem: str, workbook: Path | BytesIO) -> Response:
+    file_name = f"{file_stem}-{get_today(get_company().time_zone)}.xlsx"
+    return send_file(workbook, XLSX_CONTENT_TYPE, as_attachment=True, download_name=file_name)
+
+
+def send_sheets(file_stem: str, sheets: Iterable[Sheet]) -> Response:
     output = BytesIO()
     write_workbook(sheets, output)
     output.seek(0)
-    file_name = f"{file_stem}-{get_today(get_company().time_zone)}.xlsx"
-    return send_file(output, XLSX_CONTENT_TYPE, as_attachment=True, download_name=file_name)
+    return send_workbook(file_stem, output)

@@ -37,11 +37,15 @@ def get_field_values(source: Client | ClientMutation) -> ClientFieldValues:
     )
 
 
+def fill_absent_fields(mutation: ClientMutation, client: Client) -> ClientMutation:
+    absent_names = {*ClientFieldValues.model_fields, "hidden_keys"} - mutation.model_fields_set
+    return mutation.model_copy(update={name: getattr(client, name) for name in absent_names})
+
+
 def build_conflict_copy(mutation: ClientMutation, author: User) -> ClientNote:
     return ClientNote(
         id=mutation.mutation_id,
         kind=ClientNoteKind.CONFLICT_COPY,
-        text="",
         field_values=get_field_values(mutation),
         author_name=author.name,
         created_at=datetime.now(UTC),
@@ -86,6 +90,7 @@ def process_mutation(mutation: ClientMutation, sender: User) -> datetime | None:
         )
     else:
         client = get_ever_owned_client(mutation.id, sender)
+        mutation = fill_absent_fields(mutation, client)
     if earlier_outcome := db.session.get(ProcessedMutation, (client.id, mutation.mutation_id)):
         return earlier_outcome.applied_updated_at
 
@@ -95,7 +100,8 @@ def process_mutation(mutation: ClientMutation, sender: User) -> datetime | None:
     else:
         has_conflict = merge_outdated_mutation(client, mutation, sender)
         # The base does not advance, because the device has not seen the server's newer values.
-        outcome.applied_updated_at = None if has_conflict else mutation.base_updated_at
+        base_updated_at = mutation.base_updated_at or client.created_at
+        outcome.applied_updated_at = None if has_conflict else base_updated_at
     db.session.add(outcome)
     db.session.flush()
     return outcome.applied_updated_at

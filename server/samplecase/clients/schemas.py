@@ -1,10 +1,13 @@
 from enum import StrEnum
+from typing import Annotated
 from uuid import UUID
 
 from pydantic import Field
 
 from samplecase.limits import MAX_CLIENTS_PER_PUSH
-from samplecase.schemas import ApiError, Schema, Text, Timestamp
+from samplecase.schemas import STORABLE, ApiError, InputSchema, Schema, Text, Timestamp
+
+CustomValue = Annotated[str, Field(coerce_numbers_to_str=True), STORABLE]
 
 
 class ClientNoteKind(StrEnum):
@@ -18,31 +21,31 @@ class ClientPushStatus(StrEnum):
     REJECTED = "rejected"
 
 
-class ClientFieldValues(Schema):
+class ClientFieldValues(InputSchema):
     """The fields on which two edits of a client can conflict."""
 
     name: Text
-    contact: Text
-    important: bool
-    active: bool
-    custom: dict[Text, Text]
+    contact: Text = ""
+    important: bool = False
+    active: bool = True
+    custom: dict[Text, CustomValue] = Field(default={})
     """Values by ClientFieldDef key. Numbers are decimal strings and dates are YYYY-MM-DD."""
 
 
-class ClientNote(Schema):
+class ClientNote(InputSchema):
     id: UUID
-    kind: ClientNoteKind
-    text: Text
-    field_values: ClientFieldValues | None
+    kind: ClientNoteKind = ClientNoteKind.VISIT
+    text: Text = ""
+    field_values: ClientFieldValues | None = None
     """The losing edit, when kind is conflictCopy."""
-    author_name: Text
+    author_name: Text = ""
     created_at: Timestamp
 
 
 class ClientContent(ClientFieldValues):
     id: UUID
-    hidden_keys: list[Text]
-    notes: list[ClientNote]
+    hidden_keys: list[Text] = Field(default=[])
+    notes: list[ClientNote] = Field(default=[])
 
 
 class ClientSchema(ClientContent):
@@ -54,9 +57,11 @@ class ClientSchema(ClientContent):
 
 
 class ClientMutation(ClientContent):
+    """In an edit of a stored client, a field that is left out keeps its value."""
+
     mutation_id: UUID
     """The idempotency key of this edit."""
-    base_updated_at: Timestamp | None
+    base_updated_at: Timestamp | None = None
     """The server's updatedAt that the edit started from, verbatim; null for a new client."""
     notes_only: bool = Field(default_factory=bool)
     """True when the edit only added notes. Its other fields are then ignored."""

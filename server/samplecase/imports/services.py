@@ -9,11 +9,12 @@ from samplecase.accounts.models import Company
 from samplecase.catalog.services import save_products
 from samplecase.database import db
 from samplecase.imports.photos.collection import PhotoCollection
+from samplecase.imports.photos.sources import Photo
 from samplecase.imports.planning.plan import Plan, build_plan
 from samplecase.imports.saved_mappings import save_mapping
 from samplecase.imports.schemas import Stage
 from samplecase.imports.source import Source
-from samplecase.media.services import save_media
+from samplecase.media.services import has_image_files, save_media
 from samplecase.sync.clock import lock_sync_groups
 from samplecase.sync.models import SyncGroup
 
@@ -23,11 +24,23 @@ MIN_ANALYZED_PRODUCT_COUNT = 1000
 ProgressCallback = Callable[[Stage, int, int], None]
 
 
+def list_pending_photos(company_id: UUID, photos: PhotoCollection, plan: Plan) -> list[Photo]:
+    """Returns the new photos that are not prepared yet, and the stored ones that lack files."""
+    photos_by_hash = {
+        photos.content_hashes[photo]: photo
+        for photo in plan.used_photos
+        if not has_image_files(company_id, photos.content_hashes[photo])
+    }
+    for photo in plan.new_photos_by_media_id.values():
+        photos_by_hash[photos.content_hashes[photo]] = photo
+    return [photo for photo in photos_by_hash.values() if photo not in photos.prepared_media]
+
+
 def prepare_photos(
     company_id: UUID, photos: PhotoCollection, plan: Plan, report_progress: ProgressCallback
 ) -> bool:
     """Writes the image files that plan lacks. Returns False if a photo proved to be unusable."""
-    pending_photos = list(plan.new_photos_by_media_id.values() - photos.prepared_media.keys())
+    pending_photos = list_pending_photos(company_id, photos, plan)
     for count, _ in enumerate(photos.prepare_media(company_id, pending_photos), start=1):
         report_progress(Stage.PREPARING_PHOTOS, count, len(pending_photos))
     return all(photo in photos.prepared_media for photo in pending_photos)

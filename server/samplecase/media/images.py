@@ -5,13 +5,14 @@ from contextlib import contextmanager
 from pathlib import Path
 from typing import IO
 
-from PIL import Image, ImageOps
+from PIL import ExifTags, Image, ImageOps
 
 from samplecase.errors import LimitExceededError, UnsupportedFileError
 from samplecase.limits import MAX_IMAGE_PIXELS
 
 SUPPORTED_FORMATS = ("JPEG", "PNG", "WEBP", "GIF", "BMP", "TIFF")
 JPEG_QUALITY = 85
+ORIENTATION_TAG = ExifTags.Base.Orientation
 
 Image.MAX_IMAGE_PIXELS = MAX_IMAGE_PIXELS
 
@@ -36,7 +37,11 @@ def open_image(file: Path | IO[bytes]) -> Iterator[Image.Image]:
 def decode_image(path: Path) -> Image.Image:
     """Returns the upright image without EXIF data: RGBA if it has a transparent pixel, else RGB."""
     with open_image(path) as source:
-        return convert_color_mode(ImageOps.exif_transpose(source))
+        image = convert_color_mode(source)
+        # exif_transpose encodes the other tags again, and raises for one that has a wrong type.
+        image.getexif()[ORIENTATION_TAG] = source.getexif().get(ORIENTATION_TAG)
+        ImageOps.exif_transpose(image, in_place=True)
+        return image
 
 
 def convert_color_mode(source: Image.Image) -> Image.Image:

@@ -1,3 +1,4 @@
+from datetime import datetime
 from enum import StrEnum
 from uuid import UUID
 
@@ -35,3 +36,5 @@ class Media(SyncedRecord):
     original_size: Mapped[int] = mapped_column(BigInteger)
     large_size: Mapped[int | None]
     thumbnail_size: Mapped[int | None]
+    # When the cleanup first found no reference to this row; NULL while it finds one.
+    unused_since: Mapped[datetime | None]

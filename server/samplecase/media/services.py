@@ -21,6 +21,7 @@ from samplecase.media.storage import (
     create_temporary_path,
     move_into_storage,
     receive_file,
+    resolve_path,
 )
 from samplecase.sync.clock import lock_sync_groups
 from samplecase.sync.models import SyncGroup
@@ -35,10 +36,21 @@ AUDIO_CONTENT_TYPES = {
 }
 
 
+def build_image_path(company_id: UUID, content_hash: str, size: MediaSize) -> str:
+    return f"{build_relative_path(company_id, MediaKind.IMAGE, content_hash)}-{size}"
+
+
 def get_media_path(media: Media, size: MediaSize = MediaSize.ORIGINAL) -> str:
     """Returns the file's path relative to MEDIA_DIRECTORY. Only an image has several sizes."""
-    path = build_relative_path(media.company_id, media.kind, media.content_hash)
-    return f"{path}-{size}" if media.kind == MediaKind.IMAGE else path
+    if media.kind == MediaKind.IMAGE:
+        return build_image_path(media.company_id, media.content_hash, size)
+    return build_relative_path(media.company_id, media.kind, media.content_hash)
+
+
+def has_image_files(company_id: UUID, content_hash: str) -> bool:
+    """False for a stored image after its files were deleted as unused, or lost."""
+    paths = (build_image_path(company_id, content_hash, size) for size in MediaSize)
+    return all(resolve_path(path).exists() for path in paths)
 
 
 def get_file_extension(file_name: str) -> str:
@@ -57,9 +69,13 @@ def get_accepted_extension(file_name: str, accepted_extensions: Collection[str])
 def prepare_image(company_id: UUID, stream: IO[bytes]) -> Media:
     with receive_file(stream, max_bytes=MAX_IMAGE_BYTES) as file:
         query = select_records(Media, company_id).where(
-            Media.kind == MediaKind.IMAGE, Media.content_hash == file.content_hash
+            Media.kind == MediaKind.IMAGE,
+            Media.content_hash == file.content_hash,
+            # Writing an unused image's files again postpones their deletion.
+            Media.unused_since.is_(None),
         )
-        if existing_media := db.session.scalar(query):
+        existing_media = db.session.scalar(query)
+        if existing_media and has_image_files(company_id, file.content_hash):
             return existing_media
         image = decode_image(file.temporary_path)
 

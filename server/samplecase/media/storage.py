@@ -16,6 +16,7 @@ from samplecase.limits import MEGABYTE
 
 # A PDF's signature can be anywhere in this many leading bytes.
 HEADER_BYTES = 1024
+TEMPORARY_DIRECTORY = "incoming"
 
 
 @dataclass(frozen=True)
@@ -41,7 +42,7 @@ def resolve_path(relative_path: str) -> Path:
 @contextmanager
 def create_temporary_path() -> Iterator[Path]:
     """Yields a path on MEDIA_DIRECTORY's file system, so that move_into_storage is atomic."""
-    path = resolve_path(f"incoming/{uuid4().hex}")
+    path = resolve_path(f"{TEMPORARY_DIRECTORY}/{uuid4().hex}")
     path.parent.mkdir(parents=True, exist_ok=True)
     try:
         yield path

@@ -8,7 +8,8 @@ from samplecase.limits import MAX_QUOTATION_PDF_BYTES, MEGABYTE
 from samplecase.openapi import ACCESS_TOKEN, describe_download, describe_file
 from samplecase.quotations.files import send_pdf, send_signature
 from samplecase.quotations.schemas import QuotationSchema, QuotationSubmission
-from samplecase.quotations.services import attach_pdf, get_readable_quotation, submit_quotation
+from samplecase.quotations.services import attach_pdf, get_readable_quotation
+from samplecase.quotations.submission import submit_quotation
 
 blueprint = create_authenticated_blueprint("quotations", __name__)
 

@@ -4,32 +4,20 @@ from uuid import UUID
 
 from samplecase.accounts.models import User
 from samplecase.accounts.schemas import Role
-from samplecase.clients.models import Client
-from samplecase.clients.services import get_ever_owned_client
-from samplecase.database import db, get_record, select_records
+from samplecase.database import get_record
 from samplecase.errors import (
-    ErrorCode,
-    InvalidValueError,
     NotFoundError,
     ServiceError,
     UnsupportedFileError,
 )
 from samplecase.limits import MAX_QUOTATION_PDF_BYTES
 from samplecase.media.storage import move_into_storage, receive_file
-from samplecase.quotations.emails import queue_client_copy, queue_submission_emails
+from samplecase.quotations.emails import queue_client_copy
 from samplecase.quotations.files import get_pdf_path
-from samplecase.quotations.models import Quotation, QuoteLine
-from samplecase.quotations.review import find_review_flags
+from samplecase.quotations.models import Quotation
 from samplecase.quotations.schemas import (
-    ClientSnapshot,
     QuotationStatus,
-    QuotationSubmission,
     StatusChange,
-)
-from samplecase.quotations.validation import (
-    decode_signature,
-    validate_arithmetic,
-    validate_discounts,
 )
 from samplecase.sync.clock import lock_sync_groups
 from samplecase.sync.models import SyncGroup
@@ -39,11 +27,6 @@ STATUS_TRANSITIONS = {
     (QuotationStatus.SUBMITTED, QuotationStatus.REJECTED),
     (QuotationStatus.ACCEPTED, QuotationStatus.SHIPPED),
 }
-
-
-class NumberTakenError(ServiceError):
-    status_code = 409
-    code = ErrorCode.NUMBER_TAKEN
 
 
 class StatusTransitionError(ServiceError):
@@ -61,63 +44,6 @@ def get_readable_quotation(quotation_id: UUID, user: User) -> Quotation:
     if user.role == Role.ADMIN:
         return get_record(Quotation, quotation_id, company_id=user.company_id)
     return get_own_quotation(quotation_id, user)
-
-
-def remove_hidden_fields(snapshot: ClientSnapshot, client: Client) -> ClientSnapshot:
-    visible_fields = [field for field in snapshot.fields if field.key not in client.hidden_keys]
-    return snapshot.model_copy(update={"fields": visible_fields})
-
-
-def build_quotation(submission: QuotationSubmission, sender: User) -> Quotation:
-    client = get_ever_owned_client(submission.client_id, sender)
-    submitted_at = datetime.now(UTC)
-    status = QuotationStatus.SUBMITTED
-    return Quotation(
-        **submission.model_dump(
-            by_alias=False, exclude={"client_snapshot", "lines", "signature_png"}
-        ),
-        company_id=sender.company_id,
-        owner_id=sender.id,
-        client_snapshot=remove_hidden_fields(submission.client_snapshot, client),
-        lines=[
-            QuoteLine(line_index=index, **line.model_dump(by_alias=False))
-            for index, line in enumerate(submission.lines)
-        ],
-        signature_png=decode_signature(submission.signature_png),
-        review_flags=find_review_flags(submission, client, sender, submitted_at),
-        status=status,
-        status_history=[
-            StatusChange(status=status, changed_at=submitted_at, user_name=sender.name, note=None)
-        ],
-        submitted_at=submitted_at,
-    )
-
-
-def submit_quotation(submission: QuotationSubmission, sender: User) -> Quotation:
-    """Stores submission once. A repeated or concurrent call with its id returns the stored row."""
-    lock_sync_groups(sender.company_id, SyncGroup.QUOTATIONS)
-    if stored_quotation := db.session.get(Quotation, submission.id):
-        if stored_quotation.owner_id != sender.id:
-            raise InvalidValueError(f"id={submission.id} is not available", field="id")
-        return stored_quotation
-
-    validate_discounts(submission, allow_discount_edit=sender.company.allow_discount_edit)
-    validate_arithmetic(submission)
-    quotation = build_quotation(submission, sender)
-
-    # Checked last, so that the app does not renumber a quotation that is refused anyway.
-    number_query = select_records(Quotation, sender.company_id).where(
-        Quotation.number == submission.number
-    )
-    if db.session.scalar(number_query):
-        raise NumberTakenError(
-            f"number={submission.number!r} belongs to another quotation", number=submission.number
-        )
-
-    db.session.add(quotation)
-    db.session.flush()
-    queue_submission_emails(quotation)
-    return quotation
 
 
 def attach_pdf(

@@ -34,7 +34,7 @@ def parse_cursor(text: str) -> Cursor:
 def parse_since(since: str) -> dict[str, Cursor]:
     """Returns the cursors of the since parameter by table name."""
     try:
-        cursor_texts = since_adapter.validate_json(since)
+        cursor_texts = since_adapter.validate_json(since or "{}")
         return {name: parse_cursor(text) for name, text in cursor_texts.items() if text}
     except ValueError as error:
         raise InvalidValueError(

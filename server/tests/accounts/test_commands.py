@@ -3,8 +3,10 @@ import shlex
 import pytest
 from click.testing import CliRunner
 from flask.cli import ScriptInfo
+from sqlalchemy import text
 
 from samplecase.cli import cli
+from samplecase.database import db
 from tests import factories
 from tests.api_requests import log_in
 
@@ -67,3 +69,19 @@ def test_create_user_refuses_the_email_of_any_other_user(run_command, company):
     factories.create_salesperson(company, email="Lin@example.com")
 
     assert "email='lin@example.com' is already in use" in run_command(CREATE_USER).stderr
+
+
+def test_create_company_refuses_an_unknown_currency(run_command):
+    assert "ISO 4217" in run_command(CREATE_COMPANY.replace("EUR", "RMB")).stderr
+
+
+def test_create_user_refuses_an_empty_name(run_command):
+    factories.create_company(name="Acme")
+
+    assert "name must not be empty" in run_command(CREATE_USER.replace("Lin", "' '")).stderr
+
+
+def test_command_without_the_schema_names_the_migration_command(run_command):
+    db.session.execute(text("SET LOCAL search_path = ''"))
+
+    assert "samplecase db upgrade" in run_command(CREATE_COMPANY).stderr

@@ -1,9 +1,12 @@
 from datetime import timedelta
 
 import pytest
+from sqlalchemy import update
 
+from samplecase.accounts.models import User
 from samplecase.accounts.passwords import set_password
 from samplecase.accounts.services import deactivate_user
+from samplecase.database import db
 from tests import factories
 from tests.api_requests import log_in
 
@@ -125,3 +128,16 @@ def test_tokens_stay_revoked_after_reactivation(anonymous_api, salesperson, toke
     factories.update_record(salesperson, active=True)
 
     assert_revoked(anonymous_api, tokens)
+
+
+def test_password_change_during_a_login_refuses_that_login(anonymous_api, salesperson, monkeypatch):
+    def verify_while_password_changes(*_arguments):
+        with db.engine.begin() as connection:
+            connection.execute(update(User).values(password_hash="changed"))
+        return True
+
+    monkeypatch.setattr(
+        "samplecase.accounts.services.verify_password", verify_while_password_changes
+    )
+
+    assert log_in(anonymous_api, salesperson.email).status_code == 401

@@ -61,7 +61,7 @@ def test_client_export_has_a_column_for_each_client_field(browser, salesperson):
 
 
 @pytest.mark.parametrize("list_name", ["clients", "quotations"])
-@pytest.mark.parametrize("name", ["=1+1", "@SUM(A1)", "#N/A"])
+@pytest.mark.parametrize("name", ["=1+1", "@SUM(A1)", "#N/A", "<r><t>A & B</t></r>"])
 def test_formula_like_text_stays_text(browser, salesperson, list_name, name):
     create_quotation(salesperson, client=create_client(salesperson, name=name))
 

@@ -1,3 +1,7 @@
+from uuid import uuid4
+
+import pytest
+
 from tests import factories
 from tests.api_requests import build_mutation, pull_tables, push_client, run_concurrently
 
@@ -120,3 +124,33 @@ def test_search_text_has_pinyin_and_no_hidden_value(api):
     assert (
         push_client(api, mutation)["client"]["searchText"] == "云栖酒店 5550126 yunqijiudian yqjd"
     )
+
+
+def test_new_client_needs_only_its_ids_and_a_name(api):
+    mutation = {"id": str(uuid4()), "mutationId": str(uuid4()), "name": "Lin Trading"}
+
+    assert push_client(api, mutation)["status"] == "applied"
+
+
+@pytest.mark.parametrize("name", ["contact", "important", "active", "custom", "hiddenKeys"])
+def test_field_that_an_edit_leaves_out_keeps_its_value(api, salesperson, name):
+    client = factories.create_client(
+        salesperson, important=True, active=False, custom={"phone": "555"}, hidden_keys=["phone"]
+    )
+    mutation = build_mutation(client, name="Renamed")
+    expected = mutation.pop(name)
+
+    assert push_client(api, mutation)["client"][name] == expected
+
+
+def test_number_in_a_custom_field_is_stored_as_text(api):
+    result = push_client(api, build_mutation(custom={"stores": 12}))
+
+    assert result["client"]["custom"] == {"stores": "12"}
+
+
+def test_creation_repeated_under_a_new_mutation_id_is_no_conflict(api):
+    mutation = build_mutation()
+    push_client(api, mutation)
+
+    assert push_client(api, mutation | {"mutationId": str(uuid4())})["status"] == "applied"

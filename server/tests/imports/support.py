@@ -4,6 +4,7 @@ from io import BytesIO
 from pathlib import Path
 from zipfile import ZIP_DEFLATED, ZipFile
 
+import xlwt
 from xlsxwriter import Workbook
 
 from samplecase.catalog.services import load_product_drafts
@@ -34,6 +35,44 @@ def build_archive(contents_by_name, base=b""):
         for name, content in contents_by_name.items():
             archive.writestr(name, content)
     return output.getvalue()
+
+
+def build_xls_workbook(rows, *, number_format):
+    workbook = xlwt.Workbook()
+    worksheet = workbook.add_sheet("Products")
+    style = xlwt.easyxf(num_format_str=number_format)
+    for row_index, row in enumerate(rows):
+        for column_index, value in enumerate(row):
+            worksheet.write(row_index, column_index, value, style)
+    output = BytesIO()
+    workbook.save(output)
+    return output.getvalue()
+
+
+def build_ods_cell(text, attributes="", *, value_type="string"):
+    opening_tag = f'<table:table-cell office:value-type="{value_type}" {attributes}>'
+    return f"{opening_tag}<text:p>{text}</text:p></table:table-cell>"
+
+
+def build_ods_workbook(rows):
+    """Each row is the XML of its cells."""
+    namespaces = " ".join(
+        f'xmlns:{name}="urn:oasis:names:tc:opendocument:xmlns:{name}:1.0"'
+        for name in ("office", "table", "text")
+    )
+    content = (
+        f"<office:document-content {namespaces}><office:body><office:spreadsheet>"
+        '<table:table table:name="Products">'
+        + "".join(f"<table:table-row>{row}</table:table-row>" for row in rows)
+        + "</table:table></office:spreadsheet></office:body></office:document-content>"
+    )
+    return build_archive(
+        {
+            "mimetype": "application/vnd.oasis.opendocument.spreadsheet",
+            "META-INF/manifest.xml": "<manifest/>",
+            "content.xml": content,
+        }
+    )
 
 
 def list_problems(report):

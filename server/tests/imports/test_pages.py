@@ -136,6 +136,6 @@ def test_template_formats_code_columns_as_text(browser):
 
 
 def test_export_follows_the_filter_of_the_product_list(browser, sample_importer):
-    worksheet = browser.download_workbook("/admin/imports/export?all=1&q=chandelier").active
+    worksheet = browser.download_workbook("/admin/products/export?all=1&q=chandelier").active
 
     assert [cell.value for cell in worksheet["A"]] == ["Product code", "0042"]

@@ -1,4 +1,5 @@
 import hashlib
+import shutil
 from io import BytesIO
 
 import pytest
@@ -6,6 +7,7 @@ from sqlalchemy import select
 
 from samplecase.database import db
 from samplecase.media.models import Media
+from samplecase.media.storage import resolve_path
 from samplecase.queries import count_rows
 from tests.factories import build_image_bytes
 from tests.imports.support import build_archive, build_workbook, list_problems
@@ -193,3 +195,13 @@ def test_picture_in_a_wps_cell_belongs_to_its_row(importer):
     importer.import_file(build_archive(parts, base=workbook))
 
     assert (list_photos(importer, "A"), list_photos(importer, "B")) == ([], [RED])
+
+
+def test_importing_a_photo_again_restores_its_lost_files(importer, company, api):
+    importer.import_file("Code,Name\nA,Mug", photos={"A.png": RED})
+    shutil.rmtree(resolve_path(str(company.id)))
+
+    importer.import_file(None, photos={"A.png": RED})
+
+    [image_id] = importer.load_products()["A"].image_ids
+    assert api.get(f"/media/{image_id}").status_code == 200

@@ -3,7 +3,13 @@ from datetime import date
 import pytest
 
 from samplecase.imports.problems import ImportFailedError
-from tests.imports.support import build_archive, build_workbook, list_problems
+from tests.imports.support import (
+    build_ods_cell,
+    build_ods_workbook,
+    build_workbook,
+    build_xls_workbook,
+    list_problems,
+)
 
 
 @pytest.mark.parametrize("encoding", ["utf-8", "utf-8-sig", "gbk", "utf-16"])
@@ -74,13 +80,31 @@ def test_shortened_barcode_is_reported(importer, value):
     assert list_problems(report) == [(2, "shortened_code")]
 
 
-def test_leading_zeros_of_a_cell_format_are_kept(importer):
+def test_leading_zeros_of_an_xlsx_cell_format_are_kept(importer):
     def write_code(workbook, worksheet):
         worksheet.write("A2", 42, workbook.add_format({"num_format": "0000"}))
 
     importer.import_file(build_workbook([["Code", "Name"], [None, "Lamp"]], write_code))
 
     assert list(importer.load_products()) == ["0042"]
+
+
+def test_leading_zeros_of_an_xls_cell_format_are_kept(importer):
+    importer.import_file(build_xls_workbook([["Code", "Name"], [42, "Lamp"]], number_format="0000"))
+
+    assert list(importer.load_products()) == ["0042"]
+
+
+def test_leading_zeros_of_a_repeated_ods_cell_are_kept(importer):
+    attributes = 'office:value="42" table:number-columns-repeated="2"'
+    rows = [
+        build_ods_cell("Code") + build_ods_cell("SKU") + build_ods_cell("Name"),
+        build_ods_cell("0042", attributes, value_type="float") + build_ods_cell("Lamp"),
+    ]
+
+    importer.import_file(build_ods_workbook(rows))
+
+    assert importer.export_cells("Product code", "SKU code") == [("0042", "0042")]
 
 
 @pytest.mark.parametrize("header", ["Code", "Size"])
@@ -127,31 +151,12 @@ def test_merged_cells_apply_to_each_of_their_rows(importer):
 
 
 def test_ods_is_read_with_its_merged_cells(importer):
-    def build_cell(text, attributes=""):
-        opening_tag = f'<table:table-cell office:value-type="string" {attributes}>'
-        return f"{opening_tag}<text:p>{text}</text:p></table:table-cell>"
-
     rows = [
-        build_cell("Name") + build_cell("Price"),
-        build_cell("Mug") + build_cell("9.50", 'table:number-rows-spanned="2"'),
-        build_cell("Bowl") + "<table:covered-table-cell/>",
+        build_ods_cell("Name") + build_ods_cell("Price"),
+        build_ods_cell("Mug") + build_ods_cell("9.50", 'table:number-rows-spanned="2"'),
+        build_ods_cell("Bowl") + "<table:covered-table-cell/>",
     ]
-    namespaces = " ".join(
-        f'xmlns:{name}="urn:oasis:names:tc:opendocument:xmlns:{name}:1.0"'
-        for name in ("office", "table", "text")
-    )
-    content = (
-        f"<office:document-content {namespaces}><office:body><office:spreadsheet>"
-        '<table:table table:name="Products">'
-        + "".join(f"<table:table-row>{row}</table:table-row>" for row in rows)
-        + "</table:table></office:spreadsheet></office:body></office:document-content>"
-    )
-    parts = {
-        "mimetype": "application/vnd.oasis.opendocument.spreadsheet",
-        "META-INF/manifest.xml": "<manifest/>",
-        "content.xml": content,
-    }
 
-    importer.import_file(build_archive(parts))
+    importer.import_file(build_ods_workbook(rows))
 
     assert importer.export_cells("Name", "Price USD") == [("Mug", "9.50"), ("Bowl", "9.50")]

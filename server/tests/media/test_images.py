@@ -1,7 +1,8 @@
+import struct
 from io import BytesIO
 
 import pytest
-from PIL import ExifTags, Image
+from PIL import ExifTags, Image, TiffTags
 
 from samplecase.errors import LimitExceededError, UnsupportedFileError
 from samplecase.media.services import prepare_image, save_media
@@ -33,6 +34,25 @@ def test_photo_is_rotated_upright_and_loses_its_exif_data(api, company, size):
     image = download_image(api, media, size)
 
     assert (image.size, dict(image.getexif())) == ((300, 400), {})
+
+
+@pytest.mark.parametrize("image_format", ["PNG", "WEBP", "TIFF"])
+def test_orientation_is_applied_once_in_each_format(api, company, image_format):
+    exif = Image.Exif()
+    exif[ExifTags.Base.Orientation] = 6
+    media = create_image(company, size=(40, 30), image_format=image_format, exif=exif)
+
+    assert download_image(api, media).size == (30, 40)
+
+
+def test_photo_with_a_malformed_exif_tag_is_rotated_upright(api, company):
+    orientation = struct.pack("<HHII", ExifTags.Base.Orientation, TiffTags.SHORT, 1, 6)
+    text_resolution = struct.pack("<HHI4s", ExifTags.Base.XResolution, TiffTags.ASCII, 3, b"72")
+    exif = b"Exif\0\0II*\0" + struct.pack("<IH", 8, 2) + orientation + text_resolution + bytes(4)
+
+    media = create_image(company, size=(40, 30), image_format="JPEG", exif=exif)
+
+    assert download_image(api, media).size == (30, 40)
 
 
 @pytest.mark.parametrize(

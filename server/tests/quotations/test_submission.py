@@ -26,9 +26,15 @@ def post_with_line_fields(api, submission, **fields):
 
 def test_response_has_every_submitted_value(api, salesperson):
     submission = build_submission(salesperson, order_discount_pct="5")
-    expected = submission.model_dump(mode="json", exclude={"signature_png"})
+    optional_fields = {
+        "clientSnapshot": {"name": "As printed", "contact": "", "fields": []},
+        "createdAt": "2027-03-14T08:00:00Z",
+        "signedAt": "2027-03-15T09:41:07Z",
+        "validUntil": "2027-05-01",
+    }
+    expected = submission.model_dump(mode="json", exclude={"signature_png"}) | optional_fields
 
-    body = post_quotation(api, submission).json
+    body = post_quotation(api, submission, **optional_fields).json
 
     assert {name: body[name] for name in expected} == expected
 

@@ -223,3 +223,7 @@ def test_invalid_since_is_refused(api, since):
 
     assert response.status_code == 422
     assert response.json["details"] == {"field": "since"}
+
+
+def test_empty_since_starts_from_the_beginning(api):
+    assert api.get("/sync?since=").json["tables"] == pull_tables(api)

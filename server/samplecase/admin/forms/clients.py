@@ -15,8 +15,8 @@ from wtforms import (
 )
 from wtforms.validators import DataRequired
 
+from samplecase import labels
 from samplecase.accounts.schemas import ClientFieldDef, ClientFieldType
-from samplecase.admin import labels
 from samplecase.admin.access import get_company
 from samplecase.admin.forms.base import EditForm, FilterForm, PageForm, get_attribute_values
 from samplecase.admin.forms.fields import MultilineField, TextField, build_choices, clean_text

@@ -12,8 +12,8 @@ from wtforms import widgets
 from wtforms.validators import DataRequired, InputRequired, Length, Optional, Regexp
 
 from samplecase.admin.forms.numbers import format_number_input
-from samplecase.limits import MAX_NAME_LENGTH
-from samplecase.schemas import EMAIL_PATTERN, UNSTORABLE_CHARACTERS
+from samplecase.limits import MAX_EMAIL_LENGTH, MAX_NAME_LENGTH
+from samplecase.schemas import COLOR_PATTERN, EMAIL_PATTERN, UNSTORABLE_CHARACTERS
 
 REQUIRED_MESSAGE = lazy_gettext("Fill in this field.")
 MIN_DATE = date(1900, 1, 1)
@@ -61,12 +61,12 @@ class EmailField(TextField):
     def __init__(self, label: str, **options: Any) -> None:
         message = _("Enter an email address, such as name@example.com.")
         validators = [Regexp(EMAIL_PATTERN, message=message)]
-        super().__init__(label, validators, required=True, max_length=320, **options)
+        super().__init__(label, validators, required=True, max_length=MAX_EMAIL_LENGTH, **options)
 
 
 class ColorField(TextField):
     def __init__(self, label: str | None = None, **options: Any) -> None:
-        validators = [Regexp(r"^#[0-9A-Fa-f]{6}$", message=_("Enter a color such as #0F766E."))]
+        validators = [Regexp(COLOR_PATTERN, message=_("Enter a color such as #0F766E."))]
         super().__init__(label, validators, required=True, **options)
 
 

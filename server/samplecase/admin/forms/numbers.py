@@ -7,7 +7,7 @@ from decimal import Decimal
 from flask_babel import gettext as _
 
 from samplecase.admin.formatting import format_number
-from samplecase.limits import PRICE_LIMIT, QUANTITY_LIMIT
+from samplecase.limits import MAX_PRICE_DECIMALS, MAX_QUANTITY_DECIMALS, PRICE_LIMIT, QUANTITY_LIMIT
 from samplecase.schemas import format_decimal
 
 MAX_DAY_COUNT = 3650
@@ -34,11 +34,13 @@ def parse_bounded_number(text: str, *, max_decimals: int, exclusive_limit: int) 
 
 
 def parse_price(text: str) -> Decimal:
-    return parse_bounded_number(text, max_decimals=4, exclusive_limit=PRICE_LIMIT)
+    return parse_bounded_number(text, max_decimals=MAX_PRICE_DECIMALS, exclusive_limit=PRICE_LIMIT)
 
 
 def parse_quantity(text: str) -> Decimal:
-    value = parse_bounded_number(text, max_decimals=3, exclusive_limit=QUANTITY_LIMIT)
+    value = parse_bounded_number(
+        text, max_decimals=MAX_QUANTITY_DECIMALS, exclusive_limit=QUANTITY_LIMIT
+    )
     if value == 0:
         raise ValueError(_("Enter a number above 0."))
     return value

@@ -19,7 +19,7 @@ from samplecase.catalog.models import Product
 from samplecase.catalog.queries import is_in_categories, matches_search
 from samplecase.database import generate_id
 from samplecase.errors import DuplicateValueError
-from samplecase.limits import MAX_CODE_LENGTH
+from samplecase.limits import MAX_CODE_LENGTH, MAX_DESCRIPTION_LENGTH
 
 
 class ProductFilterForm(FilterForm):
@@ -50,7 +50,7 @@ class ProductForm(EditForm):
     name = TextField(lazy_gettext("Name"), required=True)
     secondary_name = TextField(lazy_gettext("Name in a second language"))
     code = TextField(lazy_gettext("Product code"), required=True, max_length=MAX_CODE_LENGTH)
-    description = MultilineField(lazy_gettext("Description"), max_length=50_000)
+    description = MultilineField(lazy_gettext("Description"), max_length=MAX_DESCRIPTION_LENGTH)
     unit = TextField(lazy_gettext("Unit"))
     min_batch = NumberField(lazy_gettext("Minimum batch"), parse_text=parse_quantity)
     active = BooleanField(

@@ -6,7 +6,7 @@ from flask_babel import lazy_gettext
 from sqlalchemy import ColumnElement, true
 from wtforms import RadioField, SelectChoice, SelectField, ValidationError
 
-from samplecase.admin import labels
+from samplecase import labels
 from samplecase.admin.access import get_company
 from samplecase.admin.forms.base import EditForm, FilterForm, get_attribute_values
 from samplecase.admin.forms.fields import DateField, NumberField, TextField, build_choices

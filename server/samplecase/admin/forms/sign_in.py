@@ -2,9 +2,9 @@ from flask_babel import lazy_gettext
 from wtforms import PasswordField
 from wtforms.validators import InputRequired, Length
 
-from samplecase.accounts.passwords import MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH
 from samplecase.admin.forms.base import PageForm
 from samplecase.admin.forms.fields import REQUIRED_MESSAGE, EmailField
+from samplecase.limits import MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH
 from samplecase.schemas import remove_unstorable_characters
 
 PASSWORD_ADVICE = lazy_gettext("Use at least %(count)d characters.", count=MIN_PASSWORD_LENGTH)

@@ -2,9 +2,9 @@ from flask_babel import gettext as _
 from flask_babel import lazy_gettext
 from wtforms import BooleanField, RadioField, SelectField
 
+from samplecase import labels
 from samplecase.accounts.models import User
 from samplecase.accounts.schemas import Language, Role
-from samplecase.admin import labels
 from samplecase.admin.forms.base import EditForm, PageForm
 from samplecase.admin.forms.fields import EmailField, TextField, add_error, build_choices
 from samplecase.admin.forms.record_fields import UserField

@@ -9,10 +9,9 @@ from werkzeug import Response
 
 from samplecase.accounts.models import User
 from samplecase.admin.access import get_company, get_company_record, lock_on_submit
-from samplecase.admin.exports import build_client_sheet
 from samplecase.admin.forms.clients import AssignmentForm, ClientFilterForm, create_client_form
 from samplecase.admin.lists import build_selection_condition, load_page
-from samplecase.admin.responses import close_dialog, render_form, send_workbook
+from samplecase.admin.responses import close_dialog, render_form
 from samplecase.admin.views.quotations import select_quotations
 from samplecase.clients.models import Client
 from samplecase.clients.services import assign_clients, create_client, set_client_fields
@@ -96,9 +95,3 @@ def assign_selected_clients() -> Response:
     return close_dialog(
         ngettext("%(num)d client assigned", "%(num)d clients assigned", len(client_ids))
     )
-
-
-@blueprint.get("/export")
-def export_clients() -> Response:
-    selection = build_selection_condition(Client, ClientFilterForm())
-    return send_workbook("clients", [build_client_sheet(get_company(), selection)])

@@ -9,15 +9,13 @@ from werkzeug import Response
 from samplecase.admin.access import accept_large_body, get_admin, get_company, get_company_record
 from samplecase.admin.forms.fields import clean_text
 from samplecase.admin.forms.imports import ColumnsForm
-from samplecase.admin.forms.products import ProductFilterForm
-from samplecase.admin.lists import build_selection_condition, slice_page
+from samplecase.admin.lists import slice_page
 from samplecase.admin.picker_options import list_currency_options
-from samplecase.admin.responses import render_form, send_workbook
+from samplecase.admin.responses import render_form, send_sheets
 from samplecase.admin.views.media import MULTIPART_OVERHEAD_BYTES
-from samplecase.catalog.models import Product
 from samplecase.database import db, select_records
 from samplecase.imports import messages
-from samplecase.imports.export import build_product_sheet, build_template_sheet
+from samplecase.imports.export import build_template_sheet
 from samplecase.imports.jobs import files, services
 from samplecase.imports.models import ImportJob, ImportStatus
 from samplecase.limits import MAX_FILE_BYTES, MAX_IMPORT_BYTES, MAX_IMPORT_ROWS, MEGABYTE
@@ -183,10 +181,4 @@ def download_problem_rows(job_id: UUID) -> Response:
 
 @blueprint.get("/template")
 def download_template() -> Response:
-    return send_workbook("product-template", [build_template_sheet(get_company())])
-
-
-@blueprint.get("/export")
-def export_products() -> Response:
-    selection = build_selection_condition(Product, ProductFilterForm())
-    return send_workbook("products", [build_product_sheet(get_company(), selection)])
+    return send_sheets("product-template", [build_template_sheet(get_company())])

@@ -6,11 +6,10 @@ from flask_babel import ngettext
 from sqlalchemy import Select
 from sqlalchemy.orm import selectinload
 
-from samplecase.admin.access import get_admin, get_company, get_company_record, lock_on_submit
-from samplecase.admin.exports import build_line_sheet, build_sku_total_sheet
+from samplecase.admin.access import get_admin, get_company_record, lock_on_submit
 from samplecase.admin.forms.quotations import QuotationFilterForm, create_status_form
 from samplecase.admin.lists import build_selection_condition, load_page
-from samplecase.admin.responses import close_dialog, render_form, send_workbook
+from samplecase.admin.responses import close_dialog, render_form
 from samplecase.database import db, select_records
 from samplecase.quotations.files import send_pdf, send_signature
 from samplecase.quotations.models import Quotation
@@ -55,14 +54,6 @@ def download_pdf(quotation_id: UUID) -> Response:
 @blueprint.get("/<uuid:quotation_id>/signature")
 def download_signature(quotation_id: UUID) -> Response:
     return send_signature(get_company_record(Quotation, quotation_id))
-
-
-@blueprint.get("/export")
-def export_quotations() -> Response:
-    company = get_company()
-    selection = build_selection_condition(Quotation, QuotationFilterForm())
-    sheets = [build_line_sheet(company, selection), build_sku_total_sheet(company, selection)]
-    return send_workbook("quotations", sheets)
 
 
 def load_selected_quotations() -> Sequence[Quotation]:

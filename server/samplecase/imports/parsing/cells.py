@@ -9,10 +9,8 @@ from samplecase.imports.parsing.currencies import is_currency_code, resolve_curr
 from samplecase.imports.parsing.html_text import convert_html_to_text, decode_entities
 from samplecase.imports.problems import InvalidCellError, ProblemCode
 from samplecase.imports.reading.table import DateText, fold_text
-from samplecase.limits import MAX_CODE_LENGTH, MAX_NAME_LENGTH
+from samplecase.limits import MAX_CODE_LENGTH, MAX_DESCRIPTION_LENGTH, MAX_NAME_LENGTH
 
-# The most that a spreadsheet cell holds, so that an export can contain every description.
-MAX_DESCRIPTION_LENGTH = 32_767
 FORMULA_ERRORS = {"#N/A", "#REF!", "#VALUE!", "#DIV/0!", "#NAME?", "#NUM!", "#NULL!", "#SPILL!"}
 # People type these for "none".
 PLACEHOLDERS = {"-", "--", "–", "—", "——", "/"}

@@ -7,10 +7,9 @@ from decimal import ROUND_HALF_UP, Decimal
 from samplecase.imports.parsing.currencies import CURRENCY_MARK, resolve_currency
 from samplecase.imports.problems import InvalidCellError, ProblemCode
 from samplecase.imports.reading.table import NumberText, fold_text
-from samplecase.limits import PRICE_LIMIT, QUANTITY_LIMIT
+from samplecase.limits import MAX_QUANTITY_DECIMALS, PRICE_LIMIT, QUANTITY_LIMIT
 from samplecase.pricing import TOTAL_PRECISION, UNIT_PRICE_PRECISION
 
-MAX_QUANTITY_DECIMALS = 3
 DECIMAL_SEPARATORS = (".", ",")
 
 # Most cells match this, which has one reading and needs no cleaning.

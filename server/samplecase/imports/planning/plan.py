@@ -30,6 +30,7 @@ class Plan:
     drafts: list[ProductDraft]
     new_categories: list[Category]
     new_tags: list[Tag]
+    used_photos: set[Photo]
     new_photos_by_media_id: dict[UUID, Photo]
     report: Report
 
@@ -133,6 +134,7 @@ def build_plan(company: Company, source: Source) -> Plan:
         drafts,
         merger.categories.new_categories,
         merger.tags.new_tags,
+        images.used_photos,
         images.new_photos_by_id,
         report,
     )

@@ -13,17 +13,15 @@ from samplecase.imports.parsing.headers import find_header_row
 from samplecase.imports.problems import Failure, FailureCode, ImportFailedError
 from samplecase.imports.reading.delimited_text import read_delimited_text
 from samplecase.imports.reading.table import ReadOptions, Table
-from samplecase.imports.reading.workbooks import read_workbook
+from samplecase.imports.reading.workbooks import OLE_SIGNATURE, ZIP_SIGNATURE, read_workbook
 from samplecase.limits import MAX_IMPORT_COLUMNS, MAX_IMPORT_ROWS, MEGABYTE
 
 MAX_ADDRESS_SPACE_BYTES = 2048 * MEGABYTE
-# A ZIP archive (XLSX, ODS) and a compound file (XLS, encrypted XLSX).
-WORKBOOK_SIGNATURES = (b"PK\x03\x04", b"\xd0\xcf\x11\xe0")
 
 
 def load_table(path: Path, options: ReadOptions) -> Table:
     with path.open("rb") as file:
-        is_workbook = file.read(4) in WORKBOOK_SIGNATURES
+        is_workbook = file.read(4) in (ZIP_SIGNATURE, OLE_SIGNATURE)
     table = read_workbook(path, options) if is_workbook else read_delimited_text(path, options)
 
     if max(map(len, table.rows), default=0) > MAX_IMPORT_COLUMNS:

@@ -1,10 +1,10 @@
 """Reads XLSX, XLS and ODS workbooks."""
 
-import re
+from collections.abc import Iterable
 from functools import lru_cache
 from math import isfinite
 from pathlib import Path
-from zipfile import ZipFile, is_zipfile
+from zipfile import ZipFile
 
 from python_calamine import (
     CalamineSheet,
@@ -16,13 +16,21 @@ from python_calamine import (
 
 from samplecase.imports.parsing.headers import HEADER_SEARCH_ROW_COUNT, find_header_row
 from samplecase.imports.problems import FailureCode, ImportFailedError
-from samplecase.imports.reading.merged_cells import fill_merged_cells, read_ods_merged_ranges
+from samplecase.imports.reading.leading_zeros import (
+    find_xls_padded_cells,
+    find_xlsx_padded_cells,
+    pad_integer_cells,
+)
+from samplecase.imports.reading.ods import CellRange, read_ods_layout
 from samplecase.imports.reading.pictures import WORKBOOK_PART, add_picture_paths
 from samplecase.imports.reading.table import DateText, NumberText, ReadOptions, Table, clean_text
 from samplecase.limits import MEGABYTE
 
+# XLSX and ODS.
+ZIP_SIGNATURE = b"PK\x03\x04"
+# XLS and encrypted XLSX.
+OLE_SIGNATURE = b"\xd0\xcf\x11\xe0"
 MAX_UNCOMPRESSED_BYTES = 1024 * MEGABYTE
-ZERO_PADDED_FORMAT = re.compile(rb'formatCode="0{2,}"')
 
 
 @lru_cache(maxsize=None, typed=True)
@@ -50,8 +58,10 @@ def read_rows(sheet: CalamineSheet, max_row_count: int | None = None) -> list[li
 
 def list_parts(path: Path) -> list[str]:
     """Returns the file names inside an XLSX or ODS workbook; an XLS workbook has none."""
-    if not is_zipfile(path):
-        return []
+    with path.open("rb") as file:
+        # is_zipfile is also true for an XLS workbook, whose theme is an embedded archive.
+        if file.read(len(ZIP_SIGNATURE)) != ZIP_SIGNATURE:
+            return []
     with ZipFile(path) as archive:
         if sum(member.file_size for member in archive.infolist()) > MAX_UNCOMPRESSED_BYTES:
             raise ImportFailedError(FailureCode.FILE_TOO_COMPLEX)
@@ -76,23 +86,13 @@ def choose_sheet(workbook: CalamineWorkbook, sheet_names: list[str]) -> str:
     return sheet_names[0] if len(sheet_names) == 1 else max(sheet_names, key=count_known_headers)
 
 
-def restore_leading_zeros(path: Path, sheet_name: str, rows: list[list[str]]) -> None:
-    """Applies number formats such as 0000, which calamine does not report."""
-    with ZipFile(path) as archive:
-        style_parts = [name for name in archive.namelist() if name.endswith("/styles.xml")]
-        if not any(ZERO_PADDED_FORMAT.search(archive.read(name)) for name in style_parts):
-            return
-
-    # Imported here because few files need it, and loading it would delay every read.
-    from openpyxl import load_workbook
-
-    with path.open("rb") as file:
-        worksheet = load_workbook(file, read_only=True, data_only=True)[sheet_name]
-        for row, cells in zip(rows, worksheet.iter_rows(), strict=False):
-            for index, (text, cell) in enumerate(zip(row, cells, strict=False)):
-                is_integer = isinstance(text, NumberText) and text.isdigit()
-                if is_integer and set(cell.number_format) == {"0"}:
-                    row[index] = text.zfill(len(cell.number_format))
+def fill_merged_cells(rows: list[list[str]], ranges: Iterable[CellRange]) -> None:
+    """Repeats a merged cell's value in each of its rows, in its first column only."""
+    for (first_row_index, column_index), (last_row_index, _) in ranges:
+        merged_rows = rows[first_row_index : last_row_index + 1]
+        for row in merged_rows[1:]:
+            if column_index < len(row):
+                row[column_index] = merged_rows[0][column_index]
 
 
 def read_workbook(path: Path, options: ReadOptions) -> Table:
@@ -109,10 +109,16 @@ def read_workbook(path: Path, options: ReadOptions) -> Table:
 
     rows = read_rows(sheet)
     table = Table(rows, sheet_name=sheet_name, sheet_names=sheet_names)
+    if is_ods:
+        layout = read_ods_layout(path, sheet_name)
+        pad_integer_cells(rows, layout.padded_cells)
+        fill_merged_cells(rows, layout.merged_ranges)
+        return table
+
     if WORKBOOK_PART in part_names:
-        restore_leading_zeros(path, sheet_name, rows)
+        pad_integer_cells(rows, find_xlsx_padded_cells(path, sheet_name))
         add_picture_paths(path, table)
-    fill_merged_cells(
-        rows, read_ods_merged_ranges(path, sheet_name) if is_ods else sheet.merged_cell_ranges
-    )
+    elif not part_names:
+        pad_integer_cells(rows, find_xls_padded_cells(path, sheet_name))
+    fill_merged_cells(rows, sheet.merged_cell_ranges)
     return table

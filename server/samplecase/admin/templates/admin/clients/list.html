@@ -8,7 +8,7 @@
 {% block content %}
   {% call ui.page_header(title) %}
     {{ ui.link_button(_("Client fields"), url_for("admin.client_fields.list_fields")) }}
-    {{ ui.link_button(_("Export"), build_list_url(".export_clients", all=1), icon_name="download") if not page.has_no_records }}
+    {{ ui.link_button(_("Export"), build_list_url(url_for("admin.exports.export_list", list_name="clients"), all=1), icon_name="download") if not page.has_no_records }}
     {{ ui.link_button(_("New client"), url_for(".edit_client"), "primary", "plus-lg") }}
   {% endcall %}
   {% if page.has_no_records %}
@@ -23,7 +23,7 @@
     {% call lists.results(page) %}
       {% call lists.bulk_bar(page) %}
         {{ lists.bulk_action(_("Assign"), url_for(".assign_selected_clients")) }}
-        {{ lists.bulk_action(_("Export"), url_for(".export_clients"), is_download=true) }}
+        {{ lists.bulk_action(_("Export"), url_for("admin.exports.export_list", list_name="clients"), is_download=true) }}
       {% endcall %}
       {% call lists.table(title) %}
         <thead>

@@ -8,7 +8,7 @@
 {% block content %}
   {% call ui.page_header(title) %}
     {{ ui.link_button(_("Download template"), url_for(".download_template"), icon_name="file-earmark-spreadsheet") }}
-    {{ ui.link_button(_("Export products"), url_for(".export_products", all=1), icon_name="download") }}
+    {{ ui.link_button(_("Export products"), url_for("admin.exports.export_list", list_name="products", all=1), icon_name="download") }}
   {% endcall %}
   {{ imports.steps(0) }}
   <form method="post" data-import-upload data-empty-message="{{ _('Choose a spreadsheet, photos or both.') }}">

@@ -33,7 +33,7 @@
 {% block content %}
   {% call ui.page_header(title) %}
     {{ ui.link_button(_("Import"), url_for("admin.imports.show_upload"), icon_name="cloud-arrow-up") }}
-    {{ ui.link_button(_("Export"), build_list_url("admin.imports.export_products", all=1), icon_name="download") if not page.has_no_records }}
+    {{ ui.link_button(_("Export"), build_list_url(url_for("admin.exports.export_list", list_name="products"), all=1), icon_name="download") if not page.has_no_records }}
     {{ ui.link_button(_("New product"), url_for(".edit_product"), "primary", "plus-lg") }}
   {% endcall %}
   {% if page.has_no_records %}
@@ -54,7 +54,7 @@
         {% for action, form_class in bulk_edit_forms.items() %}
           {{ lists.bulk_action(form_class.title, url_for("admin.product_actions.edit_selected_products", action=action)) }}
         {% endfor %}
-        {{ lists.bulk_action(_("Export"), url_for("admin.imports.export_products"), is_download=true) }}
+        {{ lists.bulk_action(_("Export"), url_for("admin.exports.export_list", list_name="products"), is_download=true) }}
         {{ lists.bulk_action(_("Delete"), url_for("admin.product_actions.delete_selected_products")) }}
       {% endcall %}
       {% call lists.table(title) %}

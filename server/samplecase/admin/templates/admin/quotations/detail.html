@@ -54,7 +54,7 @@
     {% if quotation.pdf_hash %}
       {{ ui.link_button(_("Signed PDF"), url_for(".download_pdf", quotation_id=quotation.id), icon_name="file-earmark-pdf", target="_blank") }}
     {% endif %}
-    {{ ui.link_button(_("Export"), url_for(".export_quotations", id=quotation.id), icon_name="download") }}
+    {{ ui.link_button(_("Export"), url_for("admin.exports.export_list", list_name="quotations", id=quotation.id), icon_name="download") }}
     {% if quotation.status == "submitted" %}
       {{ status_button(_("Reject"), "rejected", "soft-danger") }}
       {{ status_button(_("Accept"), "accepted", "primary") }}

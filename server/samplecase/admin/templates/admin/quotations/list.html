@@ -15,7 +15,7 @@
     </div>
   {% else %}
     {% call ui.page_header(title) %}
-      {{ ui.link_button(_("Export"), build_list_url(".export_quotations", all=1), icon_name="download") }}
+      {{ ui.link_button(_("Export"), build_list_url(url_for("admin.exports.export_list", list_name="quotations"), all=1), icon_name="download") }}
     {% endcall %}
     {% call lists.filter_bar(filters, _("Number, client or tracking number")) %}
       {{ forms.control(filters.owner, aria_label=filters.owner.label.text) }}
@@ -30,7 +30,7 @@
         {{ lists.bulk_action(_("Accept"), url_for(".change_status", status_name="accepted")) }}
         {{ lists.bulk_action(_("Reject"), url_for(".change_status", status_name="rejected")) }}
         {{ lists.bulk_action(_("Mark as shipped"), url_for(".change_status", status_name="shipped")) }}
-        {{ lists.bulk_action(_("Export"), url_for(".export_quotations"), is_download=true) }}
+        {{ lists.bulk_action(_("Export"), url_for("admin.exports.export_list", list_name="quotations"), is_download=true) }}
       {% endcall %}
       {{ quotation_table(page.rows, is_selectable=true) }}
     {% endcall %}

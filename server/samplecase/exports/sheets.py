@@ -1,4 +1,4 @@
-"""The sheets of the quotation and client exports."""
+"""The sheets of each kind of export. selection is a condition on that kind's model."""
 
 from collections.abc import Iterator
 from typing import Any
@@ -7,11 +7,14 @@ from flask_babel import gettext as _
 from sqlalchemy import ColumnElement, Date, case, cast, func, select
 from sqlalchemy.orm import InstrumentedAttribute, joinedload
 
+from samplecase import labels
 from samplecase.accounts.models import Company, User
-from samplecase.admin import labels
-from samplecase.catalog.models import Sku
+from samplecase.catalog.models import Product, Sku
 from samplecase.clients.models import Client
 from samplecase.database import db, select_records
+from samplecase.exports.models import MODELS_BY_KIND, ExportKind
+from samplecase.imports.export import build_product_sheet
+from samplecase.queries import count_rows
 from samplecase.quotations.models import Quotation, QuoteLine
 from samplecase.quotations.queries import NET_LINE_TOTAL
 from samplecase.quotations.schemas import QuotationStatus
@@ -97,3 +100,25 @@ def build_client_sheet(company: Company, selection: ColumnElement[bool]) -> Shee
             ]
 
     return Sheet(_("Clients"), columns, generate_rows())
+
+
+def build_sheets(kind: ExportKind, company: Company, selection: ColumnElement[bool]) -> list[Sheet]:
+    match kind:
+        case ExportKind.CLIENTS:
+            return [build_client_sheet(company, selection)]
+        case ExportKind.PRODUCTS:
+            return [build_product_sheet(company, selection)]
+        case ExportKind.QUOTATIONS:
+            return [build_line_sheet(company, selection), build_sku_total_sheet(company, selection)]
+
+
+def count_sheet_rows(kind: ExportKind, company: Company, selection: ColumnElement[bool]) -> int:
+    """Returns the number of rows in the longest sheet."""
+    query = select_records(MODELS_BY_KIND[kind], company.id).where(selection)
+    match kind:
+        case ExportKind.CLIENTS:
+            return count_rows(query)
+        case ExportKind.PRODUCTS:
+            return count_rows(query.join(Product.skus))
+        case ExportKind.QUOTATIONS:
+            return count_rows(query.join(Quotation.lines))

@@ -1,0 +1,1 @@
+<label class="import-progress"><progress></progress>{{ _("Writing the file…") }}</label>
