@@ -1,8 +1,8 @@
-import {queueQuotation} from '../../test/deviceRecords';
-import {buildCompany} from '../../test/factories';
 import {TestServer} from '../../test/server/TestServer';
 import {SALESPERSON} from '../../test/server/users';
-import {createSyncedDevice, type TestDevice} from '../../test/TestDevice';
+import {queueQuotation} from '../../test/support/deviceRecords';
+import {buildCompany} from '../../test/support/factories';
+import {createSyncedDevice, type TestDevice} from '../../test/support/TestDevice';
 import {cartApi} from '../features/cart/cartApi';
 import {deleteClient, getClient, insertClient, updateClient} from './clients';
 import {getQuotation} from './quotations';

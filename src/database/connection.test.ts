@@ -1,7 +1,7 @@
 import {sql} from 'kysely';
 
-import {buildTag} from '../../test/factories';
 import {MemorySqlite} from '../../test/services/MemorySqlite';
+import {buildTag} from '../../test/support/factories';
 import {closeDatabase, openDatabase} from './connection';
 import type {Database} from './schema';
 

@@ -1,7 +1,7 @@
 import {sql} from 'kysely';
 
-import {buildTag} from '../../test/factories';
 import {MemorySqlite} from '../../test/services/MemorySqlite';
+import {buildTag} from '../../test/support/factories';
 import {openDatabase} from './connection';
 import {migrateDatabase, MIGRATIONS} from './migrate';
 import type {Database} from './schema';

@@ -1,6 +1,6 @@
-import {buildCategory, buildPromotion} from '../../test/factories';
 import {TestServer} from '../../test/server/TestServer';
-import {createSyncedDevice} from '../../test/TestDevice';
+import {buildCategory, buildPromotion} from '../../test/support/factories';
+import {createSyncedDevice} from '../../test/support/TestDevice';
 import {searchProductRowIds} from './productSearch';
 import {listProductSummaries} from './productSummaries';
 

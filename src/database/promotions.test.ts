@@ -1,6 +1,6 @@
-import {buildPromotion} from '../../test/factories';
 import {TestServer} from '../../test/server/TestServer';
-import {createSyncedDevice} from '../../test/TestDevice';
+import {buildPromotion} from '../../test/support/factories';
+import {createSyncedDevice} from '../../test/support/TestDevice';
 import {createPromotionLookup} from './promotions';
 
 test("follows a change of a promotion's products", async () => {

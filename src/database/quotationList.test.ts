@@ -1,6 +1,6 @@
-import {buildQuotation} from '../../test/factories';
 import {TestServer} from '../../test/server/TestServer';
-import {createSyncedDevice} from '../../test/TestDevice';
+import {buildQuotation} from '../../test/support/factories';
+import {createSyncedDevice} from '../../test/support/TestDevice';
 import {countQuotations, listQuotations} from './quotationList';
 
 async function createDatabase() {

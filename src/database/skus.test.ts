@@ -1,5 +1,5 @@
 import {TestServer} from '../../test/server/TestServer';
-import {createSyncedDevice} from '../../test/TestDevice';
+import {createSyncedDevice} from '../../test/support/TestDevice';
 import {findSkusByCode, listSkuDetails} from './skus';
 
 describe('findSkusByCode', () => {

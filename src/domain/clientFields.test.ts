@@ -1,4 +1,4 @@
-import {buildClient, buildCompany} from '../../test/factories';
+import {buildClient, buildCompany} from '../../test/support/factories';
 import {createClientSnapshot, getContactLink, listClientFields} from './clientFields';
 
 const definitions = buildCompany().clientFieldDefs;

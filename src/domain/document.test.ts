@@ -1,4 +1,4 @@
-import {buildLocalDocument} from '../../test/factories';
+import {buildLocalDocument} from '../../test/support/factories';
 import {getDocumentChange, getLocalCopy} from './document';
 
 test.each([

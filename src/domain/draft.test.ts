@@ -1,5 +1,5 @@
-import {buildCatalog, buildCatalogEntry, buildDraft} from '../../test/drafts';
-import {buildCompany, buildPromotion} from '../../test/factories';
+import {buildCatalog, buildCatalogEntry, buildDraft} from '../../test/support/drafts';
+import {buildCompany, buildPromotion} from '../../test/support/factories';
 import {NO_DISCOUNT} from './discounts';
 import {
   changeCurrency,

@@ -1,4 +1,9 @@
-import {buildCatalog, buildCatalogEntry, buildDraft, buildQuoteLines} from '../../test/drafts';
+import {
+  buildCatalog,
+  buildCatalogEntry,
+  buildDraft,
+  buildQuoteLines,
+} from '../../test/support/drafts';
 import {NO_DISCOUNT} from './discounts';
 import {changeCurrency} from './draft';
 import {

@@ -1,4 +1,4 @@
-import {buildLocalDocument} from '../../test/factories';
+import {buildLocalDocument} from '../../test/support/factories';
 import type {LocalDocument} from './document';
 import {createLibraryListing, listAncestorPaths, type ListingOptions} from './libraryListing';
 

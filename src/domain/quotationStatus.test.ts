@@ -1,5 +1,5 @@
-import {buildDraft} from '../../test/drafts';
-import {buildQuoteLine} from '../../test/factories';
+import {buildDraft} from '../../test/support/drafts';
+import {buildQuoteLine} from '../../test/support/factories';
 import {clearSignature, queueQuotation, signDraft} from './quotationStatus';
 
 const signature = {

@@ -1,5 +1,5 @@
-import {buildDraft, buildQuoteLines} from '../../test/drafts';
-import {buildCompany, buildQuoteLine} from '../../test/factories';
+import {buildDraft, buildQuoteLines} from '../../test/support/drafts';
+import {buildCompany, buildQuoteLine} from '../../test/support/factories';
 import {renderQuotationHtml} from './quotationHtml';
 
 const MARKUP = '"></style><script>alert(1)</script>';

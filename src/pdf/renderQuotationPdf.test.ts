@@ -1,7 +1,7 @@
-import {buildDraft} from '../../test/drafts';
-import {buildCompany, buildQuoteLine, PNG_BASE64} from '../../test/factories';
 import {TestServer} from '../../test/server/TestServer';
-import {createSyncedDevice, type TestDevice} from '../../test/TestDevice';
+import {buildDraft} from '../../test/support/drafts';
+import {buildCompany, buildQuoteLine, PNG_BASE64} from '../../test/support/factories';
+import {createSyncedDevice, type TestDevice} from '../../test/support/TestDevice';
 import {renderQuotationPdf} from './renderQuotationPdf';
 
 let server: TestServer;

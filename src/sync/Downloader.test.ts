@@ -1,7 +1,7 @@
-import {countRows, queueQuotation} from '../../test/deviceRecords';
-import {buildQuoteLine} from '../../test/factories';
 import {TestServer} from '../../test/server/TestServer';
-import {createSyncedDevice, type TestDevice} from '../../test/TestDevice';
+import {countRows, queueQuotation} from '../../test/support/deviceRecords';
+import {buildQuoteLine} from '../../test/support/factories';
+import {createSyncedDevice, type TestDevice} from '../../test/support/TestDevice';
 import {findMediaFile} from '../database/mediaFiles';
 import {selectOfflineReadiness} from '../features/sync/syncSlice';
 import {allowCellularDownloads, clearCache, requestSync} from '../features/sync/syncThunks';

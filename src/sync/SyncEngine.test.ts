@@ -1,8 +1,8 @@
 import {AppState} from 'react-native';
 
-import {queueQuotation} from '../../test/deviceRecords';
 import {TestServer} from '../../test/server/TestServer';
-import {createSyncedDevice, type TestDevice} from '../../test/TestDevice';
+import {queueQuotation} from '../../test/support/deviceRecords';
+import {createSyncedDevice, type TestDevice} from '../../test/support/TestDevice';
 import {registerBackgroundSync} from '../features/sync/backgroundSync';
 
 let server: TestServer;

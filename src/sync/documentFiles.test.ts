@@ -1,5 +1,5 @@
 import {TestServer} from '../../test/server/TestServer';
-import {createSyncedDevice, type TestDevice} from '../../test/TestDevice';
+import {createSyncedDevice, type TestDevice} from '../../test/support/TestDevice';
 import type {Document} from '../api/types';
 import {downloadDocument} from './documentFiles';
 import {getFailureReason} from './failures';

@@ -1,8 +1,8 @@
 import {inspect} from 'node:util';
 
-import {createClient, queueQuotation} from '../../test/deviceRecords';
 import {TestServer} from '../../test/server/TestServer';
-import {createSyncedDevice} from '../../test/TestDevice';
+import {createClient, queueQuotation} from '../../test/support/deviceRecords';
+import {createSyncedDevice} from '../../test/support/TestDevice';
 import {RequestError} from '../api/RequestError';
 import {getFailureReason, reportFailure} from './failures';
 

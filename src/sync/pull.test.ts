@@ -1,8 +1,8 @@
-import {countRows, editClient, findClient, queueQuotation} from '../../test/deviceRecords';
-import {buildProduct, buildQuotation} from '../../test/factories';
 import {TestServer} from '../../test/server/TestServer';
 import {ADMIN, OTHER_SALESPERSON} from '../../test/server/users';
-import {createSyncedDevice, type TestDevice} from '../../test/TestDevice';
+import {countRows, editClient, findClient, queueQuotation} from '../../test/support/deviceRecords';
+import {buildProduct, buildQuotation} from '../../test/support/factories';
+import {createSyncedDevice, type TestDevice} from '../../test/support/TestDevice';
 import {getQuotation} from '../database/quotations';
 
 let server: TestServer;

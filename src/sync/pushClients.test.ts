@@ -1,7 +1,12 @@
-import {addClientNote, createClient, editClient, findClient} from '../../test/deviceRecords';
 import {TestServer} from '../../test/server/TestServer';
 import {OTHER_SALESPERSON, SALESPERSON} from '../../test/server/users';
-import {createSyncedDevice, type TestDevice} from '../../test/TestDevice';
+import {
+  addClientNote,
+  createClient,
+  editClient,
+  findClient,
+} from '../../test/support/deviceRecords';
+import {createSyncedDevice, type TestDevice} from '../../test/support/TestDevice';
 
 const PUSH_ROUTE = 'POST /clients/sync';
 

@@ -1,8 +1,8 @@
-import {getPdfContent, queueQuotation} from '../../test/deviceRecords';
-import {buildQuotation} from '../../test/factories';
 import {TestServer} from '../../test/server/TestServer';
 import {OTHER_SALESPERSON} from '../../test/server/users';
-import {createSyncedDevice, type TestDevice} from '../../test/TestDevice';
+import {getPdfContent, queueQuotation} from '../../test/support/deviceRecords';
+import {buildQuotation} from '../../test/support/factories';
+import {createSyncedDevice, type TestDevice} from '../../test/support/TestDevice';
 import {getQuotation} from '../database/quotations';
 import {countUnsentWork} from '../database/unsentWork';
 

@@ -1,14 +1,9 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 
-import {renderApp} from '../renderApp';
 import {TestServer} from '../server/TestServer';
-import {
-  chooseOption,
-  expectCartQuantities,
-  openCatalog,
-  pressButton,
-  renderCatalog,
-} from '../catalogSteps';
+import {expectCartQuantities, openCatalog, renderCatalog} from '../steps/catalog';
+import {chooseOption, pressButton, pressElement} from '../steps/controls';
+import {renderApp} from '../support/renderApp';
 
 async function chooseCategory(name) {
   await pressButton(/^Category:/);
@@ -34,7 +29,7 @@ describe('filters', () => {
     await chooseCategory('Tableware');
     await screen.findByText('2 products');
 
-    fireEvent.press(screen.getByRole('link', {name: 'All'}));
+    await pressElement(screen.getByRole('link', {name: 'All'}));
 
     expect(await screen.findByText('4 products')).toBeOnTheScreen();
   });
@@ -42,7 +37,7 @@ describe('filters', () => {
   test('a tag chip narrows the list', async () => {
     await renderCatalog();
 
-    fireEvent.press(screen.getAllByRole('button', {name: 'Handmade'})[0]);
+    await pressElement(screen.getAllByRole('button', {name: 'Handmade'})[0]);
 
     expect(await screen.findByText('1 product')).toBeOnTheScreen();
     expect(screen.getByText('Moon Vase')).toBeOnTheScreen();

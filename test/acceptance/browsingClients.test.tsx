@@ -5,8 +5,8 @@ import {
   endPresentation,
   startPresentation,
 } from '../../src/features/presentation/presentationSlice';
-import {renderClient, renderClientList} from '../clientSteps';
-import {pressButton} from '../quotationSteps';
+import {renderClient, renderClientList} from '../steps/clients';
+import {pressButton} from '../steps/controls';
 
 const HIDDEN_CREDIT_LIMIT = {custom: {creditLimit: '25000'}, hiddenKeys: ['creditLimit']};
 const phoneWindow = Dimensions.get('window');

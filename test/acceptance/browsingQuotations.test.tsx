@@ -1,17 +1,11 @@
 import {screen, waitFor} from '@testing-library/react-native';
 
-import {buildQuotation, buildQuoteLine} from '../factories';
-import {renderApp} from '../renderApp';
 import {TestServer} from '../server/TestServer';
 import {ADMIN} from '../server/users';
-import {
-  fillField,
-  pressButton,
-  renderCart,
-  SAGE_MUG_NAME,
-  signCart,
-  submitQuotation,
-} from '../quotationSteps';
+import {fillField, pressButton} from '../steps/controls';
+import {renderCart, SAGE_MUG_NAME, signCart, submitQuotation} from '../steps/quotations';
+import {buildQuotation, buildQuoteLine} from '../support/factories';
+import {renderApp} from '../support/renderApp';
 
 function addQuotation(server: TestServer, clientName: string, values = {}) {
   const clientId = server.addClient({name: clientName}).id;

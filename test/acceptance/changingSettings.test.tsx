@@ -1,14 +1,13 @@
-import {screen, userEvent} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {baseColors} from '../../src/theme/tokens';
-import {countRows, queueQuotation} from '../deviceRecords';
-import {pressButton} from '../quotationSteps';
-import {renderApp} from '../renderApp';
+import {chooseOption, pressButton, pressElement} from '../steps/controls';
+import {countRows, queueQuotation} from '../support/deviceRecords';
+import {renderApp} from '../support/renderApp';
 
 async function changePreference(title: RegExp, optionName: string | RegExp) {
   await pressButton('Settings');
-  await pressButton(title);
-  await userEvent.press(await screen.findByRole('radio', {name: optionName}));
+  await chooseOption(title, optionName);
 }
 
 test('starts in the first device language that the app has', async () => {
@@ -47,7 +46,7 @@ test('asks for the notification permission', async () => {
   await renderApp({configureServices: ({push}) => (push.status = 'undetermined')});
   await pressButton('Settings');
 
-  await userEvent.press(await screen.findByText('Turn on'));
+  await pressElement(await screen.findByText('Turn on'));
 
   expect(await screen.findByText('On')).toBeOnTheScreen();
 });
@@ -56,7 +55,7 @@ test('opens the system settings when notifications were refused', async () => {
   const {services} = await renderApp({configureServices: ({push}) => (push.status = 'denied')});
   await pressButton('Settings');
 
-  await userEvent.press(await screen.findByText('Off'));
+  await pressElement(await screen.findByText('Off'));
 
   expect(services.system.openSettingsCount).toBe(1);
 });

@@ -1,9 +1,9 @@
 import {act, screen, waitFor} from '@testing-library/react-native';
 
-import {queueQuotation} from '../deviceRecords';
-import {pressButton} from '../quotationSteps';
-import {renderApp} from '../renderApp';
 import type {TestServer} from '../server/TestServer';
+import {pressButton} from '../steps/controls';
+import {queueQuotation} from '../support/deviceRecords';
+import {renderApp} from '../support/renderApp';
 
 async function renderSync() {
   const app = await renderApp();

@@ -1,7 +1,8 @@
 import {screen} from '@testing-library/react-native';
 
-import {fillField, pressButton, renderCart} from '../quotationSteps';
 import {TestServer} from '../server/TestServer';
+import {fillField, pressButton} from '../steps/controls';
+import {renderCart} from '../steps/quotations';
 
 async function renderClientPicker() {
   const server = new TestServer();

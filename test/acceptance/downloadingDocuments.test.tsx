@@ -1,7 +1,7 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 
-import {pressButton} from '../catalogSteps';
-import {downloadDocument, openLibrary, waitForDownload} from '../librarySteps';
+import {pressButton} from '../steps/controls';
+import {downloadDocument, openLibrary, waitForDownload} from '../steps/library';
 
 const LOOKBOOK = {title: 'Lookbook', folder: 'Sales kit'};
 const PITCH = {title: 'Pitch', folder: 'Sales kit/Hotels'};

@@ -1,9 +1,9 @@
-import {fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {fireEvent, screen} from '@testing-library/react-native';
 
-import {renderClient, renderClientList, saveClientForm} from '../clientSteps';
-import {fillField, pressButton} from '../quotationSteps';
 import type {TestServer} from '../server/TestServer';
 import {OTHER_SALESPERSON, SALESPERSON} from '../server/users';
+import {renderClient, renderClientList, saveClientForm} from '../steps/clients';
+import {chooseOption, fillField, pressButton, pressElement} from '../steps/controls';
 
 function getServerClient({server}: {server: TestServer}) {
   return server.listRows('clients')[0];
@@ -51,8 +51,7 @@ test('saves number, date and choice fields in the server’s format', async () =
   await pressButton('Next visit');
   fireEvent(screen.getByTestId('date-picker'), 'change', '2027-04-14');
   await pressButton('Done');
-  await pressButton('Segment');
-  await userEvent.press(screen.getByRole('radio', {name: 'Retail'}));
+  await chooseOption('Segment', 'Retail');
   await saveClientForm();
   await app.sync();
 
@@ -103,7 +102,7 @@ test('hides a field for one client', async () => {
   await renderClient({custom: {phone: '555 0134'}});
   await pressButton('Edit client');
 
-  await userEvent.press(await screen.findByRole('checkbox', {name: 'Hide Phone'}));
+  await pressElement(await screen.findByRole('checkbox', {name: 'Hide Phone'}));
   await saveClientForm();
 
   expect(await screen.findByRole('button', {name: 'Show Phone'})).toBeOnTheScreen();

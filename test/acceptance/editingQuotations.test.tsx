@@ -1,10 +1,10 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
-import {SAGE_MUG_ID} from '../factories';
 import {TestServer} from '../server/TestServer';
 import {OTHER_SALESPERSON} from '../server/users';
-import {chooseOption} from '../catalogSteps';
-import {fillField, pressButton, renderCart, SAGE_MUG_NAME, signCart} from '../quotationSteps';
+import {chooseOption, fillField, pressButton} from '../steps/controls';
+import {renderCart, SAGE_MUG_NAME, signCart} from '../steps/quotations';
+import {SAGE_MUG_ID} from '../support/factories';
 
 const MUG_QUANTITY = `Quantity of ${SAGE_MUG_NAME}`;
 const MUG_DISCOUNT = `Discount, ${SAGE_MUG_NAME}`;

@@ -1,13 +1,8 @@
 import {fireEvent, screen, userEvent} from '@testing-library/react-native';
 
 import {TestServer} from '../server/TestServer';
-import {
-  chooseOption,
-  expectCartQuantities,
-  openProduct,
-  pressButton,
-  renderProduct,
-} from '../catalogSteps';
+import {expectCartQuantities, openProduct, renderProduct} from '../steps/catalog';
+import {chooseOption, pressButton} from '../steps/controls';
 
 describe('quantity', () => {
   test('a typed 13 becomes 24 with a notice when the batch is 12', async () => {

@@ -1,6 +1,7 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
-import {chooseOption, pressButton, renderCatalog, startSlideshow} from '../catalogSteps';
+import {renderCatalog, startSlideshow} from '../steps/catalog';
+import {chooseOption, pressButton, pressElement} from '../steps/controls';
 
 beforeEach(() => {
   jest.useFakeTimers({doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate']});
@@ -54,7 +55,7 @@ test('loops with no more than three slides mounted', async () => {
 test('a tap pauses the slides and the music', async () => {
   await renderSlideshow();
 
-  fireEvent.press(screen.getByTestId('slide-area'));
+  await pressElement(screen.getByTestId('slide-area'));
   await advanceSeconds(10);
 
   expect(screen.getByText('1 of 3')).toBeOnTheScreen();
@@ -71,7 +72,7 @@ test('the music can be muted', async () => {
 
 test('plays only the products of the selected tag', async () => {
   await renderCatalog();
-  fireEvent.press(screen.getAllByRole('button', {name: 'Handmade'})[0]);
+  await pressElement(screen.getAllByRole('button', {name: 'Handmade'})[0]);
 
   await startSlideshow();
 

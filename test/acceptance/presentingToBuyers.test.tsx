@@ -2,13 +2,8 @@ import {act, fireEvent, screen} from '@testing-library/react-native';
 
 import {cartApi} from '../../src/features/cart/cartApi';
 import {TestServer} from '../server/TestServer';
-import {
-  connectSerialScanner,
-  openProduct,
-  pressButton,
-  renderCatalog,
-  startSlideshow,
-} from '../catalogSteps';
+import {connectSerialScanner, openProduct, renderCatalog, startSlideshow} from '../steps/catalog';
+import {pressButton} from '../steps/controls';
 
 /** Opens the catalog with a cart for Harbor Hotel, and starts presentation mode. */
 async function renderPresentation({hidesPrices = false} = {}) {

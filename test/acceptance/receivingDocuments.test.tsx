@@ -3,11 +3,11 @@ import {act, screen, waitFor} from '@testing-library/react-native';
 import {startPresentation} from '../../src/features/presentation/presentationSlice';
 import {changeRegion} from '../../src/features/session/sessionThunks';
 import {registerBackgroundSync} from '../../src/features/sync/backgroundSync';
-import {pressButton} from '../catalogSteps';
-import {downloadDocument, emitPush, openLibrary, waitForDownload} from '../librarySteps';
-import {renderApp} from '../renderApp';
 import {TestServer} from '../server/TestServer';
-import {createSyncedDevice} from '../TestDevice';
+import {pressButton} from '../steps/controls';
+import {downloadDocument, emitPush, openLibrary, waitForDownload} from '../steps/library';
+import {renderApp} from '../support/renderApp';
+import {createSyncedDevice} from '../support/TestDevice';
 
 test('a pushed version of a downloaded document is "Updated" until it is downloaded', async () => {
   const {app, server, documents} = await openLibrary({title: 'Lookbook'});

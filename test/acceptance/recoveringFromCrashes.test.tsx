@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
-import {pressButton} from '../quotationSteps';
-import {renderApp} from '../renderApp';
+import {pressButton} from '../steps/controls';
+import {renderApp} from '../support/renderApp';
 
 function CrashingView(): never {
   throw new Error('Cannot render Harbor Hotel');

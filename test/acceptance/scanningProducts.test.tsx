@@ -1,15 +1,15 @@
 import {act, fireEvent, screen, userEvent, waitFor} from '@testing-library/react-native';
 import {Keyboard} from 'react-native';
 
-import {renderApp} from '../renderApp';
 import {TestServer} from '../server/TestServer';
 import {
   connectSerialScanner,
   expectCartQuantities,
   openProduct,
-  pressButton,
   renderCatalog,
-} from '../catalogSteps';
+} from '../steps/catalog';
+import {pressButton, pressElement} from '../steps/controls';
+import {renderApp} from '../support/renderApp';
 
 const SAGE_MUG = '2000001010013';
 const OAT_MUG = '2000001010020';
@@ -169,7 +169,7 @@ describe('scanner settings', () => {
 
   test('connects to the chosen device again after a restart', async () => {
     const app = await renderScannerSettings('ready');
-    fireEvent.press(await screen.findByRole('radio', {name: 'Pocket Scanner'}));
+    await pressElement(await screen.findByRole('radio', {name: 'Pocket Scanner'}));
     await screen.findByText('Connected');
 
     await app.restart();

@@ -1,7 +1,8 @@
 import {Skia} from '@shopify/react-native-skia';
 import {screen, waitFor} from '@testing-library/react-native';
 
-import {pressButton, renderProduct} from '../catalogSteps';
+import {renderProduct} from '../steps/catalog';
+import {pressButton} from '../steps/controls';
 
 async function shareOpenProduct(app) {
   const {sharedFiles} = app.services.share;

@@ -1,9 +1,9 @@
-import {act, screen, userEvent} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 
-import {queueQuotation} from '../deviceRecords';
-import {fillField, pressButton} from '../quotationSteps';
-import {renderApp} from '../renderApp';
 import {PASSWORD, SALESPERSON} from '../server/users';
+import {fillField, pressButton, pressElement} from '../steps/controls';
+import {queueQuotation} from '../support/deviceRecords';
+import {renderApp} from '../support/renderApp';
 
 const EXPIRED_BANNER = /Your sign-in has expired/;
 
@@ -84,7 +84,7 @@ test('marks empty fields without a request', async () => {
 test('signs in at the address of the chosen region', async () => {
   const {server} = await renderApp({user: null});
 
-  await userEvent.press(await screen.findByRole('radio', {name: 'Overseas'}));
+  await pressElement(await screen.findByRole('radio', {name: 'Overseas'}));
   await signIn();
 
   await screen.findByText('Synced just now');

@@ -1,9 +1,10 @@
 import {isHiddenFromAccessibility, screen, within} from '@testing-library/react-native';
 
-import {renderCatalog, renderProduct, startSlideshow} from '../catalogSteps';
-import {renderClient, renderClientList} from '../clientSteps';
-import {pressButton, renderCart, signCart, submitQuotation} from '../quotationSteps';
-import {renderApp} from '../renderApp';
+import {renderCatalog, renderProduct, startSlideshow} from '../steps/catalog';
+import {renderClient, renderClientList} from '../steps/clients';
+import {pressButton} from '../steps/controls';
+import {renderCart, signCart, submitQuotation} from '../steps/quotations';
+import {renderApp} from '../support/renderApp';
 
 /** Lists whatever responds to a press, typing or toggling and is exposed to a screen reader. */
 function listControls() {

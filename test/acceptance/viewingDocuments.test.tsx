@@ -1,9 +1,10 @@
 import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 
-import {openCatalog, openProduct, pressButton} from '../catalogSteps';
-import {downloadDocument, openLibrary} from '../librarySteps';
-import {renderApp} from '../renderApp';
 import {TestServer} from '../server/TestServer';
+import {openCatalog, openProduct} from '../steps/catalog';
+import {pressButton} from '../steps/controls';
+import {downloadDocument, openLibrary} from '../steps/library';
+import {renderApp} from '../support/renderApp';
 
 const TOUR = {title: 'Tour', fileType: 'mp4'};
 const CARTONS = {title: 'Cartons', fileType: 'xls'};

@@ -2,13 +2,8 @@ import {act, screen, waitFor} from '@testing-library/react-native';
 import {fireGestureHandler, getByGestureTestId} from 'react-native-gesture-handler/jest-utils';
 import {getAnimatedStyle} from 'react-native-reanimated';
 
-import {
-  openProduct,
-  pressButton,
-  renderCatalog,
-  renderProduct,
-  startSlideshow,
-} from '../catalogSteps';
+import {openProduct, renderCatalog, renderProduct, startSlideshow} from '../steps/catalog';
+import {pressButton} from '../steps/controls';
 
 async function performGesture(testId, events) {
   await act(async () => fireGestureHandler(getByGestureTestId(testId), events));

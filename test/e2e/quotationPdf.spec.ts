@@ -2,8 +2,8 @@ import type {Page} from '@playwright/test';
 
 import type {LocalQuotation} from '../../src/domain/quotation';
 import {renderQuotationHtml} from '../../src/pdf/quotationHtml';
-import {buildDraft, buildQuoteLines} from '../drafts';
-import {buildClientMutation, buildCompany, buildQuoteLine, PNG_BASE64} from '../factories';
+import {buildDraft, buildQuoteLines} from '../support/drafts';
+import {buildClientMutation, buildCompany, buildQuoteLine, PNG_BASE64} from '../support/factories';
 import {signInToApi} from './support/api';
 import {expect, test} from './support/fixtures';
 import {readPdf} from './support/readPdf';

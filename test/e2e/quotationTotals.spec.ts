@@ -6,8 +6,8 @@ import {NO_DISCOUNT} from '../../src/domain/discounts';
 import {setOrderDiscount} from '../../src/domain/draft';
 import {addItems, setLineDiscountAndNote} from '../../src/domain/draftLines';
 import type {LocalQuotation} from '../../src/domain/quotation';
-import {buildCatalog, buildCatalogEntry, buildDraft} from '../drafts';
-import {buildClientMutation, buildPromotion, buildSubmission} from '../factories';
+import {buildCatalog, buildCatalogEntry, buildDraft} from '../support/drafts';
+import {buildClientMutation, buildPromotion, buildSubmission} from '../support/factories';
 import {signInToApi} from './support/api';
 import {expect, test} from './support/fixtures';
 

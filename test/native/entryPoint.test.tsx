@@ -7,9 +7,10 @@ import {AppRegistry, NativeModules, Platform} from 'react-native';
 
 import {signOut} from '../../src/features/session/sessionThunks';
 import {getAppStore} from '../../src/store';
-import {drawSignature, fillField, pressButton, submitQuotation} from '../quotationSteps';
 import {TestServer} from '../server/TestServer';
 import {PASSWORD, SALESPERSON} from '../server/users';
+import {fillField, pressButton} from '../steps/controls';
+import {drawSignature, submitQuotation} from '../steps/quotations';
 import {answerDownloads} from './mocks/reactNativeFs';
 
 const [, getRoot] = jest.mocked(AppRegistry.registerComponent).mock.calls[0];

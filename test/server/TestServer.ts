@@ -11,7 +11,7 @@ import {
   buildSku,
   COMPANY_ID,
   PNG_BASE64,
-} from '../factories';
+} from '../support/factories';
 import {FaultInjector} from './FaultInjector';
 import {getRoute} from './faults';
 import type {MutationOutcomes} from './pushClient';

@@ -9,7 +9,7 @@ import type {
   User,
 } from '../../src/api/types';
 import {normalizeSearchText} from '../../src/domain/searchText';
-import {buildClient, buildClientNote} from '../factories';
+import {buildClient, buildClientNote} from '../support/factories';
 import type {ServerData} from './ServerData';
 
 /** The `appliedUpdatedAt` of each processed `mutationId`; null after a conflict. */

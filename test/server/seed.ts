@@ -1,5 +1,11 @@
 import type {Category, Product, Sku, Tag} from '../../src/api/types';
-import {buildCategory, buildCompany, buildPromotion, buildTag, SAGE_MUG_ID} from '../factories';
+import {
+  buildCategory,
+  buildCompany,
+  buildPromotion,
+  buildTag,
+  SAGE_MUG_ID,
+} from '../support/factories';
 import type {TestServer} from './TestServer';
 
 export type Seed = {

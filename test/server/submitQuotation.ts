@@ -2,7 +2,7 @@ import Big from 'big.js';
 
 import type {QuotationSubmission, User} from '../../src/api/types';
 import {calculateLineTotal, calculateOrderTotals} from '../../src/domain/pricing';
-import {buildQuotation} from '../factories';
+import {buildQuotation} from '../support/factories';
 import {HttpError} from './HttpError';
 import type {ServerData, StoredFile} from './ServerData';
 

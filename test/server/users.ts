@@ -1,4 +1,4 @@
-import {buildUser} from '../factories';
+import {buildUser} from '../support/factories';
 
 export const PASSWORD = 'correct horse battery';
 

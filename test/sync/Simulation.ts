@@ -3,7 +3,7 @@ import {setImmediate} from 'node:timers/promises';
 import {signIn} from '../../src/features/session/sessionThunks';
 import {getRoute} from '../server/faults';
 import {PASSWORD} from '../server/users';
-import {TestDevice} from '../TestDevice';
+import {TestDevice} from '../support/TestDevice';
 import {Random} from './Random';
 import type {RealCompany, TestUser} from './RealServer';
 import {SimulatedNetwork, type Message} from './SimulatedNetwork';

@@ -1,7 +1,12 @@
-import {buildClientMutation, buildClientNote, buildQuoteLine, buildSubmission} from '../factories';
 import type {ClientMutation, QuotationSubmission} from '../../src/api/types';
 import {TestServer} from '../server/TestServer';
 import {ADMIN, OTHER_SALESPERSON, SALESPERSON} from '../server/users';
+import {
+  buildClientMutation,
+  buildClientNote,
+  buildQuoteLine,
+  buildSubmission,
+} from '../support/factories';
 import {createApiClient, signInToApi, type ApiUser} from './ApiUser';
 import {RealServer, type RealCompany} from './RealServer';
 

@@ -1,4 +1,4 @@
-import {createClient} from '../deviceRecords';
+import {createClient} from '../support/deviceRecords';
 import {RealServer} from './RealServer';
 import {Simulation} from './Simulation';
 import {checkSimulation} from './simulationChecks';

@@ -2,8 +2,8 @@ import type {Client} from '../../src/api/types';
 import {countUnsentWork} from '../../src/database/unsentWork';
 import {selectOfflineReadiness} from '../../src/features/sync/syncSlice';
 import {SYNC_TABLE_NAMES} from '../../src/sync/tables';
-import {getPdfContent} from '../deviceRecords';
-import type {TestDevice} from '../TestDevice';
+import {getPdfContent} from '../support/deviceRecords';
+import type {TestDevice} from '../support/TestDevice';
 import {signInToApi, type ApiUser} from './ApiUser';
 import type {Simulation} from './Simulation';
 

@@ -6,9 +6,9 @@ import {
   editClient,
   findClient,
   queueQuotation,
-} from '../deviceRecords';
-import {buildQuoteLine} from '../factories';
-import type {TestDevice} from '../TestDevice';
+} from '../support/deviceRecords';
+import {buildQuoteLine} from '../support/factories';
+import type {TestDevice} from '../support/TestDevice';
 import type {Message} from './SimulatedNetwork';
 import type {Simulation} from './Simulation';
 

@@ -1,6 +1,6 @@
-import {buildQuotation, SAGE_MUG_ID} from '../../../test/factories';
 import {TestServer} from '../../../test/server/TestServer';
-import {createSyncedDevice} from '../../../test/TestDevice';
+import {buildQuotation, SAGE_MUG_ID} from '../../../test/support/factories';
+import {createSyncedDevice} from '../../../test/support/TestDevice';
 import {getQuotation, listDraftIds} from '../../database/quotations';
 import {createNumberPrefix} from '../../domain/quotationNumber';
 import {cartApi} from './cartApi';

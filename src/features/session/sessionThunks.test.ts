@@ -1,8 +1,8 @@
-import {countRows, queueQuotation} from '../../../test/deviceRecords';
-import {PNG_BASE64} from '../../../test/factories';
 import {TestServer} from '../../../test/server/TestServer';
 import {OTHER_SALESPERSON, SALESPERSON} from '../../../test/server/users';
-import {createSyncedDevice, type TestDevice} from '../../../test/TestDevice';
+import {countRows, queueQuotation} from '../../../test/support/deviceRecords';
+import {PNG_BASE64} from '../../../test/support/factories';
+import {createSyncedDevice, type TestDevice} from '../../../test/support/TestDevice';
 import {syncApi} from '../sync/syncApi';
 import {clearCache} from '../sync/syncThunks';
 import {changeRegion, restoreSession, signIn} from './sessionThunks';

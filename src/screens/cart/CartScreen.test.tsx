@@ -1,7 +1,8 @@
 import {screen} from '@testing-library/react-native';
 
-import {pressButton, renderCart} from '../../../test/quotationSteps';
 import {TestServer} from '../../../test/server/TestServer';
+import {pressButton} from '../../../test/steps/controls';
+import {renderCart} from '../../../test/steps/quotations';
 
 const mockRenderedTexts = new Set<string>();
 

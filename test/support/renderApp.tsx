@@ -1,10 +1,10 @@
 import {act, cleanup, render} from '@testing-library/react-native';
 
-import type {User} from '../src/api/types';
-import {App} from '../src/App';
-import {TestServer} from './server/TestServer';
-import {SALESPERSON} from './server/users';
-import type {TestServices} from './services/createTestServices';
+import type {User} from '../../src/api/types';
+import {App} from '../../src/App';
+import {TestServer} from '../server/TestServer';
+import {SALESPERSON} from '../server/users';
+import type {TestServices} from '../services/createTestServices';
 import {TestDevice} from './TestDevice';
 
 type RenderAppOptions = {
@@ -29,8 +29,12 @@ class RenderedApp extends TestDevice {
     await act(() => this.waitForSync());
   }
 
-  async restart() {
+  async terminate() {
     cleanup();
+    await super.terminate();
+  }
+
+  async restart() {
     await super.restart();
     await this.render();
   }

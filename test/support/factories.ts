@@ -15,10 +15,10 @@ import type {
   Sku,
   Tag,
   User,
-} from '../src/api/types';
-import type {LocalDocument} from '../src/domain/document';
-import {calculateLineTotal, calculateOrderTotals} from '../src/domain/pricing';
-import {normalizeSearchText} from '../src/domain/searchText';
+} from '../../src/api/types';
+import type {LocalDocument} from '../../src/domain/document';
+import {calculateLineTotal, calculateOrderTotals} from '../../src/domain/pricing';
+import {normalizeSearchText} from '../../src/domain/searchText';
 
 export const COMPANY_ID = '00000000-0000-7000-8000-000000000001';
 export const SALESPERSON_ID = '00000000-0000-7000-8000-000000000002';

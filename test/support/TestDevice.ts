@@ -1,14 +1,14 @@
 import {setTimeout} from 'node:timers/promises';
 
-import type {Fetch} from '../dev/standIns/FakeNetwork';
-import {localApi} from '../src/features/localApi';
-import {requireAccount} from '../src/features/session/account';
-import {signIn, signOut} from '../src/features/session/sessionThunks';
-import {requestSync} from '../src/features/sync/syncThunks';
-import {getAppStore} from '../src/store';
-import type {TestServer} from './server/TestServer';
-import {PASSWORD, SALESPERSON} from './server/users';
-import {createTestServices, type TestServices} from './services/createTestServices';
+import type {Fetch} from '../../dev/standIns/FakeNetwork';
+import {localApi} from '../../src/features/localApi';
+import {requireAccount} from '../../src/features/session/account';
+import {signIn, signOut} from '../../src/features/session/sessionThunks';
+import {requestSync} from '../../src/features/sync/syncThunks';
+import {getAppStore} from '../../src/store';
+import type {TestServer} from '../server/TestServer';
+import {PASSWORD, SALESPERSON} from '../server/users';
+import {createTestServices, type TestServices} from '../services/createTestServices';
 
 const runningDevices = new Set<TestDevice>();
 

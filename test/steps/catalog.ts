@@ -1,18 +1,9 @@
-import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, screen, waitFor} from '@testing-library/react-native';
 
-import {getQuotation} from '../src/database/quotations';
-import {setSerialDevice} from '../src/features/scanning/scannerSlice';
-import {renderApp} from './renderApp';
-
-export async function pressButton(name) {
-  const button = await screen.findByRole('button', {name});
-  await act(async () => fireEvent.press(button));
-}
-
-export async function chooseOption(menuName, optionName) {
-  await pressButton(menuName);
-  fireEvent.press(await screen.findByRole('radio', {name: optionName}));
-}
+import {getQuotation} from '../../src/database/quotations';
+import {setSerialDevice} from '../../src/features/scanning/scannerSlice';
+import {renderApp} from '../support/renderApp';
+import {pressButton, pressElement} from './controls';
 
 export async function openCatalog() {
   await pressButton(/^Catalog/);
@@ -26,7 +17,7 @@ export async function renderCatalog(options = {}) {
 }
 
 export async function openProduct(name) {
-  fireEvent.press(await screen.findByText(name));
+  await pressElement(await screen.findByText(name));
   await screen.findByRole('heading', {name});
 }
 

@@ -1,26 +1,17 @@
-import {act, fireEvent, screen, userEvent} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {createGestureController} from 'react-native-gesture-handler/jest-utils';
 
-import type {Client} from '../src/api/types';
-import type {CartItem} from '../src/domain/draftLines';
-import {cartApi} from '../src/features/cart/cartApi';
-import {SAGE_MUG_ID} from './factories';
-import {renderApp} from './renderApp';
-import {TestServer} from './server/TestServer';
+import type {Client} from '../../src/api/types';
+import type {CartItem} from '../../src/domain/draftLines';
+import {cartApi} from '../../src/features/cart/cartApi';
+import {TestServer} from '../server/TestServer';
+import {SAGE_MUG_ID} from '../support/factories';
+import {renderApp} from '../support/renderApp';
+import {pressButton} from './controls';
 
 export const SAGE_MUG_NAME = 'Everyday Mug, Sage';
 
 type CartOptions = {server?: TestServer; client?: Partial<Client> | null; items?: CartItem[]};
-
-export async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole('button', {name}));
-}
-
-/** Replaces the text of a field and leaves the field. */
-export async function fillField(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-  await act(async () => fireEvent(screen.getByLabelText(label), 'blur'));
-}
 
 /** Renders the app on the cart. By default it holds 12 sage mugs ($120.00) for Harbor Hotel. */
 export async function renderCart({

@@ -1,11 +1,11 @@
 import {act, screen} from '@testing-library/react-native';
 
-import type {Document} from '../src/api/types';
-import type {PushMessage} from '../src/services/PushService';
-import {pressButton} from './catalogSteps';
-import {renderApp} from './renderApp';
-import {TestServer} from './server/TestServer';
-import type {TestDevice} from './TestDevice';
+import type {Document} from '../../src/api/types';
+import type {PushMessage} from '../../src/services/PushService';
+import {TestServer} from '../server/TestServer';
+import {renderApp} from '../support/renderApp';
+import type {TestDevice} from '../support/TestDevice';
+import {pressButton} from './controls';
 
 /** Opens the Library of a device that has synced these documents and downloaded none. */
 export async function openLibrary(...documentValues: Partial<Document>[]) {

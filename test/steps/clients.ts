@@ -1,9 +1,9 @@
 import {screen} from '@testing-library/react-native';
 
-import type {Client} from '../src/api/types';
-import {pressButton} from './quotationSteps';
-import {renderApp} from './renderApp';
-import {TestServer} from './server/TestServer';
+import type {Client} from '../../src/api/types';
+import {TestServer} from '../server/TestServer';
+import {renderApp} from '../support/renderApp';
+import {pressButton} from './controls';
 
 /** Renders the app on the list of `clients`, which are synced. */
 export async function renderClientList(clients: Partial<Client>[] = []) {

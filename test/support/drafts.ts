@@ -1,9 +1,9 @@
 import {v7 as createUuid} from 'uuid';
 
-import type {Product, Promotion, QuoteLine, Sku} from '../src/api/types';
-import {createDraft} from '../src/domain/draft';
-import {type SkuDetails, type CatalogSnapshot, replaceLines} from '../src/domain/draftPricing';
-import type {LocalQuotation} from '../src/domain/quotation';
+import type {Product, Promotion, QuoteLine, Sku} from '../../src/api/types';
+import {createDraft} from '../../src/domain/draft';
+import {type SkuDetails, type CatalogSnapshot, replaceLines} from '../../src/domain/draftPricing';
+import type {LocalQuotation} from '../../src/domain/quotation';
 import {buildCompany, buildProduct, buildQuoteLine, buildSku, buildUser} from './factories';
 
 export const PRICED_AT = new Date('2027-03-15T12:00:00');

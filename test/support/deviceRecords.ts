@@ -1,10 +1,10 @@
-import type {Quotation} from '../src/api/types';
-import {appendVisitNote, getClient, insertClient, updateClient} from '../src/database/clients';
-import {saveQuotation, takeNextNumber} from '../src/database/quotations';
-import type {Tables} from '../src/database/schema';
-import type {ClientEdit} from '../src/domain/client';
-import type {LocalQuotation} from '../src/domain/quotation';
-import {createNumberPrefix} from '../src/domain/quotationNumber';
+import type {Quotation} from '../../src/api/types';
+import {appendVisitNote, getClient, insertClient, updateClient} from '../../src/database/clients';
+import {saveQuotation, takeNextNumber} from '../../src/database/quotations';
+import type {Tables} from '../../src/database/schema';
+import type {ClientEdit} from '../../src/domain/client';
+import type {LocalQuotation} from '../../src/domain/quotation';
+import {createNumberPrefix} from '../../src/domain/quotationNumber';
 import {buildQuotation, PNG_BASE64} from './factories';
 import type {TestDevice} from './TestDevice';
 
