@@ -176,7 +176,8 @@ describe('connection', () => {
     const app = await renderApp();
     app.server.addDocument();
 
-    await act(async () => app.services.push.registration.onReconnect());
+    app.services.push.registration.onReconnect();
+    await act(() => app.waitForSync());
 
     expect(await screen.findByText('1 new')).toBeOnTheScreen();
   });
@@ -185,6 +186,7 @@ describe('connection', () => {
     const app = await renderApp();
 
     act(() => app.store.dispatch(changeRegion('overseas')));
+    await act(() => app.waitForSync());
 
     expect(app.services.push.registration.serverUrl).toBe('https://overseas.test');
   });

@@ -78,12 +78,19 @@ describe('video', () => {
     expect((await screen.findByTestId('video-view')).props.uri).toMatch(/^file:.*\.mp4$/);
   });
 
-  test('keeps its position when its download finishes', async () => {
+  test('keeps streaming when its download finishes', async () => {
     await playVideo();
-    fireEvent(screen.getByTestId('video-view'), 'progress', 42);
 
     await pressButton('Download');
     await screen.findByRole('button', {name: 'Share'});
+
+    expect(screen.getByTestId('video-view').props.uri).toMatch(/^https:/);
+  });
+
+  test('shows its position and duration', async () => {
+    await playVideo();
+
+    fireEvent(screen.getByTestId('video-view'), 'progress', 42);
 
     expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({text: '0:42 of 1:35'});
   });
@@ -103,7 +110,7 @@ describe('video', () => {
       nativeEvent: {actionName: 'increment'},
     });
 
-    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({text: '0:10 of 1:35'});
+    expect(screen.getByTestId('video-view')).toHaveProp('lastSeekSeconds', 10);
   });
 
   test('plays from the start after it has ended', async () => {
@@ -113,16 +120,21 @@ describe('video', () => {
 
     await pressButton('Play');
 
-    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({text: '0:00 of 1:35'});
+    expect(screen.getByTestId('video-view').props).toMatchObject({
+      lastSeekSeconds: 0,
+      isPaused: false,
+    });
   });
 
-  test('plays again after a stream fails', async () => {
+  test('resumes at its position after a stream fails', async () => {
     await playVideo();
+    fireEvent(screen.getByTestId('video-view'), 'progress', 42);
     fireEvent(screen.getByTestId('video-view'), 'error');
 
     await pressButton('Try again');
+    fireEvent(await screen.findByTestId('video-view'), 'load', 95);
 
-    expect(await screen.findByTestId('video-view')).toBeOnTheScreen();
+    expect(screen.getByTestId('video-view')).toHaveProp('lastSeekSeconds', 42);
   });
 });
 

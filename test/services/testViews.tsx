@@ -1,11 +1,12 @@
-import {useImperativeHandle} from 'react';
+import {useImperativeHandle, useState} from 'react';
 import {View} from 'react-native';
 
 import type {DeviceViews, VideoViewProps} from '../../src/services/DeviceViews';
 
 function VideoView({ref, ...props}: VideoViewProps) {
-  useImperativeHandle(ref, () => ({seek: positionSeconds => props.onProgress?.(positionSeconds)}));
-  return <View testID="video-view" {...props} />;
+  const [lastSeekSeconds, setLastSeekSeconds] = useState<number>();
+  useImperativeHandle(ref, () => ({seek: setLastSeekSeconds}));
+  return <View testID="video-view" {...{...props, lastSeekSeconds}} />;
 }
 
 /**

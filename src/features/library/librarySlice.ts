@@ -13,9 +13,15 @@ type LibraryState = {
   downloadsById: Partial<Record<string, DocumentDownload>>;
   /** The documents whose download waits for consent to use cellular data. */
   documentsAwaitingConsent: Document[];
+  /** In seconds, by document id and version. */
+  playbackPositions: Partial<Record<string, number>>;
 };
 
-const initialState: LibraryState = {downloadsById: {}, documentsAwaitingConsent: []};
+const initialState: LibraryState = {
+  downloadsById: {},
+  documentsAwaitingConsent: [],
+  playbackPositions: {},
+};
 
 export function isInProgress(download: DocumentDownload | undefined): boolean {
   return download?.status === 'queued' || download?.status === 'running';
@@ -51,6 +57,9 @@ export const librarySlice = createSlice({
     consentAnswered(state) {
       state.documentsAwaitingConsent = [];
     },
+    playbackPositionChanged(state, {payload}: PayloadAction<{key: string; seconds: number}>) {
+      state.playbackPositions[payload.key] = payload.seconds;
+    },
   },
   selectors: {
     selectDownload: findDownload,
@@ -61,11 +70,18 @@ export const librarySlice = createSlice({
     selectFailedCount: (state, documents: LocalDocument[]) =>
       documents.filter(document => findDownload(state, document)?.status === 'failed').length,
     selectDocumentsAwaitingConsent: state => state.documentsAwaitingConsent,
+    selectPlaybackPosition: (state, key: string) => state.playbackPositions[key] ?? 0,
   },
 });
 
-export const {downloadsQueued, downloadChanged, downloadsEnded, consentRequested, consentAnswered} =
-  librarySlice.actions;
+export const {
+  downloadsQueued,
+  downloadChanged,
+  downloadsEnded,
+  consentRequested,
+  consentAnswered,
+  playbackPositionChanged,
+} = librarySlice.actions;
 
 export const {
   selectDownload,
@@ -73,4 +89,5 @@ export const {
   selectInProgressCount,
   selectFailedCount,
   selectDocumentsAwaitingConsent,
+  selectPlaybackPosition,
 } = librarySlice.selectors;

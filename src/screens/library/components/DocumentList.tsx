@@ -7,7 +7,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Button} from '../../../components/Button';
 import {RowGroupItem} from '../../../components/RowGroup';
 import {SectionLabel} from '../../../components/SectionLabel';
-import {isUnseen} from '../../../domain/document';
+import {hasOutdatedCopy, isUnseen} from '../../../domain/document';
 import type {DocumentSection, LibraryListing} from '../../../domain/libraryListing';
 import {libraryApi} from '../../../features/library/libraryApi';
 import {useRunMutation} from '../../../features/useRunMutation';
@@ -34,7 +34,9 @@ export function DocumentList({
   const runMutation = useRunMutation();
   const [sheetDocumentId, setSheetDocumentId] = useState<string | null>(null);
   const sheetDocument = documents.find(document => document.id === sheetDocumentId);
-  const unseenDocuments = documents.filter(isUnseen);
+  const unseenDocuments = documents.filter(
+    document => isUnseen(document) && !hasOutdatedCopy(document),
+  );
   const hasFolders = folders.length > 0;
   const rows = sections.flatMap(section =>
     section.documents.map((document, index) => ({section, document, index})),

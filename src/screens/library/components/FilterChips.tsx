@@ -26,7 +26,7 @@ export function FilterChips({value, changedCount, onChange}: Props) {
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
-        contentContainerClassName="gap-2 px-4 pt-2">
+        contentContainerClassName="gap-2 px-4 pb-1 pt-2">
         {FILTERS.map(filter => (
           <Chip
             key={filter}

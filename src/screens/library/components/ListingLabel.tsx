@@ -33,5 +33,5 @@ export function ListingLabel({title, documents}: {title: string; documents: Loca
     return undefined;
   }
 
-  return <SectionLabel title={title} action={getAction()} className="min-h-11 py-3" />;
+  return <SectionLabel title={title} action={getAction()} className="py-3" />;
 }

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
@@ -6,6 +7,8 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Icon} from '../../../components/Icon';
 import {IconButton} from '../../../components/IconButton';
 import {Spinner} from '../../../components/Spinner';
+import type {LocalDocument} from '../../../domain/document';
+import {usePlaybackPosition} from '../../../features/library/usePlaybackPosition';
 import type {VideoSource} from '../../../features/library/videoSource';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import type {VideoViewHandle} from '../../../services/DeviceViews';
@@ -13,21 +16,25 @@ import {useServices} from '../../../services/ServicesContext';
 import {SeekBar} from './SeekBar';
 
 const MIN_BOTTOM_MARGIN = 16;
+/** A video that was left this close to its end starts again from the beginning. */
+const END_TOLERANCE_SECONDS = 2;
 
 type Props = {
+  document: LocalDocument;
   /** Null while it is being resolved. */
   source: VideoSource | null;
   onError: () => void;
 };
 
-export function VideoPlayer({source, onError}: Props) {
+export function VideoPlayer({document, source, onError}: Props) {
   const {t} = useTranslation();
   const {views} = useServices();
   const navigation = useAppNavigation();
+  const isFocused = useIsFocused();
   const insets = useSafeAreaInsets();
   const videoRef = useRef<VideoViewHandle>(null);
   const [status, setStatus] = useState<'playing' | 'paused' | 'ended'>('playing');
-  const [positionSeconds, setPositionSeconds] = useState(0);
+  const [positionSeconds, setPositionSeconds] = usePlaybackPosition(document);
   const [durationSeconds, setDurationSeconds] = useState<number | null>(null);
   const [areControlsHidden, setAreControlsHidden] = useState(false);
   const isPlaying = status === 'playing';
@@ -42,6 +49,14 @@ export function VideoPlayer({source, onError}: Props) {
     }
   }
 
+  function handleLoad(loadedDurationSeconds: number) {
+    setDurationSeconds(loadedDurationSeconds);
+    if (positionSeconds > 0) {
+      const isNearEnd = loadedDurationSeconds - positionSeconds < END_TOLERANCE_SECONDS;
+      seekTo(isNearEnd ? 0 : positionSeconds);
+    }
+  }
+
   function togglePlayback() {
     if (status === 'ended') {
       seekTo(0);
@@ -52,12 +67,12 @@ export function VideoPlayer({source, onError}: Props) {
 
   return (
     <View className="flex-1 bg-black">
-      {source && (
+      {source && isFocused && (
         <views.VideoView
           ref={videoRef}
           {...source}
           isPaused={!isPlaying}
-          onLoad={setDurationSeconds}
+          onLoad={handleLoad}
           onProgress={setPositionSeconds}
           onEnd={() => setStatus('ended')}
           onError={onError}

@@ -34,7 +34,7 @@ export function VideoViewer({document, onRetry}: Props) {
   }
   return (
     <ThemeProvider scheme="dark" primaryColor={colors.brand} buttonColor={colors.button}>
-      <VideoPlayer source={source} onError={() => setHasFailed(true)} />
+      <VideoPlayer document={document} source={source} onError={() => setHasFailed(true)} />
     </ThemeProvider>
   );
 }
