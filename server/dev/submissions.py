@@ -13,6 +13,7 @@ from samplecase.quotations.schemas import (
     QuotationSubmission,
     QuoteLineSchema,
 )
+from samplecase.quotations.submission import build_client_snapshot
 
 
 def build_quote_line(
@@ -69,6 +70,7 @@ def build_submission(
         id=generate_id(),
         number=number,
         client_id=client.id,
+        client_snapshot=build_client_snapshot(client),
         currency=currency,
         lines=lines,
         order_discount_pct=Decimal(order_discount_pct),

@@ -1,5 +1,6 @@
 """Compares the messages in the source with the Chinese catalogs."""
 
+from functools import cache
 from pathlib import Path
 
 from babel.messages import Message
@@ -18,6 +19,7 @@ KEYWORDS = {**DEFAULT_KEYWORDS, "lazy_gettext": None}
 MessageId = str | tuple[str, ...]
 
 
+@cache
 def extract_messages() -> dict[MessageId, str]:
     """Returns each message of the package with the path of a file that uses it."""
     entries = extract_from_dir(

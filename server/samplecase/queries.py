@@ -6,7 +6,7 @@ from sqlalchemy import ColumnElement, Select, SQLColumnExpression, and_, func, s
 from sqlalchemy.orm import InstrumentedAttribute
 
 from samplecase.database import db
-from samplecase.search_text import normalize_text
+from samplecase.search_text import split_terms
 
 KeyT = TypeVar("KeyT")
 
@@ -19,7 +19,7 @@ def count_rows(query: Select[Any]) -> int:
 
 def contains_terms(search_text: SQLColumnExpression[str], search: str) -> ColumnElement[bool]:
     """Matches when search_text, which is normalized, contains every word of search."""
-    terms = normalize_text(search).split()
+    terms = split_terms(search)
     return and_(true(), *(search_text.contains(term, autoescape=True) for term in terms))
 
 

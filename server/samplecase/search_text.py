@@ -37,3 +37,12 @@ def build_search_text(values: Iterable[str]) -> str:
 def build_sort_name(name: str) -> str:
     """Returns the normalized name with Chinese characters as pinyin syllables."""
     return CHINESE_PHRASE.sub(lambda match: " ".join(get_syllables(match[0])), normalize_text(name))
+
+
+def split_terms(search: str) -> list[str]:
+    return normalize_text(search).split()
+
+
+def matches_terms(values: Iterable[str], search: str) -> bool:
+    search_text = build_search_text(values)
+    return all(term in search_text for term in split_terms(search))

@@ -1,17 +1,11 @@
 """Each run migrates its own temporary database, and each test starts with empty tables."""
 
-import os
-from contextlib import contextmanager
-from uuid import uuid4
-
 import pytest
 from flask.testing import FlaskClient
 from flask_migrate import upgrade
 from hypothesis import HealthCheck, settings
-from sqlalchemy import make_url, text
+from sqlalchemy import text
 
-from dev.databases import create_database, drop_database
-from samplecase.accounts.passwords import password_context
 from samplecase.accounts.rate_limits import limiter
 from samplecase.app import create_app
 from samplecase.config import load_config
@@ -19,8 +13,9 @@ from samplecase.database import Base, db
 from samplecase.mail.tasks import mail
 from tests import factories
 from tests.browser import create_browser
+from tests.environment import create_temporary_database, reduce_password_hash_cost
 
-password_context.update(argon2__rounds=1, argon2__memory_cost=8, argon2__parallelism=1)
+reduce_password_hash_cost()
 
 settings.register_profile(
     "seeded",
@@ -47,19 +42,6 @@ class InlineExecutor:
 
     def submit(self, function, *args):
         function(*args)
-
-
-@contextmanager
-def create_temporary_database():
-    cluster_url = make_url(os.environ.get("DATABASE_URL") or "postgresql://")
-    url = cluster_url.set(database=f"samplecase_test_{uuid4().hex}").render_as_string(
-        hide_password=False
-    )
-    create_database(url)
-    try:
-        yield url
-    finally:
-        drop_database(url)
 
 
 def delete_all_rows():
@@ -120,6 +102,11 @@ def salesperson(company):
 @pytest.fixture
 def admin(company):
     return factories.create_admin(company)
+
+
+@pytest.fixture
+def quotation(salesperson):
+    return factories.create_quotation(salesperson)
 
 
 @pytest.fixture

@@ -15,12 +15,10 @@ from uuid import UUID, uuid4
 
 from flask import jsonify, request
 from flask_migrate import upgrade
-from sqlalchemy import make_url
 from werkzeug.serving import make_server
 
-from dev.databases import create_database, drop_database
 from samplecase.accounts.models import Company, User
-from samplecase.accounts.passwords import password_context, revoke_credentials
+from samplecase.accounts.passwords import revoke_credentials
 from samplecase.app import create_app
 from samplecase.catalog.services import delete_products, load_product_drafts, save_products
 from samplecase.clients.models import Client
@@ -30,6 +28,7 @@ from samplecase.quotations.schemas import QuotationStatus
 from samplecase.quotations.services import change_quotation_status
 from samplecase.sync.services import pull_changes
 from tests import factories
+from tests.environment import create_temporary_database, reduce_password_hash_cost
 
 # Small, so that most pulls have several pages.
 PAGE_SIZE = 10
@@ -142,20 +141,13 @@ def serve_until_input_closes(database_url, media_directory):
 
 
 def main():
-    password_context.update(argon2__rounds=1, argon2__memory_cost=8, argon2__parallelism=1)
-    cluster_url = make_url(os.environ.get("DATABASE_URL") or "postgresql://")
-    database_url = cluster_url.set(database=f"samplecase_sync_{uuid4().hex}").render_as_string(
-        hide_password=False
-    )
-    create_database(database_url)
-    try:
-        with (
-            TemporaryDirectory() as media_directory,
-            patch("samplecase.sync.routes.pull_changes", partial(pull_changes, max_rows=PAGE_SIZE)),
-        ):
-            serve_until_input_closes(database_url, media_directory)
-    finally:
-        drop_database(database_url)
+    reduce_password_hash_cost()
+    with (
+        create_temporary_database() as database_url,
+        TemporaryDirectory() as media_directory,
+        patch("samplecase.sync.routes.pull_changes", partial(pull_changes, max_rows=PAGE_SIZE)),
+    ):
+        serve_until_input_closes(database_url, media_directory)
 
 
 if __name__ == "__main__":

@@ -13,6 +13,7 @@ from dev.submissions import build_quote_line
 from samplecase.accounts import services as account_services
 from samplecase.accounts.authentication import start_session
 from samplecase.accounts.schemas import Role
+from samplecase.catalog import categories, tags
 from samplecase.catalog import services as catalog_services
 from samplecase.catalog.drafts import ProductDraft, SkuDraft
 from samplecase.catalog.models import Product, Promotion
@@ -103,15 +104,20 @@ def create_document(company, *, content=PDF_BYTES, file_name="Price list.pdf", *
     )
 
 
+def replace_document_file(document, content):
+    document_services.replace_document_file(
+        document.id, BytesIO(content), file_name="New.pdf", company_id=document.company_id
+    )
+    db.session.commit()
+
+
 def create_category(company, *, name="Mugs", parent=None):
     parent_id = parent.id if parent else None
-    return commit_record(
-        catalog_services.create_category(company.id, name=name, parent_id=parent_id)
-    )
+    return commit_record(categories.create_category(company.id, name=name, parent_id=parent_id))
 
 
 def create_tag(company, *, name="Bestseller"):
-    return commit_record(catalog_services.create_tag(company.id, name=name))
+    return commit_record(tags.create_tag(company.id, name=name))
 
 
 def build_sku_draft(*, price="10.00", **values):

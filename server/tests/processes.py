@@ -8,6 +8,10 @@ import sys
 import time
 from contextlib import contextmanager
 
+import pytest
+
+requires_redis = pytest.mark.skipif(not os.environ.get("REDIS_URL"), reason="REDIS_URL is not set")
+
 
 @contextmanager
 def reserve_port():
@@ -50,6 +54,15 @@ def run_gunicorn(arguments, environment):
             ["gunicorn", *options, *arguments], environment, pass_fds=[listener.fileno()]
         ):
             yield get_port(listener)
+
+
+def run_worker(environment, *arguments, **options):
+    command = ["celery", "--app=samplecase.worker", "worker", "--concurrency=1"]
+    return run_module(
+        [*command, "--without-mingle", "--without-gossip", *arguments],
+        environment | {"REDIS_URL": os.environ["REDIS_URL"]},
+        **options,
+    )
 
 
 def wait_until(predicate, timeout_seconds=60):

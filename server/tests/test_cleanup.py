@@ -5,7 +5,6 @@ from io import BytesIO
 import pytest
 
 from samplecase.catalog.services import delete_products
-from samplecase.cleanup.tasks import delete_unused_files
 from samplecase.database import db
 from samplecase.documents.services import delete_documents
 from samplecase.imports.jobs import files
@@ -13,13 +12,14 @@ from samplecase.imports.jobs.services import attach_spreadsheet, create_job
 from samplecase.media.services import get_media_path, prepare_image
 from samplecase.media.storage import create_temporary_path, resolve_path
 from tests import factories
+from tests.commands import run_command
 
 EXPIRED_TIME = datetime.now(UTC) - timedelta(days=31)
 
 
 def run_cleanup():
     db.session.commit()
-    delete_unused_files()
+    assert run_command("delete-unused-files").exit_code == 0
 
 
 def backdate_files(paths):

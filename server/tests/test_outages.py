@@ -1,6 +1,5 @@
 """Runs gunicorn and the Celery worker while Redis and the mail server are down, then back."""
 
-import os
 from contextlib import contextmanager
 
 import pytest
@@ -9,7 +8,14 @@ from aiosmtpd.handlers import Message
 
 from tests.factories import PDF_BYTES
 from tests.http_client import HttpClient
-from tests.processes import get_port, reserve_port, run_gunicorn, run_module, wait_until
+from tests.processes import (
+    get_port,
+    requires_redis,
+    reserve_port,
+    run_gunicorn,
+    run_worker,
+    wait_until,
+)
 
 
 class Inbox(Message):
@@ -37,25 +43,12 @@ def server_without_redis_or_mail(environment):
 def run_worker_with_mail_server(environment, working_directory):
     with reserve_port() as smtp_socket:
         smtp_port = get_port(smtp_socket)
-    settings = {
-        "REDIS_URL": os.environ["REDIS_URL"],
-        "MAIL_SERVER": "127.0.0.1",
-        "MAIL_PORT": str(smtp_port),
-    }
-    arguments = [
-        "celery",
-        "--app=samplecase.worker",
-        "worker",
-        "--beat",
-        "--concurrency=1",
-        "--without-mingle",
-        "--without-gossip",
-    ]
+    settings = {"MAIL_SERVER": "127.0.0.1", "MAIL_PORT": str(smtp_port)}
     inbox = Inbox()
     smtp_server = Controller(inbox, hostname="127.0.0.1", port=smtp_port)
     smtp_server.start()
     try:
-        with run_module(arguments, environment | settings, cwd=working_directory):
+        with run_worker(environment | settings, "--beat", cwd=working_directory):
             yield inbox
     finally:
         smtp_server.stop()
@@ -64,7 +57,7 @@ def run_worker_with_mail_server(environment, working_directory):
 def test_login_submission_and_sync_work(server_without_redis_or_mail, admin, salesperson):
     server_without_redis_or_mail.submit_quotation(salesperson)
 
-    tables = server_without_redis_or_mail.send_request("GET", "/sync")["tables"]
+    tables = server_without_redis_or_mail.fetch_json("/sync")["tables"]
 
     assert [row["status"] for row in tables["quotations"]["rows"]] == ["submitted"]
 
@@ -73,18 +66,18 @@ def test_uploaded_document_reaches_the_device_by_sync(server_without_redis_or_ma
     server_without_redis_or_mail.upload_document(admin, "Lookbook.pdf")
 
     server_without_redis_or_mail.log_in(admin)
-    tables = server_without_redis_or_mail.send_request("GET", "/sync")["tables"]
+    tables = server_without_redis_or_mail.fetch_json("/sync")["tables"]
 
     assert [row["title"] for row in tables["documents"]["rows"]] == ["Lookbook"]
 
 
 def test_health_check_names_redis(server_without_redis_or_mail):
-    health = server_without_redis_or_mail.send_request("GET", "/health")
+    health = server_without_redis_or_mail.fetch_json("/health")
 
     assert (health["status"], health["database"], health["redis"]) == ("degraded", "ok", "down")
 
 
-@pytest.mark.skipif(not os.environ.get("REDIS_URL"), reason="REDIS_URL is not set")
+@requires_redis
 def test_worker_sends_the_emails_of_the_outage(
     server_without_redis_or_mail, environment, admin, salesperson, tmp_path
 ):

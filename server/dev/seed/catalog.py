@@ -7,10 +7,12 @@ from zoneinfo import ZoneInfo
 
 from dev.seed.demo_files import DEMO_DIRECTORY, read_demo_json, store_demo_images
 from samplecase.accounts.models import Company
+from samplecase.catalog.categories import create_category
 from samplecase.catalog.drafts import ProductDraft, SkuDraft
 from samplecase.catalog.models import Promotion
 from samplecase.catalog.schemas import Price, PromotionType
-from samplecase.catalog.services import create_category, create_tag, save_products
+from samplecase.catalog.services import save_products
+from samplecase.catalog.tags import create_tag
 from samplecase.database import db, generate_id
 from samplecase.documents.services import create_document
 

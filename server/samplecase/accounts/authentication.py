@@ -15,11 +15,10 @@ from flask_jwt_extended import (
 )
 from flask_jwt_extended.exceptions import JWTExtendedException
 from jwt import PyJWTError
-from sqlalchemy import delete, select
 
-from samplecase.accounts.models import DeviceSession, User
+from samplecase.accounts.device_sessions import create_device_session, find_session_user
+from samplecase.accounts.models import User
 from samplecase.accounts.schemas import TokenPair
-from samplecase.database import db
 from samplecase.error_handlers import ErrorResponse, render_service_error
 from samplecase.errors import ErrorCode, ServiceError
 
@@ -35,12 +34,7 @@ class UnauthorizedError(ServiceError):
 
 @jwt.user_lookup_loader
 def find_token_user(_header: dict[str, Any], claims: dict[str, Any]) -> User | None:
-    query = (
-        select(User)
-        .join(DeviceSession)
-        .where(DeviceSession.id == UUID(claims[SESSION_CLAIM]), User.active)
-    )
-    return db.session.scalar(query)
+    return find_session_user(UUID(claims[SESSION_CLAIM]))
 
 
 def find_access_token_session_id(token: str) -> UUID | None:
@@ -94,16 +88,5 @@ def issue_tokens(user: User, session_id: UUID) -> TokenPair:
     )
 
 
-def create_device_session(user: User) -> DeviceSession:
-    session = DeviceSession(user_id=user.id)
-    db.session.add(session)
-    db.session.flush()
-    return session
-
-
 def start_session(user: User) -> TokenPair:
     return issue_tokens(user, create_device_session(user).id)
-
-
-def end_session(session_id: UUID) -> None:
-    db.session.execute(delete(DeviceSession).where(DeviceSession.id == session_id))

@@ -4,11 +4,13 @@ from dataclasses import dataclass
 from uuid import UUID
 
 from flask_login import LoginManager, UserMixin, current_user, login_user, logout_user
-from sqlalchemy import select
 
-from samplecase.accounts.authentication import create_device_session, end_session
-from samplecase.accounts.models import DeviceSession, User
-from samplecase.database import db
+from samplecase.accounts.device_sessions import (
+    create_device_session,
+    end_session,
+    find_session_user,
+)
+from samplecase.accounts.models import User
 
 login_manager = LoginManager()
 
@@ -20,10 +22,7 @@ class BrowserSession(UserMixin):  # type: ignore[misc]
 
 
 def load_browser_session(session_id: str) -> BrowserSession | None:
-    query = (
-        select(User).join(DeviceSession).where(DeviceSession.id == UUID(session_id), User.active)
-    )
-    user = db.session.scalar(query)
+    user = find_session_user(UUID(session_id))
     return BrowserSession(UUID(session_id), user) if user else None
 
 

@@ -4,7 +4,6 @@ from datetime import timedelta
 from uuid import UUID
 
 from flask import current_app
-from itsdangerous import BadData, URLSafeTimedSerializer
 from passlib.context import CryptContext
 from sqlalchemy import delete
 
@@ -12,7 +11,9 @@ from samplecase.accounts.models import DeviceSession, User
 from samplecase.database import db
 from samplecase.errors import InvalidValueError
 from samplecase.limits import MAX_PASSWORD_LENGTH, MIN_PASSWORD_LENGTH
+from samplecase.signing import load_signed_value, sign_value
 
+PASSWORD_LINK_SALT = "password-link"
 PASSWORD_LINK_LIFETIME = timedelta(days=3)
 
 password_context = CryptContext(schemes=["argon2"])
@@ -44,23 +45,19 @@ def set_password(user: User, password: str) -> None:
     revoke_credentials(user)
 
 
-def create_token_serializer() -> URLSafeTimedSerializer:
-    return URLSafeTimedSerializer(current_app.config["SECRET_KEY"], salt="password-link")
-
-
 def create_password_link(user: User) -> str:
     """Returns the address of the page on which the user sets a password, once."""
-    token = create_token_serializer().dumps([user.id.hex, user.credentials_version])
+    token = sign_value([user.id.hex, user.credentials_version], salt=PASSWORD_LINK_SALT)
     return f"{current_app.config['PUBLIC_URL']}/admin/password/{token}"
 
 
 def find_user_by_password_token(token: str) -> User | None:
     """Returns None when token is invalid, expired or used, or its user is deactivated."""
-    max_age = int(PASSWORD_LINK_LIFETIME.total_seconds())
-    try:
-        user_id, credentials_version = create_token_serializer().loads(token, max_age=max_age)
-    except BadData:
+    value = load_signed_value(token, salt=PASSWORD_LINK_SALT, max_age=PASSWORD_LINK_LIFETIME)
+    if value is None:
         return None
+
+    user_id, credentials_version = value
     user = db.session.get(User, UUID(user_id))
     if user and user.active and user.credentials_version == credentials_version:
         return user

@@ -1,12 +1,12 @@
 from apiflask import APIBlueprint, EmptySchema
 
 from samplecase.accounts.authentication import (
-    end_session,
     get_api_user,
     issue_tokens,
     start_session,
     verify_refresh_token,
 )
+from samplecase.accounts.device_sessions import end_session
 from samplecase.accounts.rate_limits import limit_password_resets, limit_sign_ins
 from samplecase.accounts.schemas import (
     CompanySchema,

@@ -16,7 +16,7 @@ from samplecase.catalog.models import Product, Tag
 from samplecase.database import db, matches_any, select_records
 from samplecase.documents.models import Document
 from samplecase.queries import contains_terms
-from samplecase.search_text import build_search_text, normalize_text
+from samplecase.search_text import matches_terms
 
 MAJOR_CURRENCIES = ("USD", "EUR", "CNY", "GBP", "JPY", "HKD")
 
@@ -71,11 +71,10 @@ class InMemorySource:
     def search_options(
         self, company_id: UUID, search: str, limit: int | None
     ) -> list[PickerOption]:
-        terms = normalize_text(search).split()
         return [
             option
             for option in self.list_options(company_id)
-            if all(term in build_search_text([option.label, option.detail]) for term in terms)
+            if matches_terms([option.label, option.detail], search)
         ][:limit]
 
     def load_options(self, company_id: UUID, ids: Iterable[UUID]) -> list[PickerOption]:

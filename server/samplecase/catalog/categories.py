@@ -1,4 +1,4 @@
-"""Reads and rearranges the category tree."""
+"""Reads and changes the category tree."""
 
 from collections import Counter, defaultdict
 from collections.abc import Iterable, Sequence
@@ -6,15 +6,19 @@ from dataclasses import dataclass
 from datetime import UTC, datetime
 from uuid import UUID
 
-from sqlalchemy import update
+from sqlalchemy import func, select, update
 
 from samplecase.catalog.models import Category, Product
-from samplecase.catalog.services import set_category_parent
-from samplecase.database import db, select_records
+from samplecase.database import db, get_record, select_records
+from samplecase.errors import InvalidValueError
 from samplecase.ordering import move_item
 from samplecase.queries import count_rows_by
 from samplecase.sync.clock import lock_sync_groups
 from samplecase.sync.models import SyncGroup
+
+
+class CategoryCycleError(InvalidValueError):
+    pass
 
 
 @dataclass(frozen=True)
@@ -84,6 +88,34 @@ def count_subtree_products(company_id: UUID, nodes: Sequence[CategoryNode]) -> C
     for node in reversed(nodes):
         counts[node.category.parent_id] += counts[node.category.id]
     return counts
+
+
+def set_category_parent(category: Category, parent_id: UUID | None) -> None:
+    """Moves category to the end of parent_id's children. The caller holds the catalog lock."""
+    ancestor_id = parent_id
+    while ancestor_id is not None:
+        if ancestor_id == category.id:
+            raise CategoryCycleError(
+                f"parent_id={parent_id} is category_id={category.id} or its descendant",
+                field="parent_id",
+            )
+        ancestor_id = get_record(Category, ancestor_id, company_id=category.company_id).parent_id
+
+    next_sort_query = select(func.coalesce(func.max(Category.sort) + 1, 0)).where(
+        Category.company_id == category.company_id, Category.parent_id == parent_id
+    )
+    category.sort = db.session.scalars(next_sort_query).one()
+    category.parent_id = parent_id
+
+
+def create_category(company_id: UUID, *, name: str, parent_id: UUID | None = None) -> Category:
+    """Adds a category after its siblings."""
+    lock_sync_groups(company_id, SyncGroup.CATALOG)
+    category = Category(company_id=company_id, name=name)
+    set_category_parent(category, parent_id)
+    db.session.add(category)
+    db.session.flush()
+    return category
 
 
 def update_category(category: Category, *, name: str, parent_id: UUID | None) -> None:

@@ -23,9 +23,7 @@ class DerivedFields(TypedDict):
 def find_list_prices(product: ProductDraft) -> dict[str, str]:
     amounts: defaultdict[str, list[Decimal]] = defaultdict(list)
     for sku in product.skus:
-        currencies = {price.currency for price in sku.prices}
-        currencies |= {price.currency for price in sku.range_prices}
-        for currency in currencies:
+        for currency in sku.collect_currencies():
             amount = find_base_price(sku, product.min_batch, currency)
             if amount is not None:
                 amounts[currency].append(amount)

@@ -19,6 +19,10 @@ class SkuDraft(Schema):
     prices: list[Price] = Field(default_factory=list)
     range_prices: list[RangePrice] = Field(default_factory=list)
 
+    def collect_currencies(self) -> set[str]:
+        currencies = {price.currency for price in self.prices}
+        return currencies | {price.currency for price in self.range_prices}
+
 
 class ProductDraft(Schema):
     """ProductDraft.model_validate(product) gives the draft of a stored product."""

@@ -21,7 +21,7 @@ class ProductUsage:
     referring_product_count: int
 
 
-def matches_search(company_id: UUID, search: str) -> ColumnElement[bool]:
+def matches_product_search(company_id: UUID, search: str) -> ColumnElement[bool]:
     """Matches names, codes, tags and pinyin by their parts, and a barcode as a whole."""
     barcode_query = select_records(Sku, company_id).where(Sku.barcode == search)
     return or_(

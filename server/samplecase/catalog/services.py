@@ -1,4 +1,4 @@
-"""Catalog writes. Every product change goes through save_products, which derives its fields."""
+"""Product writes. Every change goes through save_products, which derives its fields."""
 
 from collections.abc import Iterable, Sequence
 from uuid import UUID
@@ -7,18 +7,11 @@ from sqlalchemy import ColumnElement, func, select, update
 
 from samplecase.catalog.draft_rows import read_drafts, write_drafts
 from samplecase.catalog.drafts import ProductDraft
-from samplecase.catalog.models import Category, Product, Sku, Tag
+from samplecase.catalog.models import Product, Sku, Tag
 from samplecase.catalog.validation import validate_drafts
-from samplecase.database import db, get_record, matches_any, select_records
-from samplecase.errors import InvalidValueError
+from samplecase.database import db, matches_any, select_records
 from samplecase.sync.clock import lock_sync_groups
 from samplecase.sync.models import SyncGroup
-
-DEFAULT_TAG_COLOR = "#64748B"
-
-
-class CategoryCycleError(InvalidValueError):
-    pass
 
 
 def mark_deleted(
@@ -58,48 +51,3 @@ def delete_products(product_ids: Iterable[UUID], *, company_id: UUID) -> None:
     ids = list(product_ids)
     mark_deleted(Product, company_id, matches_any(Product.id, ids))
     mark_deleted(Sku, company_id, matches_any(Sku.product_id, ids))
-
-
-def create_category(company_id: UUID, *, name: str, parent_id: UUID | None = None) -> Category:
-    """Adds a category after its siblings."""
-    lock_sync_groups(company_id, SyncGroup.CATALOG)
-    category = Category(company_id=company_id, name=name)
-    set_category_parent(category, parent_id)
-    db.session.add(category)
-    db.session.flush()
-    return category
-
-
-def set_category_parent(category: Category, parent_id: UUID | None) -> None:
-    """Moves category to the end of parent_id's children. The caller holds the catalog lock."""
-    ancestor_id = parent_id
-    while ancestor_id is not None:
-        if ancestor_id == category.id:
-            raise CategoryCycleError(
-                f"parent_id={parent_id} is category_id={category.id} or its descendant",
-                field="parent_id",
-            )
-        ancestor_id = get_record(Category, ancestor_id, company_id=category.company_id).parent_id
-
-    next_sort_query = select(func.coalesce(func.max(Category.sort) + 1, 0)).where(
-        Category.company_id == category.company_id, Category.parent_id == parent_id
-    )
-    category.sort = db.session.scalars(next_sort_query).one()
-    category.parent_id = parent_id
-
-
-def create_tag(company_id: UUID, *, name: str, color: str = DEFAULT_TAG_COLOR) -> Tag:
-    lock_sync_groups(company_id, SyncGroup.CATALOG)
-    tag = Tag(company_id=company_id, name=name, color=color)
-    db.session.add(tag)
-    db.session.flush()
-    return tag
-
-
-def refresh_tagged_products(tag: Tag) -> None:
-    """Updates the products of a tag that was renamed or deleted in this transaction."""
-    drafts = load_product_drafts(tag.company_id, Product.tag_ids.contains([tag.id]))
-    if tag.deleted_at:
-        for draft in drafts:
-            draft.tag_ids = [tag_id for tag_id in draft.tag_ids if tag_id != tag.id]
-    save_products(tag.company_id, drafts)

@@ -5,16 +5,16 @@ PDF_PATH PAGE_NUMBER, it is that page as a JPEG image.
 """
 
 import json
-import resource
 import sys
 from math import ceil
 
 from pypdfium2 import PdfDocument
 
+from samplecase.process_limits import limit_process_resources
+
 MAX_WIDTH_PIXELS = 1600
 MAX_HEIGHT_PIXELS = 10_000
 JPEG_QUALITY = 80
-MAX_ADDRESS_SPACE_BYTES = 2 * 1024**3
 
 
 def calculate_scale(width: float, height: float) -> float:
@@ -39,9 +39,7 @@ def write_page_image(pdf: PdfDocument, page_number: int) -> None:
 
 
 if __name__ == "__main__":
-    # macOS refuses this limit.
-    if sys.platform == "linux":
-        resource.setrlimit(resource.RLIMIT_AS, (MAX_ADDRESS_SPACE_BYTES, MAX_ADDRESS_SPACE_BYTES))
+    limit_process_resources()
     match sys.argv[1:]:
         case [pdf_path]:
             write_page_sizes(PdfDocument(pdf_path))

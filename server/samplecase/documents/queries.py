@@ -11,7 +11,7 @@ from samplecase.catalog.models import Product
 from samplecase.database import db, matches_any, select_records
 from samplecase.documents.models import Document, Folder
 from samplecase.queries import count_rows_by
-from samplecase.search_text import build_search_text, build_sort_name, normalize_text
+from samplecase.search_text import build_sort_name, matches_terms
 
 
 @dataclass(frozen=True)
@@ -63,12 +63,10 @@ def select_documents_by_title(company_id: UUID) -> Select[Document]:
     return select_records(Document, company_id).order_by(func.lower(Document.title), Document.id)
 
 
-def build_search_condition(company_id: UUID, search: str) -> ColumnElement[bool]:
+def matches_document_search(company_id: UUID, search: str) -> ColumnElement[bool]:
     """Matches the documents whose title, folder or file name has every word, also as pinyin."""
-    terms = normalize_text(search).split()
     query = select_records(Document, company_id).with_only_columns(
         Document.id, Document.title, Document.folder, Document.file_name
     )
-    search_texts = {id: build_search_text(names) for id, *names in db.session.execute(query)}
-    matching_ids = [id for id, text in search_texts.items() if all(term in text for term in terms)]
+    matching_ids = [id for id, *names in db.session.execute(query) if matches_terms(names, search)]
     return matches_any(Document.id, matching_ids)

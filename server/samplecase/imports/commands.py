@@ -1,4 +1,4 @@
-from collections.abc import Iterator, Sequence
+from collections.abc import Sequence
 from pathlib import Path
 
 import click
@@ -6,17 +6,15 @@ from flask import Blueprint
 
 from samplecase.accounts.services import get_company_by_name
 from samplecase.database import db
+from samplecase.imports.command_output import format_failure, format_problems, format_summary
 from samplecase.imports.export import build_product_sheet, write_csv
 from samplecase.imports.fields import TEMPLATE_HEADERS, format_header, parse_header
-from samplecase.imports.messages import describe_failure, describe_problem, describe_unused_photo
-from samplecase.imports.parsing.columns import build_mapping
 from samplecase.imports.parsing.numbers import DECIMAL_SEPARATORS
 from samplecase.imports.planning.plan import build_plan
-from samplecase.imports.problems import Failure, FailureCode, ImportFailedError
+from samplecase.imports.problems import ImportFailedError
 from samplecase.imports.reading.table import ENCODINGS, ReadOptions
-from samplecase.imports.schemas import Counts, Report
 from samplecase.imports.services import import_products
-from samplecase.imports.source import ImportRequest, Source, open_source
+from samplecase.imports.source import ImportRequest, open_source
 from samplecase.spreadsheets import write_workbook
 
 blueprint = Blueprint("import_commands", __name__, cli_group=None)
@@ -39,7 +37,7 @@ def parse_column_mapping(
     return mapping
 
 
-def list_photo_files(path: Path | None, spreadsheet_path: Path) -> list[tuple[str, Path]]:
+def list_directory_files(path: Path | None, spreadsheet_path: Path) -> list[tuple[str, Path]]:
     if path is None:
         return []
     if path.is_file():
@@ -49,53 +47,6 @@ def list_photo_files(path: Path | None, spreadsheet_path: Path) -> list[tuple[st
         for file in path.rglob("*")
         if file.is_file() and not file.samefile(spreadsheet_path)
     ]
-
-
-def format_failure(failure: Failure) -> str:
-    message = describe_failure(failure)
-    if failure.code == FailureCode.NO_KEY_COLUMN:
-        return f"{message} Use --column-mapping. The columns are: {failure.parameters['columns']}."
-    return message
-
-
-def format_counts(counts: Counts) -> str:
-    return f"{counts.new} new, {counts.changed} changed, {counts.unchanged} unchanged"
-
-
-def format_summary(source: Source, report: Report) -> Iterator[str]:
-    if len(source.table.sheet_names) > 1:
-        yield f"Sheet: {source.table.sheet_name} (of {', '.join(source.table.sheet_names)})"
-    mapping = build_mapping(source.columns)
-    if pairs := [
-        f"{label}={header}"
-        for label, header in mapping.items()
-        if header and header.lower() != label.lower()
-    ]:
-        yield f"Matched columns: {'; '.join(pairs)}"
-    if labels := [
-        column.label for column in source.columns if column.samples and not column.target
-    ]:
-        yield f"Ignored columns: {'; '.join(labels)}"
-    yield f"Rows: {report.row_count} read, {report.skipped_row_count} skipped"
-    yield f"Products: {format_counts(report.products)}"
-    yield f"SKUs: {format_counts(report.skus)}"
-    if report.has_photos:
-        yield f"Photos: {report.matched_photo_count} matched, {len(report.unused_photos)} not used"
-    if report.new_currencies:
-        yield f"New currencies: {', '.join(report.new_currencies)}"
-
-
-def format_problems(report: Report) -> Iterator[str]:
-    for problem in report.problems:
-        yield (
-            f"{'Warning' if problem.is_warning else 'Skipped'}: row {problem.row_number}, "
-            f"column {problem.column_label!r}, value {problem.value!r}: {describe_problem(problem)}"
-        )
-    for photo in report.unused_photos:
-        yield f"Photo not used: {photo.name}: {describe_unused_photo(photo)}"
-    if report.has_photos:
-        for product in report.products_without_photo:
-            yield f"No photo: {product.code} {product.name}"
 
 
 @blueprint.cli.command("import-products")
@@ -136,7 +87,9 @@ def run_import_products(
     """Create and update products from a CSV, XLSX, XLS or ODS file."""
     company = get_company_by_name(company_name)
     options = ReadOptions(sheet_name, header_row, encoding, decimal_separator)
-    request = ImportRequest(file, options, column_mapping, list_photo_files(image_directory, file))
+    request = ImportRequest(
+        file, options, column_mapping, list_directory_files(image_directory, file)
+    )
     try:
         with open_source(company, request) as source:
             plan = build_plan(company, source) if is_dry_run else import_products(company, source)

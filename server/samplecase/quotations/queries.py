@@ -6,12 +6,13 @@ from datetime import date, timedelta
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Date, Row, cast, func, or_, select
+from sqlalchemy import ColumnElement, Date, Row, Select, cast, func, or_, select
+from sqlalchemy.orm import selectinload
 
 from samplecase.accounts.models import Company, User
 from samplecase.catalog.models import Product, Sku
 from samplecase.clients.models import Client
-from samplecase.database import db
+from samplecase.database import db, select_records
 from samplecase.dates import get_day_start, get_today
 from samplecase.queries import contains_terms
 from samplecase.quotations.models import Quotation, QuoteLine
@@ -24,7 +25,16 @@ RANKING_LENGTH = 5
 NET_LINE_TOTAL = QuoteLine.line_total * (100 - Quotation.order_discount_pct) * Decimal("0.01")
 
 
-def matches_search(company_id: UUID, search: str) -> ColumnElement[bool]:
+def select_quotations(company_id: UUID) -> Select[Quotation]:
+    """Returns the query for a quotation table, newest first."""
+    return (
+        select_records(Quotation, company_id)
+        .options(selectinload(Quotation.owner))
+        .order_by(Quotation.submitted_at.desc(), Quotation.id)
+    )
+
+
+def matches_quotation_search(company_id: UUID, search: str) -> ColumnElement[bool]:
     client_ids = select(Client.id).where(
         Client.company_id == company_id, contains_terms(Client.search_text, search)
     )

@@ -64,7 +64,7 @@ def show_folder(folder_id: UUID | None = None) -> str:
 def search_documents() -> str:
     company_id, search = get_library_user().company_id, FilterForm().search
     query = queries.select_documents_by_title(company_id)
-    documents = db.session.scalars(query.where(queries.build_search_condition(company_id, search)))
+    documents = db.session.scalars(query.where(queries.matches_document_search(company_id, search)))
     return render_template(
         "web_library/search.html",
         search=search,

@@ -8,14 +8,18 @@ from datetime import timedelta
 from uuid import UUID
 
 from flask import abort, current_app, g, request
-from itsdangerous import BadData, URLSafeTimedSerializer
 from werkzeug import Response
 
-from samplecase.accounts.authentication import create_device_session, end_session
 from samplecase.accounts.browser_sessions import BrowserSession, load_browser_session
+from samplecase.accounts.device_sessions import (
+    create_device_session,
+    end_session,
+    find_session_user,
+)
 from samplecase.accounts.models import User
 from samplecase.database import get_record
 from samplecase.documents.models import Document
+from samplecase.signing import load_signed_value, sign_value
 
 COOKIE_NAME = "library_session"
 COOKIE_PATH = "/library"
@@ -24,18 +28,10 @@ FILE_LINK_SALT = "library-file"
 FILE_LINK_LIFETIME = timedelta(minutes=10)
 
 
-def create_serializer(salt: str) -> URLSafeTimedSerializer:
-    return URLSafeTimedSerializer(current_app.config["SECRET_KEY"], salt=salt)
-
-
 def load_cookie_session() -> BrowserSession | None:
-    try:
-        session_id = create_serializer(COOKIE_NAME).loads(
-            request.cookies.get(COOKIE_NAME, ""), max_age=int(COOKIE_LIFETIME.total_seconds())
-        )
-    except BadData:
-        return None
-    return load_browser_session(session_id)
+    cookie_value = request.cookies.get(COOKIE_NAME, "")
+    session_id = load_signed_value(cookie_value, salt=COOKIE_NAME, max_age=COOKIE_LIFETIME)
+    return load_browser_session(session_id) if session_id else None
 
 
 def find_library_session() -> BrowserSession | None:
@@ -54,7 +50,7 @@ def get_library_user() -> User:
 
 
 def create_cookie_value(user: User) -> str:
-    return create_serializer(COOKIE_NAME).dumps(create_device_session(user).id.hex)
+    return sign_value(create_device_session(user).id.hex, salt=COOKIE_NAME)
 
 
 def start_library_session(user: User, response: Response) -> None:
@@ -75,18 +71,15 @@ def end_library_session(response: Response) -> None:
 
 
 def create_file_token(document: Document) -> str:
-    return create_serializer(FILE_LINK_SALT).dumps([get_library_session().id.hex, document.id.hex])
+    return sign_value([get_library_session().id.hex, document.id.hex], salt=FILE_LINK_SALT)
 
 
 def find_document_by_file_token(token: str) -> Document | None:
     """Returns None when token is invalid or expired, or its session has ended."""
-    try:
-        session_id, document_id = create_serializer(FILE_LINK_SALT).loads(
-            token, max_age=int(FILE_LINK_LIFETIME.total_seconds())
-        )
-    except BadData:
+    value = load_signed_value(token, salt=FILE_LINK_SALT, max_age=FILE_LINK_LIFETIME)
+    if value is None:
         return None
-    library_session = load_browser_session(session_id)
-    if library_session is None:
-        return None
-    return get_record(Document, UUID(document_id), company_id=library_session.user.company_id)
+
+    session_id, document_id = map(UUID, value)
+    user = find_session_user(session_id)
+    return get_record(Document, document_id, company_id=user.company_id) if user else None

@@ -4,7 +4,7 @@ from tests import factories
 from tests.factories import update_record
 
 
-def sell(salesperson, price, *, currency="USD", product_name="Everyday Mug", **values):
+def create_sale(salesperson, price, *, currency="USD", product_name="Everyday Mug", **values):
     product = factories.create_product(salesperson.company, name=product_name)
     lines = [factories.build_quote_line(product.skus[0], unit_price=price)]
     quotation = factories.create_quotation(salesperson, lines=lines, currency=currency)
@@ -26,35 +26,35 @@ def test_checklist_marks_a_finished_step(browser, company):
 
 
 def test_chart_never_sums_currencies(browser, salesperson):
-    sell(salesperson, "100", currency="USD")
-    sell(salesperson, "70", currency="EUR")
+    create_sale(salesperson, "100", currency="USD")
+    create_sale(salesperson, "70", currency="EUR")
 
     assert read_chart(browser.open("/admin/?currency=USD"))[-1] == "$100.00"
     assert read_chart(browser.open("/admin/?currency=EUR"))[-1] == "€70.00"
 
 
 def test_chart_has_a_bar_for_each_week(browser, salesperson):
-    sell(salesperson, "100", submitted_at=datetime.now(UTC) - timedelta(weeks=2))
+    create_sale(salesperson, "100", submitted_at=datetime.now(UTC) - timedelta(weeks=2))
 
     assert read_chart(browser.open("/admin/"))[-4:] == ["$0.00", "$100.00", "$0.00", "$0.00"]
 
 
 def test_rejected_quotations_do_not_count(browser, salesperson):
-    sell(salesperson, "100", status="rejected")
+    create_sale(salesperson, "100", status="rejected")
 
     assert set(read_chart(browser.open("/admin/"))) == {"$0.00"}
 
 
 def test_rankings_put_the_highest_value_first(browser, company):
-    sell(factories.create_salesperson(company, name="Lin"), "10", product_name="Mug")
-    sell(factories.create_salesperson(company, name="Sam"), "40", product_name="Vase")
+    create_sale(factories.create_salesperson(company, name="Lin"), "10", product_name="Mug")
+    create_sale(factories.create_salesperson(company, name="Sam"), "40", product_name="Vase")
 
     assert browser.open("/admin/").get_texts(".columns .row-link") == ["Vase", "Mug", "Sam", "Lin"]
 
 
 def test_longest_waiting_quotation_comes_first(browser, salesperson):
-    newer = sell(salesperson, "10")
-    older = sell(salesperson, "10", submitted_at=datetime.now(UTC) - timedelta(days=1))
-    sell(salesperson, "10", status="accepted")
+    newer = create_sale(salesperson, "10")
+    older = create_sale(salesperson, "10", submitted_at=datetime.now(UTC) - timedelta(days=1))
+    create_sale(salesperson, "10", status="accepted")
 
     assert browser.open("/admin/").get_texts("small.text-nowrap") == [older.number, newer.number]

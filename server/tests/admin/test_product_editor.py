@@ -109,10 +109,20 @@ def test_minimum_batch_of_zero_is_refused(editor):
     }
 
 
-def test_range_price_is_saved_and_an_empty_row_is_ignored(editor, sku):
+def test_range_price_is_saved(editor, sku):
+    editor.submit({f"{sku.id}-range-min_qty": "100", f"{sku.id}-range-USD": "8.00"})
+
+    assert sku.range_prices == [RangePrice(min_qty="100", amount="8.00", currency="USD")]
+
+
+def test_empty_range_row_is_ignored(editor, sku):
     editor.submit({f"{sku.id}-range-min_qty": ["100", ""], f"{sku.id}-range-USD": ["8.00", ""]})
 
     assert sku.range_prices == [RangePrice(min_qty="100", amount="8.00", currency="USD")]
+
+
+def test_description_that_an_export_would_cut_is_refused(editor):
+    assert list(editor.submit({"description": "x" * 32_768}).get_errors()) == ["description"]
 
 
 def test_repeated_range_quantity_is_refused(editor, sku):

@@ -6,12 +6,7 @@ from tests import factories
 from tests.factories import create_client, create_quotation, update_record
 
 
-@pytest.fixture
-def quotation(salesperson):
-    return create_quotation(salesperson)
-
-
-def quote_for(salesperson, client_name, **values):
+def create_client_quotation(salesperson, client_name, **values):
     quotation = create_quotation(salesperson, client=create_client(salesperson, name=client_name))
     return update_record(quotation, **values)
 
@@ -21,38 +16,46 @@ def list_client_names(browser, query_string):
 
 
 def test_list_filters_by_status(browser, salesperson):
-    quote_for(salesperson, "Waiting")
-    quote_for(salesperson, "Accepted", status="accepted")
+    create_client_quotation(salesperson, "Waiting")
+    create_client_quotation(salesperson, "Accepted", status="accepted")
 
     assert list_client_names(browser, "show=accepted") == ["Accepted"]
 
 
 def test_list_filters_by_salesperson(browser, company, salesperson):
-    quote_for(salesperson, "Own")
-    quote_for(factories.create_salesperson(company), "Other")
+    create_client_quotation(salesperson, "Own")
+    create_client_quotation(factories.create_salesperson(company), "Other")
 
     assert list_client_names(browser, f"owner={salesperson.id}") == ["Own"]
 
 
 def test_date_filter_takes_whole_days_in_the_company_time_zone(browser, company, salesperson):
     update_record(company, time_zone="Asia/Shanghai")
-    quote_for(salesperson, "Before", submitted_at=datetime(2027, 3, 14, 15, 59, tzinfo=UTC))
-    quote_for(salesperson, "Within", submitted_at=datetime(2027, 3, 15, 15, 59, tzinfo=UTC))
-    quote_for(salesperson, "After", submitted_at=datetime(2027, 3, 15, 16, 0, tzinfo=UTC))
+    create_client_quotation(
+        salesperson, "Before", submitted_at=datetime(2027, 3, 14, 15, 59, tzinfo=UTC)
+    )
+    create_client_quotation(
+        salesperson, "Within", submitted_at=datetime(2027, 3, 15, 15, 59, tzinfo=UTC)
+    )
+    create_client_quotation(
+        salesperson, "After", submitted_at=datetime(2027, 3, 15, 16, 0, tzinfo=UTC)
+    )
 
     assert list_client_names(browser, "first_day=2027-03-15&last_day=2027-03-15") == ["Within"]
 
 
 @pytest.mark.parametrize("search", ["lw-20270301-007", "KW482", "云栖", "yunqi"])
 def test_search_finds_the_original_number_tracking_number_and_client(browser, salesperson, search):
-    quote_for(salesperson, "云栖酒店", original_number="LW-20270301-007", tracking_number="KW48201")
-    quote_for(salesperson, "Other")
+    create_client_quotation(
+        salesperson, "云栖酒店", original_number="LW-20270301-007", tracking_number="KW48201"
+    )
+    create_client_quotation(salesperson, "Other")
 
     assert list_client_names(browser, f"q={search}") == ["云栖酒店"]
 
 
 def test_malformed_filters_are_ignored(browser, salesperson):
-    quote_for(salesperson, "Only")
+    create_client_quotation(salesperson, "Only")
 
     query_string = "q=%00&show=x&owner=x&first_day=x&last_day=9999-12-31&page=-1"
     assert list_client_names(browser, query_string) == ["Only"]
@@ -102,8 +105,8 @@ def test_history_shows_the_rejection_reason(browser, quotation):
 
 
 def test_bulk_shipping_stores_a_tracking_number_for_each_order(browser, salesperson):
-    first = quote_for(salesperson, "First", status="accepted")
-    second = quote_for(salesperson, "Second", status="accepted")
+    first = create_client_quotation(salesperson, "First", status="accepted")
+    second = create_client_quotation(salesperson, "Second", status="accepted")
 
     dialog = browser.open(f"/admin/quotations/mark/shipped?id={first.id}&id={second.id}")
     dialog.submit({f"tracking_{first.id}": "KW1"})
@@ -113,7 +116,7 @@ def test_bulk_shipping_stores_a_tracking_number_for_each_order(browser, salesper
 
 
 def test_bulk_acceptance_skips_a_rejected_quotation(browser, salesperson, quotation):
-    rejected_quotation = quote_for(salesperson, "Rejected", status="rejected")
+    rejected_quotation = create_client_quotation(salesperson, "Rejected", status="rejected")
 
     browser.open("/admin/quotations/mark/accepted?all=1").submit()
 

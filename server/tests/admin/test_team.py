@@ -12,7 +12,7 @@ from tests.factories import PASSWORD
 INVITED_EMAIL = "lin@example.com"
 
 
-def invite(browser, **changes):
+def invite_member(browser, **changes):
     """Returns the new member's page, or the dialog when the invitation is refused."""
     values = {"name": "林伟", "email": INVITED_EMAIL} | changes
     dialog = browser.open("/admin/team/invite").submit(values)
@@ -22,7 +22,7 @@ def invite(browser, **changes):
 def test_emailed_invitation_lets_a_salesperson_sign_in_to_the_app(
     browser, sent_emails, anonymous_api
 ):
-    invite(browser)
+    invite_member(browser)
 
     Browser().open(re.search(r"http\S+", sent_emails[0].body)[0]).submit({"password": PASSWORD})
 
@@ -30,7 +30,7 @@ def test_emailed_invitation_lets_a_salesperson_sign_in_to_the_app(
 
 
 def test_invitation_link_works_without_an_email(browser, company, sent_emails):
-    page = invite(browser, send_email=None)
+    page = invite_member(browser, send_email=None)
 
     link = page.html.select_one(".copyable-link input")["value"]
     assert Browser().open(link).get_texts("h1") == [f"Join {company.name}"]
@@ -38,7 +38,7 @@ def test_invitation_link_works_without_an_email(browser, company, sent_emails):
 
 
 def test_invitation_is_written_in_the_chosen_language(browser, sent_emails):
-    invite(browser, language="zh")
+    invite_member(browser, language="zh")
 
     assert sent_emails[0].subject.startswith("邀请您")
 
@@ -46,12 +46,12 @@ def test_invitation_is_written_in_the_chosen_language(browser, sent_emails):
 def test_owner_code_defaults_to_unused_initials(browser, company):
     factories.create_salesperson(company, owner_code="LW")
 
-    assert invite(browser, name="林伟").get_form_values()["owner_code"] == "LW2"
+    assert invite_member(browser, name="林伟").get_form_values()["owner_code"] == "LW2"
 
 
 @pytest.mark.parametrize("field_name", ["email", "owner_code"])
 def test_value_of_another_member_is_refused(browser, salesperson, field_name):
-    page = invite(browser, **{field_name: getattr(salesperson, field_name)})
+    page = invite_member(browser, **{field_name: getattr(salesperson, field_name)})
 
     assert page.get_errors() == {field_name: "Someone else already uses this."}
 

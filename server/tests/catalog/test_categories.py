@@ -1,6 +1,6 @@
 import pytest
 
-from samplecase.catalog.services import CategoryCycleError, set_category_parent
+from samplecase.catalog.categories import CategoryCycleError, set_category_parent
 from samplecase.errors import NotFoundError
 from tests.factories import create_category, create_company
 

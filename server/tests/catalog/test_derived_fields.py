@@ -1,6 +1,4 @@
-from datetime import UTC, datetime
-
-from samplecase.catalog.services import refresh_tagged_products
+from samplecase.catalog.tags import delete_tag, update_tag
 from tests import factories
 from tests.factories import build_sku_draft, create_product
 
@@ -49,7 +47,7 @@ def test_renamed_tag_changes_the_search_text(company):
     tag = factories.create_tag(company, name="Gift")
     product = create_product(company, tag_ids=[tag.id])
 
-    refresh_tagged_products(factories.update_record(tag, name="Present"))
+    update_tag(tag, name="Present", color=tag.color)
 
     assert {"gift", "present"} & set(product.search_text.split()) == {"present"}
 
@@ -58,6 +56,6 @@ def test_deleted_tag_leaves_its_products(company):
     tag = factories.create_tag(company)
     product = create_product(company, tag_ids=[tag.id])
 
-    refresh_tagged_products(factories.update_record(tag, deleted_at=datetime.now(UTC)))
+    delete_tag(tag)
 
     assert product.tag_ids == []

@@ -9,7 +9,7 @@ from samplecase.accounts.passwords import set_password
 from samplecase.accounts.services import deactivate_user
 from samplecase.database import db
 from samplecase.documents.events import init_event_server
-from samplecase.documents.services import create_document, replace_document_file
+from samplecase.documents.services import create_document
 from tests import factories
 from tests.factories import PDF_BYTES, commit_record
 
@@ -34,13 +34,6 @@ def read_events(socket):
     return [(event["name"], *event["args"]) for event in socket.get_received()]
 
 
-def replace_file(document, content):
-    replace_document_file(
-        document.id, BytesIO(content), file_name="New.pdf", company_id=document.company_id
-    )
-    db.session.commit()
-
-
 def test_new_document_sends_one_event(company, salesperson):
     socket = connect_user(salesperson)
 
@@ -54,7 +47,7 @@ def test_new_version_sends_one_event(company, salesperson):
     document = factories.create_document(company)
     socket = connect_user(salesperson)
 
-    replace_file(document, b"%PDF-1.7 second version")
+    factories.replace_document_file(document, b"%PDF-1.7 second version")
 
     expected = {"type": "document_updated", "documentId": str(document.id)}
     assert read_events(socket) == [("document", expected)]
@@ -64,7 +57,7 @@ def test_unchanged_file_sends_no_event(company, salesperson):
     document = factories.create_document(company)
     socket = connect_user(salesperson)
 
-    replace_file(document, PDF_BYTES)
+    factories.replace_document_file(document, PDF_BYTES)
 
     assert read_events(socket) == []
 

@@ -1,8 +1,5 @@
-from io import BytesIO
-
 import pytest
 
-from samplecase.documents.services import replace_document_file
 from samplecase.errors import UnsupportedFileError
 from tests import factories
 from tests.factories import OPEN_XML_BYTES, PDF_BYTES
@@ -12,12 +9,6 @@ from tests.factories import OPEN_XML_BYTES, PDF_BYTES
 def document(company):
     return factories.create_document(
         company, file_name="Price list.PDF", folder="/Sales kit / 2027/"
-    )
-
-
-def replace_file(document, content):
-    replace_document_file(
-        document.id, BytesIO(content), file_name="New.pdf", company_id=document.company_id
     )
 
 
@@ -32,14 +23,14 @@ def test_folder_path_is_normalized(document):
 def test_new_version_has_a_new_url_and_the_old_one_keeps_working(api, document):
     old_url = document.url
 
-    replace_file(document, b"%PDF-1.7 second version")
+    factories.replace_document_file(document, b"%PDF-1.7 second version")
 
     assert api.get(old_url).data == PDF_BYTES
     assert (document.version, api.get(document.url).data) == (2, b"%PDF-1.7 second version")
 
 
 def test_same_content_is_not_a_new_version(document):
-    replace_file(document, PDF_BYTES)
+    factories.replace_document_file(document, PDF_BYTES)
 
     assert document.version == 1
 

@@ -12,9 +12,9 @@ from samplecase.accounts.authentication import start_session
 from samplecase.documents.events import get_channel_name
 from tests.factories import commit_record
 from tests.http_client import HttpClient
-from tests.processes import run_gunicorn, wait_until
+from tests.processes import requires_redis, run_gunicorn, wait_until
 
-pytestmark = pytest.mark.skipif(not os.environ.get("REDIS_URL"), reason="REDIS_URL is not set")
+pytestmark = requires_redis
 
 # Packet types of the Socket.IO protocol.
 CONNECT_PREFIX = "40"

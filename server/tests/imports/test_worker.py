@@ -13,16 +13,7 @@ from samplecase.imports.models import ImportJob, ImportStatus
 from tests.api_requests import pull_tables
 from tests.factories import update_record
 from tests.imports.support import SAMPLE_TEXT
-from tests.processes import run_module, wait_until
-
-WORKER_ARGUMENTS = [
-    "celery",
-    "--app=samplecase.worker",
-    "worker",
-    "--concurrency=1",
-    "--without-mingle",
-    "--without-gossip",
-]
+from tests.processes import requires_redis, run_worker, wait_until
 
 
 @pytest.fixture
@@ -39,12 +30,11 @@ def read_status(job):
     return job.status
 
 
-@pytest.mark.skipif(not os.environ.get("REDIS_URL"), reason="REDIS_URL is not set")
+@requires_redis
 def test_killed_worker_leaves_the_catalog_and_fails_the_job(job, api, environment):
     expected = pull_tables(api)
-    redis_url = os.environ["REDIS_URL"]
     queue_name = make_url(environment["DATABASE_URL"]).database
-    with Celery(broker=redis_url, set_as_current=False) as celery:
+    with Celery(broker=os.environ["REDIS_URL"], set_as_current=False) as celery:
         celery.send_task(run_import_step.name, [job.id], queue=queue_name)
     waiting_query = text(
         "SELECT true FROM pg_locks WHERE relation = 'skus'::regclass AND NOT granted"
@@ -53,7 +43,7 @@ def test_killed_worker_leaves_the_catalog_and_fails_the_job(job, api, environmen
     # The table lock stops the worker after it has written the categories, tags and products.
     with db.engine.connect() as connection:
         connection.execute(text("LOCK TABLE skus IN SHARE MODE"))
-        with run_module(WORKER_ARGUMENTS, environment | {"REDIS_URL": redis_url}):
+        with run_worker(environment):
             wait_until(lambda: connection.scalar(waiting_query))
             assert read_status(job) == ImportStatus.IMPORTING
 

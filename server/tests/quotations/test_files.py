@@ -1,16 +1,9 @@
 from io import BytesIO
 
-import pytest
-
 from samplecase.limits import MAX_JSON_BYTES
 from tests import factories
 from tests.api_requests import put_pdf
 from tests.factories import PDF_BYTES
-
-
-@pytest.fixture
-def quotation(salesperson):
-    return factories.create_quotation(salesperson)
 
 
 def test_uploaded_pdf_is_served_unchanged(api, quotation):

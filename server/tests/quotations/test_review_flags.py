@@ -16,13 +16,13 @@ def sku(company):
 def submit_line(api, salesperson, sku):
     """Submits one line of sku and returns the stored quotation."""
 
-    def submit(currency="USD", **line_options):
+    def post_line(currency="USD", **line_options):
         lines = [build_quote_line(sku, **line_options)]
         return post_quotation(
             api, build_submission(salesperson, lines=lines, currency=currency)
         ).json
 
-    return submit
+    return post_line
 
 
 def get_flag_types(quotation):

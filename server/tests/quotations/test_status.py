@@ -7,11 +7,6 @@ from tests import factories
 from tests.api_requests import pull_tables
 
 
-@pytest.fixture
-def quotation(salesperson):
-    return factories.create_quotation(salesperson)
-
-
 def test_shipment_reaches_the_device_with_its_history(api, admin, quotation):
     first_tables = pull_tables(api)
 

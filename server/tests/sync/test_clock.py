@@ -8,7 +8,7 @@ from sqlalchemy.exc import DBAPIError
 
 from samplecase.accounts.models import User
 from samplecase.catalog.models import Tag
-from samplecase.catalog.services import create_tag
+from samplecase.catalog.tags import create_tag
 from samplecase.database import db
 from samplecase.sync.clock import lock_sync_groups
 from samplecase.sync.cursor import parse_cursor

@@ -8,7 +8,7 @@ from samplecase.admin.forms.base import EditForm, get_attribute_values
 from samplecase.admin.forms.fields import ColorField, TextField
 from samplecase.admin.forms.record_fields import PickerField
 from samplecase.catalog.models import Category, Tag
-from samplecase.catalog.services import DEFAULT_TAG_COLOR
+from samplecase.catalog.tags import DEFAULT_TAG_COLOR
 from samplecase.database import db, select_records
 
 

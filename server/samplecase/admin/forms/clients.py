@@ -9,22 +9,19 @@ from wtforms import (
     Form,
     SelectChoice,
     SelectField,
-    TextAreaField,
     ValidationError,
     widgets,
 )
 from wtforms.validators import DataRequired
 
-from samplecase import labels
 from samplecase.accounts.schemas import ClientFieldDef, ClientFieldType
 from samplecase.admin.access import get_company
 from samplecase.admin.forms.base import EditForm, FilterForm, PageForm, get_attribute_values
-from samplecase.admin.forms.fields import MultilineField, TextField, build_choices, clean_text
+from samplecase.admin.forms.fields import MultilineField, TextField
 from samplecase.admin.forms.numbers import format_number_input, parse_number
 from samplecase.admin.forms.record_fields import UserField
 from samplecase.clients.models import Client
 from samplecase.clients.schemas import ClientFieldValues
-from samplecase.database import generate_id
 from samplecase.limits import MAX_CLIENT_TEXT_LENGTH
 from samplecase.queries import contains_terms
 
@@ -121,47 +118,3 @@ def create_client_form(client: Client | None) -> ClientForm:
         if field_def.hideable or is_hidden:
             fields[f"hide_{key}"] = BooleanField(_("Hide"))
     return ClientForm.add_fields(fields)(values)
-
-
-class FieldDefForm(EditForm):
-    label = TextField(lazy_gettext("Name"), required=True, max_length=100)
-    type = SelectField(
-        lazy_gettext("Type"),
-        choices=build_choices(labels.CLIENT_FIELD_TYPES),
-        default=ClientFieldType.TEXT,
-    )
-    options = TextAreaField(
-        lazy_gettext("Choices"), filters=[clean_text], description=lazy_gettext("One on each line.")
-    )
-    hideable = BooleanField(
-        lazy_gettext("Can be hidden"),
-        description=lazy_gettext("A hidden value is masked in the app and never printed."),
-    )
-
-    def __init__(self, field_def: ClientFieldDef | None) -> None:
-        values = dict(field_def, options="\n".join(field_def.options)) if field_def else {}
-        super().__init__(values)
-        self.key = field_def.key if field_def else generate_id().hex
-        if field_def:
-            # The stored values would not fit another type.
-            self.type.choices = [
-                SelectChoice(field_def.type, labels.CLIENT_FIELD_TYPES[field_def.type])
-            ]
-
-    def list_options(self) -> list[str]:
-        if self.type.data != ClientFieldType.CHOICE:
-            return []
-        lines = (line.strip() for line in (self.options.data or "").splitlines())
-        return list(dict.fromkeys(line for line in lines if line))
-
-    def validate_label(self, field: TextField) -> None:
-        for field_def in get_company().client_field_defs:
-            if field_def.key != self.key and field_def.label.lower() == field.data.lower():
-                raise ValidationError(_("This name is already in use."))
-
-    def validate_options(self, _field: Field) -> None:
-        if self.type.data == ClientFieldType.CHOICE and not self.list_options():
-            raise ValidationError(_("Enter at least one choice."))
-
-    def build_field_def(self) -> ClientFieldDef:
-        return ClientFieldDef(**self.data | {"key": self.key, "options": self.list_options()})

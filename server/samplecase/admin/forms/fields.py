@@ -20,7 +20,7 @@ MIN_DATE = date(1900, 1, 1)
 MAX_DATE = date(2999, 12, 31)
 
 
-def clean_text(text: str | None) -> str:
+def clean_form_text(text: str | None) -> str:
     return UNSTORABLE_CHARACTERS.sub("", text or "").replace("\r\n", "\n").strip()
 
 
@@ -48,7 +48,7 @@ class TextField(wtforms.StringField):
         length_message = _("Use at most %(count)d characters.", count=max_length)
         presence = DataRequired(REQUIRED_MESSAGE) if required else Optional()
         all_validators = [presence, Length(max=max_length, message=length_message), *validators]
-        super().__init__(label, all_validators, filters=[clean_text], **options)
+        super().__init__(label, all_validators, filters=[clean_form_text], **options)
 
 
 class MultilineField(TextField):

@@ -11,7 +11,7 @@ from samplecase.catalog.models import Product
 from samplecase.catalog.queries import select_product_ids
 from samplecase.database import db
 from samplecase.documents.models import Document, Folder
-from samplecase.documents.queries import build_search_condition, has_attachment, list_folders
+from samplecase.documents.queries import has_attachment, list_folders, matches_document_search
 
 MAX_FOLDER_NAME_LENGTH = 100
 
@@ -31,7 +31,7 @@ class DocumentFilterForm(FilterForm):
     def __init__(self, folder_path: str) -> None:
         super().__init__()
         self.condition = (
-            build_search_condition(get_company().id, self.search)
+            matches_document_search(get_company().id, self.search)
             if self.search
             else Document.folder == folder_path
         )

@@ -11,12 +11,14 @@ from samplecase.admin.forms.base import EditForm, FilterForm
 from samplecase.admin.forms.fields import MultilineField, NumberField, TextField, add_error
 from samplecase.admin.forms.numbers import parse_quantity
 from samplecase.admin.forms.record_fields import MediaField, PickerField
+from samplecase.admin.sku_grid.builder import build_grid, list_grid_currencies
 from samplecase.admin.sku_grid.combinations import update_combinations
-from samplecase.admin.sku_grid.inputs import GridReader, SkuGrid, build_grid, list_grid_currencies
+from samplecase.admin.sku_grid.inputs import SkuGrid
+from samplecase.admin.sku_grid.reader import GridReader
 from samplecase.admin.sku_grid.validation import parse_attributes, parse_skus
 from samplecase.catalog.drafts import ProductDraft
 from samplecase.catalog.models import Product
-from samplecase.catalog.queries import is_in_categories, matches_search
+from samplecase.catalog.queries import is_in_categories, matches_product_search
 from samplecase.database import generate_id
 from samplecase.errors import DuplicateValueError
 from samplecase.limits import MAX_CODE_LENGTH, MAX_DESCRIPTION_LENGTH
@@ -30,7 +32,7 @@ class ProductFilterForm(FilterForm):
         company_id = get_company().id
         conditions = []
         if self.search:
-            conditions.append(matches_search(company_id, self.search))
+            conditions.append(matches_product_search(company_id, self.search))
         if self.category.data:
             conditions.append(is_in_categories(company_id, self.category.data))
         if self.tag.data:

@@ -11,7 +11,7 @@ from samplecase.admin.forms.record_fields import UserField
 from samplecase.dates import get_day_end, get_day_start
 from samplecase.limits import MAX_CODE_LENGTH
 from samplecase.quotations.models import Quotation
-from samplecase.quotations.queries import matches_search
+from samplecase.quotations.queries import matches_quotation_search
 from samplecase.quotations.schemas import QuotationStatus
 
 
@@ -28,7 +28,7 @@ class QuotationFilterForm(FilterForm):
         company = get_company()
         conditions = []
         if self.search:
-            conditions.append(matches_search(company.id, self.search))
+            conditions.append(matches_quotation_search(company.id, self.search))
         if self.owner.data:
             conditions.append(Quotation.owner_id == self.owner.data)
         if first_day := self.first_day.data:

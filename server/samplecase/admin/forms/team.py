@@ -51,7 +51,7 @@ class InvitationForm(MemberForm):
     )
 
 
-class DeactivationForm(PageForm):
+class MemberDeactivationForm(PageForm):
     new_owner_id = UserField(
         lazy_gettext("Assign their clients to"), blank_label=lazy_gettext("Nobody for now")
     )

@@ -13,7 +13,6 @@ from samplecase.admin.responses import close_dialog, render_form
 from samplecase.catalog import categories
 from samplecase.catalog.models import Category, Product, Tag
 from samplecase.catalog.queries import count_products_by_tag
-from samplecase.catalog.services import CategoryCycleError, create_category
 from samplecase.database import db, select_records
 from samplecase.queries import count_rows
 from samplecase.sync.models import SyncGroup
@@ -56,8 +55,8 @@ def edit_category(category_id: UUID | None = None) -> Response:
             if category:
                 categories.update_category(category, name=name, parent_id=parent_id)
             else:
-                create_category(get_company().id, name=name, parent_id=parent_id)
-        except CategoryCycleError:
+                categories.create_category(get_company().id, name=name, parent_id=parent_id)
+        except categories.CategoryCycleError:
             add_error(form.parent_id, _("Choose a category that is not inside this one."))
         else:
             db.session.commit()

@@ -4,7 +4,7 @@ from werkzeug import Response
 
 from samplecase.admin.access import get_company, lock_on_submit
 from samplecase.admin.forms.base import PageForm
-from samplecase.admin.forms.clients import FieldDefForm
+from samplecase.admin.forms.client_fields import FieldDefForm
 from samplecase.admin.lists import OFFSETS_BY_DIRECTION
 from samplecase.admin.responses import close_dialog, render_form
 from samplecase.clients import field_defs

@@ -12,12 +12,12 @@ from samplecase.admin.access import get_company, get_company_record, lock_on_sub
 from samplecase.admin.forms.clients import AssignmentForm, ClientFilterForm, create_client_form
 from samplecase.admin.lists import build_selection_condition, load_page
 from samplecase.admin.responses import close_dialog, render_form
-from samplecase.admin.views.quotations import select_quotations
 from samplecase.clients.models import Client
 from samplecase.clients.services import assign_clients, create_client, set_client_fields
 from samplecase.database import db, matches_any, select_records
 from samplecase.queries import count_rows_by
 from samplecase.quotations.models import Quotation
+from samplecase.quotations.queries import select_quotations
 from samplecase.sync.models import SyncGroup
 
 blueprint = Blueprint("clients", __name__, url_prefix="/clients")
@@ -51,7 +51,9 @@ def show_client(client_id: UUID) -> str:
         "admin/clients/detail.html",
         client=client,
         field_defs=get_company().client_field_defs,
-        page=load_page(select_quotations().where(Quotation.client_id == client.id)),
+        page=load_page(
+            select_quotations(client.company_id).where(Quotation.client_id == client.id)
+        ),
     )
 
 

@@ -2,12 +2,11 @@ from flask import Blueprint, render_template, request
 
 from samplecase.accounts.models import DEFAULT_BRAND_COLOR, Company, User
 from samplecase.admin.access import get_company
-from samplecase.admin.views.quotations import select_quotations
 from samplecase.catalog.models import Product
 from samplecase.database import db, select_records
 from samplecase.queries import count_rows, count_rows_by
 from samplecase.quotations.models import Quotation
-from samplecase.quotations.queries import SalesReport
+from samplecase.quotations.queries import SalesReport, select_quotations
 from samplecase.quotations.schemas import QuotationStatus
 
 WAITING_LIST_LENGTH = 5
@@ -39,7 +38,9 @@ def show_dashboard() -> str:
     currency = request.args.get("currency", "")
     if currency not in currency_counts:
         currency = next(iter(currency_counts), company.base_currency)
-    waiting_query = select_quotations().where(Quotation.status == QuotationStatus.SUBMITTED)
+    waiting_query = select_quotations(company.id).where(
+        Quotation.status == QuotationStatus.SUBMITTED
+    )
     oldest_first_query = waiting_query.order_by(None).order_by(Quotation.submitted_at)
 
     return render_template(

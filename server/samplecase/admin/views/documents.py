@@ -17,7 +17,7 @@ from samplecase.admin.access import (
     lock_on_submit,
 )
 from samplecase.admin.error_pages import render_error_page
-from samplecase.admin.forms.fields import clean_text
+from samplecase.admin.forms.fields import clean_form_text
 from samplecase.admin.forms.library import DocumentForm
 from samplecase.admin.responses import render_form
 from samplecase.admin.views.library import get_folder_path
@@ -63,7 +63,7 @@ def refuse_unsupported_file(error: UnsupportedFileError) -> tuple[str, int]:
 
 
 def get_uploaded_file_name() -> str:
-    return clean_text(request.args["name"])[-MAX_FILE_NAME_LENGTH:]
+    return clean_form_text(request.args["name"])[-MAX_FILE_NAME_LENGTH:]
 
 
 @blueprint.post("/documents")

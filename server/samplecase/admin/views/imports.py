@@ -7,18 +7,23 @@ from sqlalchemy.orm import selectinload
 from werkzeug import Response
 
 from samplecase.admin.access import accept_large_body, get_admin, get_company, get_company_record
-from samplecase.admin.forms.fields import clean_text
+from samplecase.admin.forms.fields import clean_form_text
 from samplecase.admin.forms.imports import ColumnsForm
 from samplecase.admin.lists import slice_page
 from samplecase.admin.picker_options import list_currency_options
 from samplecase.admin.responses import render_form, send_sheets
-from samplecase.admin.views.media import MULTIPART_OVERHEAD_BYTES
 from samplecase.database import db, select_records
 from samplecase.imports import messages
 from samplecase.imports.export import build_template_sheet
 from samplecase.imports.jobs import files, services
 from samplecase.imports.models import ImportJob, ImportStatus
-from samplecase.limits import MAX_FILE_BYTES, MAX_IMPORT_BYTES, MAX_IMPORT_ROWS, MEGABYTE
+from samplecase.limits import (
+    MAX_FILE_BYTES,
+    MAX_IMPORT_BYTES,
+    MAX_IMPORT_ROWS,
+    MEGABYTE,
+    MULTIPART_OVERHEAD_BYTES,
+)
 from samplecase.spreadsheets import XLSX_CONTENT_TYPE
 
 RECENT_JOB_COUNT = 10
@@ -34,7 +39,7 @@ for template_filter in (
 
 
 @blueprint.context_processor
-def add_limits() -> dict[str, int]:
+def provide_limits() -> dict[str, int]:
     return {
         "max_spreadsheet_megabytes": MAX_IMPORT_BYTES // MEGABYTE,
         "max_archive_megabytes": MAX_FILE_BYTES // MEGABYTE,
@@ -79,7 +84,7 @@ def create_job() -> Response:
     file = request.files.get("file")
     job = services.create_job(get_admin())
     if file:
-        services.attach_spreadsheet(job, clean_text(file.filename), file.stream)
+        services.attach_spreadsheet(job, clean_form_text(file.filename), file.stream)
     db.session.commit()
     return Response(status=201, headers={"Location": url_for(".show_job", job_id=job.id)})
 
@@ -91,7 +96,7 @@ def upload_photo_file(job_id: UUID) -> Response:
     if not job.is_editable:
         abort(409)
     file = request.files["file"]
-    files.store_photo_file(job, clean_text(file.filename), file.stream)
+    files.store_photo_file(job, clean_form_text(file.filename), file.stream)
     return Response(status=204)
 
 

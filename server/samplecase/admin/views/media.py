@@ -13,13 +13,11 @@ from samplecase.admin.error_pages import render_error_page
 from samplecase.admin.forms.fields import ColorField
 from samplecase.database import db
 from samplecase.errors import LimitExceededError, UnsupportedFileError
-from samplecase.limits import MAX_AUDIO_BYTES, MAX_IMAGE_BYTES, MEGABYTE
+from samplecase.limits import MAX_AUDIO_BYTES, MAX_IMAGE_BYTES, MEGABYTE, MULTIPART_OVERHEAD_BYTES
 from samplecase.media.models import Media, MediaKind
 from samplecase.media.responses import send_media
 from samplecase.media.schemas import MediaSize
 from samplecase.media.services import prepare_audio, prepare_image, save_media
-
-MULTIPART_OVERHEAD_BYTES = 64 * 1024
 
 blueprint = Blueprint("media", __name__)
 

@@ -3,7 +3,8 @@ from flask import Blueprint, abort, render_template, request
 from samplecase.admin.access import get_admin, lock_on_submit
 from samplecase.admin.forms.base import FilterForm
 from samplecase.admin.picker_options import OPTION_SOURCES, PickerOption
-from samplecase.catalog.services import create_category, create_tag
+from samplecase.catalog.categories import create_category
+from samplecase.catalog.tags import create_tag
 from samplecase.database import db
 from samplecase.sync.models import SyncGroup
 

@@ -3,16 +3,15 @@ from uuid import UUID
 
 from flask import Blueprint, Response, render_template, request
 from flask_babel import ngettext
-from sqlalchemy import Select
-from sqlalchemy.orm import selectinload
 
-from samplecase.admin.access import get_admin, get_company_record, lock_on_submit
+from samplecase.admin.access import get_admin, get_company, get_company_record, lock_on_submit
 from samplecase.admin.forms.quotations import QuotationFilterForm, create_status_form
 from samplecase.admin.lists import build_selection_condition, load_page
 from samplecase.admin.responses import close_dialog, render_form
-from samplecase.database import db, select_records
+from samplecase.database import db
 from samplecase.quotations.files import send_pdf, send_signature
 from samplecase.quotations.models import Quotation
+from samplecase.quotations.queries import select_quotations
 from samplecase.quotations.schemas import QuotationStatus
 from samplecase.quotations.services import STATUS_TRANSITIONS, change_quotation_status
 from samplecase.sync.models import SyncGroup
@@ -20,19 +19,10 @@ from samplecase.sync.models import SyncGroup
 blueprint = Blueprint("quotations", __name__, url_prefix="/quotations")
 
 
-def select_quotations() -> Select[Quotation]:
-    """Returns the query for a quotation table, newest first."""
-    return (
-        select_records(Quotation, get_admin().company_id)
-        .options(selectinload(Quotation.owner))
-        .order_by(Quotation.submitted_at.desc(), Quotation.id)
-    )
-
-
 @blueprint.get("")
 def list_quotations() -> str:
     filters = QuotationFilterForm()
-    page = load_page(select_quotations(), filters)
+    page = load_page(select_quotations(get_company().id), filters)
     return render_template("admin/quotations/list.html", filters=filters, page=page)
 
 
@@ -58,7 +48,7 @@ def download_signature(quotation_id: UUID) -> Response:
 
 def load_selected_quotations() -> Sequence[Quotation]:
     selection = build_selection_condition(Quotation, QuotationFilterForm())
-    quotations = db.session.scalars(select_quotations().where(selection)).all()
+    quotations = db.session.scalars(select_quotations(get_company().id).where(selection)).all()
     if request.method == "GET":
         return quotations
     # "Select all" must not reach a quotation that arrived while the dialog was open.

@@ -1,6 +1,5 @@
 """The tag dialogs of the "Categories and tags" page."""
 
-from datetime import UTC, datetime
 from uuid import UUID
 
 from flask import Blueprint, Response
@@ -10,9 +9,9 @@ from samplecase.admin.access import get_company, get_company_record, lock_on_sub
 from samplecase.admin.forms.base import PageForm
 from samplecase.admin.forms.categories import TagForm
 from samplecase.admin.responses import close_dialog, render_form
+from samplecase.catalog import tags
 from samplecase.catalog.models import Tag
 from samplecase.catalog.queries import count_products_by_tag
-from samplecase.catalog.services import create_tag, refresh_tagged_products
 from samplecase.database import db
 from samplecase.sync.models import SyncGroup
 
@@ -28,11 +27,11 @@ def edit_tag(tag_id: UUID | None = None) -> Response:
     if not form.validate_on_submit():
         return render_form("admin/tags/form.html", form=form, tag=tag)
 
-    tag = tag or create_tag(get_company().id, name=form.name.data)
-    tag.color = form.color.data.upper()
-    if tag.name != form.name.data:
-        tag.name = form.name.data
-        refresh_tagged_products(tag)
+    name, color = form.name.data, form.color.data.upper()
+    if tag:
+        tags.update_tag(tag, name=name, color=color)
+    else:
+        tags.create_tag(get_company().id, name=name, color=color)
     db.session.commit()
     return close_dialog(_("Tag saved"))
 
@@ -45,7 +44,6 @@ def delete_tag(tag_id: UUID) -> Response:
         product_count = count_products_by_tag(tag.company_id).get(tag.id, 0)
         return render_form("admin/tags/delete.html", tag=tag, product_count=product_count)
 
-    tag.deleted_at = datetime.now(UTC)
-    refresh_tagged_products(tag)
+    tags.delete_tag(tag)
     db.session.commit()
     return close_dialog(_("Tag deleted"))

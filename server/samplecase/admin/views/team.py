@@ -11,7 +11,7 @@ from samplecase.accounts.passwords import PASSWORD_LINK_LIFETIME, create_passwor
 from samplecase.accounts.services import create_user, deactivate_user, request_password_reset
 from samplecase.admin.access import get_admin, get_company, get_company_record
 from samplecase.admin.forms.base import PageForm, get_attribute_values
-from samplecase.admin.forms.team import DeactivationForm, InvitationForm, MemberForm
+from samplecase.admin.forms.team import InvitationForm, MemberDeactivationForm, MemberForm
 from samplecase.admin.responses import close_dialog, render_form
 from samplecase.clients.models import Client
 from samplecase.clients.services import assign_clients
@@ -120,7 +120,7 @@ def deactivate_member(user_id: UUID) -> Response:
         return render_form("admin/team/last_admin.html", user=user)
 
     client_ids = db.session.scalars(select(Client.id).where(Client.owner_id == user.id)).all()
-    form = DeactivationForm(user)
+    form = MemberDeactivationForm(user)
     if not form.validate_on_submit():
         return render_form(
             "admin/team/deactivate.html", form=form, user=user, client_count=len(client_ids)

@@ -17,7 +17,7 @@ from samplecase.imports.template_cells import (
 from samplecase.schemas import format_decimal
 
 
-def format_cell(cell: Cell) -> str:
+def format_changed_value(cell: Cell) -> str:
     return format_decimal(cell) if isinstance(cell, Decimal) else shorten_value(cell)
 
 
@@ -31,7 +31,13 @@ class Comparison:
     ) -> None:
         self.report.change_count += 1
         if len(self.report.changes) < MAX_LISTED_ITEMS:
-            change = Change(code, product.name, header, format_cell(before), format_cell(after))
+            change = Change(
+                code,
+                product.name,
+                header,
+                format_changed_value(before),
+                format_changed_value(after),
+            )
             self.report.changes.append(change)
 
     def compare_cells(

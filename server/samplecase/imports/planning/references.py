@@ -5,7 +5,7 @@ from uuid import UUID
 
 from samplecase.catalog.categories import load_category_tree
 from samplecase.catalog.models import Category, Tag
-from samplecase.catalog.services import DEFAULT_TAG_COLOR
+from samplecase.catalog.tags import DEFAULT_TAG_COLOR
 from samplecase.database import db, generate_id, select_records
 from samplecase.imports.reading.table import fold_text
 

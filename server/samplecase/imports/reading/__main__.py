@@ -1,7 +1,6 @@
 """The subprocess of read_table. Pickles arrive on standard input and leave on standard output."""
 
 import pickle
-import resource
 import sys
 from pathlib import Path
 from xml.etree.ElementTree import ParseError
@@ -14,9 +13,8 @@ from samplecase.imports.problems import Failure, FailureCode, ImportFailedError
 from samplecase.imports.reading.delimited_text import read_delimited_text
 from samplecase.imports.reading.table import ReadOptions, Table
 from samplecase.imports.reading.workbooks import OLE_SIGNATURE, ZIP_SIGNATURE, read_workbook
-from samplecase.limits import MAX_IMPORT_COLUMNS, MAX_IMPORT_ROWS, MEGABYTE
-
-MAX_ADDRESS_SPACE_BYTES = 2048 * MEGABYTE
+from samplecase.limits import MAX_IMPORT_COLUMNS, MAX_IMPORT_ROWS
+from samplecase.process_limits import limit_process_resources
 
 
 def load_table(path: Path, options: ReadOptions) -> Table:
@@ -52,8 +50,5 @@ def load_result(path: Path, options: ReadOptions) -> Table | Failure:
 
 
 if __name__ == "__main__":
-    resource.setrlimit(resource.RLIMIT_CORE, (0, 0))
-    # macOS refuses this limit.
-    if sys.platform == "linux":
-        resource.setrlimit(resource.RLIMIT_AS, (MAX_ADDRESS_SPACE_BYTES, MAX_ADDRESS_SPACE_BYTES))
+    limit_process_resources()
     pickle.dump(load_result(*pickle.load(sys.stdin.buffer)), sys.stdout.buffer)

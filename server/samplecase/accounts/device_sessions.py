@@ -1,0 +1,25 @@
+"""The sign-ins that the app's tokens and the web pages' cookies refer to."""
+
+from uuid import UUID
+
+from sqlalchemy import delete, select
+
+from samplecase.accounts.models import DeviceSession, User
+from samplecase.database import db
+
+
+def create_device_session(user: User) -> DeviceSession:
+    session = DeviceSession(user_id=user.id)
+    db.session.add(session)
+    db.session.flush()
+    return session
+
+
+def find_session_user(session_id: UUID) -> User | None:
+    """Returns None when the session has ended or its user is deactivated."""
+    query = select(User).join(DeviceSession).where(DeviceSession.id == session_id, User.active)
+    return db.session.scalar(query)
+
+
+def end_session(session_id: UUID) -> None:
+    db.session.execute(delete(DeviceSession).where(DeviceSession.id == session_id))

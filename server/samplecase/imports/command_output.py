@@ -1,0 +1,56 @@
+"""The text that import-products prints."""
+
+from collections.abc import Iterator
+
+from samplecase.imports.messages import describe_failure, describe_problem, describe_unused_photo
+from samplecase.imports.parsing.columns import build_mapping
+from samplecase.imports.problems import Failure, FailureCode
+from samplecase.imports.schemas import Counts, Report
+from samplecase.imports.source import Source
+
+
+def format_failure(failure: Failure) -> str:
+    message = describe_failure(failure)
+    if failure.code == FailureCode.NO_KEY_COLUMN:
+        return f"{message} Use --column-mapping. The columns are: {failure.parameters['columns']}."
+    return message
+
+
+def format_counts(counts: Counts) -> str:
+    return f"{counts.new} new, {counts.changed} changed, {counts.unchanged} unchanged"
+
+
+def format_summary(source: Source, report: Report) -> Iterator[str]:
+    if len(source.table.sheet_names) > 1:
+        yield f"Sheet: {source.table.sheet_name} (of {', '.join(source.table.sheet_names)})"
+    mapping = build_mapping(source.columns)
+    if pairs := [
+        f"{label}={header}"
+        for label, header in mapping.items()
+        if header and header.lower() != label.lower()
+    ]:
+        yield f"Matched columns: {'; '.join(pairs)}"
+    if labels := [
+        column.label for column in source.columns if column.samples and not column.target
+    ]:
+        yield f"Ignored columns: {'; '.join(labels)}"
+    yield f"Rows: {report.row_count} read, {report.skipped_row_count} skipped"
+    yield f"Products: {format_counts(report.products)}"
+    yield f"SKUs: {format_counts(report.skus)}"
+    if report.has_photos:
+        yield f"Photos: {report.matched_photo_count} matched, {len(report.unused_photos)} not used"
+    if report.new_currencies:
+        yield f"New currencies: {', '.join(report.new_currencies)}"
+
+
+def format_problems(report: Report) -> Iterator[str]:
+    for problem in report.problems:
+        yield (
+            f"{'Warning' if problem.is_warning else 'Skipped'}: row {problem.row_number}, "
+            f"column {problem.column_label!r}, value {problem.value!r}: {describe_problem(problem)}"
+        )
+    for photo in report.unused_photos:
+        yield f"Photo not used: {photo.name}: {describe_unused_photo(photo)}"
+    if report.has_photos:
+        for product in report.products_without_photo:
+            yield f"No photo: {product.code} {product.name}"
