@@ -7,6 +7,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useIsShortLayout} from '../hooks/useIsShortLayout';
 import {ThemeScope} from '../theme/ThemeScope';
 import {FadeIn} from './FadeIn';
+import {ModalQueue} from './ModalQueue';
 import {ToastHost} from './ToastHost';
 
 const IsInsideModalContext = createContext(false);
@@ -70,19 +71,21 @@ export function Overlay({dialog, ...layerProps}: Props) {
 
   // iOS cannot present a modal while another one animates out, so the modal has no animation.
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="none"
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={layerProps.onClose}>
-      <ThemeScope>
-        {layer}
-        <IsInsideModalContext.Provider value>{dialog}</IsInsideModalContext.Provider>
-        <ToastHost position="top" />
-      </ThemeScope>
-    </Modal>
+    <ModalQueue>
+      <Modal
+        transparent
+        statusBarTranslucent
+        navigationBarTranslucent
+        animationType="none"
+        supportedOrientations={['portrait', 'landscape']}
+        onRequestClose={layerProps.onClose}>
+        <ThemeScope>
+          {layer}
+          <IsInsideModalContext.Provider value>{dialog}</IsInsideModalContext.Provider>
+          <ToastHost position="top" />
+        </ThemeScope>
+      </Modal>
+    </ModalQueue>
   );
 }
 

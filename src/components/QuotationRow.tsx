@@ -1,3 +1,4 @@
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -23,7 +24,12 @@ type Props = {
   onPress?: () => void;
 };
 
-export function QuotationRow({quotation, variant = 'default', selected, onPress}: Props) {
+export const QuotationRow = memo(function QuotationRowView({
+  quotation,
+  variant = 'default',
+  selected,
+  onPress,
+}: Props) {
   const {t} = useTranslation();
   const {formatDay} = useFormatters();
   const {openDraft} = useDraftActions();
@@ -66,4 +72,4 @@ export function QuotationRow({quotation, variant = 'default', selected, onPress}
       onPress={onPress ?? openQuotation}
     />
   );
-}
+});

@@ -18,24 +18,10 @@ import {selectLastSyncAt} from '../features/sync/syncSlice';
 import {useServices} from '../services/ServicesContext';
 import type {RootState} from '../store';
 import {useTheme} from '../theme/useTheme';
-import {renewSessionRoutes, signInRoutes} from './routes/account';
-import {catalogRoutes} from './routes/catalog';
-import {clientRoutes} from './routes/clients';
-import {firstSyncRoutes, homeRoutes} from './routes/home';
-import {libraryRoutes} from './routes/library';
-import {quotationRoutes} from './routes/quotations';
+import {catalogRoutes, firstSyncRoutes, signedInRoutes, signInRoutes} from './routes';
 import type {RootStackParamList, RouteDefinition} from './types';
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
-
-const signedInRoutes = [
-  ...homeRoutes,
-  ...catalogRoutes,
-  ...quotationRoutes,
-  ...clientRoutes,
-  ...libraryRoutes,
-  ...renewSessionRoutes,
-];
 
 /** The first route of each set is its initial screen. */
 function selectRoutes(state: RootState): RouteDefinition[] {

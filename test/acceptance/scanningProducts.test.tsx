@@ -140,6 +140,18 @@ describe('serial scanner', () => {
     await expectCartQuantities(app, {'MG-101-OAT': '12', 'MG-101-SAGE': '12'});
   });
 
+  test('the choice waits for an open sheet, beside which iOS cannot present it', async () => {
+    const {app, scanner} = await renderWithScanner();
+    await pressButton('Sort by');
+
+    await act(async () => scanner.scan('MG-101'));
+    expect(screen.queryByText('Choose an item for MG-101')).toBeNull();
+    await pressButton('Close');
+    await pressButton('Oat');
+
+    await expectCartQuantities(app, {'MG-101-OAT': '12'});
+  });
+
   test('Undo takes a scan back', async () => {
     const {app, scanner} = await renderWithScanner();
     await act(async () => scanner.scan(SAGE_MUG));

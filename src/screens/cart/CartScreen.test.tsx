@@ -2,22 +2,21 @@ import {screen} from '@testing-library/react-native';
 
 import {TestServer} from '../../../test/server/TestServer';
 import {pressButton} from '../../../test/steps/controls';
-import {renderCart} from '../../../test/steps/quotations';
+import {renderCart, SAGE_MUG_NAME} from '../../../test/steps/quotations';
+import {buildQuotation} from '../../../test/support/factories';
 
-const mockRenderedTexts = new Set<string>();
+const mockRenderedTexts = {Cart: new Set<string>(), Home: new Set<string>()};
 
-// Records the texts of the Cart route. Home, below it in the stack, also shows the cart's total.
+// Records the rendered texts of each route. Home stays mounted below the cart.
 jest.mock('../../components/Text', () => {
   const {useContext} = require('react');
   const {NavigationRouteContext} = require('@react-navigation/native');
   const actual = jest.requireActual('../../components/Text');
   return {
     Text(props) {
-      if (
-        useContext(NavigationRouteContext)?.name === 'Cart' &&
-        typeof props.children === 'string'
-      ) {
-        mockRenderedTexts.add(props.children);
+      const routeName = useContext(NavigationRouteContext)?.name;
+      if (typeof props.children === 'string') {
+        mockRenderedTexts[routeName]?.add(props.children);
       }
       return actual.Text(props);
     },
@@ -31,7 +30,7 @@ test('a quantity change in a cart of 500 lines renders that line and the totals 
   }));
   await renderCart({server, items});
   await screen.findByRole('button', {name: '1 open'});
-  mockRenderedTexts.clear();
+  mockRenderedTexts.Cart.clear();
 
   await pressButton('Increase quantity of Bowl 1');
   await screen.findByLabelText('Total $5,010.00');
@@ -47,5 +46,21 @@ test('a quantity change in a cart of 500 lines renders that line and the totals 
     'Save draft',
     'Review and sign',
   ];
-  expect(mockRenderedTexts).toEqual(new Set([...lineTexts, ...totalsTexts]));
+  expect(mockRenderedTexts.Cart).toEqual(new Set([...lineTexts, ...totalsTexts]));
+});
+
+test('a quantity change renders only the tile and the row that show its total on Home', async () => {
+  const server = new TestServer();
+  server.saveRow('quotations', buildQuotation());
+  await renderCart({server});
+  await screen.findByRole('button', {name: '1 open'});
+  mockRenderedTexts.Home.clear();
+
+  await pressButton(`Increase quantity of ${SAGE_MUG_NAME}`);
+  await screen.findByLabelText('Total $240.00');
+
+  const tileTexts = ['Quote cart', '1 item · $240.00'];
+  const rowTexts = ['Harbor Hotel', expect.stringMatching(/^LW-/), '$240.00', 'Draft'];
+  const headingTexts = ['Recent quotations', 'See all'];
+  expect(mockRenderedTexts.Home).toEqual(new Set([...tileTexts, ...headingTexts, ...rowTexts]));
 });

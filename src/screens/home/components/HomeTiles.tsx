@@ -62,8 +62,13 @@ export function QuotationsTile() {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const isAdmin = useCurrentUser().role === 'admin';
-  const {data: counts} = useCountQuotationsQuery();
-  const unsentCount = useGetUnsentCountsQuery().data?.quotations ?? 0;
+  // Each change in the cart repeats both queries. Their fetching state must not render the tile.
+  const {counts} = useCountQuotationsQuery(undefined, {
+    selectFromResult: ({data}) => ({counts: data}),
+  });
+  const {unsentCount} = useGetUnsentCountsQuery(undefined, {
+    selectFromResult: ({data}) => ({unsentCount: data?.quotations ?? 0}),
+  });
   const totalCount = Object.values<number>(counts ?? {}).reduce((sum, count) => sum + count, 0);
   const subtitle = counts?.draft
     ? t('home.draftCount', {count: counts.draft})
