@@ -13,11 +13,17 @@ function sortById<Row extends {id: string}>(rows: Row[]) {
   return [...rows].sort((first, second) => first.id.localeCompare(second.id));
 }
 
-function convertToColumn(value: unknown) {
-  if (typeof value === 'boolean') {
-    return Number(value);
-  }
-  return typeof value === 'object' && value !== null ? JSON.stringify(value) : value;
+/** Returns the columns of `deviceRow` that `serverRow` has, converted to the API's types. */
+function parseDeviceRow(deviceRow: Record<string, unknown>, serverRow: object) {
+  const fields = Object.entries(serverRow).map(([name, serverValue]) => {
+    const value = deviceRow[name];
+    if (typeof serverValue === 'boolean') {
+      return [name, value === 1];
+    }
+    const isJson = typeof serverValue === 'object' && serverValue !== null;
+    return [name, isJson ? JSON.parse(String(value)) : value];
+  });
+  return Object.fromEntries(fields);
 }
 
 /** Each quotation is stored once, with its total, its PDF and the number that the client saw. */
@@ -58,12 +64,10 @@ function checkClient({expected}: Simulation, client: Client) {
 async function checkDevice(device: TestDevice, serverView: ServerView) {
   const {db, services, store} = device;
   for (const tableName of SYNC_TABLE_NAMES) {
-    const serverRows = sortById(serverView.listRows(tableName)).map(row =>
-      Object.fromEntries(
-        Object.entries(row).map(([name, value]) => [name, convertToColumn(value)]),
-      ),
-    );
-    expect(sortById(await db.selectFrom(tableName).selectAll().execute())).toMatchObject(
+    const serverRows = sortById(serverView.listRows(tableName));
+    const deviceRows = sortById(await db.selectFrom(tableName).selectAll().execute());
+    expect(deviceRows.map(row => row.id)).toEqual(serverRows.map(row => row.id));
+    expect(deviceRows.map((row, index) => parseDeviceRow(row, serverRows[index]))).toEqual(
       serverRows,
     );
   }
