@@ -26,7 +26,7 @@ import {localApi} from './features/localApi';
 import {presentationSlice} from './features/presentation/presentationSlice';
 import {scannerSlice} from './features/scanning/scannerSlice';
 import type {ThunkExtra} from './features/session/account';
-import {sessionSlice, signedOut} from './features/session/sessionSlice';
+import {endSession, sessionSlice} from './features/session/sessionSlice';
 import {restoreSession} from './features/session/sessionThunks';
 import {settingsSlice} from './features/settings/settingsSlice';
 import {syncSlice} from './features/sync/syncSlice';
@@ -46,7 +46,7 @@ export type AppStore = Store<RootState> & {
 };
 
 function resetOnSignOut<State>(reducer: Reducer<State>): Reducer<State> {
-  return (state, action) => reducer(signedOut.match(action) ? undefined : state, action);
+  return (state, action) => reducer(endSession.match(action) ? undefined : state, action);
 }
 
 function createRootReducer(storage: KeyValueStorage) {

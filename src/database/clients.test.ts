@@ -4,7 +4,7 @@ import {queueQuotation} from '../../test/support/deviceRecords';
 import {buildCompany} from '../../test/support/factories';
 import {createSyncedDevice, type TestDevice} from '../../test/support/TestDevice';
 import {cartApi} from '../features/cart/cartApi';
-import {deleteClient, getClient, insertClient, updateClient} from './clients';
+import {deleteClient, findClient, insertClient, updateClient} from './clients';
 import {getQuotation} from './quotations';
 
 let server: TestServer;
@@ -39,7 +39,7 @@ describe('deleteClient', () => {
 
     await deleteClient(device.db, clientId);
 
-    expect(await getClient(device.db, clientId)).toBeNull();
+    expect(await findClient(device.db, clientId)).toBeNull();
     expect(await getQuotation(device.db, draftId)).toMatchObject({
       clientId: null,
       clientSnapshot: null,
@@ -51,7 +51,7 @@ describe('deleteClient', () => {
 
     await deleteClient(device.db, clientId);
 
-    expect(await getClient(device.db, clientId)).toMatchObject({active: false});
+    expect(await findClient(device.db, clientId)).toMatchObject({active: false});
   });
 
   test('deactivates a client whose upload was not acknowledged', async () => {

@@ -4,9 +4,9 @@ import {v7 as createUuid} from 'uuid';
 import type {ApiError, Client, ClientFieldDef, ClientNote, User} from '../api/types';
 import {
   applyClientEdit,
-  NEW_CLIENT_VALUES,
   type ClientEdit,
   type ClientValues,
+  NEW_CLIENT_VALUES,
 } from '../domain/client';
 import {createClientSnapshot} from '../domain/clientFields';
 import {parseJson, serializeJson, toSqlBoolean} from './columns';
@@ -74,7 +74,7 @@ export async function countActiveClients(db: Database): Promise<number> {
 }
 
 /** Returns null for a client that was deleted or reassigned. */
-export async function getClient(db: Database, clientId: string): Promise<LocalClient | null> {
+export async function findClient(db: Database, clientId: string): Promise<LocalClient | null> {
   const row = await db
     .selectFrom('clients')
     .selectAll()
@@ -100,8 +100,8 @@ export async function getClient(db: Database, clientId: string): Promise<LocalCl
   };
 }
 
-async function requireClient(db: Database, clientId: string): Promise<LocalClient> {
-  const client = await getClient(db, clientId);
+async function getClient(db: Database, clientId: string): Promise<LocalClient> {
+  const client = await findClient(db, clientId);
   if (client === null) {
     throw new Error(`clientId=${clientId} is not on this device`);
   }
@@ -132,7 +132,7 @@ export async function updateClient(
   edit: ClientEdit,
   definitions: ClientFieldDef[],
 ): Promise<void> {
-  const values = applyClientEdit(await requireClient(db, clientId), edit);
+  const values = applyClientEdit(await getClient(db, clientId), edit);
   await db.updateTable('clients').set(toColumns(values)).where('id', '=', clientId).execute();
   await markClientPending(db, clientId, 'fields');
   await db
@@ -148,7 +148,7 @@ export async function appendVisitNote(
   clientId: string,
   content: Pick<ClientNote, 'text' | 'authorName'>,
 ): Promise<void> {
-  const {notes} = await requireClient(db, clientId);
+  const {notes} = await getClient(db, clientId);
   const note: ClientNote = {
     ...content,
     id: createUuid(),
@@ -169,7 +169,7 @@ export async function deleteClient(
   db: Database,
   clientId: string,
 ): Promise<'removed' | 'deactivated'> {
-  const {isRemovable} = await requireClient(db, clientId);
+  const {isRemovable} = await getClient(db, clientId);
   if (!isRemovable) {
     await db.updateTable('clients').set({active: 0}).where('id', '=', clientId).execute();
     await markClientPending(db, clientId, 'fields');

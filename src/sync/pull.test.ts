@@ -1,8 +1,9 @@
 import {TestServer} from '../../test/server/TestServer';
 import {ADMIN, OTHER_SALESPERSON} from '../../test/server/users';
-import {countRows, editClient, findClient, queueQuotation} from '../../test/support/deviceRecords';
+import {countRows, editClient, queueQuotation} from '../../test/support/deviceRecords';
 import {buildProduct, buildQuotation} from '../../test/support/factories';
 import {createSyncedDevice, type TestDevice} from '../../test/support/TestDevice';
+import {findClient} from '../database/clients';
 import {getQuotation} from '../database/quotations';
 
 let server: TestServer;
@@ -105,7 +106,7 @@ test('applies removals when the device clock is an hour ahead', async () => {
 
   expect(await findProduct(teapot.id)).toBeUndefined();
   expect(await findProduct(mug.id)).toMatchObject({tagIds: '[]'});
-  expect(await findClient(device, client.id)).toBeNull();
+  expect(await findClient(device.db, client.id)).toBeNull();
 });
 
 test.each([
@@ -125,7 +126,7 @@ test.each([
     page.release();
     await sync;
 
-    expect(await findClient(device, id)).toMatchObject({
+    expect(await findClient(device.db, id)).toMatchObject({
       contact: 'From the fair',
       syncState: 'pending',
     });

@@ -1,12 +1,8 @@
 import {TestServer} from '../../test/server/TestServer';
 import {OTHER_SALESPERSON, SALESPERSON} from '../../test/server/users';
-import {
-  addClientNote,
-  createClient,
-  editClient,
-  findClient,
-} from '../../test/support/deviceRecords';
+import {addClientNote, createClient, editClient} from '../../test/support/deviceRecords';
 import {createSyncedDevice, type TestDevice} from '../../test/support/TestDevice';
+import {findClient} from '../database/clients';
 
 const PUSH_ROUTE = 'POST /clients/sync';
 
@@ -38,7 +34,7 @@ test('uploads a new client with its custom fields under its owner', async () => 
     ownerId: SALESPERSON.id,
     custom: {phone: '555 0100'},
   });
-  expect(await findClient(device, id)).toMatchObject({syncState: 'synced'});
+  expect(await findClient(device.db, id)).toMatchObject({syncState: 'synced'});
 });
 
 test('sends an unacknowledged mutation again unchanged after a later edit and a restart', async () => {
@@ -82,7 +78,7 @@ test("takes the server's newer version and keeps the local edit as a conflict co
 
   await device.sync();
 
-  expect(await findClient(device, clientId)).toMatchObject({
+  expect(await findClient(device.db, clientId)).toMatchObject({
     contact: 'From the office',
     syncState: 'synced',
     notes: [{kind: 'conflictCopy', fieldValues: {contact: 'From the fair'}}],
@@ -113,7 +109,7 @@ test('appends a note to a newer server version without a conflict', async () => 
 
   await device.sync();
 
-  expect(await findClient(device, clientId)).toMatchObject({
+  expect(await findClient(device.db, clientId)).toMatchObject({
     contact: 'From the office',
     notes: [{text: 'Visited'}],
   });
@@ -136,7 +132,7 @@ test('leaves a pending edit on the server before it removes a reassigned client'
   await device.sync();
 
   expect(listConflictContacts()).toEqual(['From the fair']);
-  expect(await findClient(device, clientId)).toBeNull();
+  expect(await findClient(device.db, clientId)).toBeNull();
 });
 
 test('keeps a refused edit and lists the client by name', async () => {
@@ -145,7 +141,7 @@ test('keeps a refused edit and lists the client by name', async () => {
 
   await device.sync();
 
-  expect(await findClient(device, clientId)).toMatchObject({
+  expect(await findClient(device.db, clientId)).toMatchObject({
     contact: 'From the fair',
     syncState: 'error',
   });

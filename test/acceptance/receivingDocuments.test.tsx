@@ -102,14 +102,14 @@ describe('notifications', () => {
   test('a press opens the document', async () => {
     const {app, documents} = await openLibrary({});
 
-    act(() => app.services.push.pressNotification(documents[0].id));
+    await act(async () => app.services.push.pressNotification(documents[0].id));
 
     expect(await screen.findByTestId('pdf-view')).toBeOnTheScreen();
   });
 
   test('a press that launches the app opens the document', async () => {
     const {app, documents} = await openLibrary({});
-    await act(() => app.terminate());
+    await app.terminate();
 
     app.services.push.pressNotification(documents[0].id);
     await app.restart();
@@ -176,8 +176,10 @@ describe('connection', () => {
     const app = await renderApp();
     app.server.addDocument();
 
-    app.services.push.registration.onReconnect();
-    await act(() => app.waitForSync());
+    await act(async () => {
+      app.services.push.registration.onReconnect();
+      await app.waitForSync();
+    });
 
     expect(await screen.findByText('1 new')).toBeOnTheScreen();
   });
@@ -185,8 +187,10 @@ describe('connection', () => {
   test('follows a change of region', async () => {
     const app = await renderApp();
 
-    act(() => app.store.dispatch(changeRegion('overseas')));
-    await act(() => app.waitForSync());
+    await act(async () => {
+      app.store.dispatch(changeRegion('overseas'));
+      await app.waitForSync();
+    });
 
     expect(app.services.push.registration.serverUrl).toBe('https://overseas.test');
   });

@@ -1,5 +1,5 @@
 import type {Quotation} from '../../src/api/types';
-import {appendVisitNote, getClient, insertClient, updateClient} from '../../src/database/clients';
+import {appendVisitNote, insertClient, updateClient} from '../../src/database/clients';
 import {saveQuotation, takeNextNumber} from '../../src/database/quotations';
 import type {Tables} from '../../src/database/schema';
 import type {ClientEdit} from '../../src/domain/client';
@@ -20,10 +20,6 @@ export function editClient({db, store}: TestDevice, clientId: string, edit: Clie
 
 export function addClientNote({db}: TestDevice, clientId: string, text: string) {
   return appendVisitNote(db, clientId, {text, authorName: 'Lin Wei'});
-}
-
-export function findClient({db}: TestDevice, clientId: string) {
-  return getClient(db, clientId);
 }
 
 export function getPdfContent(quotationId: string) {

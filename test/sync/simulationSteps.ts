@@ -1,12 +1,6 @@
-import {deleteClient} from '../../src/database/clients';
+import {deleteClient, findClient} from '../../src/database/clients';
 import {clearCache, requestSync} from '../../src/features/sync/syncThunks';
-import {
-  addClientNote,
-  createClient,
-  editClient,
-  findClient,
-  queueQuotation,
-} from '../support/deviceRecords';
+import {addClientNote, createClient, editClient, queueQuotation} from '../support/deviceRecords';
 import {buildQuoteLine} from '../support/factories';
 import type {TestDevice} from '../support/TestDevice';
 import type {Message} from './SimulatedNetwork';
@@ -52,7 +46,7 @@ function withStoredClient(
 }
 
 async function appendEditMarker(simulation: Simulation, device: TestDevice, clientId: string) {
-  const {contact} = (await findClient(device, clientId))!;
+  const {contact} = (await findClient(device.db, clientId))!;
   await editClient(device, clientId, {contact: contact + simulation.recordEdit(clientId)});
 }
 

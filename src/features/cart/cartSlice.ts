@@ -19,19 +19,19 @@ export const cartSlice = createSlice({
   name: 'cart',
   initialState,
   reducers: {
-    draftActivated(state, action: PayloadAction<string>) {
+    activateDraft(state, action: PayloadAction<string>) {
       state.activeQuotationId = action.payload;
     },
-    cartClosed(state) {
+    closeCart(state) {
       state.activeQuotationId = null;
     },
-    currencyPreferred(state, action: PayloadAction<string>) {
+    setPreferredCurrency(state, action: PayloadAction<string>) {
       state.preferredCurrency = action.payload;
     },
-    signingStarted(state, action: PayloadAction<string>) {
+    suspendRepricing(state, action: PayloadAction<string>) {
       state.signingQuotationId = action.payload;
     },
-    signingEnded(state) {
+    resumeRepricing(state) {
       state.signingQuotationId = null;
     },
   },
@@ -42,7 +42,7 @@ export const cartSlice = createSlice({
   },
 });
 
-export const {draftActivated, cartClosed, currencyPreferred, signingStarted, signingEnded} =
+export const {activateDraft, closeCart, setPreferredCurrency, suspendRepricing, resumeRepricing} =
   cartSlice.actions;
 
 export const {selectActiveQuotationId, selectPreferredCurrency, selectSigningQuotationId} =

@@ -1,6 +1,6 @@
 import {v7 as createUuid} from 'uuid';
 
-import {getClient} from '../../database/clients';
+import {findClient} from '../../database/clients';
 import {
   deleteDraft,
   findEditableDraft,
@@ -29,7 +29,7 @@ import {i18n} from '../../i18n/i18n';
 import {resolveLanguage} from '../../i18n/languages';
 import type {AccountContext} from '../localApi';
 import {
-  draftActivated,
+  activateDraft,
   selectActiveQuotationId,
   selectPreferredCurrency,
   selectSigningQuotationId,
@@ -77,7 +77,7 @@ async function createEmptyDraft(context: AccountContext): Promise<LocalQuotation
 /** Dispatches before the commit, so that the next queued transaction finds this draft active. */
 async function saveAsActiveDraft(context: AccountContext, draft: LocalQuotation): Promise<void> {
   await saveQuotation(context.db, draft);
-  context.dispatch(draftActivated(draft.id));
+  context.dispatch(activateDraft(draft.id));
 }
 
 /** Returns draft with a current snapshot of the client, if this device has that client. */
@@ -86,7 +86,7 @@ export async function attachClient(
   draft: LocalQuotation,
   clientId: string | null,
 ): Promise<LocalQuotation> {
-  const client = clientId && (await getClient(db, clientId));
+  const client = clientId && (await findClient(db, clientId));
   return client
     ? {...draft, clientId, clientSnapshot: createClientSnapshot(client, company.clientFieldDefs)}
     : draft;

@@ -1,13 +1,13 @@
 import {createListenerMiddleware, type Middleware} from '@reduxjs/toolkit';
 
-import {pullCompleted} from '../sync/syncSlice';
+import {markPullComplete} from '../sync/syncSlice';
 import {cartApi} from './cartApi';
 
 /** Reprices the open drafts after each pull. */
 export function createRepricingMiddleware(): Middleware {
   const listener = createListenerMiddleware();
   listener.startListening({
-    actionCreator: pullCompleted,
+    actionCreator: markPullComplete,
     effect(_action, {dispatch}) {
       dispatch(cartApi.endpoints.refreshAllDrafts.initiate(undefined, {track: false}));
     },

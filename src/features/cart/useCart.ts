@@ -6,7 +6,7 @@ import {addQuantities} from '../../domain/quantity';
 import type {LocalQuotation} from '../../domain/quotation';
 import {useCompany} from '../company/useCompany';
 import {useAppSelector} from '../hooks';
-import {useGetQuotationQuery} from '../quotations/quotationsApi';
+import {useFindQuotationDetailsQuery} from '../quotations/quotationsApi';
 import {selectActiveQuotationId, selectPreferredCurrency} from './cartSlice';
 
 function getEditableCart(details: QuotationDetails | null | undefined): LocalQuotation | null {
@@ -16,7 +16,7 @@ function getEditableCart(details: QuotationDetails | null | undefined): LocalQuo
 /** Renders again only when the result of selectValue changes. */
 function useCartSelector<Value>(selectValue: (cart: LocalQuotation | null) => Value): Value {
   const quotationId = useAppSelector(selectActiveQuotationId);
-  const {value} = useGetQuotationQuery(quotationId ?? skipToken, {
+  const {value} = useFindQuotationDetailsQuery(quotationId ?? skipToken, {
     selectFromResult: ({currentData}) => ({value: selectValue(getEditableCart(currentData))}),
   });
   return value;

@@ -5,7 +5,7 @@ import {useAppDispatch} from '../hooks';
 import {useToast} from '../toast/useToast';
 import {useRunMutation} from '../useRunMutation';
 import {cartApi} from './cartApi';
-import {draftActivated} from './cartSlice';
+import {activateDraft} from './cartSlice';
 
 /** Each action makes a draft the cart and shows it. */
 type DraftActions = {
@@ -28,7 +28,7 @@ export function useDraftActions(): DraftActions {
 
   return {
     openDraft(quotationId) {
-      dispatch(draftActivated(quotationId));
+      dispatch(activateDraft(quotationId));
       showCart();
     },
     async startDraft(clientId) {

@@ -1,7 +1,7 @@
 import {useAppDispatch} from '../hooks';
 import {useRunMutation} from '../useRunMutation';
 import {cartApi} from './cartApi';
-import {currencyPreferred} from './cartSlice';
+import {setPreferredCurrency} from './cartSlice';
 import {useCartId} from './useCart';
 
 /** Returns a function that sets the currency of the cart, and of the drafts started after it. */
@@ -11,7 +11,7 @@ export function useSetCartCurrency(): (currency: string) => Promise<void> {
   const quotationId = useCartId();
 
   return async currency => {
-    dispatch(currencyPreferred(currency));
+    dispatch(setPreferredCurrency(currency));
     if (quotationId !== null) {
       await runMutation(cartApi.endpoints.editDraft, {
         quotationId,

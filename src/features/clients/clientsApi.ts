@@ -1,13 +1,13 @@
 import {
   appendVisitNote,
+  type ClientSummary,
   countActiveClients,
   deleteClient,
-  getClient,
+  findClient,
   insertClient,
   listClients,
-  updateClient,
-  type ClientSummary,
   type LocalClient,
+  updateClient,
 } from '../../database/clients';
 import type {ClientEdit} from '../../domain/client';
 import {type AccountContext, localApi, runInTransaction, withAccount} from '../localApi';
@@ -40,8 +40,8 @@ export const clientsApi = localApi.injectEndpoints({
         queryFn: withAccount(({db}) => countActiveClients(db)),
         providesTags: ['clients'],
       }),
-      getClient: build.query<LocalClient | null, string>({
-        queryFn: withAccount(({db}, clientId) => getClient(db, clientId)),
+      findClient: build.query<LocalClient | null, string>({
+        queryFn: withAccount(({db}, clientId) => findClient(db, clientId)),
         providesTags: ['clients', 'quotations'],
       }),
       createClient: defineWrite(({db, user}, edit: ClientEdit) => insertClient(db, user, edit)),
@@ -56,4 +56,4 @@ export const clientsApi = localApi.injectEndpoints({
   },
 });
 
-export const {useListClientsQuery, useCountActiveClientsQuery, useGetClientQuery} = clientsApi;
+export const {useListClientsQuery, useCountActiveClientsQuery, useFindClientQuery} = clientsApi;

@@ -5,20 +5,20 @@ import type {AppThunk} from '../../store';
 import {downloadDocument} from '../../sync/documentFiles';
 import {CELLULAR_LIMIT_BYTES} from '../../sync/Downloader';
 import {
+  type FailureReason,
   getFailureReason,
   isConnectionFailure,
   reportFailure,
-  type FailureReason,
 } from '../../sync/failures';
 import {requireAccount} from '../session/account';
 import {libraryApi} from './libraryApi';
 import {
-  consentRequested,
-  downloadChanged,
-  downloadsEnded,
-  downloadsQueued,
-  selectIsQueued,
   type DocumentDownload,
+  queueDownloads,
+  removeDownloads,
+  requestCellularConsent,
+  selectIsQueued,
+  setDownload,
 } from './librarySlice';
 
 /** Resolves to the reason of a failure, or to null after a success or a cancellation. */
@@ -33,7 +33,7 @@ function runDownload(document: Document): AppThunk<Promise<FailureReason | null>
     // After a cancellation, the state can belong to a later download of the same document.
     function reportState(download: DocumentDownload | null) {
       if (!signal.aborted) {
-        dispatch(download ? downloadChanged({id, download}) : downloadsEnded([id]));
+        dispatch(download ? setDownload({id, download}) : removeDownloads([id]));
       }
     }
 
@@ -64,14 +64,14 @@ function runDownload(document: Document): AppThunk<Promise<FailureReason | null>
  */
 export function startDownloads(documents: Document[]): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
-    dispatch(downloadsQueued(documents.map(document => document.id)));
+    dispatch(queueDownloads(documents.map(document => document.id)));
     let reason: FailureReason | null = null;
     for (const document of documents) {
       if (!selectIsQueued(getState(), document.id)) {
         continue;
       }
       if (reason !== null && isConnectionFailure(reason)) {
-        dispatch(downloadChanged({id: document.id, download: {status: 'failed', reason}}));
+        dispatch(setDownload({id: document.id, download: {status: 'failed', reason}}));
       } else {
         reason = await dispatch(runDownload(document));
       }
@@ -84,7 +84,7 @@ export function requestDownloads(documents: Document[]): AppThunk<Promise<void>>
   return async (dispatch, _getState, {services}) => {
     const {isCellular} = await services.network.getState();
     if (isCellular && sumSizes(documents) > CELLULAR_LIMIT_BYTES) {
-      dispatch(consentRequested(documents));
+      dispatch(requestCellularConsent(documents));
     } else {
       await dispatch(startDownloads(documents));
     }
@@ -96,6 +96,6 @@ export function cancelDownloads(documents: Document[]): AppThunk {
     const {downloadControllers} = requireAccount(extra);
     const documentIds = documents.map(document => document.id);
     documentIds.forEach(documentId => downloadControllers.get(documentId)?.abort());
-    dispatch(downloadsEnded(documentIds));
+    dispatch(removeDownloads(documentIds));
   };
 }

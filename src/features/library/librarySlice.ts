@@ -36,28 +36,28 @@ export const librarySlice = createSlice({
   name: 'library',
   initialState,
   reducers: {
-    downloadsQueued(state, {payload: documentIds}: PayloadAction<string[]>) {
+    queueDownloads(state, {payload: documentIds}: PayloadAction<string[]>) {
       for (const documentId of documentIds) {
         if (!isInProgress(state.downloadsById[documentId])) {
           state.downloadsById[documentId] = {status: 'queued'};
         }
       }
     },
-    downloadChanged(state, {payload}: PayloadAction<{id: string; download: DocumentDownload}>) {
+    setDownload(state, {payload}: PayloadAction<{id: string; download: DocumentDownload}>) {
       state.downloadsById[payload.id] = payload.download;
     },
-    downloadsEnded(state, {payload: documentIds}: PayloadAction<string[]>) {
+    removeDownloads(state, {payload: documentIds}: PayloadAction<string[]>) {
       for (const documentId of documentIds) {
         delete state.downloadsById[documentId];
       }
     },
-    consentRequested(state, action: PayloadAction<Document[]>) {
+    requestCellularConsent(state, action: PayloadAction<Document[]>) {
       state.documentsAwaitingConsent = action.payload;
     },
-    consentAnswered(state) {
+    clearConsentRequest(state) {
       state.documentsAwaitingConsent = [];
     },
-    playbackPositionChanged(state, {payload}: PayloadAction<{key: string; seconds: number}>) {
+    setPlaybackPosition(state, {payload}: PayloadAction<{key: string; seconds: number}>) {
       state.playbackPositions[payload.key] = payload.seconds;
     },
   },
@@ -75,12 +75,12 @@ export const librarySlice = createSlice({
 });
 
 export const {
-  downloadsQueued,
-  downloadChanged,
-  downloadsEnded,
-  consentRequested,
-  consentAnswered,
-  playbackPositionChanged,
+  queueDownloads,
+  setDownload,
+  removeDownloads,
+  requestCellularConsent,
+  clearConsentRequest,
+  setPlaybackPosition,
 } = librarySlice.actions;
 
 export const {

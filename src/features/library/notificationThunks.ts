@@ -6,7 +6,10 @@ import type {AppThunk} from '../../store';
 import {reportFailure} from '../../sync/failures';
 import {selectIsPresenting} from '../presentation/presentationSlice';
 import {requireAccount} from '../session/account';
-import {notificationPermissionRequested, resolveLanguageSetting} from '../settings/settingsSlice';
+import {
+  markNotificationPermissionRequested,
+  resolveLanguageSetting,
+} from '../settings/settingsSlice';
 
 /**
  * Shows one notification for each version that has had none, and never rejects. Of a large batch,
@@ -40,7 +43,7 @@ export function announceDocumentChanges(): AppThunk<Promise<void>> {
 export function requestNotificationPermissionOnce(): AppThunk<Promise<void>> {
   return async (dispatch, getState, {services}) => {
     if (!getState().settings.hasRequestedNotificationPermission) {
-      dispatch(notificationPermissionRequested());
+      dispatch(markNotificationPermissionRequested());
       await services.push.requestPermission();
     }
   };

@@ -10,7 +10,7 @@ import {localApi, withAccount} from '../localApi';
 
 export const quotationsApi = localApi.injectEndpoints({
   endpoints: build => ({
-    getQuotation: build.query<QuotationDetails | null, string>({
+    findQuotationDetails: build.query<QuotationDetails | null, string>({
       queryFn: withAccount(({db}, quotationId) => findQuotationDetails(db, quotationId)),
       providesTags: ['quotations', 'clients'],
     }),
@@ -25,5 +25,5 @@ export const quotationsApi = localApi.injectEndpoints({
   }),
 });
 
-export const {useGetQuotationQuery, useListQuotationsQuery, useCountQuotationsQuery} =
+export const {useFindQuotationDetailsQuery, useListQuotationsQuery, useCountQuotationsQuery} =
   quotationsApi;

@@ -2,7 +2,7 @@ import {getEditableDraft, getQuotation, saveQuotation} from '../../database/quot
 import type {LocalQuotation} from '../../domain/quotation';
 import {clearSignature, queueQuotation, signDraft} from '../../domain/quotationStatus';
 import type {Stroke} from '../../domain/signature';
-import {cartClosed} from '../cart/cartSlice';
+import {closeCart} from '../cart/cartSlice';
 import {attachClient, refreshDraft} from '../cart/draftOperations';
 import {type AccountContext, localApi, runInTransaction, withAccount} from '../localApi';
 import {requestSync} from '../sync/syncThunks';
@@ -31,7 +31,7 @@ async function signQuotation(context: AccountContext, request: SigningRequest): 
     await saveQuotation(db, signDraft(currentDraft, {signerName, signaturePath, signedAt}));
     await context.services.files.writeBase64(signaturePath, signaturePng);
   });
-  context.dispatch(cartClosed());
+  context.dispatch(closeCart());
 }
 
 async function reopenQuotation(context: AccountContext, quotationId: string): Promise<void> {

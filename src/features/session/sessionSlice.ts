@@ -27,31 +27,31 @@ export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
-    accountOpened(state, {payload}: PayloadAction<Profile & {lastSyncAt: string | null}>) {
+    startSession(state, {payload}: PayloadAction<Profile & {lastSyncAt: string | null}>) {
       state.status = 'signedIn';
       state.user = payload.user;
       state.company = payload.company;
     },
-    userChanged(state, action: PayloadAction<User>) {
+    setUser(state, action: PayloadAction<User>) {
       // Assigning each field keeps the object's identity when no value differs.
       state.user = Object.assign(state.user ?? {}, action.payload);
     },
-    companyChanged(state, action: PayloadAction<Company>) {
+    setCompany(state, action: PayloadAction<Company>) {
       state.company = action.payload;
     },
-    regionChanged(state, action: PayloadAction<Region>) {
+    setRegion(state, action: PayloadAction<Region>) {
       state.region = action.payload;
     },
-    sessionExpired(state) {
+    markSessionExpired(state) {
       state.isExpired = true;
     },
-    sessionRenewed(state) {
+    markSessionRenewed(state) {
       state.isExpired = false;
     },
-    restoreFailed(state) {
+    markRestoreFailed(state) {
       state.status = 'restoreFailed';
     },
-    signedOut: (state): SessionState => ({
+    endSession: (state): SessionState => ({
       ...initialState,
       status: 'signedOut',
       region: state.region,
@@ -67,14 +67,14 @@ export const sessionSlice = createSlice({
 });
 
 export const {
-  accountOpened,
-  userChanged,
-  companyChanged,
-  regionChanged,
-  sessionExpired,
-  sessionRenewed,
-  restoreFailed,
-  signedOut,
+  startSession,
+  setUser,
+  setCompany,
+  setRegion,
+  markSessionExpired,
+  markSessionRenewed,
+  markRestoreFailed,
+  endSession,
 } = sessionSlice.actions;
 
 export const {

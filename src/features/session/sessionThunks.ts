@@ -13,12 +13,12 @@ import {localApi} from '../localApi';
 import {createSyncListener} from '../sync/syncListener';
 import {requestSync} from '../sync/syncThunks';
 import {
-  accountOpened,
-  regionChanged,
-  restoreFailed,
-  sessionExpired,
-  sessionRenewed,
-  signedOut,
+  endSession,
+  markRestoreFailed,
+  markSessionExpired,
+  markSessionRenewed,
+  setRegion,
+  startSession,
 } from './sessionSlice';
 
 /** Opens the user's own database and files. `login` is absent when a session is restored. */
@@ -30,7 +30,7 @@ function openAccount(user: User, login?: LoginResponse): AppThunk<Promise<void>>
       services,
       userId: user.id,
       getBaseUrl: () => services.config.serverUrls[getState().session.region],
-      onExpired: () => dispatch(sessionExpired()),
+      onExpired: () => dispatch(markSessionExpired()),
     });
     const db = await openDatabase(services.sqlite, `account-${user.id}.sqlite`);
     try {
@@ -43,7 +43,7 @@ function openAccount(user: User, login?: LoginResponse): AppThunk<Promise<void>>
       const listener = createSyncListener(db, dispatch);
       const syncEngine = new SyncEngine({db, api, services, directory, listener});
       extra.account = {db, api, directory, syncEngine, downloadControllers: new Map()};
-      dispatch(accountOpened({user, company, lastSyncAt}));
+      dispatch(startSession({user, company, lastSyncAt}));
     } catch (error) {
       await closeDatabase(db);
       throw error;
@@ -56,7 +56,7 @@ export function restoreSession(): AppThunk<Promise<void>> {
   return async (dispatch, getState, {services}) => {
     const {user} = getState().session;
     if (user === null) {
-      dispatch(signedOut());
+      dispatch(endSession());
       return;
     }
     try {
@@ -64,7 +64,7 @@ export function restoreSession(): AppThunk<Promise<void>> {
       dispatch(requestSync());
     } catch (error) {
       reportFailure(services.crashReporter, 'restoreSession', error);
-      dispatch(restoreFailed());
+      dispatch(markRestoreFailed());
     }
   };
 }
@@ -84,14 +84,14 @@ export function signIn(credentials: LoginRequest): AppThunk<Promise<void>> {
       throw new RequestError('invalid_response');
     }
 
-    dispatch(regionChanged(credentials.region));
+    dispatch(setRegion(credentials.region));
     if (extra.account !== null && getState().session.user?.id === login.user.id) {
       await extra.account.api.saveTokens(login);
     } else {
       await dispatch(signOut());
       await dispatch(openAccount(login.user, login));
     }
-    dispatch(sessionRenewed());
+    dispatch(markSessionRenewed());
     dispatch(requestSync());
   };
 }
@@ -108,7 +108,7 @@ export function signOut(): AppThunk<Promise<void>> {
 
     account?.downloadControllers.forEach(controller => controller.abort());
     extra.account = null;
-    dispatch(signedOut());
+    dispatch(endSession());
     dispatch(localApi.util.resetApiState());
     if (account !== null) {
       await Promise.all([account.api.revokeTokens(), closeDatabase(account.db)]);
@@ -119,7 +119,7 @@ export function signOut(): AppThunk<Promise<void>> {
 /** Switches to the region's base URL. Both regions serve the same data, so nothing is reset. */
 export function changeRegion(region: Region): AppThunk {
   return dispatch => {
-    dispatch(regionChanged(region));
+    dispatch(setRegion(region));
     dispatch(requestSync());
   };
 }

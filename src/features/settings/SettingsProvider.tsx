@@ -6,13 +6,13 @@ import {useServices} from '../../services/ServicesContext';
 import {ThemeProvider} from '../../theme/ThemeProvider';
 import {useAppSelector} from '../hooks';
 import {selectCompany} from '../session/sessionSlice';
-import {resolveLanguageSetting} from './settingsSlice';
+import {resolveLanguageSetting, selectSettings} from './settingsSlice';
 
 /** Applies the language and appearance settings and the company's colors. */
 export function SettingsProvider({children}: PropsWithChildren) {
   const {system} = useServices();
   const company = useAppSelector(selectCompany);
-  const {language, appearance} = useAppSelector(state => state.settings);
+  const {language, appearance} = useAppSelector(selectSettings);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
 
   useLayoutEffect(() => {

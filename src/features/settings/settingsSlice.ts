@@ -1,6 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
-import {resolveLanguage, type Language} from '../../i18n/languages';
+import {type Language, resolveLanguage} from '../../i18n/languages';
 import type {SystemService} from '../../services/SystemService';
 import type {ColorScheme} from '../../theme/tokens';
 
@@ -29,13 +29,18 @@ export const settingsSlice = createSlice({
     setAppearance(state, action: PayloadAction<AppearanceSetting>) {
       state.appearance = action.payload;
     },
-    notificationPermissionRequested(state) {
+    markNotificationPermissionRequested(state) {
       state.hasRequestedNotificationPermission = true;
     },
   },
+  selectors: {
+    selectSettings: state => state,
+  },
 });
 
-export const {setLanguage, setAppearance, notificationPermissionRequested} = settingsSlice.actions;
+export const {setLanguage, setAppearance, markNotificationPermissionRequested} =
+  settingsSlice.actions;
+export const {selectSettings} = settingsSlice.selectors;
 
 export function resolveLanguageSetting(setting: LanguageSetting, system: SystemService): Language {
   return setting === 'system' ? resolveLanguage(...system.getLanguageCodes()) : setting;

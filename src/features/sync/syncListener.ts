@@ -5,20 +5,20 @@ import type {SyncListener} from '../../sync/SyncContext';
 import {announceDocumentChanges} from '../library/notificationThunks';
 import {localApi} from '../localApi';
 import {MEDIA_DOWNLOAD_TAG} from '../media/mediaApi';
-import {companyChanged, userChanged} from '../session/sessionSlice';
-import {pullCompleted, syncStatusChanged} from './syncSlice';
+import {setCompany, setUser} from '../session/sessionSlice';
+import {markPullComplete, updateSyncStatus} from './syncSlice';
 
 /** Connects the sync engine's events to the store. */
 export function createSyncListener(db: Database, dispatch: AppDispatch): SyncListener {
   return {
-    onStatusChange: change => dispatch(syncStatusChanged(change)),
-    onUserReceive: user => dispatch(userChanged(user)),
-    onPullComplete: tableNames => dispatch(pullCompleted(tableNames)),
+    onStatusChange: change => dispatch(updateSyncStatus(change)),
+    onUserReceive: user => dispatch(setUser(user)),
+    onPullComplete: tableNames => dispatch(markPullComplete(tableNames)),
     onMediaDownload: () => dispatch(localApi.util.invalidateTags([MEDIA_DOWNLOAD_TAG])),
     async onTablesChange(tableNames) {
       // The company changes first, because the invalidated endpoints read it from the state.
       if (tableNames.includes('company')) {
-        dispatch(companyChanged(await getCompany(db)));
+        dispatch(setCompany(await getCompany(db)));
       }
       dispatch(localApi.util.invalidateTags(tableNames));
       // Awaited, so that a background task does not end before its notifications are shown.

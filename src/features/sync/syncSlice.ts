@@ -1,8 +1,8 @@
 import {createAction, createSelector, createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
 import type {SyncTableName} from '../../api/types';
-import {INITIAL_SYNC_STATUS, type FileProgress, type SyncStatus} from '../../sync/status';
-import {accountOpened, signedOut} from '../session/sessionSlice';
+import {type FileProgress, INITIAL_SYNC_STATUS, type SyncStatus} from '../../sync/status';
+import {endSession, startSession} from '../session/sessionSlice';
 
 export type SyncState = SyncStatus & {
   /** The device has a link. Whether the server answers shows in `error`. */
@@ -26,18 +26,18 @@ export const syncSlice = createSlice({
   name: 'sync',
   initialState,
   reducers: {
-    syncStatusChanged(state, action: PayloadAction<Partial<SyncStatus>>) {
+    updateSyncStatus(state, action: PayloadAction<Partial<SyncStatus>>) {
       Object.assign(state, action.payload);
     },
-    connectivityChanged(state, action: PayloadAction<boolean>) {
+    setIsOnline(state, action: PayloadAction<boolean>) {
       state.isOnline = action.payload;
     },
   },
   extraReducers: builder => {
-    builder.addCase(accountOpened, (state, action) => {
+    builder.addCase(startSession, (state, action) => {
       state.lastSyncAt = action.payload.lastSyncAt;
     });
-    builder.addCase(signedOut, state => ({...initialState, isOnline: state.isOnline}));
+    builder.addCase(endSession, state => ({...initialState, isOnline: state.isOnline}));
   },
   selectors: {
     selectSyncStatus: state => state,
@@ -62,9 +62,9 @@ export const syncSlice = createSlice({
 });
 
 /** Dispatched when a pull is complete, with the tables that it changed. */
-export const pullCompleted = createAction<SyncTableName[]>('sync/pullCompleted');
+export const markPullComplete = createAction<SyncTableName[]>('sync/markPullComplete');
 
-export const {syncStatusChanged, connectivityChanged} = syncSlice.actions;
+export const {updateSyncStatus, setIsOnline} = syncSlice.actions;
 
 export const {
   selectSyncStatus,

@@ -13,7 +13,7 @@ import {Screen} from '../../components/Screen';
 import {cartApi} from '../../features/cart/cartApi';
 import {selectActiveQuotationId} from '../../features/cart/cartSlice';
 import {useAppSelector} from '../../features/hooks';
-import {useGetQuotationQuery} from '../../features/quotations/quotationsApi';
+import {useFindQuotationDetailsQuery} from '../../features/quotations/quotationsApi';
 import {useRunMutation} from '../../features/useRunMutation';
 import {QuotationDetail} from '../quotations/components/QuotationDetail';
 import {ScanReceiver} from '../scanner/ScanReceiver';
@@ -28,7 +28,11 @@ export function CartScreen() {
   const runMutation = useRunMutation();
   const startSigning = useStartSigning();
   const activeId = useAppSelector(selectActiveQuotationId);
-  const {currentData: details, isError, refetch} = useGetQuotationQuery(activeId ?? skipToken);
+  const {
+    currentData: details,
+    isError,
+    refetch,
+  } = useFindQuotationDetailsQuery(activeId ?? skipToken);
   const draft = details?.quotation.status === 'draft' ? details.quotation : undefined;
   const hasLines = draft !== undefined && draft.lines.length > 0;
   const [clientPicker, setClientPicker] = useState<{signsNext: boolean} | null>(null);

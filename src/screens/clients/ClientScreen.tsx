@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 
 import {Header} from '../../components/Header';
 import {Screen} from '../../components/Screen';
-import {useGetClientQuery} from '../../features/clients/clientsApi';
+import {useFindClientQuery} from '../../features/clients/clientsApi';
 import type {ScreenProps} from '../../navigation/types';
 import {ClientActions} from './components/ClientActions';
 import {ClientDetail} from './components/ClientDetail';
@@ -11,7 +11,7 @@ import {ClientLoader} from './components/ClientLoader';
 export function ClientScreen({navigation, route}: ScreenProps<'Client'>) {
   const {t} = useTranslation();
   const {clientId} = route.params;
-  const {currentData} = useGetClientQuery(clientId);
+  const {currentData} = useFindClientQuery(clientId);
   const actions = currentData && <ClientActions client={currentData} variant="header" />;
 
   return (

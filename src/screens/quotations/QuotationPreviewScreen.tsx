@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Header} from '../../components/Header';
 import {HeaderButton} from '../../components/HeaderButton';
 import {Screen} from '../../components/Screen';
-import {useGetQuotationQuery} from '../../features/quotations/quotationsApi';
+import {useFindQuotationDetailsQuery} from '../../features/quotations/quotationsApi';
 import type {ScreenProps} from '../../navigation/types';
 import {PdfLanguageChip} from './components/PdfLanguageChip';
 import {PdfPreview} from './components/PdfPreview';
@@ -16,7 +16,7 @@ import {SubmitButton} from './components/SubmitButton';
 export function QuotationPreviewScreen({route, navigation}: ScreenProps<'QuotationPreview'>) {
   const {quotationId} = route.params;
   const {t} = useTranslation();
-  const {data: details} = useGetQuotationQuery(quotationId);
+  const {data: details} = useFindQuotationDetailsQuery(quotationId);
   const [retryCount, setRetryCount] = useState(0);
   const [isReopening, setIsReopening] = useState(false);
   const status = details?.quotation.status;

@@ -6,9 +6,9 @@ import {Header} from '../../components/Header';
 import {LoadingState} from '../../components/LoadingState';
 import {Screen} from '../../components/Screen';
 import type {QuotationDetails} from '../../database/quotations';
-import {signingEnded, signingStarted} from '../../features/cart/cartSlice';
+import {resumeRepricing, suspendRepricing} from '../../features/cart/cartSlice';
 import {useAppDispatch} from '../../features/hooks';
-import {useGetQuotationQuery} from '../../features/quotations/quotationsApi';
+import {useFindQuotationDetailsQuery} from '../../features/quotations/quotationsApi';
 import type {ScreenProps} from '../../navigation/types';
 import {PdfLanguageChip} from '../quotations/components/PdfLanguageChip';
 import {QuotationLoader} from '../quotations/components/QuotationLoader';
@@ -18,13 +18,13 @@ export function SignatureScreen({route, navigation}: ScreenProps<'Signature'>) {
   const {quotationId} = route.params;
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const {data: details} = useGetQuotationQuery(quotationId);
+  const {data: details} = useFindQuotationDetailsQuery(quotationId);
   const isSigned = details?.quotation.status === 'signed';
 
   useEffect(() => {
-    dispatch(signingStarted(quotationId));
+    dispatch(suspendRepricing(quotationId));
     return () => {
-      dispatch(signingEnded());
+      dispatch(resumeRepricing());
     };
   }, [dispatch, quotationId]);
 

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 
 import type {LocalQuotation} from '../../../domain/quotation';
-import {cartClosed} from '../../../features/cart/cartSlice';
+import {closeCart} from '../../../features/cart/cartSlice';
 import {useEditDraft} from '../../../features/cart/useEditDraft';
 import {useAppDispatch} from '../../../features/hooks';
 import {useToast} from '../../../features/toast/useToast';
@@ -34,7 +34,7 @@ export function CartEditor({draft, clientCard, onSign}: Props) {
 
   function closeDraft() {
     navigation.popTo('Quotations');
-    dispatch(cartClosed());
+    dispatch(closeCart());
     showToast({
       title: t('quotations.cart.draftSaved'),
       message: t('quotations.cart.draftSavedHint'),

@@ -5,14 +5,14 @@ import {EmptyState} from '../../../components/EmptyState';
 import {ErrorState} from '../../../components/ErrorState';
 import {LoadingState} from '../../../components/LoadingState';
 import type {LocalClient} from '../../../database/clients';
-import {useGetClientQuery} from '../../../features/clients/clientsApi';
+import {useFindClientQuery} from '../../../features/clients/clientsApi';
 
 type Props = {clientId: string; children: (client: LocalClient) => ReactNode};
 
 /** Shows the loading, error and not-found states of one client. */
 export function ClientLoader({clientId, children}: Props) {
   const {t} = useTranslation();
-  const {currentData: client, isError, refetch} = useGetClientQuery(clientId);
+  const {currentData: client, isError, refetch} = useFindClientQuery(clientId);
 
   if (client === undefined) {
     return isError ? <ErrorState onRetry={refetch} /> : <LoadingState />;

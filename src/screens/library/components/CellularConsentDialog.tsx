@@ -6,7 +6,7 @@ import {sumSizes} from '../../../domain/document';
 import {useAppDispatch, useAppSelector} from '../../../features/hooks';
 import {startDownloads} from '../../../features/library/downloadThunks';
 import {
-  consentAnswered,
+  clearConsentRequest,
   selectDocumentsAwaitingConsent,
 } from '../../../features/library/librarySlice';
 import {useFormatters} from '../../../hooks/useFormatters';
@@ -28,10 +28,10 @@ export function CellularConsentDialog() {
       message={t('library.download.cellularMessage', {size: formatFileSize(sumSizes(documents))})}
       confirmLabel={t('library.download.start')}
       onConfirm={() => {
-        dispatch(consentAnswered());
+        dispatch(clearConsentRequest());
         dispatch(startDownloads(documents));
       }}
-      onCancel={() => dispatch(consentAnswered())}
+      onCancel={() => dispatch(clearConsentRequest())}
     />
   );
 }

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import {ConfirmDialog} from '../../../components/ConfirmDialog';
-import {draftActivated} from '../../../features/cart/cartSlice';
+import {activateDraft} from '../../../features/cart/cartSlice';
 import {useAppDispatch} from '../../../features/hooks';
 import {signingApi} from '../../../features/quotations/signingApi';
 import {useRunMutation} from '../../../features/useRunMutation';
@@ -19,7 +19,7 @@ export function ReopenDialog({quotationId, onClose}: Props) {
   async function reopenQuotation() {
     onClose();
     if (await runMutation(signingApi.endpoints.reopenQuotation, quotationId)) {
-      dispatch(draftActivated(quotationId));
+      dispatch(activateDraft(quotationId));
       navigation.popTo('Cart');
     }
   }

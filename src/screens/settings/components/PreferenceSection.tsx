@@ -2,7 +2,7 @@ import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {IconBox} from '../../../components/IconBox';
-import {OptionSheet, type Option} from '../../../components/OptionSheet';
+import {type Option, OptionSheet} from '../../../components/OptionSheet';
 import {Row} from '../../../components/Row';
 import {RowGroup} from '../../../components/RowGroup';
 import {SectionLabel} from '../../../components/SectionLabel';
@@ -10,7 +10,7 @@ import {useAppDispatch, useAppSelector} from '../../../features/hooks';
 import {REGIONS} from '../../../features/session/regions';
 import {selectRegion} from '../../../features/session/sessionSlice';
 import {changeRegion} from '../../../features/session/sessionThunks';
-import {setAppearance, setLanguage} from '../../../features/settings/settingsSlice';
+import {selectSettings, setAppearance, setLanguage} from '../../../features/settings/settingsSlice';
 import {languageNames} from '../../../i18n/languages';
 
 type PreferenceRowProps<Value> = {
@@ -42,7 +42,7 @@ export function PreferenceSection() {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
   const region = useAppSelector(selectRegion);
-  const {language, appearance} = useAppSelector(state => state.settings);
+  const {language, appearance} = useAppSelector(selectSettings);
 
   return (
     <>
