@@ -27,6 +27,30 @@ textarea {
   outline: none;
 }
 
+/* react-native-web's switch has a teal thumb of its own. This draws the switch of iOS. */
+div:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+
+  > :nth-child(1) {
+    height: 100%;
+    border-radius: 16px !important;
+  }
+
+  > :nth-child(2) {
+    position: absolute;
+    inset: 2px auto auto 2px;
+    width: 27px !important;
+    height: 27px !important;
+    margin: 0 !important;
+    background: white !important;
+  }
+
+  &:has(:checked) > :nth-child(2) {
+    left: 22px;
+  }
+}
+
 /* On a phone, a covered screen keeps its layout, and so its lists keep their scroll offsets. */
 #root [aria-hidden='true'][style*='display: none'] {
   display: flex !important;

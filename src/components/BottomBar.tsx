@@ -4,6 +4,7 @@ import {KeyboardStickyView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useToastOffset} from '../features/toast/useToastOffset';
+import {ButtonRow} from './ButtonRow';
 
 const MIN_BOTTOM_PADDING = 12;
 
@@ -31,7 +32,7 @@ export function BottomBar({summary, avoidsKeyboard = false, children}: Props) {
         onLayout={event => setHeight(event.nativeEvent.layout.height)}>
         <View className="w-full max-w-content gap-3 self-center px-4">
           {summary}
-          <View className="flex-row items-center gap-3">{children}</View>
+          <ButtonRow>{children}</ButtonRow>
         </View>
       </View>
     </KeyboardStickyView>

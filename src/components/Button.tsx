@@ -1,6 +1,8 @@
 import {clsx} from 'clsx';
+import {useContext} from 'react';
 import {Pressable, type PressableProps} from 'react-native';
 
+import {IsInButtonRowContext} from './ButtonRow';
 import {Icon, type IconName} from './Icon';
 import {Spinner} from './Spinner';
 import {Text} from './Text';
@@ -38,6 +40,7 @@ export function Button({
   className,
   ...props
 }: Props) {
+  const isInRow = useContext(IsInButtonRowContext);
   const {color} = variants[variant];
 
   return (
@@ -49,6 +52,7 @@ export function Button({
         'flex-row items-center justify-center gap-2 py-2 active:opacity-70',
         variants[variant].className,
         sizes[size].className,
+        isInRow && ['max-w-full', variant === 'primary' ? 'grow-[100]' : 'grow'],
         disabled && 'opacity-40',
         className,
       )}

@@ -7,6 +7,8 @@ import {formatMoney} from '../domain/money';
 import type {LocalQuotation} from '../domain/quotation';
 import {useCart} from '../features/cart/useCart';
 import {useToastOffset} from '../features/toast/useToastOffset';
+import {useIsLargeText} from '../hooks/useIsLargeText';
+import {useIsShortLayout} from '../hooks/useIsShortLayout';
 import {useIsWideLayout} from '../hooks/useIsWideLayout';
 import {useAppNavigation} from '../navigation/useAppNavigation';
 import {Button} from './Button';
@@ -22,30 +24,38 @@ function FloatingPill({cart}: {cart: LocalQuotation}) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const isWide = useIsWideLayout();
+  const isShort = useIsShortLayout();
+  const isLargeText = useIsLargeText();
   const bottom = Math.max(useSafeAreaInsets().bottom, MIN_BOTTOM_MARGIN);
   useToastOffset(bottom + PILL_HEIGHT);
   const lineCount = cart.lines.length;
   const clientName = cart.clientSnapshot?.name ?? t('quotations.noClient');
 
+  const cartLabel = t('quotations.cart.pill', {lineCount});
+  const buttonProps = isLargeText
+    ? ({icon: 'cart-outline', label: String(lineCount)} as const)
+    : ({trailingIcon: 'chevron-forward', label: cartLabel} as const);
+
   return (
     <View
       className={clsx(
-        'absolute right-4 flex-row items-center gap-3 rounded-3xl border border-border bg-surface p-2 pl-5 shadow-lg',
-        isWide ? 'w-[360px]' : 'left-4',
+        'absolute right-4 flex-row items-center gap-3 rounded-3xl border border-gray-soft bg-surface p-2 shadow-lg',
+        !isShort && (isWide ? 'w-[360px]' : 'left-4'),
       )}
       style={{bottom, minHeight: PILL_HEIGHT}}>
-      <View className="flex-1">
-        <Text variant="caption" color="textMuted" numberOfLines={1}>
-          {clientName}
-        </Text>
-        <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit>
-          {formatMoney(cart.total, cart.currency)}
-        </Text>
-      </View>
-
+      {!isShort && (
+        <View className="flex-1 pl-3">
+          <Text variant="caption" color="textMuted" numberOfLines={1}>
+            {clientName}
+          </Text>
+          <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit>
+            {formatMoney(cart.total, cart.currency)}
+          </Text>
+        </View>
+      )}
       <Button
-        label={t('quotations.cart.pill', {lineCount})}
-        trailingIcon="chevron-forward"
+        {...buttonProps}
+        aria-label={cartLabel}
         onPress={() => navigation.navigate('Cart', undefined, {pop: true})}
       />
     </View>

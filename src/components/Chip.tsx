@@ -1,6 +1,7 @@
 import {clsx} from 'clsx';
 import {Pressable, View, type PressableProps} from 'react-native';
 
+import {HEADER_MAX_FONT_SCALE, MAX_FONT_SCALE} from '../theme/tokens';
 import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 
@@ -61,6 +62,7 @@ export function Chip({
           weight="semibold"
           color={color}
           numberOfLines={1}
+          maxFontSizeMultiplier={variant === 'header' ? HEADER_MAX_FONT_SCALE : MAX_FONT_SCALE}
           className="shrink">
           {label}
         </Text>

@@ -42,9 +42,7 @@ function DatePickerModal({title, initialValue, onSelect, onClose}: PickerProps) 
   return (
     <Sheet
       title={title}
-      footer={
-        <Button label={t('common.done')} className="flex-1" onPress={() => onSelect(value)} />
-      }
+      footer={<Button label={t('common.done')} onPress={() => onSelect(value)} />}
       onClose={onClose}>
       {picker}
     </Sheet>

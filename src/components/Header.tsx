@@ -5,7 +5,9 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
+import {useIsShortLayout} from '../hooks/useIsShortLayout';
 import {useIsWideLayout} from '../hooks/useIsWideLayout';
+import {HEADER_MAX_FONT_SCALE} from '../theme/tokens';
 import {HeaderButton} from './HeaderButton';
 import {ScreenStatusBar} from './ScreenStatusBar';
 import {Text} from './Text';
@@ -24,10 +26,13 @@ export function Header({title, actions, search, hasBackButton = true}: Props) {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
+  const isShort = useIsShortLayout();
 
   // The keys keep the uncontrolled search field mounted when a rotation changes the order.
   const actionSlot = (
-    <View key="actions" className={clsx('flex-row items-center', isWide ? 'min-h-16' : 'min-h-14')}>
+    <View
+      key="actions"
+      className={clsx('flex-row items-center', isWide && !isShort ? 'min-h-16' : 'min-h-14')}>
       {actions}
     </View>
   );
@@ -57,6 +62,7 @@ export function Header({title, actions, search, hasBackButton = true}: Props) {
           variant="heading"
           color="onBrand"
           numberOfLines={1}
+          maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
           className={clsx('flex-1', hasBackButton ? 'px-1' : 'px-2.5')}>
           {title}
         </Text>

@@ -15,11 +15,11 @@ import {
   type RoundedQuantity,
 } from '../domain/quantity';
 import {useToast} from '../features/toast/useToast';
+import {MAX_FONT_SCALE} from '../theme/tokens';
 import {Icon, type IconName} from './Icon';
 
 const DIGIT_WIDTH = 10.5;
 const MIN_INPUT_WIDTH = 44;
-const MAX_FONT_SCALE = 1.5;
 
 type StepButtonProps = {icon: IconName; label: string; disabled: boolean; onPress: () => void};
 

@@ -10,7 +10,6 @@ import {useCurrentUser} from '../features/session/useCurrentUser';
 import {useFormatters} from '../hooks/useFormatters';
 import {useIsLargeText} from '../hooks/useIsLargeText';
 import {useAppNavigation} from '../navigation/useAppNavigation';
-import {Badge} from './Badge';
 import {Row} from './Row';
 import {StatusBadge} from './StatusBadge';
 import {Text} from './Text';
@@ -62,11 +61,7 @@ export const QuotationRow = memo(function QuotationRowView({
       details={
         <View className={isLargeText ? 'items-start gap-0.5' : 'items-end gap-0.5'}>
           <Text weight="bold">{formatMoney(quotation.total, quotation.currency)}</Text>
-          {quotation.isRefused ? (
-            <Badge label={t('quotations.list.refused')} tone="rose" />
-          ) : (
-            <StatusBadge status={status} />
-          )}
+          <StatusBadge status={status} isRefused={quotation.isRefused} />
         </View>
       }
       onPress={onPress ?? openQuotation}

@@ -3,6 +3,7 @@ import type {ReactNode} from 'react';
 import {Pressable, View, type AccessibilityProps} from 'react-native';
 
 import {useIsLargeText} from '../hooks/useIsLargeText';
+import {useIsNarrowLayout} from '../hooks/useIsNarrowLayout';
 import type {ColorName} from '../theme/tokens';
 import {Icon} from './Icon';
 import {Text} from './Text';
@@ -11,9 +12,9 @@ type Props = AccessibilityProps & {
   title: string;
   titleColor?: ColorName;
   subtitle?: string;
-  /** Muted text at the trailing edge. */
+  /** Muted text at the trailing edge, or below the title where both do not fit on a line. */
   value?: string;
-  /** Content at the trailing edge that, like `value`, moves below the title at large text sizes. */
+  /** Content at the trailing edge that moves below the title at large text sizes. */
   details?: ReactNode;
   leading?: ReactNode;
   /** Replaces the chevron of a pressable row; `null` removes it. */
@@ -35,6 +36,7 @@ export function Row({
   ...props
 }: Props) {
   const isLargeText = useIsLargeText();
+  const isValueStacked = useIsNarrowLayout() || isLargeText;
   const className = clsx(
     'min-h-12 flex-row items-center gap-3 px-3.5 py-3',
     selected ? 'bg-accent-soft' : 'bg-surface',
@@ -44,7 +46,7 @@ export function Row({
     <Text
       variant="caption"
       color={mutedColor}
-      className={clsx(!isLargeText && 'max-w-[45%] text-right')}>
+      className={clsx(!isValueStacked && 'max-w-[45%] text-right')}>
       {value}
     </Text>
   ) : null;
@@ -60,9 +62,11 @@ export function Row({
             {subtitle}
           </Text>
         ) : null}
-        {isLargeText && (details ?? valueText)}
+        {isValueStacked && valueText}
+        {isLargeText && <View className="items-start">{details}</View>}
       </View>
-      {!isLargeText && (details ?? valueText)}
+      {!isValueStacked && valueText}
+      {!isLargeText && details}
       {trailing}
     </>
   );

@@ -3,6 +3,7 @@ import {useImperativeHandle, useRef, useState, type Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {TextInput, View, type TextInputProps} from 'react-native';
 
+import {MAX_FONT_SCALE} from '../theme/tokens';
 import {useTheme} from '../theme/useTheme';
 import {Icon} from './Icon';
 import {IconButton} from './IconButton';
@@ -51,7 +52,7 @@ export function SearchField({variant = 'header', onChangeText, ref, ...props}: P
         autoCapitalize="none"
         autoCorrect={false}
         returnKeyType="search"
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         placeholderTextColor={colors[hintColor]}
         cursorColor={colors[textColor]}
         className="min-h-11 min-w-0 flex-1 px-2 py-2 text-large"

@@ -7,6 +7,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useIsShortLayout} from '../hooks/useIsShortLayout';
 import {useIsWideLayout} from '../hooks/useIsWideLayout';
+import {ButtonRow} from './ButtonRow';
 import {DiscardChangesDialog} from './DiscardChangesDialog';
 import {IconButton} from './IconButton';
 import {Overlay} from './Overlay';
@@ -75,13 +76,13 @@ export function Sheet({
           />
         </View>
         {scrollable ? (
-          <SheetScrollView className={clsx('gap-3 px-4', !footer && 'pb-4')}>
+          <SheetScrollView className={clsx('gap-3 px-4', footer ? 'pb-2' : 'pb-4')}>
             {children}
           </SheetScrollView>
         ) : (
           <View className="h-[520px] shrink">{children}</View>
         )}
-        {footer && <View className="flex-row gap-3 p-4">{footer}</View>}
+        {footer && <ButtonRow className="px-4 py-3">{footer}</ButtonRow>}
       </View>
     </Overlay>
   );

@@ -1,4 +1,5 @@
-import {useRef, type PropsWithChildren} from 'react';
+import {clsx} from 'clsx';
+import {useRef, useState, type PropsWithChildren} from 'react';
 import {ScrollView, TextInput, View, type LayoutChangeEvent} from 'react-native';
 
 /** Leaves room for a field's error below it. */
@@ -8,8 +9,12 @@ const FIELD_MARGIN = 32;
 export function SheetScrollView({className, children}: PropsWithChildren<{className: string}>) {
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
+  const [visibleHeight, setVisibleHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
+  const isOverflowing = contentHeight > visibleHeight + 1;
 
-  function revealFocusedField({nativeEvent: {layout}}: LayoutChangeEvent) {
+  function handleLayout({nativeEvent: {layout}}: LayoutChangeEvent) {
+    setVisibleHeight(layout.height);
     const field = TextInput.State.currentlyFocusedInput();
     if (field && contentRef.current) {
       field.measureLayout(contentRef.current, (_left, top, _width, height) => {
@@ -24,9 +29,10 @@ export function SheetScrollView({className, children}: PropsWithChildren<{classN
   return (
     <ScrollView
       ref={scrollRef}
-      className="grow-0"
+      className={clsx('grow-0 border-y', isOverflowing ? 'border-border' : 'border-transparent')}
       keyboardShouldPersistTaps="handled"
-      onLayout={revealFocusedField}>
+      onContentSizeChange={(_width, height) => setContentHeight(height)}
+      onLayout={handleLayout}>
       <View ref={contentRef} collapsable={false} className={className}>
         {children}
       </View>

@@ -12,7 +12,17 @@ export const statusTones = {
   rejected: 'rose',
 } as const;
 
-export function StatusBadge({status}: {status: keyof typeof statusTones}) {
+type Props = {
+  status: keyof typeof statusTones;
+  /** The server refused the submission. */
+  isRefused: boolean;
+};
+
+export function StatusBadge({status, isRefused}: Props) {
   const {t} = useTranslation();
-  return <Badge label={t(`common.status.${status}`)} tone={statusTones[status]} />;
+  return isRefused ? (
+    <Badge label={t('quotations.list.refused')} tone="rose" />
+  ) : (
+    <Badge label={t(`common.status.${status}`)} tone={statusTones[status]} />
+  );
 }

@@ -2,6 +2,7 @@ import {clsx} from 'clsx';
 import {Text as NativeText, type TextProps} from 'react-native';
 
 import type {ColorName} from '../theme/tokens';
+import {MAX_FONT_SCALE} from '../theme/tokens';
 import {useTheme} from '../theme/useTheme';
 
 const weightClasses = {
@@ -40,7 +41,7 @@ export function Text({
 
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       className={clsx(defaults.className, weightClasses[weight ?? defaults.weight], className)}
       style={[{color: colors[color]}, style]}
       {...props}

@@ -2,6 +2,7 @@ import {clsx} from 'clsx';
 import {useState, type ReactNode, type Ref} from 'react';
 import {TextInput, View, type TextInputProps} from 'react-native';
 
+import {MAX_FONT_SCALE} from '../theme/tokens';
 import {useTheme} from '../theme/useTheme';
 import {Field, type FieldProps} from './Field';
 
@@ -38,7 +39,7 @@ export function TextField({
         <TextInput
           aria-label={label}
           keyboardAppearance={scheme}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.accent}
           textAlignVertical={props.multiline ? 'top' : 'center'}

@@ -26,10 +26,10 @@ function adjustForContrast(color: string, backgrounds: string[], scheme: ColorSc
 
 /** Returns the fill of a field inside the header, on which `onBrand` keeps 4.5:1. */
 function getBrandFieldColor(brand: string, onBrand: string): string {
-  const tint = colord(brand).mix(onBrand, 0.14, 'rgb').toHex();
-  return colord(onBrand).isReadable(tint)
-    ? tint
-    : colord(brand).mix(colord(onBrand).invert(), 0.2, 'rgb').toHex();
+  const tint = colord(brand)
+    .mix('#FFFFFF', colord(onBrand).isDark() ? 0.45 : 0.14, 'rgb')
+    .toHex();
+  return colord(onBrand).isReadable(tint) ? tint : colord(brand).mix('#000000', 0.2, 'rgb').toHex();
 }
 
 export function createThemeColors(
@@ -40,9 +40,8 @@ export function createThemeColors(
   const onBrand = getForegroundColor(primaryColor);
   const brandField = getBrandFieldColor(primaryColor, onBrand);
   const mutedOnBrand = colord(onBrand).mix(brandField, 0.25, 'rgb').toHex();
-  const accentSoft = colord(base.surface)
-    .mix(primaryColor, scheme === 'dark' ? 0.28 : 0.11, 'rgb')
-    .toHex();
+  const softRatio = scheme === 'dark' && colord(primaryColor).isDark() ? 0.28 : 0.11;
+  const accentSoft = colord(base.surface).mix(primaryColor, softRatio, 'rgb').toHex();
   const accentBackgrounds = [base.background, base.surface, base.surfaceRaised, accentSoft];
 
   return {

@@ -86,6 +86,10 @@ export const fontSizes = {
   small: 12,
 };
 
+export const MAX_FONT_SCALE = 2;
+/** A header keeps its title and its actions on one line, as the system's bars do. */
+export const HEADER_MAX_FONT_SCALE = 1.25;
+
 export const radii = {card: 20, button: 16, input: 12};
 
 export const WIDE_LAYOUT_MIN_WIDTH = 768;

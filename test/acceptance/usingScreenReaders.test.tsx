@@ -3,6 +3,7 @@ import {isHiddenFromAccessibility, screen, within} from '@testing-library/react-
 import {renderCatalog, renderProduct, startSlideshow} from '../steps/catalog';
 import {renderClient, renderClientList} from '../steps/clients';
 import {pressButton} from '../steps/controls';
+import {openLibrary} from '../steps/library';
 import {renderCart, signCart, submitQuotation} from '../steps/quotations';
 import {renderApp} from '../support/renderApp';
 
@@ -29,6 +30,7 @@ function listControls() {
 }
 
 const renderSignIn = () => renderApp({user: null});
+const renderLibrary = () => openLibrary({title: 'Care guide'});
 const renderMug = () => renderProduct('Everyday Mug');
 const renderClients = () => renderClientList([{}]);
 const renderSlideshow = () => renderCatalog().then(startSlideshow);
@@ -66,6 +68,8 @@ test.each([
   ['Clients', renderClients, null, 'Harbor Hotel'],
   ['Client', renderClient, null, 'Delete client'],
   ['Client form', renderClient, 'Edit client', 'Save client'],
+  ['Library', renderLibrary, null, 'Care guide'],
+  ['Document', renderLibrary, /^Care guide/, 'Care guide'],
 ])('every control of %s has a role and a label', async (_name, renderScreen, buttonName, text) => {
   await renderScreen();
   if (buttonName !== null) {

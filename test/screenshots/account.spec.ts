@@ -77,6 +77,7 @@ test('a new salesperson in a company without products', async ({
     cart: /^Quote cart/,
     quotations: /^Quotations/,
     clients: /^Clients/,
+    library: /^Library/,
   };
   for (const [name, tileName] of Object.entries(tileNames)) {
     await device.pressButton(tileName);

@@ -32,8 +32,8 @@ test('clients', async ({device, page, recorder, updateServer}) => {
   await recorder.capturePhone('client-offline');
   updateServer(`UPDATE clients SET contact = 'Marta Keller-Berg'`);
   await device.setConnection('wifi');
-  await device.getByText('Jonas Weber').waitFor();
-  await device.getByText('Conflict copy').scrollIntoViewIfNeeded();
+  await device.getByText('Conflict copy').waitFor();
+  await device.getByText('Delete client').scrollIntoViewIfNeeded();
   await recorder.capturePhone('client-conflict');
   await recorder.captureModal('Delete client', 'client-delete');
 

@@ -1,50 +1,51 @@
-import logins from '../../dev/logins.json';
-import {DEMO_ADMIN, expect, test} from '../e2e/support/backOfficeFixtures';
-import {captureScreen} from './captureScreen';
+import {DEMO_ADMIN, expect} from '../e2e/support/backOfficeFixtures';
+import {test} from './support/fixtures';
+import {searchFor, signInAndDownload, waitForPdf} from './support/steps';
 
-test('the library and its viewers', async ({backOffice, device, page}) => {
-  await device.signIn(logins[0]);
-  await device.getByText('ready for offline use').waitFor();
-  await device.pressButton(/^Library/);
-
+test('the library and its viewers', async ({backOffice, device, page, recorder}) => {
   async function openDocument(title: string) {
-    await page.getByRole('searchbox').fill(title);
+    await searchFor(device, title);
     await device.pressButton(new RegExp(`^${title}`));
     await page.getByRole('button', {name: 'Details'}).waitFor();
   }
 
-  // In the wide layout, the list stays beside the document.
-  async function returnToList() {
-    if (await page.getByRole('searchbox').isHidden()) {
-      await device.pressButton('Back');
-    }
-    await page.getByRole('searchbox').clear();
-  }
+  await signInAndDownload(device);
+  await device.pressButton(/^Library/);
 
   await openDocument('Range tour');
   await device.pressButton('Pause');
   await expect(page.getByRole('slider')).not.toHaveAttribute('aria-valuetext', /of 0:00/);
   await page.getByRole('slider').click();
-  await captureScreen(page, 'document-video');
-  await returnToList();
+  await recorder.captureProfiles('document-video');
+  await device.pressButton('Back');
 
+  await page.route(/\/(media|documents)\//, route => route.abort(), {times: 1});
   await openDocument('Stand poster');
+  await recorder.capturePhone('document-error');
+  await device.pressButton('Try again');
   await page.getByRole('button', {name: 'Share'}).waitFor();
-  await captureScreen(page, 'document-image');
+  await recorder.capturePhone('document-image');
   await device.pressButton('Details');
-  await captureScreen(page, 'document-details');
+  await recorder.capturePhone('document-details');
+  await device.pressButton('Remove download');
+  await recorder.capturePhone('document-remove');
+  await device.pressButton('Cancel');
   await device.pressButton('Close');
-  await returnToList();
+  await device.pressButton('Back');
 
   await page.evaluate(() => (window.device.services.share.hasSystemViewer = false));
   await openDocument('Carton sizes');
-  await captureScreen(page, 'document-no-viewer');
-  await returnToList();
+  await recorder.capturePhone('document-no-viewer');
+  await device.pressButton('Back');
 
   await openDocument('Spring lookbook');
-  await expect(page.getByTestId('pdf-view')).not.toBeEmpty();
-  await captureScreen(page, 'document-pdf');
-  await returnToList();
+  await waitForPdf(device);
+  await recorder.capturePhone('document-pdf');
+  await device.pressButton('Back');
+
+  await searchFor(device, 'umbrella');
+  await recorder.capturePhone('library-no-results');
+  await device.pressButton('Clear search');
 
   await backOffice.signIn(DEMO_ADMIN);
   await backOffice.open('library?q=lookbook');
@@ -54,10 +55,10 @@ test('the library and its viewers', async ({backOffice, device, page}) => {
     .setInputFiles('dev/demo/documents/care-guide.pdf');
   await device.getByText('Document updated').waitFor();
   await device.getByText('Document updated').waitFor({state: 'hidden'});
-  await captureScreen(page, 'library');
+  await recorder.captureProfiles('library');
 
   await device.pressButton(/^Sales kit/);
-  await captureScreen(page, 'library-folder');
+  await recorder.capturePhone('library-folder');
   await device.setConnection('offline');
-  await captureScreen(page, 'library-offline');
+  await recorder.capturePhone('library-offline');
 });

@@ -7,5 +7,5 @@ export default defineConfig(journeyConfig, {
   outputDir: '../../out/playwright',
   globalSetup: '../e2e/support/globalSetup.ts',
   timeout: 600_000,
-  use: {contextOptions: {reducedMotion: 'reduce'}},
+  use: {timezoneId: 'Asia/Shanghai', contextOptions: {reducedMotion: 'reduce'}},
 });

@@ -9,7 +9,7 @@ import {
   waitForPdf,
 } from './support/steps';
 
-test('from the cart to a queued quotation', async ({device, recorder}) => {
+test('from the cart to a queued quotation', async ({device, page, recorder}) => {
   await signInAndDownload(device);
   await device.setConnection('offline');
   await device.pressButton(/^Quote cart/);
@@ -17,6 +17,8 @@ test('from the cart to a queued quotation', async ({device, recorder}) => {
   await recorder.captureProfiles('cart');
   await device.pressButton(/^10% off/);
   await recorder.captureProfiles('cart-line');
+  await page.getByLabel('Note on this item').focus();
+  await recorder.captureAboveKeyboard('cart-line-keyboard');
   await device.pressButton('Close');
   await recorder.captureModal(/^Change client/, 'cart-client');
   await recorder.captureModal(/^Currency/, 'cart-currency');

@@ -1,7 +1,8 @@
 import type {Page} from '@playwright/test';
 
+import type {DevicePage} from '../e2e/support/DevicePage';
 import {test} from './support/fixtures';
-import {runSync, signInAndDownload} from './support/steps';
+import {dismissToast, signInAndDownload} from './support/steps';
 
 async function failStatements(page: Page, sqlPattern: RegExp | null) {
   await page.evaluate(pattern => {
@@ -11,7 +12,18 @@ async function failStatements(page: Page, sqlPattern: RegExp | null) {
   }, sqlPattern);
 }
 
-test('slow and failed reads', async ({device, page, recorder, updateServer}) => {
+async function restartWithFailingStatements(device: DevicePage, sqlPattern: RegExp) {
+  await device.page.addInitScript(
+    source =>
+      addEventListener('devicestart', ({detail}) => {
+        detail.services.sqlite.faults.failingSqlPattern = new RegExp(source);
+      }),
+    sqlPattern.source,
+  );
+  await device.restartApp();
+}
+
+test('slow and failed reads', async ({device, page, recorder}) => {
   /** Opens a screen whose read waits, then fails. Leaves it open, with a working database. */
   async function captureReadStates(buttonName: string | RegExp, name: string) {
     await page.getByRole('button', {name: buttonName}).waitFor();
@@ -35,6 +47,8 @@ test('slow and failed reads', async ({device, page, recorder, updateServer}) => 
   await captureReadStates(/^Catalog/, 'catalog');
   await captureReadStates(/^Amphora Vase/, 'product');
   await goBack(1);
+  await device.pressButton('Add Brass Candlesticks, Pair');
+  await dismissToast(device, 'Added');
   await device.pressButton('Present');
   await captureReadStates(/^Start slideshow/, 'slideshow');
   await goBack(2);
@@ -51,17 +65,15 @@ test('slow and failed reads', async ({device, page, recorder, updateServer}) => 
   await captureReadStates('Settings', 'settings');
   await goBack(1);
 
-  await failStatements(page, /^select.*"ownerName".*from "quotations"/);
-  updateServer(`UPDATE quotations SET tracking_number = 'KW48200000' WHERE status = 'shipped'`);
-  await runSync(device);
+  // Home reads the cart and the documents too, so their screens load only after it has failed.
+  await restartWithFailingStatements(device, /^select.*from "(documents|quotations)"/);
+  await device.getByText('Try again').waitFor();
   await recorder.capturePhone('home-error');
+  await captureReadStates(/^Quote cart/, 'cart');
+  await goBack(1);
+  await captureReadStates(/^Library/, 'library');
 
-  await page.addInitScript(() =>
-    addEventListener('devicestart', ({detail}) => {
-      detail.services.sqlite.faults.failingSqlPattern = /./;
-    }),
-  );
-  await device.restartApp();
+  await restartWithFailingStatements(device, /./);
   await device.getByText('Something went wrong').waitFor();
   await recorder.capturePhone('launch-error');
 });

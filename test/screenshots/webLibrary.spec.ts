@@ -1,5 +1,5 @@
 import {DEMO_ADMIN, test} from '../e2e/support/backOfficeFixtures';
-import {captureScreen} from './captureScreen';
+import {capturePage} from './support/capturePage';
 
 const LINK_NAMES_BY_SCREEN = {
   folder: 'Sales kit',
@@ -10,18 +10,18 @@ const LINK_NAMES_BY_SCREEN = {
 
 test('the web library', async ({page, serverUrl}) => {
   await page.goto(`${serverUrl}/library/`);
-  await captureScreen(page, 'web-library/sign-in');
+  await capturePage(page, 'web-library/sign-in');
   await page.getByLabel('Email').fill(DEMO_ADMIN.email);
   await page.getByLabel('Password').fill(DEMO_ADMIN.password);
   await page.getByRole('button', {name: 'Sign in'}).click();
   await page.waitForURL('**/library/');
-  await captureScreen(page, 'web-library/library');
+  await capturePage(page, 'web-library/library');
 
   for (const [screenName, linkName] of Object.entries(LINK_NAMES_BY_SCREEN)) {
     await page.getByRole('link', {name: linkName}).first().click();
     await page.getByRole('heading', {name: linkName}).waitFor();
     await page.waitForLoadState('networkidle');
-    await captureScreen(page, `web-library/${screenName}`);
+    await capturePage(page, `web-library/${screenName}`);
     await page.goBack();
   }
 });

@@ -12,6 +12,7 @@ import {
 import {useProductOrdering} from '../../features/catalog/useProductOrdering';
 import {useAppSelector} from '../../features/hooks';
 import {selectIsPresenting} from '../../features/presentation/presentationSlice';
+import {useIsShortLayout} from '../../hooks/useIsShortLayout';
 import {useIsWideLayout} from '../../hooks/useIsWideLayout';
 import {ScanReceiver, type ScanReceiverHandle} from '../scanner/ScanReceiver';
 import {Breadcrumb} from './components/Breadcrumb';
@@ -26,13 +27,15 @@ import {useSearchField} from './useSearchField';
 
 export function CatalogScreen() {
   const isWide = useIsWideLayout();
+  const isShort = useIsShortLayout();
+  const hasTreePane = isWide && !isShort;
   const isPresenting = useAppSelector(selectIsPresenting);
   const scanReceiverRef = useRef<ScanReceiverHandle>(null);
   const {query, clearQuery, fieldProps} = useSearchField(scanReceiverRef);
   const [chosenCategoryId, setChosenCategoryId] = useState<string | null>(null);
   const [chosenTagIds, setChosenTagIds] = useState<string[]>([]);
-  const {data: tree = []} = useGetCategoryTreeQuery();
-  const {data: tags = []} = useListTagsQuery();
+  const {data: tree = [], refetch: refetchTree} = useGetCategoryTreeQuery();
+  const {data: tags = [], refetch: refetchTags} = useListTagsQuery();
 
   // A chosen category or tag stops filtering when a sync removes it.
   const path = getCategoryPath(tree, chosenCategoryId);
@@ -42,38 +45,48 @@ export function CatalogScreen() {
   const {
     data: results,
     isError,
-    refetch,
+    refetch: refetchResults,
   } = useSearchProductsQuery({...filter, ...useProductOrdering()});
+
+  function retryReads() {
+    refetchTree();
+    refetchTags();
+    refetchResults();
+  }
 
   function clearFilters() {
     setChosenCategoryId(null);
     setChosenTagIds([]);
   }
 
+  const breadcrumb = (
+    <Breadcrumb
+      tree={hasTreePane ? [] : tree}
+      path={path}
+      productCount={isShort ? undefined : results?.rowIds.length}
+      onSelect={setChosenCategoryId}
+    />
+  );
   const presentMenu = <PresentMenu category={category} tags={selectedTags} />;
   return (
     <Screen header={<CatalogHeader searchFieldProps={fieldProps} presentMenu={presentMenu} />}>
       <View className="flex-1 flex-row">
-        {isWide && tree.length > 0 && (
+        {hasTreePane && tree.length > 0 && (
           <View className="w-[30%] max-w-[270px] border-r border-border bg-surface">
             <CategoryTree tree={tree} path={path} onSelect={setChosenCategoryId} />
           </View>
         )}
         <View className="flex-1">
-          <Breadcrumb
-            tree={tree}
-            path={path}
-            productCount={results?.rowIds.length}
-            onSelect={setChosenCategoryId}
-          />
+          {!isShort && breadcrumb}
           <View className="flex-row items-center justify-end">
+            {isShort && <View className="-mr-4 max-w-[40%] py-1">{breadcrumb}</View>}
             <TagChips tags={tags} selectedIds={filter.tagIds} onChange={setChosenTagIds} />
             {isWide && <SortMenu variant="chip" />}
           </View>
           <ProductList
             results={results}
             isError={isError}
-            onRetry={refetch}
+            onRetry={retryReads}
             renderEmptyState={search => (
               <NoProducts filter={search} onClearFilters={clearFilters} onClearQuery={clearQuery} />
             )}

@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
 import {EmptyState} from '../../components/EmptyState';
 import {ErrorState} from '../../components/ErrorState';
@@ -14,11 +13,10 @@ import {useIsWideLayout} from '../../hooks/useIsWideLayout';
 import {useLanguage} from '../../hooks/useLanguage';
 import type {ScreenProps} from '../../navigation/types';
 import {useAppNavigation} from '../../navigation/useAppNavigation';
-import {ClientDetail} from './components/ClientDetail';
 import {ClientList} from './components/ClientList';
-import {ClientLoader} from './components/ClientLoader';
+import {ClientPanes} from './components/ClientPanes';
 
-function ClientPanes({query, selectedClientId}: {query: string; selectedClientId?: string}) {
+function ClientListContent({query, selectedClientId}: {query: string; selectedClientId?: string}) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const isWide = useIsWideLayout();
@@ -53,37 +51,7 @@ function ClientPanes({query, selectedClientId}: {query: string; selectedClientId
       />
     );
   }
-  return (
-    <View className="flex-1 flex-row">
-      <View className="w-2/5 max-w-md border-r border-border">
-        <ClientList
-          clients={clients}
-          query={query}
-          selectedClientId={selectedClientId}
-          onSelect={clientId => navigation.setParams({selectedClientId: clientId})}
-        />
-      </View>
-      <View key={selectedClientId} className="flex-1">
-        {selectedClientId === undefined ? (
-          <EmptyState
-            icon="person-outline"
-            title={t('clients.noSelectionTitle')}
-            message={t('clients.noSelectionMessage')}
-          />
-        ) : (
-          <ClientLoader clientId={selectedClientId}>
-            {client => (
-              <ClientDetail
-                client={client}
-                showsActions
-                onDelete={() => navigation.setParams({selectedClientId: undefined})}
-              />
-            )}
-          </ClientLoader>
-        )}
-      </View>
-    </View>
-  );
+  return <ClientPanes clients={clients} query={query} chosenClientId={selectedClientId} />;
 }
 
 export function ClientListScreen({navigation, route}: ScreenProps<'Clients'>) {
@@ -105,7 +73,7 @@ export function ClientListScreen({navigation, route}: ScreenProps<'Clients'>) {
           }
         />
       }>
-      <ClientPanes query={query} selectedClientId={route.params?.selectedClientId} />
+      <ClientListContent query={query} selectedClientId={route.params?.selectedClientId} />
     </Screen>
   );
 }

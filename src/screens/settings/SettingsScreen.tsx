@@ -17,6 +17,7 @@ import {useCompany} from '../../features/company/useCompany';
 import {useAppSelector} from '../../features/hooks';
 import {selectSerialDevice} from '../../features/scanning/scannerSlice';
 import {useCurrentUser} from '../../features/session/useCurrentUser';
+import {useIsLargeText} from '../../hooks/useIsLargeText';
 import type {ScreenProps} from '../../navigation/types';
 import {useServices} from '../../services/ServicesContext';
 import {NotificationRow} from './components/NotificationRow';
@@ -29,6 +30,7 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
   const {config} = useServices();
   const user = useCurrentUser();
   const company = useCompany();
+  const isLargeText = useIsLargeText();
   const scanner = useAppSelector(selectSerialDevice);
 
   return (
@@ -36,7 +38,7 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
       <SessionExpiredBanner />
       <ScrollContent>
         <Card className="flex-row items-center gap-3.5 p-4">
-          <Avatar name={user.name} size="large" />
+          {!isLargeText && <Avatar name={user.name} size="large" />}
           <View className="flex-1">
             <Text variant="heading">{user.name}</Text>
             <Text variant="caption" color="textMuted">

@@ -1,6 +1,7 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 
+import {BusyState} from '../../components/BusyState';
 import {DarkScreen} from '../../components/DarkScreen';
 import {EmptyState} from '../../components/EmptyState';
 import {ErrorState} from '../../components/ErrorState';
@@ -22,7 +23,11 @@ export function SlideshowScreen({route}: ScreenProps<'Slideshow'>) {
 
   function renderContent() {
     if (results === undefined) {
-      return isError && <ErrorState onRetry={refetch} />;
+      return isError ? (
+        <ErrorState onRetry={refetch} />
+      ) : (
+        <BusyState message={t('common.loading')} />
+      );
     }
     if (results.rowIds.length === 0) {
       return (

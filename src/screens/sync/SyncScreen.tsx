@@ -74,7 +74,6 @@ export function SyncScreen() {
           icon="sync-outline"
           loading={isRunning}
           disabled={!canSync}
-          className="flex-1"
           onPress={startSync}
         />
       </BottomBar>

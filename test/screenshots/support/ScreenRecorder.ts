@@ -12,6 +12,8 @@ type Profile = {
   fontScale: number;
 };
 
+const KEYBOARD_HEIGHT = 336;
+
 const PHONE: Profile = {
   size: getScreenSize('phone', 'portrait'),
   colorScheme: 'light',
@@ -48,6 +50,13 @@ export class ScreenRecorder {
       await capturePage(this.page, `${profileName}/${name}`);
     }
     await this.applyProfile(PHONE);
+  }
+
+  /** Lowers the window, because the preview has no on-screen keyboard. */
+  async captureAboveKeyboard(name: string) {
+    await this.page.setViewportSize({...PHONE.size, height: PHONE.size.height - KEYBOARD_HEIGHT});
+    await this.capturePhone(name);
+    await this.page.setViewportSize(PHONE.size);
   }
 
   /** Opens a sheet or a dialog with its button, captures it and closes it. */

@@ -9,7 +9,7 @@ export async function capturePage(page: Page, name: string) {
     const previousImage = image;
     image = await page.screenshot({path, animations: 'disabled'});
     expect(image.equals(previousImage)).toBe(true);
-  }).toPass({intervals: [250]});
+  }).toPass({intervals: [400]});
 
   return image;
 }

@@ -123,6 +123,8 @@ export const quotations = {
     preparing: 'Preparing the PDF…',
     failed: 'The PDF couldn’t be prepared. The quotation is saved.',
     downloadFailed: 'This PDF is on the server. Check your connection and try again.',
+    offlineTitle: 'Not on this device yet',
+    offline: 'You’re offline. Connect to download this PDF.',
     notUploadedTitle: 'No PDF yet',
     notUploaded: 'It appears here after the device it was signed on has synced.',
   },

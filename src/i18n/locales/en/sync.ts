@@ -6,6 +6,7 @@ export const sync = {
   lastSynced: 'Last sync: {{time}}',
   ready: 'Ready for offline use',
   almostReady: 'Almost ready for offline use',
+  notReady: 'Not yet ready for offline use',
   stopped: 'The last sync didn’t finish. {{reason}}',
   images: 'Images',
   attachments: 'Product documents',

@@ -125,6 +125,8 @@ export const quotations: typeof english = {
     preparing: '正在生成 PDF…',
     failed: 'PDF 生成失败，报价单已保存。',
     downloadFailed: '这份 PDF 在服务器上，请检查网络后重试。',
+    offlineTitle: '尚未下载到本机',
+    offline: '当前离线，联网后即可下载这份 PDF。',
     notUploadedTitle: '暂无 PDF',
     notUploaded: '签字所用的设备同步后即可查看。',
   },

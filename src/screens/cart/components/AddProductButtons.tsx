@@ -28,7 +28,6 @@ export const AddProductButtons = memo(function AddProductButtonsView({
         size={size}
         icon="add"
         label={t('quotations.cart.addProducts')}
-        className="flex-1"
         onPress={() => navigation.navigate('Catalog', undefined, {pop: true})}
       />
     </>

@@ -2,18 +2,26 @@ import {useCallback, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, View} from 'react-native';
 
+import {BottomBar} from '../../../components/BottomBar';
+import {Button} from '../../../components/Button';
+import {ButtonRow} from '../../../components/ButtonRow';
+import {Card} from '../../../components/Card';
 import type {LocalQuotation} from '../../../domain/quotation';
+import {findSigningBlocker} from '../../../domain/quotationStatus';
 import {closeCart} from '../../../features/cart/cartSlice';
 import {useEditDraft} from '../../../features/cart/useEditDraft';
 import {useAppDispatch} from '../../../features/hooks';
 import {useToast} from '../../../features/toast/useToast';
+import {useIsLargeText} from '../../../hooks/useIsLargeText';
+import {useIsNarrowLayout} from '../../../hooks/useIsNarrowLayout';
 import {useIsWideLayout} from '../../../hooks/useIsWideLayout';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
+import {TextSection} from '../../quotations/components/TextSection';
 import {useStepperRegistry} from '../useStepperRegistry';
 import {AddProductButtons} from './AddProductButtons';
 import {BlockedLinesBanner} from './BlockedLinesBanner';
 import {CartLineList} from './CartLineList';
-import {CartTotalsBar} from './CartTotalsBar';
+import {CartTotals} from './CartTotals';
 import {DetailsCard} from './DetailsCard';
 import {DetailsSheet} from './DetailsSheet';
 import {NoticeBanner} from './NoticeBanner';
@@ -27,6 +35,8 @@ export function CartEditor({draft, clientCard, onSign}: Props) {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const isWide = useIsWideLayout();
+  const isNarrow = useIsNarrowLayout();
+  const isLargeText = useIsLargeText();
   const editDraft = useEditDraft(draft.id);
   const {registerStepper, commitQuantities} = useStepperRegistry();
   const [isEditingDetails, setIsEditingDetails] = useState(false);
@@ -42,13 +52,16 @@ export function CartEditor({draft, clientCard, onSign}: Props) {
   }
 
   const detailsCard = <DetailsCard validUntil={draft.validUntil} onPress={openDetails} />;
+  // In large text, the totals scroll with the lines, which they would otherwise leave no room.
+  const totals = <CartTotals draft={draft} />;
   const header = isWide ? <View className="h-3" /> : <View className="py-3">{clientCard}</View>;
   const footer = (
     <View className="gap-3 pb-8 pt-3">
+      {isLargeText && <Card className="px-3.5 py-3">{totals}</Card>}
       {!isWide && detailsCard}
-      <View className="flex-row gap-3">
+      <ButtonRow>
         <AddProductButtons />
-      </View>
+      </ButtonRow>
     </View>
   );
 
@@ -76,13 +89,22 @@ export function CartEditor({draft, clientCard, onSign}: Props) {
             keyboardShouldPersistTaps="handled">
             {clientCard}
             {detailsCard}
+            <TextSection title={t('quotations.details.notes')} text={draft.notes} />
+            <TextSection title={t('quotations.details.terms')} text={draft.terms} />
           </ScrollView>
         )}
-        <CartTotalsBar
-          draft={draft}
-          onSave={() => commitQuantities() && closeDraft()}
-          onSign={() => commitQuantities() && onSign()}
-        />
+        <BottomBar summary={!isLargeText && totals}>
+          <Button
+            variant="secondary"
+            label={isNarrow ? t('common.save') : t('quotations.cart.saveDraft')}
+            onPress={() => commitQuantities() && closeDraft()}
+          />
+          <Button
+            label={t('quotations.cart.reviewAndSign')}
+            disabled={findSigningBlocker(draft) === 'blockedLines'}
+            onPress={() => commitQuantities() && onSign()}
+          />
+        </BottomBar>
       </View>
       {isEditingDetails && (
         <DetailsSheet

@@ -27,7 +27,6 @@ function DraftSheet({onClose}: {onClose: () => void}) {
         <Button
           icon="add"
           label={t('quotations.newQuotation')}
-          className="flex-1"
           onPress={() => {
             onClose();
             startDraft();

@@ -15,11 +15,7 @@ export function FormSheet({secondaryAction, onSubmit, ...sheetProps}: Props) {
   const footer = (
     <>
       {secondaryAction}
-      <Button
-        label={t('quotations.discount.apply')}
-        className="flex-1"
-        onPress={() => onSubmit()}
-      />
+      <Button label={t('quotations.discount.apply')} onPress={() => onSubmit()} />
     </>
   );
 

@@ -65,7 +65,7 @@ export function NoticeBanner({notices, currency, onDismiss}: Props) {
       {isOpen && (
         <Sheet
           title={t('quotations.notices.title')}
-          footer={<Button {...dismissAction} className="flex-1" />}
+          footer={<Button {...dismissAction} />}
           onClose={() => setIsOpen(false)}>
           <RowGroup>
             {notices.map(notice => (

@@ -8,7 +8,6 @@ import {Sheet} from '../../../components/Sheet';
 import {Text} from '../../../components/Text';
 import type {CategoryNode} from '../../../domain/categoryTree';
 import {formatDecimal} from '../../../domain/decimal';
-import {useIsWideLayout} from '../../../hooks/useIsWideLayout';
 import {CategoryTree} from './CategoryTree';
 
 type Props = {
@@ -18,13 +17,12 @@ type Props = {
   onSelect: (categoryId: string | null) => void;
 };
 
-/** The path to the selected category. On a phone, its last segment opens the tree in a sheet. */
+/** The path to the selected category. Its last segment opens a non-empty `tree` in a sheet. */
 export function Breadcrumb({tree, path, productCount, onSelect}: Props) {
   const {t} = useTranslation();
-  const isWide = useIsWideLayout();
   const scrollRef = useRef<ScrollView>(null);
   const [isTreeOpen, setIsTreeOpen] = useState(false);
-  const canOpenTree = !isWide && tree.length > 0;
+  const canOpenTree = tree.length > 0;
   const name = path.at(-1)?.name ?? t('catalog.categories.all');
   const ancestors = [{id: null, name: t('common.all')}, ...path].slice(0, -1);
 

@@ -37,7 +37,6 @@ function ClientBottomBar({client}: {client: LocalClient}) {
       <BottomBar>
         <Button
           label={t('clients.detail.reactivate')}
-          className="flex-1"
           onPress={() => updateClient(client.id, {active: true})}
         />
       </BottomBar>
@@ -55,7 +54,6 @@ function ClientBottomBar({client}: {client: LocalClient}) {
       <Button
         label={t('quotations.newQuotation')}
         icon="add"
-        className="flex-1"
         onPress={() => startDraft(client.id)}
       />
     </BottomBar>

@@ -112,7 +112,6 @@ export function ClientForm({client, initialName = '', onSave}: Props) {
         <Button
           label={t('clients.form.save')}
           loading={formState.isSubmitting}
-          className="flex-1"
           onPress={() => submitForm()}
         />
       </BottomBar>

@@ -32,7 +32,6 @@ export function NoteSheet({clientId, onClose}: {clientId: string; onClose: () =>
           label={t('clients.notes.save')}
           disabled={text === '' || isTooLong}
           loading={isSaving}
-          className="flex-1"
           onPress={saveNote}
         />
       }

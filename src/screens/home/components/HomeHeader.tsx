@@ -1,8 +1,7 @@
 import {clsx} from 'clsx';
 import {useTranslation} from 'react-i18next';
-import {Image, StyleSheet, View} from 'react-native';
+import {Image, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 
 import {Avatar} from '../../../components/Avatar';
 import {HeaderButton} from '../../../components/HeaderButton';
@@ -15,46 +14,10 @@ import {useCurrentUser} from '../../../features/session/useCurrentUser';
 import {selectIsSyncing, selectOfflineReadiness} from '../../../features/sync/syncSlice';
 import {useIsOnline} from '../../../features/sync/useIsOnline';
 import {useIsLargeText} from '../../../hooks/useIsLargeText';
+import {useIsShortLayout} from '../../../hooks/useIsShortLayout';
 import {useIsWideLayout} from '../../../hooks/useIsWideLayout';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
-import {useTheme} from '../../../theme/useTheme';
-
-const GRADIENT_STOP_SPACING = 0.36;
-
-// A wide header would crop most of the picture, so there it fades in beside the text.
-const backdropLayouts = {
-  narrow: {className: 'w-full', opacities: [0.95, 0.85, 0]},
-  wide: {className: 'w-[640px]', opacities: [1, 0.45, 0]},
-};
-
-/** The company's picture under a brand-colored gradient, which keeps the text legible on it. */
-function Backdrop({uri}: {uri: string}) {
-  const {colors} = useTheme();
-  const {className, opacities} = useIsWideLayout() ? backdropLayouts.wide : backdropLayouts.narrow;
-
-  return (
-    <View aria-hidden className={clsx('absolute inset-y-0 right-0', className)}>
-      <Image source={{uri}} style={StyleSheet.absoluteFill} />
-      <View className="absolute inset-0">
-        <Svg width="100%" height="100%">
-          <Defs>
-            <LinearGradient id="scrim" x1="0" y1="0" x2="1" y2="0">
-              {opacities.map((opacity, index) => (
-                <Stop
-                  key={index}
-                  offset={index * GRADIENT_STOP_SPACING}
-                  stopColor={colors.brand}
-                  stopOpacity={opacity}
-                />
-              ))}
-            </LinearGradient>
-          </Defs>
-          <Rect width="100%" height="100%" fill="url(#scrim)" />
-        </Svg>
-      </View>
-    </View>
-  );
-}
+import {Backdrop} from './Backdrop';
 
 function ConnectionStatus() {
   const {t} = useTranslation();
@@ -82,6 +45,7 @@ export function HomeHeader() {
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
+  const isShort = useIsShortLayout();
   const company = useCompany();
   const [firstName] = useCurrentUser().name.split(' ');
   const logoUri = useMediaUri(company.logoUrl, 'large');
@@ -96,8 +60,9 @@ export function HomeHeader() {
       {hasBackdrop && <Backdrop uri={backgroundUri} />}
       <View
         className={clsx(
-          'w-full max-w-5xl self-center pb-12',
-          isWide ? 'gap-28 px-8 pt-4' : 'gap-7 px-4 pt-1.5',
+          'w-full max-w-5xl self-center',
+          isWide ? 'px-8' : 'px-4',
+          isShort ? 'gap-2 pb-9 pt-3' : ['pb-12', isWide ? 'gap-28 pt-4' : 'gap-7 pt-1.5'],
         )}>
         <View className="flex-row items-center gap-3">
           {logoUri === null ? (
@@ -117,7 +82,7 @@ export function HomeHeader() {
           <HeaderButton
             icon="settings-outline"
             label={t('settings.title')}
-            className="ml-auto bg-brand/70"
+            className="ml-auto bg-brand/80"
             onPress={() => navigation.navigate('Settings')}
           />
         </View>

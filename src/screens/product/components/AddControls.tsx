@@ -6,6 +6,7 @@ import {QuantityStepper, type QuantityStepperHandle} from '../../../components/Q
 import {formatMoney} from '../../../domain/money';
 import {useAddToCart} from '../../../features/cart/useAddToCart';
 import {hideSoftKeyboard} from '../../../features/scanning/hideSoftKeyboard';
+import {useIsNarrowLayout} from '../../../hooks/useIsNarrowLayout';
 import {describeRounding} from '../quantityText';
 import type {SkuSelection} from '../useSkuSelection';
 
@@ -18,6 +19,7 @@ export function AddControls({
 }: Props) {
   const {t} = useTranslation();
   const addToCart = useAddToCart();
+  const labelKey = useIsNarrowLayout() ? 'catalog.product.addStacked' : 'catalog.product.add';
   const stepperRef = useRef<QuantityStepperHandle>(null);
 
   async function handleAdd() {
@@ -38,11 +40,10 @@ export function AddControls({
         onChange={setQty}
       />
       <Button
-        className="flex-1"
         label={
           total === null
             ? t('catalog.product.addUnpriced')
-            : t('catalog.product.add', {total: formatMoney(total, currency)})
+            : t(labelKey, {total: formatMoney(total, currency)})
         }
         onPress={handleAdd}
       />

@@ -33,7 +33,6 @@ function TierCell({tier, selection}: {tier: PriceTier; selection: SkuSelection})
   const {tiers, currentTier, currency, cartQty, setQty} = selection;
   const [firstTier = tier] = tiers;
   const isCurrent = tier === currentTier;
-  const price = formatMoney(tier.unitPrice, currency);
   const percent = calculateSavingPercent(firstTier.unitPrice, tier.unitPrice);
 
   return (
@@ -48,9 +47,16 @@ function TierCell({tier, selection}: {tier: PriceTier; selection: SkuSelection})
       <Text variant="caption" color={isCurrent ? 'gray' : 'textMuted'}>
         {describeRange(tier, selection, t)}
       </Text>
-      <Text weight="bold" color={isCurrent ? 'accent' : 'text'}>
-        {percent > 0 ? t('catalog.price.saving', {price, percent}) : price}
-      </Text>
+      <View className="flex-row flex-wrap items-baseline gap-x-2">
+        <Text weight="bold" color={isCurrent ? 'accent' : 'text'}>
+          {formatMoney(tier.unitPrice, currency)}
+        </Text>
+        {percent > 0 && (
+          <Text variant="caption" weight="semibold" color="accent">
+            {t('catalog.price.saving', {percent})}
+          </Text>
+        )}
+      </View>
     </Pressable>
   );
 }

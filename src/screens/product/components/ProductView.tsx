@@ -4,6 +4,7 @@ import {View} from 'react-native';
 
 import {BottomBar} from '../../../components/BottomBar';
 import {IconButton} from '../../../components/IconButton';
+import {SectionLabel} from '../../../components/SectionLabel';
 import {Text} from '../../../components/Text';
 import type {ProductDetails} from '../../../database/productDetails';
 import {useAppSelector} from '../../../features/hooks';
@@ -44,7 +45,12 @@ export function ProductView({details}: {details: ProductDetails}) {
     <View className="gap-3 p-4">
       <ProductHeading product={product} selection={selection} />
       <SkuOptions selection={selection} onOrderVariants={() => setIsOrderingVariants(true)} />
-      {product.description !== '' && <Text color="gray">{product.description}</Text>}
+      {product.description !== '' && (
+        <View className="gap-1">
+          <SectionLabel title={t('catalog.product.description')} />
+          <Text color="gray">{product.description}</Text>
+        </View>
+      )}
       {!isPresenting && <ProductAttachments attachmentIds={product.attachmentIds} />}
     </View>
   );

@@ -1,9 +1,11 @@
+import {clsx} from 'clsx';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Header} from '../../../components/Header';
 import {Screen} from '../../../components/Screen';
 import {useIsLandscape} from '../../../hooks/useIsLandscape';
+import {useIsShortLayout} from '../../../hooks/useIsShortLayout';
 import {ImagePager} from './ImagePager';
 import type {ProductLayoutProps} from './ProductLayoutProps';
 import {Thumbnails} from './Thumbnails';
@@ -19,17 +21,20 @@ export function WideLayout({
 }: ProductLayoutProps) {
   const insets = useSafeAreaInsets();
   const isLandscape = useIsLandscape();
+  const isShort = useIsShortLayout();
   const scrollProps = {
     keyboardShouldPersistTaps: 'handled',
     contentContainerStyle: {paddingBottom: insets.bottom},
   } as const;
   const gallery = (
-    <View className="w-[52%] gap-3 p-4" style={{marginBottom: insets.bottom}}>
+    <View
+      className={clsx('gap-3 p-4', isShort ? 'w-[42%]' : 'w-[52%]')}
+      style={{marginBottom: insets.bottom}}>
       <View className="aspect-square w-full shrink self-center overflow-hidden rounded-card bg-surface-raised">
         <ImagePager resizeMode="contain" {...pager} />
         <View className="absolute bottom-3 right-3">{fullScreenButton}</View>
       </View>
-      <Thumbnails {...pager} />
+      {!isShort && <Thumbnails {...pager} />}
     </View>
   );
 

@@ -1,16 +1,15 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
 import {BottomBar} from '../../../components/BottomBar';
+import {BusyState} from '../../../components/BusyState';
 import {Button} from '../../../components/Button';
 import {EmptyState} from '../../../components/EmptyState';
 import {ErrorState} from '../../../components/ErrorState';
 import {PdfPages} from '../../../components/PdfPages';
-import {Spinner} from '../../../components/Spinner';
-import {Text} from '../../../components/Text';
 import type {LocalQuotation} from '../../../domain/quotation';
 import {useQuotationPdf} from '../../../features/quotations/useQuotationPdf';
+import {useIsOnline} from '../../../features/sync/useIsOnline';
 import {useToast} from '../../../features/toast/useToast';
 import {useServices} from '../../../services/ServicesContext';
 
@@ -28,6 +27,7 @@ export function PdfPreview({quotation, mainAction, onRetry}: Props) {
   const {share} = useServices();
   const pdf = useQuotationPdf(quotation.id);
   const isOnServerOnly = quotation.pdfPath === null && quotation.pdfUrl !== null;
+  const needsConnection = !useIsOnline() && isOnServerOnly;
 
   function sharePdf(path: string) {
     share
@@ -37,13 +37,16 @@ export function PdfPreview({quotation, mainAction, onRetry}: Props) {
 
   return (
     <>
-      {pdf.status === 'preparing' && (
-        <View aria-busy className="flex-1 items-center justify-center gap-3">
-          <Spinner />
-          <Text color="textMuted">{t('quotations.preview.preparing')}</Text>
-        </View>
+      {pdf.status === 'preparing' && <BusyState message={t('quotations.preview.preparing')} />}
+      {pdf.status === 'failed' && needsConnection && (
+        <EmptyState
+          icon="cloud-offline-outline"
+          tone="amber"
+          title={t('quotations.preview.offlineTitle')}
+          message={t('quotations.preview.offline')}
+        />
       )}
-      {pdf.status === 'failed' && (
+      {pdf.status === 'failed' && !needsConnection && (
         <ErrorState
           message={t(`quotations.preview.${isOnServerOnly ? 'downloadFailed' : 'failed'}`)}
           onRetry={onRetry}
@@ -63,7 +66,7 @@ export function PdfPreview({quotation, mainAction, onRetry}: Props) {
           icon="share-outline"
           label={t('common.share')}
           disabled={pdf.status !== 'ready'}
-          className={mainAction ? undefined : 'flex-1'}
+
           onPress={() => pdf.status === 'ready' && sharePdf(pdf.path)}
         />
         {mainAction}

@@ -4,6 +4,7 @@ import {View} from 'react-native';
 
 import {BottomBar} from '../../../components/BottomBar';
 import {Button} from '../../../components/Button';
+import {ButtonRow} from '../../../components/ButtonRow';
 import {SectionLabel} from '../../../components/SectionLabel';
 import type {QuotationDetails} from '../../../database/quotations';
 import type {LocalQuotation} from '../../../domain/quotation';
@@ -22,10 +23,10 @@ function SignedActions({quotationId}: {quotationId: string}) {
   const {t} = useTranslation();
   const {duplicateQuotation} = useDraftActions();
   const [isReopening, setIsReopening] = useState(false);
-  const buttonProps = {variant: 'secondary', size: 'small', className: 'grow'} as const;
+  const buttonProps = {variant: 'secondary', size: 'small'} as const;
 
   return (
-    <View className="flex-row flex-wrap gap-3">
+    <ButtonRow>
       <Button
         {...buttonProps}
         icon="create-outline"
@@ -41,7 +42,7 @@ function SignedActions({quotationId}: {quotationId: string}) {
       {isReopening && (
         <ReopenDialog quotationId={quotationId} onClose={() => setIsReopening(false)} />
       )}
-    </View>
+    </ButtonRow>
   );
 }
 
@@ -56,7 +57,6 @@ function MainAction({quotation}: {quotation: LocalQuotation}) {
       <Button
         icon="refresh"
         label={t('common.retry')}
-        className="flex-1"
         onPress={() => submitQuotation({quotationId, copyRecipientEmail})}
       />
     );
@@ -69,7 +69,6 @@ function MainAction({quotation}: {quotation: LocalQuotation}) {
     <Button
       icon={isOrder ? 'repeat' : 'copy-outline'}
       label={isOrder ? t('quotations.detail.reorder') : t('quotations.duplicate')}
-      className="flex-1"
       onPress={() => duplicateQuotation(quotationId)}
     />
   );
@@ -100,7 +99,7 @@ export function QuotationDetail({details}: {details: QuotationDetails}) {
         <Button
           variant={isOwn ? 'secondary' : 'primary'}
           label={t('quotations.detail.viewPdf')}
-          className={isOwn ? undefined : 'flex-1'}
+
           onPress={() => navigation.navigate('QuotationPreview', {quotationId: quotation.id})}
         />
         {isOwn && <MainAction quotation={quotation} />}

@@ -1,3 +1,4 @@
+import {clsx} from 'clsx';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -14,7 +15,8 @@ import {LabeledValue} from './LabeledValue';
 
 function BackOfficeNote({title, text, tone}: {title: string; text: string; tone: 'rose' | 'cyan'}) {
   return (
-    <View className={`gap-0.5 px-3.5 py-3 ${tone === 'rose' ? 'bg-rose-soft' : 'bg-cyan-soft'}`}>
+    <View
+      className={clsx('gap-0.5 px-3.5 py-3', tone === 'rose' ? 'bg-rose-soft' : 'bg-cyan-soft')}>
       <Text variant="caption" weight="semibold" color={tone}>
         {title}
       </Text>
@@ -45,7 +47,9 @@ export function QuotationOverview({quotation}: {quotation: LocalQuotation}) {
         title={clientName}
         subtitle={quotation.number}
         leading={<Avatar name={clientName} />}
-        details={<StatusBadge status={quotation.status} />}
+        details={
+          <StatusBadge status={quotation.status} isRefused={quotation.submitError !== null} />
+        }
       />
       <View className="gap-1.5 px-3.5 py-3">
         <Text variant="display">{formatMoney(quotation.total, quotation.currency)}</Text>

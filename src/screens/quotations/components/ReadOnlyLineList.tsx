@@ -3,27 +3,16 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
-import {Card} from '../../../components/Card';
 import {RowGroupItem} from '../../../components/RowGroup';
-import {SectionLabel} from '../../../components/SectionLabel';
-import {Text} from '../../../components/Text';
 import {joinDetails} from '../../../domain/joinDetails';
 import {formatQuantity} from '../../../domain/quantity';
 import type {LocalLine, LocalQuotation} from '../../../domain/quotation';
 import {describeLineDiscount} from './describeLineDiscount';
 import {LineSummary} from './LineSummary';
 import {QuotationTotals} from './QuotationTotals';
+import {TextSection} from './TextSection';
 
 const COLUMN_CLASS_NAME = 'w-full max-w-content self-center px-4';
-
-function TextSection({title, text}: {title: string; text: string}) {
-  return text === '' ? null : (
-    <Card className="gap-1 px-3.5 py-3">
-      <SectionLabel title={title} />
-      <Text selectable>{text}</Text>
-    </Card>
-  );
-}
 
 type Props = {quotation: LocalQuotation; header?: ReactNode};
 

@@ -44,7 +44,6 @@ function SubmitSheet({quotation, onQueued, onClose}: Props & {onClose: () => voi
         <Button
           label={t('quotations.submit.confirm')}
           loading={formState.isSubmitting}
-          className="flex-1"
           onPress={() => confirmSubmission()}
         />
       }
@@ -95,7 +94,6 @@ export function SubmitButton(props: Props) {
       <Button
         icon="paper-plane-outline"
         label={t('quotations.submit.action')}
-        className="flex-1"
         onPress={() => setIsOpen(true)}
       />
       {isOpen && <SubmitSheet {...props} onClose={() => setIsOpen(false)} />}

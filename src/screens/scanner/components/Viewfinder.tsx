@@ -1,3 +1,4 @@
+import {clsx} from 'clsx';
 import {type PropsWithChildren, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
@@ -6,6 +7,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Button} from '../../../components/Button';
 import {Text} from '../../../components/Text';
 import {useToastOffset} from '../../../features/toast/useToastOffset';
+import {useIsShortLayout} from '../../../hooks/useIsShortLayout';
 
 const CORNER_CLASSES = [
   'left-0 top-0 rounded-tl-card border-l-4 border-t-4',
@@ -18,11 +20,12 @@ const CORNER_CLASSES = [
 export function Viewfinder({onDone, children}: PropsWithChildren<{onDone: () => void}>) {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
+  const isShort = useIsShortLayout();
   const [footerHeight, setFooterHeight] = useState(0);
-  useToastOffset(footerHeight + insets.bottom);
+  useToastOffset(isShort ? 0 : footerHeight + insets.bottom);
 
   return (
-    <>
+    <View className={clsx('flex-1', isShort && 'flex-row')}>
       <View className="flex-1 overflow-hidden rounded-3xl">
         {children}
         <View pointerEvents="none" className="absolute inset-0 items-center justify-center">
@@ -30,20 +33,20 @@ export function Viewfinder({onDone, children}: PropsWithChildren<{onDone: () => 
             {CORNER_CLASSES.map(cornerClass => (
               <View
                 key={cornerClass}
-                className={`absolute h-10 w-10 border-white ${cornerClass}`}
+                className={clsx('absolute h-10 w-10 border-white', cornerClass)}
               />
             ))}
           </View>
         </View>
       </View>
       <View
-        className="w-full max-w-form gap-4 self-center p-4"
+        className={clsx('gap-4 self-center p-4', isShort ? 'w-1/3' : 'w-full max-w-form')}
         onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>
         <Text color="gray" className="text-center">
           {t('catalog.camera.hint')}
         </Text>
         <Button label={t('common.done')} onPress={onDone} />
       </View>
-    </>
+    </View>
   );
 }

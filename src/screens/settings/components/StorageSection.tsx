@@ -7,6 +7,7 @@ import {LoadErrorBanner} from '../../../components/LoadErrorBanner';
 import {Row} from '../../../components/Row';
 import {RowGroup} from '../../../components/RowGroup';
 import {SectionLabel} from '../../../components/SectionLabel';
+import {Skeleton} from '../../../components/Skeleton';
 import {useAppDispatch} from '../../../features/hooks';
 import {useGetStorageUsageQuery} from '../../../features/sync/syncApi';
 import {clearCache} from '../../../features/sync/syncThunks';
@@ -58,13 +59,14 @@ function ClearCacheRow() {
 
 export function StorageSection() {
   const {t} = useTranslation();
-  const {data: usage, isError, refetch} = useGetStorageUsageQuery();
+  const {data: usage, isLoading, isError, refetch} = useGetStorageUsageQuery();
 
   return (
     <>
       <SectionLabel title={t('settings.storage.title')} />
       {isError && <LoadErrorBanner onRetry={refetch} />}
       <RowGroup>
+        {isLoading && <Skeleton className="m-4 h-[120px] rounded-input" />}
         {usage && <StorageChart usage={usage} />}
         <ClearCacheRow />
       </RowGroup>

@@ -94,7 +94,6 @@ export function SigningForm({draft}: {draft: LocalQuotation}) {
           label={t('quotations.signature.accept')}
           disabled={!isSignatureDrawn(strokes)}
           loading={formState.isSubmitting}
-          className="flex-1"
           onPress={() => acceptSignature()}
         />
       </BottomBar>

@@ -65,7 +65,9 @@ export function SlideshowControls({
           color="textMuted"
           maxFontSizeMultiplier={1.3}
           className="min-w-16 text-center">
-          {t('catalog.slideshow.position', {number: productNumber, total: productCount})}
+          {isPaused
+            ? t('catalog.slideshow.paused')
+            : t('catalog.slideshow.position', {number: productNumber, total: productCount})}
         </Text>
         {hasMusic && (
           <IconButton

@@ -1,9 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable, View} from 'react-native';
+import {Pressable} from 'react-native';
 
-import {Icon} from '../../../components/Icon';
-import {Text} from '../../../components/Text';
 import type {SearchResults} from '../../../features/catalog/catalogApi';
 import {selectCatalogPreferences} from '../../../features/catalog/catalogSlice';
 import {useCompany} from '../../../features/company/useCompany';
@@ -40,14 +38,6 @@ export function SlideshowPlayer({results}: {results: SearchResults}) {
                 isCurrent={slide === current}
               />
             ),
-        )}
-        {isPaused && (
-          <View className="absolute top-3 flex-row items-center gap-1.5 self-center rounded-full bg-surface px-3 py-1.5">
-            <Icon name="pause" size={14} />
-            <Text variant="caption" weight="semibold">
-              {t('catalog.slideshow.paused')}
-            </Text>
-          </View>
         )}
       </Pressable>
       <SlideshowControls

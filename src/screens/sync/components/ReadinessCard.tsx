@@ -9,11 +9,15 @@ import {selectOfflineReadiness, selectSyncStatus} from '../../../features/sync/s
 import {useFormatters} from '../../../hooks/useFormatters';
 import {LabeledProgress} from './LabeledProgress';
 
+const ALMOST_READY_IMAGE_RATIO = 0.5;
+
 export function ReadinessCard() {
   const {t} = useTranslation();
   const {formatDateTime} = useFormatters();
   const {lastSyncAt, images, attachments} = useAppSelector(selectSyncStatus);
   const isReady = useAppSelector(selectOfflineReadiness) === 'ready';
+  const hasMostImages = images.completedCount >= images.totalCount * ALMOST_READY_IMAGE_RATIO;
+  const incompleteTitle = hasMostImages ? t('sync.almostReady') : t('sync.notReady');
 
   return (
     <Card className="gap-3.5 p-4">
@@ -25,7 +29,7 @@ export function ReadinessCard() {
         )}
         <View className="flex-1">
           <Text variant="large" weight="bold" aria-live="polite">
-            {isReady ? t('sync.ready') : t('sync.almostReady')}
+            {isReady ? t('sync.ready') : incompleteTitle}
           </Text>
           {lastSyncAt !== null && (
             <Text variant="caption" color="textMuted">

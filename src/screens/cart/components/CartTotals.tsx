@@ -2,14 +2,10 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Pressable} from 'react-native';
 
-import {BottomBar} from '../../../components/BottomBar';
-import {Button} from '../../../components/Button';
 import {Icon} from '../../../components/Icon';
 import {Text} from '../../../components/Text';
 import type {LocalQuotation} from '../../../domain/quotation';
-import {findSigningBlocker} from '../../../domain/quotationStatus';
 import {useCompany} from '../../../features/company/useCompany';
-import {useIsNarrowLayout} from '../../../hooks/useIsNarrowLayout';
 import {
   type OrderDiscountTexts,
   QuotationTotals,
@@ -44,11 +40,7 @@ function OrderDiscountButton({discount, onPress}: DiscountButtonProps) {
   );
 }
 
-type Props = {draft: LocalQuotation; onSave: () => void; onSign: () => void};
-
-export function CartTotalsBar({draft, onSave, onSign}: Props) {
-  const {t} = useTranslation();
-  const isNarrow = useIsNarrowLayout();
+export function CartTotals({draft}: {draft: LocalQuotation}) {
   const [isEditingDiscount, setIsEditingDiscount] = useState(false);
 
   function renderDiscount(discount: OrderDiscountTexts | null) {
@@ -57,19 +49,7 @@ export function CartTotalsBar({draft, onSave, onSign}: Props) {
 
   return (
     <>
-      <BottomBar summary={<QuotationTotals quotation={draft} renderDiscount={renderDiscount} />}>
-        <Button
-          variant="secondary"
-          label={isNarrow ? t('common.save') : t('quotations.cart.saveDraft')}
-          onPress={onSave}
-        />
-        <Button
-          label={t('quotations.cart.reviewAndSign')}
-          disabled={findSigningBlocker(draft) === 'blockedLines'}
-          className="flex-1"
-          onPress={onSign}
-        />
-      </BottomBar>
+      <QuotationTotals quotation={draft} renderDiscount={renderDiscount} />
       {isEditingDiscount && (
         <OrderDiscountSheet draft={draft} onClose={() => setIsEditingDiscount(false)} />
       )}
