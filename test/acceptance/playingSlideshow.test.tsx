@@ -58,8 +58,9 @@ test('a tap pauses the slides and the music', async () => {
   await pressElement(screen.getByTestId('slide-area'));
   await advanceSeconds(10);
 
-  expect(screen.getByText('1 of 3')).toBeOnTheScreen();
   expect(screen.getByTestId('music-player')).toHaveProp('isPaused', true);
+  fireEvent.press(screen.getByTestId('slide-area'));
+  expect(screen.getByText('1 of 3')).toBeOnTheScreen();
 });
 
 test('the music can be muted', async () => {

@@ -25,6 +25,14 @@ export function ProductActions({selection, imageUrl}: Props) {
 
   return (
     <>
+      {!isPresenting && (
+        <IconButton
+          {...appearance}
+          icon="barcode-outline"
+          label={t('catalog.camera.title')}
+          onPress={() => navigation.navigate('CameraScanner')}
+        />
+      )}
       {/* The share sheet suggests the salesperson's contacts, which a buyer must not see. */}
       {selection && !isPresenting && (
         <IconButton
