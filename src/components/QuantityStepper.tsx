@@ -1,8 +1,8 @@
 import Big from 'big.js';
 import {clsx} from 'clsx';
-import {useImperativeHandle, useState, type Ref} from 'react';
+import {useEffect, useEffectEvent, useImperativeHandle, useRef, useState, type Ref} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable, TextInput, useWindowDimensions, View} from 'react-native';
+import {Keyboard, Pressable, TextInput, useWindowDimensions, View} from 'react-native';
 
 import {parseNumberInput} from '../domain/numberInput';
 import {
@@ -71,12 +71,15 @@ export function QuantityStepper({
   const {showToast} = useToast();
   const {fontScale} = useWindowDimensions();
   const [typedText, setTypedText] = useState<string | null>(null);
+  // Two commits can precede the next render, and the text must be applied only once.
+  const hasUncommittedTextRef = useRef(false);
   const text = typedText ?? new Big(value).toFixed();
   const textWidth = (text.length + 1) * DIGIT_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
   const displayedQty = parseNumberInput(text) ?? value;
   const decrementedQty = subtractQuantity(displayedQty, minBatch);
 
   function applyQuantity(requestedQty: string | null): RoundedQuantity | null {
+    hasUncommittedTextRef.current = false;
     setTypedText(null);
     if (requestedQty === null) {
       showToast({type: 'warning', title: t('common.quantity.invalid')});
@@ -105,13 +108,25 @@ export function QuantityStepper({
   }
 
   function commitText(): RoundedQuantity | null {
-    if (typedText === null) {
+    if (typedText === null || !hasUncommittedTextRef.current) {
       return {qty: value, wasRounded: false};
     }
     return applyQuantity(allowZero && typedText === '' ? '0' : parseNumberInput(typedText));
   }
 
+  function handleChangeText(nextText: string) {
+    hasUncommittedTextRef.current = true;
+    setTypedText(nextText);
+  }
+
   useImperativeHandle(ref, () => ({commitText}));
+
+  // Android's back key and a modal both hide the keyboard without blurring the field.
+  const handleKeyboardHide = useEffectEvent(commitText);
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidHide', () => handleKeyboardHide());
+    return () => subscription.remove();
+  }, []);
 
   return (
     <View className="flex-row items-center rounded-[14px] bg-accent-soft">
@@ -132,7 +147,7 @@ export function QuantityStepper({
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         className="h-11 p-0 text-center text-large font-bold text-text"
         style={{width: Math.max(MIN_INPUT_WIDTH, textWidth)}}
-        onChangeText={setTypedText}
+        onChangeText={handleChangeText}
         onBlur={commitText}
       />
       <StepButton

@@ -1,4 +1,5 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {DeviceEventEmitter} from 'react-native';
 
 import {TestServer} from '../server/TestServer';
 import {OTHER_SALESPERSON} from '../server/users';
@@ -13,7 +14,7 @@ async function applyDiscount(buttonName: string | RegExp, percent: string) {
   await pressButton(buttonName);
   await fillField('Discount (%)', percent);
   await pressButton('Apply');
-  await waitFor(() => expect(screen.queryByText('Apply')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Apply')).not.toBeOnTheScreen());
 }
 
 describe('discounts', () => {
@@ -40,13 +41,20 @@ describe('discounts', () => {
     expect(screen.getByLabelText('Total $950.00')).toBeOnTheScreen();
   });
 
-  test('an agreed price is accepted only up to the unit price', async () => {
+  test('an agreed price above the unit price is refused', async () => {
     await renderCart();
     await chooseOption(MUG_DISCOUNT, 'Agreed price');
 
     await fillField('Agreed price (USD)', '10.01');
     await pressButton('Apply');
+
     expect(screen.getByText('Enter at most $10.00, with up to 4 decimals.')).toBeOnTheScreen();
+  });
+
+  test('an agreed price replaces the unit price', async () => {
+    await renderCart();
+    await chooseOption(MUG_DISCOUNT, 'Agreed price');
+
     await fillField('Agreed price (USD)', '9,25');
     await pressButton('Apply');
 
@@ -140,7 +148,9 @@ describe('lines', () => {
     expect(screen.getByText(/The quantity is now 20\./)).toBeOnTheScreen();
     await pressButton('Got it');
 
-    await waitFor(() => expect(screen.queryByText('2 things changed in this draft.')).toBeNull());
+    await waitFor(() =>
+      expect(screen.queryByText('2 things changed in this draft.')).not.toBeOnTheScreen(),
+    );
   });
 
   test('a failed save is shown and leaves the draft unchanged', async () => {
@@ -151,6 +161,29 @@ describe('lines', () => {
 
     expect(await screen.findByText('Couldn’t save')).toBeOnTheScreen();
     expect(screen.getByLabelText(MUG_QUANTITY)).toHaveDisplayValue('12');
+  });
+});
+
+describe('a quantity that is still being typed', () => {
+  async function typeQuantity() {
+    await renderCart();
+    fireEvent.changeText(screen.getByLabelText(MUG_QUANTITY), '36');
+  }
+
+  test.each(['Back', 'Save draft'])('is saved once after %s', async buttonName => {
+    await typeQuantity();
+
+    await pressButton(buttonName);
+
+    expect(await screen.findByText('$360.00')).toBeOnTheScreen();
+  });
+
+  test('is saved when the keyboard hides', async () => {
+    await typeQuantity();
+
+    await act(async () => DeviceEventEmitter.emit('keyboardDidHide'));
+
+    expect(await screen.findByLabelText('Total $360.00')).toBeOnTheScreen();
   });
 });
 
@@ -204,15 +237,24 @@ describe('drafts', () => {
     expect(await screen.findByLabelText('Total $120.00')).toBeOnTheScreen();
   });
 
-  test('the draft of a reassigned client is read-only, and its duplicate has no client', async () => {
+  async function renderReassignedCart() {
     const app = await renderCart();
-
     app.server.assignClient(app.server.listRows('clients')[0].id, OTHER_SALESPERSON.id);
     await app.sync();
+  }
+
+  test('the draft of a reassigned client is read-only', async () => {
+    await renderReassignedCart();
 
     expect(await screen.findByText(/the draft is read-only/)).toBeOnTheScreen();
-    expect(screen.queryByLabelText(MUG_QUANTITY)).toBeNull();
+    expect(screen.queryByLabelText(MUG_QUANTITY)).not.toBeOnTheScreen();
+  });
+
+  test('the duplicate of a reassigned client’s draft has no client', async () => {
+    await renderReassignedCart();
+
     await pressButton('Duplicate');
+
     expect(await screen.findByRole('button', {name: 'Choose client'})).toBeOnTheScreen();
   });
 });

@@ -1,4 +1,4 @@
-import {useState} from 'react';
+import {useLayoutEffect, useState} from 'react';
 
 import type {QuantityStepperHandle} from '../../components/QuantityStepper';
 
@@ -22,5 +22,15 @@ function createStepperRegistry(): StepperRegistry {
 
 export function useStepperRegistry(): StepperRegistry {
   const [registry] = useState(createStepperRegistry);
+
+  // Back and a draft switch unmount a field without a blur. A parent's layout effect is cleaned up
+  // while the steppers are still registered.
+  useLayoutEffect(
+    () => () => {
+      registry.commitQuantities();
+    },
+    [registry],
+  );
+
   return registry;
 }
