@@ -6,7 +6,7 @@ import type {paths} from './schema';
 
 export const REQUEST_TIMEOUT_MS = 30_000;
 
-export type RequestOptions = {
+type RequestOptions = {
   network: NetworkService;
   baseUrl: string;
   headers?: Record<string, string>;

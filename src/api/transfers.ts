@@ -7,7 +7,7 @@ import type {Quotation} from './types';
 /** An upload gets extra time for its size, at this rate of 10 kB/s. */
 const MIN_UPLOAD_BYTES_PER_MS = 10;
 
-export type TransferContext = {api: ApiSession; services: {files: FileService}};
+type TransferContext = {api: ApiSession; services: {files: FileService}};
 
 function throwAsRequestError(error: unknown): never {
   if (!(error instanceof TransferError)) {

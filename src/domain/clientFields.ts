@@ -54,7 +54,7 @@ export function isPhoneField({key, label}: Pick<ClientField, 'key' | 'label'>): 
   return PHONE_LABEL_PATTERN.test(`${key} ${label}`);
 }
 
-export type ContactLink = {type: 'email' | 'phone'; url: string};
+type ContactLink = {type: 'email' | 'phone'; url: string};
 
 export function getContactLink({
   key,

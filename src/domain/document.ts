@@ -12,7 +12,7 @@ export type LocalDocument = Document & {
 export type DocumentKind =
   'pdf' | 'text' | 'spreadsheet' | 'presentation' | 'image' | 'video' | 'other';
 
-export type DocumentChange = 'new' | 'updated';
+type DocumentChange = 'new' | 'updated';
 
 export type LocalCopy = {path: string; fileType: string; contentType: string};
 

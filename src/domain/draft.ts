@@ -58,7 +58,7 @@ export function createDraft({company, user, now, ...fields}: DraftOptions): Loca
   };
 }
 
-export function hasDiscount(quotation: LocalQuotation): boolean {
+function hasDiscount(quotation: LocalQuotation): boolean {
   return !isZero(quotation.orderDiscountPct) || quotation.lines.some(hasLineDiscount);
 }
 

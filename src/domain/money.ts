@@ -26,7 +26,7 @@ const CURRENCY_SYMBOLS: Partial<Record<string, string>> = {
 
 const ZERO_DECIMAL_CURRENCIES = new Set(['CLP', 'ISK', 'JPY', 'KRW', 'VND']);
 
-export function getCurrencyPrefix(currency: string): string {
+function getCurrencyPrefix(currency: string): string {
   return CURRENCY_SYMBOLS[currency] ?? `${currency}\u00A0`;
 }
 

@@ -23,10 +23,10 @@ export type ResolvedPrice = {
   promotion: Promotion | null;
 };
 
-export type LineAmounts = Pick<QuoteLine, 'qty' | 'unitPrice' | 'lineDiscountPct'> &
+type LineAmounts = Pick<QuoteLine, 'qty' | 'unitPrice' | 'lineDiscountPct'> &
   Partial<Pick<QuoteLine, 'agreedUnitPrice'>>;
 
-export type OrderTotals = {
+type OrderTotals = {
   subtotal: string;
   discountAmount: string;
   total: string;

@@ -7,7 +7,7 @@ export type QuotationStatus = 'draft' | 'signed' | 'queued' | Quotation['status'
 export type PriceBreak = {minQty: string; unitPrice: string};
 
 /** What the catalog said about a draft's line when the line was last priced. */
-export type LineCatalogState = {
+type LineCatalogState = {
   productId: string;
   minBatch: string;
   promotionName: string | null;

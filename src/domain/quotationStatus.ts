@@ -12,7 +12,7 @@ export const QUOTATION_STATUSES: readonly QuotationStatus[] = [
   'rejected',
 ];
 
-export type SigningBlocker = 'noLines' | 'blockedLines' | 'noClient';
+type SigningBlocker = 'noLines' | 'blockedLines' | 'noClient';
 
 type Signature = {signerName: string; signaturePath: string; signedAt: string};
 

@@ -8,7 +8,7 @@ const MIN_INK_LENGTH = 40;
 
 export type Point = {x: number; y: number};
 export type Stroke = readonly Point[];
-export type Bounds = Point & {width: number; height: number};
+type Bounds = Point & {width: number; height: number};
 
 function clamp(value: number, max: number): number {
   return Math.min(Math.max(value, 0), max);

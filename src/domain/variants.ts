@@ -3,7 +3,7 @@ import type {Product, Sku} from '../api/types';
 type Attributes = Product['attributes'];
 type Variant = Pick<Sku, 'combo'>;
 
-export type AttributeOption<T> = {
+type AttributeOption<T> = {
   value: string;
   /** The SKU that choosing value selects, or null when the combination has none. */
   sku: T | null;

@@ -30,7 +30,7 @@ export type RootStackParamList = {
   Document: {documentId: string};
 };
 
-export type RouteName = keyof RootStackParamList;
+type RouteName = keyof RootStackParamList;
 
 export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<RootStackParamList, Name>;
 

@@ -41,8 +41,11 @@ test('escapes every text that a user enters', () => {
   expect(html.match(/<\/style/g)).toHaveLength(1);
 });
 
-test('marks a draft, and no signed quotation', () => {
+test('marks a draft', () => {
   expect(renderHtml()).toContain('Draft');
+});
+
+test('does not mark a signed quotation as a draft', () => {
   expect(renderHtml({status: 'signed'})).not.toContain('Draft');
 });
 

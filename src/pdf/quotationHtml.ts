@@ -15,7 +15,7 @@ import {createThemeColors} from '../theme/createThemeColors';
 import {html, type SafeHtml} from './html';
 import {renderQuotationStyles} from './quotationStyles';
 
-export type QuotationDocument = {
+type QuotationDocument = {
   quotation: LocalQuotation;
   company: Company;
   logoDataUri: string | null;

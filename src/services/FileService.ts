@@ -22,7 +22,7 @@ export type UploadRequest = {
 export type UploadResponse = {statusCode: number; body: string};
 
 /** `network` covers an unreachable server and an interrupted or stalled transfer. */
-export type TransferFailureReason = 'network' | 'httpStatus' | 'sizeMismatch' | 'cancelled';
+type TransferFailureReason = 'network' | 'httpStatus' | 'sizeMismatch' | 'cancelled';
 
 export class TransferError extends Error {
   readonly reason: TransferFailureReason;

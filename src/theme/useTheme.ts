@@ -3,7 +3,7 @@ import {createContext, useContext} from 'react';
 import {createThemeColors} from './createThemeColors';
 import {SAMPLECASE_COLOR, type ColorScheme, type ThemeColors} from './tokens';
 
-export type Theme = {scheme: ColorScheme; colors: ThemeColors};
+type Theme = {scheme: ColorScheme; colors: ThemeColors};
 
 export const ThemeContext = createContext<Theme>({
   scheme: 'light',

@@ -26,7 +26,7 @@ test('the status filter and the search narrow the list together', async () => {
   await renderQuotations(server);
 
   await pressButton('Shipped 1');
-  await waitFor(() => expect(screen.queryByText('Maison Verte')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Maison Verte')).not.toBeOnTheScreen());
   expect(screen.getByText('Harbor Hotel')).toBeOnTheScreen();
   await fillField('Number or client', 'maison');
 
@@ -72,7 +72,7 @@ test('an administrator reads a salesperson’s quotation and its PDF, with no ot
   await pressButton(/^Submitted quotations/);
   await pressButton(/· Lin Wei$/);
   await screen.findByLabelText('Salesperson Lin Wei');
-  expect(screen.queryByRole('button', {name: 'Duplicate'})).toBeNull();
+  expect(screen.queryByRole('button', {name: 'Duplicate'})).not.toBeOnTheScreen();
   await pressButton('View PDF');
 
   expect(await screen.findByTestId('pdf-view')).toBeOnTheScreen();

@@ -114,7 +114,7 @@ describe('variants', () => {
     await renderProduct('Everyday Mug');
     await pressButton('Order several variants');
     await pressButton('Increase quantity of Sage');
-    expect(screen.queryByText('Discard your changes?')).toBeNull();
+    expect(screen.queryByText('Discard your changes?')).not.toBeOnTheScreen();
 
     await pressButton('Close');
 

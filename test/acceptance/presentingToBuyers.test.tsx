@@ -27,21 +27,23 @@ function holdLock() {
 test('hides the client, the cart and the way back', async () => {
   await renderPresentation();
 
-  expect(screen.queryByText(/Harbor Hotel|Cart/, {includeHiddenElements: true})).toBeNull();
-  expect(screen.queryByRole('button', {name: /Back|in the cart/})).toBeNull();
+  expect(
+    screen.queryByText(/Harbor Hotel|Cart/, {includeHiddenElements: true}),
+  ).not.toBeOnTheScreen();
+  expect(screen.queryByRole('button', {name: /Back|in the cart/})).not.toBeOnTheScreen();
 });
 
 test('hides prices in the catalog, on a product and in the slideshow', async () => {
   await renderPresentation({hidesPrices: true});
-  expect(screen.queryByText(/\$|% off/)).toBeNull();
+  expect(screen.queryByText(/\$|% off/)).not.toBeOnTheScreen();
 
   await openProduct('Moon Vase');
-  expect(screen.queryByText(/\$|% off/)).toBeNull();
+  expect(screen.queryByText(/\$|% off/)).not.toBeOnTheScreen();
 
   await pressButton('Back');
   await pressButton('Start slideshow');
   await screen.findByText('1 of 3');
-  expect(screen.queryByText(/\$|% off/)).toBeNull();
+  expect(screen.queryByText(/\$|% off/)).not.toBeOnTheScreen();
 });
 
 test('the toast of a scan does not name the client', async () => {
@@ -50,7 +52,7 @@ test('the toast of a scan does not name the client', async () => {
   await act(async () => scanner.scan('2000001010013'));
 
   expect(await screen.findByText(/Everyday Mug, Sage/)).toBeOnTheScreen();
-  expect(screen.queryByText(/Harbor Hotel/)).toBeNull();
+  expect(screen.queryByText(/Harbor Hotel/)).not.toBeOnTheScreen();
 });
 
 test('the toast of a scan does not show the quantity that the cart already held', async () => {
@@ -59,7 +61,7 @@ test('the toast of a scan does not show the quantity that the cart already held'
   await act(async () => scanner.scan('PT-122'));
 
   expect(await screen.findByText('Added 4 × Hearth Teapot')).toBeOnTheScreen();
-  expect(screen.queryByText(/in the cart/)).toBeNull();
+  expect(screen.queryByText(/in the cart/)).not.toBeOnTheScreen();
 });
 
 test('a short press on the lock does not end it', async () => {

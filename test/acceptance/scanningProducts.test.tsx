@@ -43,7 +43,7 @@ describe('keyboard-mode scanner', () => {
     await waitFor(() => expect(dismissKeyboard).toHaveBeenCalled());
 
     expect(await screen.findByText('1 product')).toBeOnTheScreen();
-    expect(screen.queryByText(/No product for code/)).toBeNull();
+    expect(screen.queryByText(/No product for code/)).not.toBeOnTheScreen();
   });
 
   test('a barcode that follows search text is added', async () => {
@@ -64,7 +64,7 @@ describe('keyboard-mode scanner', () => {
     }
 
     await expectCartQuantities(app, {'MG-101-SAGE': '24', 'MG-101-OAT': '12'});
-    expect(screen.queryByRole('button', {name: 'Clear search'})).toBeNull();
+    expect(screen.queryByRole('button', {name: 'Clear search'})).not.toBeOnTheScreen();
   });
 
   test('a hyphenated barcode adds only its exact match', async () => {
@@ -145,7 +145,7 @@ describe('serial scanner', () => {
     await pressButton('Sort by');
 
     await act(async () => scanner.scan('MG-101'));
-    expect(screen.queryByText('Choose an item for MG-101')).toBeNull();
+    expect(screen.queryByText('Choose an item for MG-101')).not.toBeOnTheScreen();
     await pressButton('Close');
     await pressButton('Oat');
 

@@ -1,6 +1,6 @@
 import ts from 'typescript';
 
-export type ClassUsage = {className: string; location: string};
+type ClassUsage = {className: string; location: string};
 
 /** Matches `className`, `contentContainerClassName`, `variantClasses` and `SIZE_CLASS_NAMES`. */
 const CLASS_HOLDER_NAME = /class(_?names?|es)?$/i;

@@ -6,7 +6,7 @@ import {type SkuDetails, type CatalogSnapshot, replaceLines} from '../../src/dom
 import type {LocalQuotation} from '../../src/domain/quotation';
 import {buildCompany, buildProduct, buildQuoteLine, buildSku, buildUser} from './factories';
 
-export const PRICED_AT = new Date('2027-03-15T12:00:00');
+const PRICED_AT = new Date('2027-03-15T12:00:00');
 
 export function buildCatalogEntry(
   sku: Partial<Sku> = {},

@@ -21,7 +21,7 @@ import {calculateLineTotal, calculateOrderTotals} from '../../src/domain/pricing
 import {normalizeSearchText} from '../../src/domain/searchText';
 
 export const COMPANY_ID = '00000000-0000-7000-8000-000000000001';
-export const SALESPERSON_ID = '00000000-0000-7000-8000-000000000002';
+const SALESPERSON_ID = '00000000-0000-7000-8000-000000000002';
 export const SAGE_MUG_ID = '00000000-0000-7000-8000-000000000003';
 
 /** A 1 × 1 PNG. */

@@ -11,7 +11,7 @@ import {SimulatedNetwork, type Message} from './SimulatedNetwork';
 const START_TIME = Date.parse('2027-03-15T12:00:00Z');
 const CLOCK_ERROR_HOURS = [0, 0, 1, -1, 72, -9_000];
 
-export type Participant = {device: TestDevice; user: TestUser; clockErrorHours: number};
+type Participant = {device: TestDevice; user: TestUser; clockErrorHours: number};
 
 /** The state of one run: a company, three devices, and everything that people have entered. */
 export class Simulation {

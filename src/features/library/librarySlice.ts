@@ -23,7 +23,7 @@ const initialState: LibraryState = {
   playbackPositions: {},
 };
 
-export function isInProgress(download: DocumentDownload | undefined): boolean {
+function isInProgress(download: DocumentDownload | undefined): boolean {
   return download?.status === 'queued' || download?.status === 'running';
 }
 

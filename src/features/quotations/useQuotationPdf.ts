@@ -6,8 +6,7 @@ import {useAppDispatch} from '../hooks';
 import {prepareQuotationPdf} from './quotationPdf';
 
 /** `notUploaded`: the device on which the quotation was signed has not sent its PDF yet. */
-export type PdfState =
-  {status: 'preparing' | 'failed' | 'notUploaded'} | {status: 'ready'; path: string};
+type PdfState = {status: 'preparing' | 'failed' | 'notUploaded'} | {status: 'ready'; path: string};
 
 /** Prepares the PDF once per mount. */
 export function useQuotationPdf(quotationId: string): PdfState {

@@ -2,7 +2,7 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
 import type {Company, Region, User} from '../../api/types';
 
-export type SessionState = {
+type SessionState = {
   /** `restoreFailed`: the account's database did not open. `restoreSession` tries again. */
   status: 'restoring' | 'restoreFailed' | 'signedOut' | 'signedIn';
   user: User | null;

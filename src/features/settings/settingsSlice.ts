@@ -4,8 +4,8 @@ import {type Language, resolveLanguage} from '../../i18n/languages';
 import type {SystemService} from '../../services/SystemService';
 import type {ColorScheme} from '../../theme/tokens';
 
-export type LanguageSetting = Language | 'system';
-export type AppearanceSetting = ColorScheme | 'system';
+type LanguageSetting = Language | 'system';
+type AppearanceSetting = ColorScheme | 'system';
 
 type SettingsState = {
   language: LanguageSetting;

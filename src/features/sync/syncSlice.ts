@@ -4,13 +4,13 @@ import type {SyncTableName} from '../../api/types';
 import {type FileProgress, INITIAL_SYNC_STATUS, type SyncStatus} from '../../sync/status';
 import {endSession, startSession} from '../session/sessionSlice';
 
-export type SyncState = SyncStatus & {
+type SyncState = SyncStatus & {
   /** The device has a link. Whether the server answers shows in `error`. */
   isOnline: boolean;
 };
 
 /** `partial`: the catalog's rows are on the device, but some images or attachments are not. */
-export type OfflineReadiness = 'notReady' | 'partial' | 'ready';
+type OfflineReadiness = 'notReady' | 'partial' | 'ready';
 
 const initialState: SyncState = {...INITIAL_SYNC_STATUS, isOnline: true};
 

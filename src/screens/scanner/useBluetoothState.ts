@@ -10,7 +10,7 @@ import {useServices} from '../../services/ServicesContext';
 /** Android's quick settings switch Bluetooth without an app state change, so the state is polled. */
 const POLL_INTERVAL_MS = 1500;
 
-export type BluetoothState = {status: BluetoothStatus; pairedDevices: PairedDevice[]};
+type BluetoothState = {status: BluetoothStatus; pairedDevices: PairedDevice[]};
 
 async function readBluetoothState(scanner: SerialScannerService): Promise<BluetoothState> {
   const status = await scanner.getStatus();

@@ -3,8 +3,8 @@ import {z} from 'zod';
 
 import {getFailureReason} from '../../sync/failures';
 
-export type PasswordResetValues = {email: string};
-export type SignInValues = PasswordResetValues & {password: string};
+type PasswordResetValues = {email: string};
+type SignInValues = PasswordResetValues & {password: string};
 
 export const EMAIL_INPUT_PROPS = {
   inputMode: 'email',

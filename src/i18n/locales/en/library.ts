@@ -81,7 +81,6 @@ export const library = {
   },
   details: {
     open: 'Details',
-    file: 'File',
     folder: 'Folder',
     changedAt: 'Last changed',
     localCopy: 'On this device',

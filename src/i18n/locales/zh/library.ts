@@ -83,7 +83,6 @@ export const library: typeof english = {
   },
   details: {
     open: '详情',
-    file: '文件',
     folder: '文件夹',
     changedAt: '最后修改',
     localCopy: '本机副本',
