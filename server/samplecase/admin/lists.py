@@ -63,8 +63,13 @@ def load_page(query: Select[RecordT], filters: FilterForm | None = None) -> Page
     subset_counts = count_subsets(query, filters)
     total_row_count = subset_counts[filters.subset_key]
     number, page_count = locate_page(total_row_count)
-    filtered_query = query.where(filters.build_list_condition())
-    rows = db.session.scalars(filtered_query.limit(PAGE_SIZE).offset((number - 1) * PAGE_SIZE))
+    if total_row_count == 0:
+        return Page([], number, page_count, total_row_count, subset_counts)
+    # Sorting only the ids keeps a late page from sorting all the wide rows before it.
+    id_column = query.selected_columns.id
+    id_query = query.with_only_columns(id_column).where(filters.build_list_condition())
+    ids = db.session.scalars(id_query.limit(PAGE_SIZE).offset((number - 1) * PAGE_SIZE)).all()
+    rows = db.session.scalars(query.where(id_column.in_(ids)))
     return Page(rows.all(), number, page_count, total_row_count, subset_counts)
 
 

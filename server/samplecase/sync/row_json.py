@@ -14,6 +14,7 @@ from sqlalchemy import (
     func,
     select,
 )
+from sqlalchemy.orm import InstrumentedAttribute
 
 from samplecase.accounts.models import User
 from samplecase.catalog.models import Product
@@ -24,7 +25,7 @@ from samplecase.quotations.schemas import QuoteLineSchema
 from samplecase.schemas import Schema
 
 
-def build_column_value(column: SQLColumnExpression[Any]) -> SQLColumnExpression[Any]:
+def build_column_value(column: InstrumentedAttribute[Any]) -> SQLColumnExpression[Any]:
     if isinstance(column.type, Numeric):
         return cast(column, Text)
     if isinstance(column.type, DateTime):

@@ -12,6 +12,7 @@ from samplecase.accounts.services import create_user, deactivate_user, request_p
 from samplecase.admin.access import get_admin, get_company, get_company_record
 from samplecase.admin.forms.base import PageForm, get_attribute_values
 from samplecase.admin.forms.team import InvitationForm, MemberDeactivationForm, MemberForm
+from samplecase.admin.lists import load_page
 from samplecase.admin.responses import close_dialog, render_form
 from samplecase.clients.models import Client
 from samplecase.clients.services import assign_clients
@@ -35,10 +36,10 @@ def provide_password_links() -> dict[str, object]:
 @blueprint.get("")
 def list_members() -> str:
     company_id = get_company().id
-    query = select_records(User, company_id).order_by(User.active.desc(), User.name)
+    query = select_records(User, company_id).order_by(User.active.desc(), User.name, User.id)
     return render_template(
         "admin/team/list.html",
-        users=db.session.scalars(query).all(),
+        page=load_page(query),
         client_counts=count_rows_by(select_records(Client, company_id), Client.owner_id),
     )
 

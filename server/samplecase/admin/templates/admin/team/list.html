@@ -8,7 +8,7 @@
   {% call ui.page_header(title) %}
     {{ ui.dialog_button(_("Invite someone"), url_for(".invite_member"), "primary", "plus-lg") }}
   {% endcall %}
-  {% call ui.card(is_flush=true) %}
+  {% call lists.results(page) %}
     {% call lists.table(title) %}
       <thead>
         <tr>
@@ -20,7 +20,7 @@
         </tr>
       </thead>
       <tbody>
-        {% for user in users %}
+        {% for user in page.rows %}
           <tr>
             <td>{{ lists.row_summary(ui.avatar(user.name), user.name, user.email, url_for(".edit_member", user_id=user.id)) }}</td>
             <td>{{ labels.ROLES[user.role] }}<small>{{ user.owner_code }}</small></td>
