@@ -1,6 +1,6 @@
 import {TestServer} from '../../test/server/TestServer';
 import {buildDraft} from '../../test/support/drafts';
-import {buildCompany, buildQuoteLine, PNG_BASE64} from '../../test/support/factories';
+import {buildCompany, buildQuoteLine} from '../../test/support/factories';
 import {createSyncedDevice, type TestDevice} from '../../test/support/TestDevice';
 import {renderQuotationPdf} from './renderQuotationPdf';
 
@@ -21,7 +21,7 @@ async function printDraft() {
 }
 
 test('embeds the cached photo of a line', async () => {
-  expect(await printDraft()).toContain(`data:image/png;base64,${PNG_BASE64}`);
+  expect(await printDraft()).toContain('data:image/jpeg;base64,');
 });
 
 test('omits a photo whose file cannot be read', async () => {
@@ -30,8 +30,8 @@ test('omits a photo whose file cannot be read', async () => {
   expect(await printDraft()).not.toContain('data:image');
 });
 
-test('omits the photos when they exceed the size limit', async () => {
-  jest.spyOn(device.services.files, 'readBase64').mockResolvedValue('A'.repeat(25_000_001));
+test('omits a photo that cannot be decoded', async () => {
+  jest.spyOn(device.services.files, 'readBase64').mockResolvedValue('AAAA');
 
   expect(await printDraft()).not.toContain('data:image');
 });

@@ -6,11 +6,9 @@ import type {Database} from '../database/schema';
 import type {LocalQuotation} from '../domain/quotation';
 import type {Services} from '../services/Services';
 import {renderQuotationHtml} from './quotationHtml';
+import {shrinkPhoto} from './shrinkPhoto';
 
 const CONCURRENT_READ_COUNT = 8;
-
-/** The page reaches the web view as one string, and running out of memory there ends the app. */
-const MAX_EMBEDDED_PHOTO_LENGTH = 25_000_000;
 
 export type PdfContext = {
   db: Database;
@@ -22,27 +20,25 @@ function formatDataUri({path, base64}: {path: string; base64: string}): string {
   return `data:${path.endsWith('.png') ? 'image/png' : 'image/jpeg'};base64,${base64}`;
 }
 
-/** Returns no photo at all when together they exceed MAX_EMBEDDED_PHOTO_LENGTH. */
+/** The page reaches the web view as one string, so full thumbnails could exhaust its memory. */
 async function readPhotos(
   context: PdfContext,
   quotation: LocalQuotation,
 ): Promise<Map<string, string>> {
   const imageUrls = new Set(quotation.lines.flatMap(line => line.imageUrl ?? []));
   const dataUris = new Map<string, string>();
-  let totalLength = 0;
-  const exceedsLimit = () => totalLength > MAX_EMBEDDED_PHOTO_LENGTH;
 
   async function readPhoto(url: string) {
-    const photo = exceedsLimit() ? null : await readMediaFile(context, url, 'thumbnail');
-    if (photo !== null) {
-      totalLength += photo.base64.length;
-      dataUris.set(url, formatDataUri(photo));
+    const photo = await readMediaFile(context, url, 'thumbnail');
+    const jpegBase64 = photo && shrinkPhoto(photo.base64);
+    if (jpegBase64 !== null) {
+      dataUris.set(url, `data:image/jpeg;base64,${jpegBase64}`);
     }
   }
 
   const runLimited = pLimit(CONCURRENT_READ_COUNT);
   await Promise.all([...imageUrls].map(url => runLimited(readPhoto, url)));
-  return exceedsLimit() ? new Map() : dataUris;
+  return dataUris;
 }
 
 /** Prints quotation into the file at path, using only what is on the device. */

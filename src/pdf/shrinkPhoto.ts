@@ -6,12 +6,12 @@ import {baseColors} from '../theme/tokens';
 const PHOTO_EDGE = 160;
 const JPEG_QUALITY = 80;
 
-/** Returns the central square of an image as a small JPEG. Both are in base64. */
-export function shrinkPhoto(imageBase64: string): string {
+/** Returns an image's central square as a small JPEG in base64, or null if it is not decodable. */
+export function shrinkPhoto(imageBase64: string): string | null {
   const image = Skia.Image.MakeImageFromEncoded(Skia.Data.fromBase64(imageBase64));
   const surface = image && Skia.Surface.Make(PHOTO_EDGE, PHOTO_EDGE);
   if (image === null || surface === null) {
-    throw new Error(`Skia could not draw an image with base64 length=${imageBase64.length}`);
+    return null;
   }
 
   const edge = Math.min(image.width(), image.height());
