@@ -11,7 +11,7 @@ export const PRAGMAS = [
   'PRAGMA journal_mode = WAL',
   // With NORMAL, a power loss can undo the last commits, such as a signature.
   'PRAGMA synchronous = FULL',
-  // 32 MB holds the search index of 20,000 products beside the rows on screen.
+  // 32 MB holds the rows of 20,000 products.
   'PRAGMA cache_size = -32000',
   'PRAGMA temp_store = MEMORY',
 ];

@@ -125,3 +125,33 @@ describe('sortOrder', () => {
     expect(firstName).toBe(expected);
   });
 });
+
+describe('a repeated search', () => {
+  const search = {sortOrder: 'lowestPrice', currency: 'USD'};
+
+  afterEach(() => jest.useRealTimers());
+
+  test('includes a product that a sync has added', async () => {
+    const server = new TestServer();
+    const device = await createSyncedDevice(server);
+    const initialRowIds = await searchProductRowIds(device.db, search);
+
+    server.addProduct({name: 'Salt Cellar'});
+    await device.sync();
+
+    expect(await searchProductRowIds(device.db, search)).toHaveLength(initialRowIds.length + 1);
+  });
+
+  test('moves a product when its promotion starts', async () => {
+    const server = new TestServer();
+    const period = {startAt: '2098-01-01T00:00:00Z', endAt: '2099-01-01T00:00:00Z'};
+    const productIds = [server.seed.teapot.id];
+    server.saveRow('promotions', buildPromotion({productIds, value: '70', ...period}));
+    const {db} = await createSyncedDevice(server);
+    const [teapotRowId] = await searchProductRowIds(db, {...search, query: 'teapot'});
+
+    jest.useFakeTimers({now: new Date(period.startAt), advanceTimers: true});
+
+    expect((await searchProductRowIds(db, search))[0]).toBe(teapotRowId);
+  });
+});

@@ -112,7 +112,7 @@ export async function reconcileCachedFiles(account: AccountResources): Promise<v
 
 /** Deletes every downloaded image and document. */
 export async function removeCachedFiles(account: AccountResources): Promise<void> {
-  const {db, services} = account;
+  const {services} = account;
   // The files go first, because on a full disk the database cannot be written until they are gone.
   // After an interruption, `reconcileCachedFiles` removes the remaining references.
   await services.files.remove(getMediaDirectory(account));

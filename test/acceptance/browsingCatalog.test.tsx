@@ -113,7 +113,7 @@ describe('list', () => {
 
   test('a failed read can be retried', async () => {
     const app = await renderApp();
-    app.services.sqlite.failStatements(/products_search/);
+    app.services.sqlite.failStatements(/sortedProducts/);
     await pressButton(/^Catalog/);
     await screen.findByText('Something went wrong');
 

@@ -87,9 +87,6 @@ export const createTables = [
     updatedAt TEXT NOT NULL,
     description TEXT NOT NULL
   ) STRICT`,
-  // Covers every column that a search filters or sorts by, so a search never reads the table.
-  `CREATE INDEX products_search
-    ON products (sortName, searchText, categoryId, tagIds, listPrices, createdAt, code)`,
   'CREATE INDEX products_category ON products (categoryId)',
   'CREATE INDEX products_code ON products (code COLLATE NOCASE)',
 

@@ -1,10 +1,10 @@
-import type {ProductSearch} from '../../database/productSearch';
+import type {ProductOrdering} from '../../database/sortedProducts';
 import {useCartCurrency} from '../cart/useCart';
 import {useAppSelector} from '../hooks';
 import {selectCatalogPreferences} from './catalogSlice';
 
 /** Returns the order that the catalog and the slideshow share. */
-export function useProductOrdering(): Pick<ProductSearch, 'sortOrder' | 'currency'> {
+export function useProductOrdering(): ProductOrdering {
   const {sortOrder} = useAppSelector(selectCatalogPreferences);
   return {sortOrder, currency: useCartCurrency()};
 }

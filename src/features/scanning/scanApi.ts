@@ -18,7 +18,7 @@ export const scanApi = localApi.injectEndpoints({
         if (matches.length > 0 || !isFromSearchField) {
           return {matches, isSearch: false};
         }
-        if (await hasMatchingProduct(db, {query: code})) {
+        if (await hasMatchingProduct(db, code)) {
           return {matches: [], isSearch: true};
         }
         const gtin = findTrailingGtin(code);
