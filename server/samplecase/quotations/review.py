@@ -4,12 +4,32 @@ from collections.abc import Mapping
 from datetime import datetime
 from uuid import UUID
 
+from sqlalchemy import func
+from sqlalchemy.orm import defer
+
 from samplecase.accounts.models import User
 from samplecase.catalog.models import Promotion, Sku
 from samplecase.clients.models import Client
 from samplecase.database import db, select_records
 from samplecase.pricing import calculate_unit_price
 from samplecase.quotations.schemas import QuotationSubmission, ReviewFlag, ReviewFlagType
+
+
+def load_promotions_by_product(
+    company_id: UUID, product_ids: set[UUID], ending_after: datetime
+) -> dict[UUID, list[Promotion]]:
+    """Matches in SQL, because a promotion can list the whole catalog."""
+    listed_id = func.unnest(Promotion.product_ids).column_valued(joins_implicitly=True)
+    query = (
+        select_records(Promotion, company_id)
+        .add_columns(listed_id)
+        .where(Promotion.end_at > ending_after, listed_id.in_(product_ids))
+        .options(defer(Promotion.product_ids))
+    )
+    promotions: dict[UUID, list[Promotion]] = {product_id: [] for product_id in product_ids}
+    for promotion, product_id in db.session.execute(query):
+        promotions[product_id].append(promotion)
+    return promotions
 
 
 def find_review_flags(
@@ -19,12 +39,8 @@ def find_review_flags(
     sender: User,
     reviewed_at: datetime,
 ) -> list[ReviewFlag]:
-    promotion_query = select_records(Promotion, sender.company_id).where(
-        Promotion.end_at > reviewed_at
-    )
-    product_ids_by_promotion = {
-        promotion: set(promotion.product_ids) for promotion in db.session.scalars(promotion_query)
-    }
+    product_ids = {sku.product_id for sku in skus.values()}
+    promotions = load_promotions_by_product(sender.company_id, product_ids, reviewed_at)
 
     flags = []
     if client.owner_id != sender.id:
@@ -38,13 +54,12 @@ def find_review_flags(
                 ReviewFlag(type=ReviewFlagType.SKU_REMOVED, sku_id=sku.id, current_unit_price=None)
             )
             continue
-        promotions = [
-            promotion
-            for promotion, product_ids in product_ids_by_promotion.items()
-            if sku.product_id in product_ids
-        ]
         price = calculate_unit_price(
-            sku, promotions, qty=line.qty, currency=submission.currency, priced_at=reviewed_at
+            sku,
+            promotions[sku.product_id],
+            qty=line.qty,
+            currency=submission.currency,
+            priced_at=reviewed_at,
         )
         if price != line.unit_price:
             flags.append(
