@@ -62,6 +62,24 @@ def remove_time_of_day(value: object) -> object:
     return value.partition("T")[0] if isinstance(value, str) else value
 
 
+def remove_null_values(value: object) -> object:
+    if not isinstance(value, dict):
+        return value
+    return {key: item for key, item in value.items() if item is not None}
+
+
+def convert_empty_to_null(value: object) -> object:
+    return None if value in ("", {}) else value
+
+
+def remove_null_type(json_schema: dict[str, Any]) -> None:
+    value_schema, _null_schema = json_schema.pop("anyOf")
+    json_schema.update(value_schema)
+
+
+EMPTY_AS_NULL = BeforeValidator(convert_empty_to_null)
+# For a field that the server fills in when it is absent. The app's generated type has no null.
+SERVER_DEFAULT = Field(json_schema_extra=remove_null_type)
 STORABLE = BeforeValidator(remove_unstorable_characters)
 FROM_STRING = BeforeValidator(validate_decimal_input)
 AS_STRING = PlainSerializer(format_decimal, when_used="json")
@@ -115,9 +133,7 @@ class InputSchema(Schema):
     @model_validator(mode="before")
     @classmethod
     def remove_null_fields(cls, data: object) -> object:
-        if not isinstance(data, dict):
-            return data
-        return {name: value for name, value in data.items() if value is not None}
+        return remove_null_values(data)
 
 
 class ApiError(Schema):

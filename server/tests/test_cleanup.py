@@ -14,7 +14,7 @@ from samplecase.media.storage import create_temporary_path, resolve_path
 from tests import factories
 from tests.commands import run_command
 
-EXPIRED_TIME = datetime.now(UTC) - timedelta(days=31)
+EXPIRED_TIME = datetime.now(UTC) - timedelta(days=91)
 
 
 def run_cleanup():
@@ -28,7 +28,7 @@ def backdate_files(paths):
 
 
 def expire_retention_period(media):
-    """Leaves media as it would be 31 days after a cleanup."""
+    """Leaves media as it would be 91 days after a cleanup."""
     run_cleanup()
     backdate_files(resolve_path(str(media.company_id)).rglob("*"))
     if media.unused_since:
@@ -100,6 +100,18 @@ def test_quotation_keeps_its_pdf_and_the_image_of_a_deleted_product(api, salespe
     run_cleanup()
 
     assert [api.get(url).status_code for url in (quotation.pdf_url, line.image_url)] == [200, 200]
+
+
+def test_replaced_image_is_kept_once_a_late_quotation_shows_it(company, salesperson, image):
+    product = factories.create_product(company, image_ids=[image.id])
+    offline_line = factories.build_quote_line(product.skus[0])
+    factories.update_product(product, image_ids=[])
+    expire_retention_period(image)
+    factories.create_quotation(salesperson, lines=[offline_line])
+
+    run_cleanup()
+
+    assert has_file(image)
 
 
 def test_document_file_is_kept(company):

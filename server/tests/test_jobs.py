@@ -44,3 +44,9 @@ def test_savepoint_rollback_keeps_an_earlier_job():
     db.session.commit()
 
     task.delay.assert_called_once()
+
+
+def test_every_scheduled_task_exists(app):
+    celery = app.extensions["celery"]
+
+    assert {entry["task"] for entry in celery.conf.beat_schedule.values()} <= set(celery.tasks)

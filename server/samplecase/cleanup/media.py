@@ -22,7 +22,7 @@ from samplecase.sync.clock import lock_sync_groups
 from samplecase.sync.models import SyncGroup
 
 # A device that is offline for this long can still submit a quotation with a replaced photo.
-MEDIA_RETENTION_PERIOD = timedelta(days=30)
+MEDIA_RETENTION_PERIOD = timedelta(days=90)
 
 
 def delete_old_files(paths: Iterable[Path], min_age: timedelta) -> None:

@@ -2,12 +2,21 @@ from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import BeforeValidator, Field
 
 from samplecase.limits import MAX_CLIENTS_PER_PUSH
-from samplecase.schemas import STORABLE, ApiError, InputSchema, Schema, Text, Timestamp
+from samplecase.schemas import (
+    STORABLE,
+    ApiError,
+    InputSchema,
+    Schema,
+    Text,
+    Timestamp,
+    remove_null_values,
+)
 
 CustomValue = Annotated[str, Field(coerce_numbers_to_str=True), STORABLE]
+CustomValues = Annotated[dict[Text, CustomValue], BeforeValidator(remove_null_values)]
 
 
 class ClientNoteKind(StrEnum):
@@ -28,7 +37,7 @@ class ClientFieldValues(InputSchema):
     contact: Text = ""
     important: bool = False
     active: bool = True
-    custom: dict[Text, CustomValue] = Field(default={})
+    custom: CustomValues = Field(default={})
     """Values by ClientFieldDef key. Numbers are decimal strings and dates are YYYY-MM-DD."""
 
 

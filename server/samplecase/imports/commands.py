@@ -102,7 +102,10 @@ def run_import_products(
     for line in format_summary(source, plan.report):
         click.echo(line)
     if plan.report.products.total == 0:
-        raise click.ClickException("Nothing was imported, because every row has a problem.")
+        raise click.ClickException(
+            "Nothing was imported, because every row has a problem. "
+            "If a column was ignored, match it with --column-mapping."
+        )
     if is_dry_run:
         click.echo("Dry run: nothing was written.")
 

@@ -103,6 +103,7 @@ PROBLEM_MESSAGES = {
     ),
     ProblemCode.NOT_POSITIVE: lazy_gettext("Enter a number above 0."),
     ProblemCode.NUMBER_TOO_LARGE: lazy_gettext("Enter a number below %(limit)s."),
+    ProblemCode.PRICE_NOT_GIVEN: lazy_gettext("This is not a price, so the cell counts as empty."),
     ProblemCode.PRODUCT_SKIPPED: lazy_gettext(
         "Correct row %(row)s, which describes the same product."
     ),

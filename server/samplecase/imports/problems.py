@@ -47,6 +47,7 @@ class ProblemCode(StrEnum):
     NOT_A_PRODUCT = auto()
     NOT_POSITIVE = auto()
     NUMBER_TOO_LARGE = auto()
+    PRICE_NOT_GIVEN = auto()
     PRODUCT_SKIPPED = auto()
     REPEATED_BARCODE = auto()
     REPEATED_SKU = auto()

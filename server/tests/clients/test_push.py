@@ -154,3 +154,7 @@ def test_creation_repeated_under_a_new_mutation_id_is_no_conflict(api):
     push_client(api, mutation)
 
     assert push_client(api, mutation | {"mutationId": str(uuid4())})["status"] == "applied"
+
+
+def test_null_custom_value_is_left_out(api):
+    assert push_client(api, build_mutation(custom={"phone": None}))["client"]["custom"] == {}

@@ -73,6 +73,15 @@ def test_best_of_several_price_columns_is_matched():
     assert match_headers(["Sale price", "Regular price", "RRP"]) == ["", "Price USD", ""]
 
 
+def test_first_quantity_range_is_preferred_to_a_retail_price():
+    assert match_headers(["MSRP", "1-11", "12+"]) == ["", "Price USD", "Price USD from 12"]
+
+
+@pytest.mark.parametrize(("value", "expected"), [("TS-01", "Product code"), ("Modern", "")])
+def test_style_is_the_product_code_only_when_it_holds_codes(value, expected):
+    assert match_headers(["Style"], [value]) == [expected]
+
+
 def test_item_number_beside_a_style_number_is_the_sku_code():
     assert match_headers(["货号", "款号"]) == ["SKU code", "Product code"]
 

@@ -89,3 +89,11 @@ def test_calculated_price_is_rounded_with_a_warning(importer):
 
     assert list_problems(report) == [(2, "rounded_price")]
     assert importer.export_cells("Price USD") == [("10.1408",)]
+
+
+@pytest.mark.parametrize("text", ["N/A", "POA", "面议"])
+def test_price_on_request_is_a_warning_that_keeps_the_row(importer, text):
+    report = importer.import_file(f"Name,Price,48+\nLamp,25,{text}")
+
+    assert list_problems(report) == [(2, "price_not_given")]
+    assert importer.export_cells("Price USD") == [("25.00",)]

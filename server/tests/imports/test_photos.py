@@ -35,6 +35,8 @@ def list_unused_photos(report):
         "MG-101-OAT.png",
         "2000001010013.png",
         "MG-101/1.png",
+        "MG-101 Everyday Mug.png",
+        "MG-101_side.png",
     ],
 )
 def test_photo_is_matched_by_its_name(sample_importer, name):
@@ -91,6 +93,14 @@ def test_only_a_set_with_the_first_photo_replaces_the_stored_ones(importer, name
     importer.import_file(None, photos={name: GREEN})
 
     assert list_photos(importer, "A") == expected
+
+
+def test_photo_with_a_description_is_added_to_the_stored_ones(sample_importer):
+    sample_importer.import_file(None, photos={"MG-101.png": RED})
+
+    sample_importer.import_file(None, photos={"MG-101 side.png": GREEN})
+
+    assert list_photos(sample_importer, "MG-101") == [RED, GREEN]
 
 
 def test_same_photo_creates_no_new_media(importer):

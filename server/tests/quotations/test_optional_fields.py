@@ -65,3 +65,14 @@ def test_validity_can_be_a_timestamp(api, minimal_body):
 @pytest.mark.parametrize("name", ["signerName", "notes", "orderDiscountPct", "clientSnapshot"])
 def test_optional_field_can_be_null(api, minimal_body, name):
     assert api.post("/quotations", json=minimal_body | {name: None}).status_code == 200
+
+
+@pytest.mark.parametrize("name", ["copyRecipientEmail", "originalNumber"])
+def test_empty_text_counts_as_null(api, minimal_body, name):
+    assert api.post("/quotations", json=minimal_body | {name: ""}).json[name] is None
+
+
+def test_invalid_optional_field_is_named(api, minimal_body):
+    response = api.post("/quotations", json=minimal_body | {"signedAt": "yesterday"})
+
+    assert response.json["details"] == {"field": "signedAt"}

@@ -20,7 +20,7 @@ FIELD_ALIASES = {
         "产品编号, 产品编码, 产品代码, 产品货号, 商品编号, 商品编码, 商品代码, 商品货号, 货号, "
         "货品编号, 物料编码, 物料编号, 存货编码, 料号, 貨號, 產品編號, code, ref, ref no, "
         "reference, model no, model number, model #, model, 产品型号, 型号, 型號, 编码, "
-        "internal reference, product id, item id, 编号"
+        "internal reference, product id, item id, 编号, style"
     ),
     Field.NAME: (
         "name, product name, item name, title, product title, article name, style name, "

@@ -5,7 +5,7 @@ from functools import lru_cache
 
 from samplecase.catalog.schemas import Price, RangePrice
 from samplecase.imports.fields import Field, Target
-from samplecase.imports.parsing.cells import TEXT_PARSERS, parse_attribute_value
+from samplecase.imports.parsing.cells import NO_PRICE_WORDS, TEXT_PARSERS, parse_attribute_value
 from samplecase.imports.parsing.numbers import parse_amount, parse_quantity, round_amount
 from samplecase.imports.problems import ProblemCode
 from samplecase.imports.rows import Row
@@ -16,6 +16,8 @@ CATEGORY_FIELDS = {Field.CATEGORY, Field.CATEGORY_LIST, Field.SUBCATEGORY}
 
 # Returns the code of a warning, if any. Raises InvalidCellError.
 CellReader = Callable[[Row, str], ProblemCode | None]
+# The price, if the cell gives one, and the code of a warning, if any.
+ParsedPrice = tuple[Price | RangePrice | None, ProblemCode | None]
 
 # A column repeats most of its values. typed keeps a NumberText apart from equal text.
 cache_cells = lru_cache(maxsize=20_000, typed=True)
@@ -44,7 +46,9 @@ def create_min_batch_reader(decimal_separator: str | None) -> CellReader:
 
 def create_price_reader(target: Target, decimal_separator: str | None) -> CellReader:
     @cache_cells
-    def parse_price(text: str, currency: str) -> tuple[Price | RangePrice, ProblemCode | None]:
+    def parse_price(text: str, currency: str) -> ParsedPrice:
+        if text.lower() in NO_PRICE_WORDS:
+            return None, ProblemCode.PRICE_NOT_GIVEN
         exact_amount = parse_amount(text, currency, decimal_separator)
         amount = round_amount(exact_amount)
         warning_code = None if amount == exact_amount else ProblemCode.ROUNDED_PRICE
@@ -56,7 +60,7 @@ def create_price_reader(target: Target, decimal_separator: str | None) -> CellRe
         price, warning_code = parse_price(text, row.currency or target.currency)
         if isinstance(price, Price):
             row.prices += (price,)
-        else:
+        elif price:
             row.range_prices += (price,)
         return warning_code
 

@@ -14,7 +14,8 @@ from samplecase.limits import MAX_CODE_LENGTH, MAX_DESCRIPTION_LENGTH, MAX_NAME_
 FORMULA_ERRORS = {"#N/A", "#REF!", "#VALUE!", "#DIV/0!", "#NAME?", "#NUM!", "#NULL!", "#SPILL!"}
 # People type these for "none".
 PLACEHOLDERS = {"-", "--", "–", "—", "——", "/"}
-NO_BARCODE_VALUES = {"n/a", "na", "none", "null", "tbc", "无", "暂无"}
+NO_VALUE_WORDS = {"n/a", "na", "none", "null", "tba", "tbc", "tbd", "无", "暂无", "待定"}
+NO_PRICE_WORDS = {*NO_VALUE_WORDS, "poa", "call", "on request", "面议", "询价"}
 
 # "12E5" can be a real code; a spreadsheet writes a decimal part or a plus sign.
 SCIENTIFIC_NOTATION = re.compile(r"\d(?:[.,]\d+E\+?|E\+)\d+", re.IGNORECASE)
@@ -59,7 +60,7 @@ def parse_barcode(text: str) -> str:
     barcode = parse_code(text)
     if barcode.isascii() and barcode.isdigit():
         return barcode
-    if barcode.lower() in NO_BARCODE_VALUES:
+    if barcode.lower() in NO_VALUE_WORDS:
         return ""
     if match := INTEGER_AS_FLOAT.fullmatch(barcode):
         return match[1]

@@ -89,6 +89,9 @@ def is_contradicted_by_values(column: Column) -> bool:
     header = column.header.lower()
     if header == "type":
         return all(sample.startswith(WOOCOMMERCE_TYPES) for sample in column.samples)
+    if header == "style":
+        # "Modern" describes a product, and "TS-01" identifies one.
+        return not all(any(map(str.isdigit, sample)) for sample in column.samples)
     line_numbers = [str(number + 1) for number in range(len(column.samples))]
     return header in LINE_NUMBER_HEADERS and column.samples == line_numbers
 

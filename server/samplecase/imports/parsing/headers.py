@@ -108,7 +108,8 @@ def match_price_header(text: str, base_currency: str) -> Candidate | None:
 
     target = build_price_target(currency, None if min_qty == 1 else min_qty)
     if (currency or min_qty) and not build_key(remainder):
-        return Candidate(target, len(PRICE_RANKS))
+        # "1-11" is the base of the ranges beside it, so it ranks above a retail price.
+        return Candidate(target, PRICE_RANKS["unitprice"] if min_qty else len(PRICE_RANKS))
     for key, penalty in list_keys(remainder):
         if key in PRICE_RANKS:
             return Candidate(target, PRICE_RANKS[key] + penalty)

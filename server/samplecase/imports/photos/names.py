@@ -13,6 +13,10 @@ from samplecase.imports.reading.table import fold_text
 
 # "mg-101-2", "mg-101_02" and "mg-101 (2)".
 NUMBERED_STEM = re.compile(r"(.+?)(?:[-_ .]+(\d{1,2})|\s*\((\d{1,2})\))")
+# "mg-101 sage mug" and "mg-101_side". A hyphen does not count: "mg-101-xl" can be another code.
+DESCRIBED_STEM = re.compile(r"(.*?\d.*?)[_ ]+[^\W\d].*")
+# Above every number that NUMBERED_STEM matches, so that such a photo comes last.
+DESCRIBED_PHOTO_NUMBER = 100
 URL_QUERY = re.compile(r"[?#].*")
 
 
@@ -58,7 +62,10 @@ def list_code_matches(photo: Photo) -> list[CodeMatch]:
     # In "MG-101/2.jpg", the 2 is a position rather than a code.
     if re.fullmatch(r"\d{1,2}", path.stem):
         return [directory_match._replace(number=int(path.stem)), *matches]
-    return [*matches, directory_match]
+    matches.append(directory_match)
+    if match := DESCRIBED_STEM.fullmatch(path.stem):
+        matches.append(CodeMatch(photo, DESCRIBED_PHOTO_NUMBER, match[1]))
+    return matches
 
 
 def match_photos_by_code(

@@ -59,7 +59,7 @@ def read_rows(sheet: CalamineSheet, max_row_count: int | None = None) -> list[li
 def list_parts(path: Path) -> list[str]:
     """Returns the file names inside an XLSX or ODS workbook; an XLS workbook has none."""
     with path.open("rb") as file:
-        # is_zipfile is also true for an XLS workbook, whose theme is an embedded archive.
+        # is_zipfile can be true for an XLS workbook, whose theme is an embedded archive.
         if file.read(len(ZIP_SIGNATURE)) != ZIP_SIGNATURE:
             return []
     with ZipFile(path) as archive:
