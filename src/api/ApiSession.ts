@@ -35,8 +35,14 @@ export class ApiSession {
   }
 
   /** Returns the response body, or rejects with `RequestError`. */
-  sendRequest<Data>(operation: Operation<Data>, signal?: AbortSignal): Promise<Data> {
-    return this.runAuthorized(accessToken => this.sendWithToken(accessToken, operation, signal));
+  sendRequest<Data>(
+    operation: Operation<Data>,
+    signal?: AbortSignal,
+    timeoutMs?: number,
+  ): Promise<Data> {
+    return this.runAuthorized(accessToken =>
+      this.sendWithToken(accessToken, operation, signal, timeoutMs),
+    );
   }
 
   /** Runs `send`. If it fails as `unauthorized`, refreshes the token and runs it once more. */
@@ -123,9 +129,13 @@ export class ApiSession {
     token: string,
     operation: Operation<Data>,
     signal?: AbortSignal,
+    timeoutMs?: number,
   ): Promise<Data> {
     const {network} = this.options.services;
     const headers = createBearerHeaders(token);
-    return sendRequest({network, baseUrl: this.getBaseUrl(), headers, signal}, operation);
+    return sendRequest(
+      {network, baseUrl: this.getBaseUrl(), headers, signal, timeoutMs},
+      operation,
+    );
   }
 }

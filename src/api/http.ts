@@ -4,13 +4,15 @@ import type {NetworkService} from '../services/NetworkService';
 import {createResponseError, RequestError} from './RequestError';
 import type {paths} from './schema';
 
-export const REQUEST_TIMEOUT_MS = 30_000;
+const REQUEST_TIMEOUT_MS = 30_000;
+const MIN_UPLOAD_BYTES_PER_SECOND = 10_000;
 
 type RequestOptions = {
   network: NetworkService;
   baseUrl: string;
   headers?: Record<string, string>;
   signal?: AbortSignal;
+  timeoutMs?: number;
 };
 
 /** One typed request, such as `client => client.GET('/health')`. */
@@ -20,6 +22,11 @@ export type Operation<Data> = (
 
 export function createBearerHeaders(token: string): Record<string, string> {
   return {Authorization: `Bearer ${token}`};
+}
+
+/** An upload gets extra time for its size. */
+export function calculateUploadTimeoutMs(byteCount: number): number {
+  return REQUEST_TIMEOUT_MS + Math.floor(byteCount / MIN_UPLOAD_BYTES_PER_SECOND) * 1_000;
 }
 
 /** Runs `send` with a signal that aborts after `timeoutMs`, or when `cancelSignal` does. */
@@ -50,10 +57,10 @@ export async function runWithTimeout<Result>(
 
 /** Returns the response body, or rejects with `RequestError`. */
 export async function sendRequest<Data>(
-  {network, baseUrl, headers, signal: cancelSignal}: RequestOptions,
+  {network, baseUrl, headers, signal: cancelSignal, timeoutMs = REQUEST_TIMEOUT_MS}: RequestOptions,
   operation: Operation<Data>,
 ): Promise<Data> {
-  const {data, error, response} = await runWithTimeout(REQUEST_TIMEOUT_MS, cancelSignal, signal => {
+  const {data, error, response} = await runWithTimeout(timeoutMs, cancelSignal, signal => {
     const fetch = (request: Request) => network.fetch(request);
     return operation(createClient<paths>({baseUrl, headers, signal, fetch})).catch(cause => {
       throw new RequestError(cause.name === 'SyntaxError' ? 'invalid_response' : 'network');

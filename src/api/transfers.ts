@@ -1,11 +1,8 @@
 import {TransferError, type DownloadRequest, type FileService} from '../services/FileService';
 import type {ApiSession} from './ApiSession';
-import {createBearerHeaders, REQUEST_TIMEOUT_MS, runWithTimeout} from './http';
+import {calculateUploadTimeoutMs, createBearerHeaders, runWithTimeout} from './http';
 import {createResponseError, RequestError} from './RequestError';
 import type {Quotation} from './types';
-
-/** An upload gets extra time for its size, at this rate of 10 kB/s. */
-const MIN_UPLOAD_BYTES_PER_MS = 10;
 
 type TransferContext = {api: ApiSession; services: {files: FileService}};
 
@@ -60,7 +57,7 @@ export async function uploadQuotationPdf(
   {quotationId, path, byteCount}: {quotationId: string; path: string; byteCount: number},
   cancelSignal: AbortSignal,
 ): Promise<Quotation> {
-  const timeoutMs = REQUEST_TIMEOUT_MS + byteCount / MIN_UPLOAD_BYTES_PER_MS;
+  const timeoutMs = calculateUploadTimeoutMs(byteCount);
   return api.runAuthorized(async accessToken => {
     const url = `${api.getBaseUrl()}/quotations/${quotationId}/pdf`;
     const headers = {...createBearerHeaders(accessToken), 'Content-Type': 'application/pdf'};

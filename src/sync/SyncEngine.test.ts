@@ -45,6 +45,54 @@ test('stops after one timeout of 30 s, however many items wait', async () => {
   expect(device.syncStatus).toMatchObject({phase: 'idle', error: 'timeout'});
 });
 
+describe('after the upload of a quotation has timed out', () => {
+  async function syncUntilTimeout() {
+    const sync = device.sync();
+    await jest.advanceTimersByTimeAsync(30_000);
+    await sync;
+  }
+
+  test.each(['POST /quotations', 'PUT /quotations'])(
+    'the pull runs although %s times out again',
+    async route => {
+      await queueQuotation(device);
+      server.faults.failAll('neverRespond', route);
+      await syncUntilTimeout();
+
+      await syncUntilTimeout();
+
+      expect(server.listRequests('GET /sync')).toHaveLength(1);
+      expect(device.syncStatus).toMatchObject({error: null, pushFailures: [{reason: 'timeout'}]});
+    },
+  );
+
+  test('a later quotation is sent before it', async () => {
+    const slowQuotation = await queueQuotation(device);
+    server.faults.failNext('neverRespond', 'POST /quotations');
+    await syncUntilTimeout();
+    const laterQuotation = await queueQuotation(device);
+
+    await device.sync();
+
+    expect(server.listRows('quotations')).toMatchObject([
+      {id: laterQuotation.id},
+      {id: slowQuotation.id},
+    ]);
+  });
+});
+
+test('gives a large quotation more than 30 s', async () => {
+  await queueQuotation(device, {notes: 'x'.repeat(100_000)});
+  const response = server.faults.holdNextResponse('POST /quotations');
+
+  const sync = device.sync();
+  await jest.advanceTimersByTimeAsync(39_000);
+  response.release();
+  await sync;
+
+  expect(device.syncStatus).toMatchObject({error: null, sent: {quotations: 1}});
+});
+
 test('retries a failed push by itself', async () => {
   await queueQuotation(device);
   server.faults.failNext('internalError', 'POST /quotations');

@@ -1,3 +1,4 @@
+import {hasErrorCode} from '../api/RequestError';
 import {Backoff} from './Backoff';
 import {Downloader} from './Downloader';
 import {getFailureReason, isTemporaryFailure, reportFailure, type FailureReason} from './failures';
@@ -21,6 +22,8 @@ export class SyncEngine {
   private readonly stopController = new AbortController();
   private readonly recordTask = new SerialTask(() => this.syncRecords());
   private readonly fileTask = new SerialTask(() => this.syncFiles());
+  /** The quotations whose submission or PDF has timed out, least recently tried first. */
+  private readonly deferredIds = new Set<string>();
   private downloadController = new AbortController();
   /** Why the last sync stopped early. */
   private error: FailureReason | null = null;
@@ -81,6 +84,7 @@ export class SyncEngine {
         await this.pushRecords();
         listener.onStatusChange({phase: 'pulling'});
         await pullTables(this.context);
+        await this.pushDeferredQuotations();
       }
     } catch (error) {
       this.handleError('syncRecords', error);
@@ -100,8 +104,38 @@ export class SyncEngine {
       report.addFailure(refusal);
     }
     await pushClients(context, report);
-    await pushQuotations(context, report);
-    await pushPdfs(context, report);
+    await this.pushQuotationsWithPdfs(quotationId => !this.deferredIds.has(quotationId));
+  }
+
+  private async pushQuotationsWithPdfs(
+    isIncluded: (quotationId: string) => boolean,
+  ): Promise<void> {
+    try {
+      await pushQuotations(this.context, this.pushReport, isIncluded);
+      await pushPdfs(this.context, this.pushReport, isIncluded);
+    } catch (error) {
+      const failure = this.pushReport.failures.at(-1);
+      if (failure?.reason === 'timeout') {
+        this.deferredIds.add(failure.id);
+      }
+      throw error;
+    }
+  }
+
+  /** Runs last, so that an upload that is too large for the connection delays nothing else. */
+  private async pushDeferredQuotations(): Promise<void> {
+    try {
+      for (const deferredId of [...this.deferredIds]) {
+        this.deferredIds.delete(deferredId);
+        this.context.listener.onStatusChange({phase: 'pushing'});
+        await this.pushQuotationsWithPdfs(quotationId => quotationId === deferredId);
+      }
+    } catch (error) {
+      // The server has just answered the pull, so a timeout concerns only the listed item.
+      if (!hasErrorCode(error, 'timeout')) {
+        throw error;
+      }
+    }
   }
 
   private async syncFiles(): Promise<void> {

@@ -22,8 +22,13 @@ async function listUnsentPdfs({db, services}: SyncContext): Promise<UnsentPdf[]>
 }
 
 /** Uploads the signed PDFs of submitted quotations. */
-export async function pushPdfs(context: SyncContext, report: PushReport): Promise<void> {
-  for (const pdf of await listUnsentPdfs(context)) {
+export async function pushPdfs(
+  context: SyncContext,
+  report: PushReport,
+  isIncluded: (quotationId: string) => boolean,
+): Promise<void> {
+  const pdfs = await listUnsentPdfs(context);
+  for (const pdf of pdfs.filter(({quotationId}) => isIncluded(quotationId))) {
     try {
       const quotation = await uploadQuotationPdf(context, pdf, context.signal);
       await upsertServerRow(context.db, 'quotations', quotation);

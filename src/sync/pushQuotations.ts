@@ -1,5 +1,6 @@
 import type {NotNull} from 'kysely';
 
+import {calculateUploadTimeoutMs} from '../api/http';
 import {getRefusal, hasErrorCode, RequestError} from '../api/RequestError';
 import type {ApiError, Quotation, QuotationSubmission} from '../api/types';
 import {parseJson, serializeJson} from '../database/columns';
@@ -63,6 +64,7 @@ async function sendQuotation(context: SyncContext, quotationId: string): Promise
     const quotation = await context.api.sendRequest(
       client => client.POST('/quotations', {body}),
       context.signal,
+      calculateUploadTimeoutMs(JSON.stringify(body).length),
     );
     if (quotation.id !== quotationId) {
       throw new RequestError('invalid_response');
@@ -117,7 +119,11 @@ export async function listRefusedQuotations(db: Database): Promise<SyncFailure[]
 }
 
 /** Submits the queued quotations, oldest first. One waits while the server lacks its client. */
-export async function pushQuotations(context: SyncContext, report: PushReport): Promise<void> {
+export async function pushQuotations(
+  context: SyncContext,
+  report: PushReport,
+  isIncluded: (quotationId: string) => boolean,
+): Promise<void> {
   const quotations = await context.db
     .selectFrom('quotations')
     .leftJoin('clients', join =>
@@ -128,7 +134,7 @@ export async function pushQuotations(context: SyncContext, report: PushReport): 
     .orderBy('quotations.createdAt')
     .execute();
 
-  for (const {id, number, unsentClientId} of quotations) {
+  for (const {id, number, unsentClientId} of quotations.filter(row => isIncluded(row.id))) {
     if (unsentClientId === null) {
       await pushQuotation(context, report, {id, number});
     } else if (report.findClientFailure(unsentClientId)) {
