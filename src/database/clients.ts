@@ -7,14 +7,20 @@ import {
   type ClientEdit,
   type ClientValues,
   NEW_CLIENT_VALUES,
+  overwritesNewerValue,
 } from '../domain/client';
 import {createClientSnapshot} from '../domain/clientFields';
 import {parseJson, serializeJson, toSqlBoolean} from './columns';
 import type {ClientsTable, ClientSyncState, Database} from './schema';
 import {markClientPending, wasClientSent} from './unsentWork';
 
+/** As `baseUpdatedAt`, this is older than every version on the server. */
+const EPOCH = new Date(0).toISOString();
+
 export type LocalClient = ClientValues &
   Pick<Client, 'id' | 'notes'> & {
+    /** The server's version, or null before its first acknowledgement. */
+    updatedAt: string | null;
     syncState: ClientSyncState;
     syncError: ApiError | null;
     /** True when the client was never sent and has only drafts, so that Delete removes it. */
@@ -94,6 +100,7 @@ export async function findClient(db: Database, clientId: string): Promise<LocalC
   return {
     ...parseClientContent(row),
     searchText: row.searchText,
+    updatedAt: row.updatedAt,
     syncState: row.syncState,
     syncError: row.syncError && parseJson(row.syncError),
     isRemovable: !wasClientSent(row) && !row.hasSignedQuotation,
@@ -141,6 +148,21 @@ export async function updateClient(
     .where('clientId', '=', clientId)
     .where('status', '=', 'draft')
     .execute();
+}
+
+/**
+ * Call it before `updateClient` for an edit that started from `base`. If a pull has since changed
+ * a value that the edit replaces, the push carries the version of `base` and becomes a conflict copy.
+ */
+export async function restoreBaseOnConflict(
+  db: Database,
+  base: LocalClient,
+  edit: ClientEdit,
+): Promise<void> {
+  if (overwritesNewerValue(base, await getClient(db, base.id), edit)) {
+    const updatedAt = base.updatedAt ?? EPOCH;
+    await db.updateTable('clients').set({updatedAt}).where('id', '=', base.id).execute();
+  }
 }
 
 export async function appendVisitNote(

@@ -1,4 +1,5 @@
 import type {Client} from '../api/types';
+import {getFieldValue} from './clientFields';
 import {listDistinctWords, normalizeSearchText, parseSearchTerms} from './searchText';
 
 export const MAX_CLIENT_NAME_LENGTH = 200;
@@ -57,6 +58,26 @@ export function applyClientEdit(client: ClientValues, edit: ClientEdit): ClientV
     hiddenKeys,
     searchText: listDistinctWords(searchableTexts.join(' ')).join(' '),
   };
+}
+
+/** Whether `edit`, which started from `base`, replaces a value that has changed since. */
+export function overwritesNewerValue(
+  base: ClientValues,
+  current: ClientValues,
+  edit: ClientEdit,
+): boolean {
+  const versions = [
+    ...(['name', 'contact'] as const).map(key => [base[key], current[key], edit[key]]),
+    ...Object.entries(edit.custom ?? {}).map(([key, value]) => [
+      getFieldValue(base, key),
+      getFieldValue(current, key),
+      value,
+    ]),
+  ];
+  return versions.some(
+    ([baseValue, currentValue, editedValue = currentValue]) =>
+      currentValue !== baseValue && currentValue !== editedValue,
+  );
 }
 
 export function searchClients<Item extends Pick<Client, 'searchText'>>(

@@ -98,6 +98,22 @@ test('keeps a change that arrives while the form is open', async () => {
   expect(getServerClient(app).custom).toEqual({phone: '555 0134', address: '1 Quay Street'});
 });
 
+test('an edit becomes a conflict copy when its field changes while the form is open', async () => {
+  const app = await renderClient();
+  await pressButton('Edit client');
+  await fillField('Phone', '555 0134');
+
+  app.server.updateRow('clients', getServerClient(app).id, {custom: {phone: '555 0199'}});
+  await app.sync();
+  await saveClientForm();
+  await app.sync();
+
+  expect(getServerClient(app)).toMatchObject({
+    custom: {phone: '555 0199'},
+    notes: [{kind: 'conflictCopy', fieldValues: {custom: {phone: '555 0134'}}}],
+  });
+});
+
 test('hides a field for one client', async () => {
   await renderClient({custom: {phone: '555 0134'}});
   await pressButton('Edit client');

@@ -7,11 +7,15 @@ import {
   insertClient,
   listClients,
   type LocalClient,
+  restoreBaseOnConflict,
   updateClient,
 } from '../../database/clients';
 import type {ClientEdit} from '../../domain/client';
 import {type AccountContext, localApi, runInTransaction, withAccount} from '../localApi';
 import {requestSync} from '../sync/syncThunks';
+
+/** `base` is the client as a form showed it when it opened. */
+type ClientUpdate = {id: string; edit: ClientEdit; base?: LocalClient};
 
 export const clientsApi = localApi.injectEndpoints({
   endpoints: build => {
@@ -45,9 +49,12 @@ export const clientsApi = localApi.injectEndpoints({
         providesTags: ['clients', 'quotations'],
       }),
       createClient: defineWrite(({db, user}, edit: ClientEdit) => insertClient(db, user, edit)),
-      updateClient: defineWrite(({db, company}, {id, edit}: {id: string; edit: ClientEdit}) =>
-        updateClient(db, id, edit, company.clientFieldDefs),
-      ),
+      updateClient: defineWrite(async ({db, company}, {id, edit, base}: ClientUpdate) => {
+        if (base !== undefined) {
+          await restoreBaseOnConflict(db, base, edit);
+        }
+        await updateClient(db, id, edit, company.clientFieldDefs);
+      }),
       addVisitNote: defineWrite(({db, user}, {id, text}: {id: string; text: string}) =>
         appendVisitNote(db, id, {text, authorName: user.name}),
       ),

@@ -35,6 +35,7 @@ export function ClientForm({client, initialName = '', onSave}: Props) {
   const updateClient = useUpdateClient();
   const [savedClientId, setSavedClientId] = useState<string>();
   // Fixed at mount, so that a sync does not replace what the user is typing.
+  const [initialClient] = useState(client);
   const [initialValues] = useState<ClientFormValues>(() => ({
     name: client?.name ?? initialName,
     contact: client?.contact ?? '',
@@ -61,7 +62,10 @@ export function ClientForm({client, initialName = '', onSave}: Props) {
         name: values.name,
       });
       setSavedClientId(result?.data);
-    } else if (Object.keys(edit).length === 0 || (await updateClient(client.id, edit))) {
+    } else if (
+      Object.keys(edit).length === 0 ||
+      (await updateClient(client.id, edit, initialClient))
+    ) {
       setSavedClientId(client.id);
     }
   });
