@@ -5,16 +5,14 @@ import {
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useEffect, useMemo, type ComponentType} from 'react';
-import {useTranslation} from 'react-i18next';
 
-import {ErrorState} from '../components/ErrorState';
 import {Screen} from '../components/Screen';
-import {useAppDispatch, useAppSelector} from '../features/hooks';
+import {useAppSelector} from '../features/hooks';
 import {usePushConnection} from '../features/library/usePushConnection';
 import {selectIsPresenting} from '../features/presentation/presentationSlice';
 import {selectSessionStatus, selectUser} from '../features/session/sessionSlice';
-import {restoreSession} from '../features/session/sessionThunks';
 import {selectLastSyncAt} from '../features/sync/syncSlice';
+import {RestoreFailedScreen} from '../screens/signIn/RestoreFailedScreen';
 import {useServices} from '../services/ServicesContext';
 import type {RootState} from '../store';
 import {useTheme} from '../theme/useTheme';
@@ -35,10 +33,8 @@ function selectRoutes(state: RootState): RouteDefinition[] {
 }
 
 export function RootNavigator() {
-  const {t} = useTranslation();
   const {scheme, colors} = useTheme();
   const {push} = useServices();
-  const dispatch = useAppDispatch();
   const navigationRef = useNavigationContainerRef<RootStackParamList>();
   const sessionStatus = useAppSelector(selectSessionStatus);
   const userId = useAppSelector(selectUser)?.id;
@@ -76,14 +72,7 @@ export function RootNavigator() {
     return <Screen />;
   }
   if (sessionStatus === 'restoreFailed') {
-    return (
-      <Screen>
-        <ErrorState
-          message={t('account.restoreFailed')}
-          onRetry={() => dispatch(restoreSession())}
-        />
-      </Screen>
-    );
+    return <RestoreFailedScreen />;
   }
   // The key discards the stack and every screen's state when the user changes.
   return (

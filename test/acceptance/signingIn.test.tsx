@@ -130,3 +130,13 @@ test('sends queued work after an expired sign-in is renewed', async () => {
   expect(screen.queryByText(EXPIRED_BANNER)).not.toBeOnTheScreen();
   expect(app.server.listRows('quotations')).toHaveLength(1);
 });
+
+test('a user whose data does not open can sign out', async () => {
+  const app = await renderApp();
+  app.services.sqlite.failStatements(/user_version/);
+  await app.restart();
+
+  await pressButton('Sign out');
+
+  expect(await screen.findByLabelText('Password')).toBeOnTheScreen();
+});

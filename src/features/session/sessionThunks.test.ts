@@ -140,6 +140,15 @@ describe('sign-out', () => {
     expect(server.sessions.activeCount).toBe(0);
   });
 
+  test('removes the tokens of an account whose database does not open', async () => {
+    device.services.sqlite.failStatements(/user_version/);
+    await device.restart();
+
+    await device.signOut();
+
+    expect(device.services.keychain.secrets.size).toBe(0);
+  });
+
   test('can be requested twice at once', async () => {
     await Promise.all([device.signOut(), device.signOut()]);
 

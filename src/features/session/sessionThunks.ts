@@ -21,17 +21,22 @@ import {
   startSession,
 } from './sessionSlice';
 
-/** Opens the user's own database and files. `login` is absent when a session is restored. */
-function openAccount(user: User, login?: LoginResponse): AppThunk<Promise<void>> {
-  return async (dispatch, getState, extra) => {
-    const {services} = extra;
-    const directory = `accounts/${user.id}`;
-    const api = new ApiSession({
+function createApiSession(user: User): AppThunk<ApiSession> {
+  return (dispatch, getState, {services}) =>
+    new ApiSession({
       services,
       userId: user.id,
       getBaseUrl: () => services.config.serverUrls[getState().session.region],
       onExpired: () => dispatch(markSessionExpired()),
     });
+}
+
+/** Opens the user's own database and files. `login` is absent when a session is restored. */
+function openAccount(user: User, login?: LoginResponse): AppThunk<Promise<void>> {
+  return async (dispatch, getState, extra) => {
+    const {services} = extra;
+    const directory = `accounts/${user.id}`;
+    const api = dispatch(createApiSession(user));
     const db = await openDatabase(services.sqlite, `account-${user.id}.sqlite`);
     try {
       if (login) {
@@ -98,7 +103,7 @@ export function signIn(credentials: LoginRequest): AppThunk<Promise<void>> {
 
 /** Closes the account. Its database and files, with any unsent work, stay for its next sign-in. */
 export function signOut(): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, extra) => {
+  return async (dispatch, getState, extra) => {
     const {account} = extra;
     account?.api.close();
     await account?.syncEngine.stop();
@@ -106,12 +111,16 @@ export function signOut(): AppThunk<Promise<void>> {
       return; // A concurrent sign-out has closed it.
     }
 
+    const {user} = getState().session;
     account?.downloadControllers.forEach(controller => controller.abort());
     extra.account = null;
     dispatch(endSession());
     dispatch(localApi.util.resetApiState());
     if (account !== null) {
       await Promise.all([account.api.revokeTokens(), closeDatabase(account.db)]);
+    } else if (user !== null) {
+      // The user's database did not open, but the keychain still has the tokens.
+      await dispatch(createApiSession(user)).revokeTokens();
     }
   };
 }
