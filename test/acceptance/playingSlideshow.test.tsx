@@ -59,7 +59,7 @@ test('a tap pauses the slides and the music', async () => {
   await advanceSeconds(10);
 
   expect(screen.getByTestId('music-player')).toHaveProp('isPaused', true);
-  fireEvent.press(screen.getByTestId('slide-area'));
+  await pressElement(screen.getByTestId('slide-area'));
   expect(screen.getByText('1 of 3')).toBeOnTheScreen();
 });
 

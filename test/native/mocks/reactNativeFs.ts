@@ -31,14 +31,14 @@ function describeEntry(path: string) {
   };
 }
 
-async function readFile(path: string) {
+async function readFile(path: string, encoding: BufferEncoding = 'latin1') {
   assertEntry(path);
-  return storedFiles.get(path) ?? '';
+  return Buffer.from(storedFiles.get(path) ?? '', 'latin1').toString(encoding);
 }
 
-async function writeFile(path: string, content: string) {
+async function writeFile(path: string, content: string, encoding: BufferEncoding = 'latin1') {
   assertEntry(path.slice(0, path.lastIndexOf('/')));
-  storedFiles.set(path, content);
+  storedFiles.set(path, Buffer.from(content, encoding).toString('latin1'));
 }
 
 async function copyFile(sourcePath: string, destinationPath: string) {

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Pressable} from 'react-native';
 
 import type {SearchResults} from '../../../features/catalog/catalogApi';
@@ -13,7 +12,6 @@ import {SlideshowControls} from './SlideshowControls';
 import {SlideView} from './SlideView';
 
 export function SlideshowPlayer({results}: {results: SearchResults}) {
-  const {t} = useTranslation();
   const {views} = useServices();
   const musicUri = useMediaUri(useCompany().musicUrl, 'original');
   const {slideIntervalSeconds, isMusicMuted} = useAppSelector(selectCatalogPreferences);
