@@ -1,4 +1,4 @@
-const {colorNames, fontSizes, radii, toKebabCase} = require('./src/theme/tokens');
+const {colorNames, fontSizes, maxWidths, radii, toKebabCase} = require('./src/theme/tokens');
 
 const mapValues = (object, transform) =>
   Object.fromEntries(Object.entries(object).map(([key, value]) => [key, transform(value)]));
@@ -19,7 +19,7 @@ module.exports = {
     extend: {
       fontSize: mapValues(fontSizes, size => `${size}px`),
       borderRadius: mapValues(radii, radius => `${radius}px`),
-      maxWidth: {form: '440px', content: '680px'},
+      maxWidth: mapValues(maxWidths, width => `${width}px`),
     },
   },
 };

@@ -26,28 +26,34 @@ export function Banner({
 
   return (
     <View
-      className={clsx('flex-row items-center gap-2', rounded ? 'rounded-input px-3' : 'px-4')}
+      className={clsx(rounded && 'rounded-input')}
       style={{backgroundColor: colors[`${tone}Soft`]}}>
-      <Icon name={icon} size={18} color={tone} />
-      <Text
-        role="alert"
-        aria-live="polite"
-        variant="caption"
-        weight="semibold"
-        color={tone}
-        className="flex-1 py-2.5">
-        {message}
-      </Text>
-      {action && (
-        <Pressable
-          role="button"
-          className="min-h-11 min-w-11 items-end justify-center active:opacity-60"
-          onPress={action.onPress}>
-          <Text variant="caption" weight="bold" color={tone} className="underline">
-            {action.label}
-          </Text>
-        </Pressable>
-      )}
+      <View
+        className={clsx(
+          'w-full flex-row items-center gap-2 self-center',
+          rounded ? 'px-3' : 'max-w-content px-4',
+        )}>
+        <Icon name={icon} size={18} color={tone} />
+        <Text
+          role="alert"
+          aria-live="polite"
+          variant="caption"
+          weight="semibold"
+          color={tone}
+          className="flex-1 py-2.5">
+          {message}
+        </Text>
+        {action && (
+          <Pressable
+            role="button"
+            className="min-h-11 min-w-11 items-end justify-center active:opacity-60"
+            onPress={action.onPress}>
+            <Text variant="caption" weight="bold" color={tone} className="underline">
+              {action.label}
+            </Text>
+          </Pressable>
+        )}
+      </View>
     </View>
   );
 }

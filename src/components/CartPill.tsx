@@ -39,7 +39,7 @@ function FloatingPill({cart}: {cart: LocalQuotation}) {
   return (
     <View
       className={clsx(
-        'absolute right-4 flex-row items-center gap-3 rounded-3xl border border-gray-soft bg-surface p-2 shadow-lg',
+        'absolute right-4 flex-row items-center gap-3 rounded-3xl border border-gray-soft bg-surface p-2 shadow-lg shadow-black/20',
         !isShort && (isWide ? 'w-[360px]' : 'left-4'),
       )}
       style={{bottom, minHeight: PILL_HEIGHT}}>

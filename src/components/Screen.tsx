@@ -1,17 +1,25 @@
 import type {PropsWithChildren, ReactNode} from 'react';
-import {View} from 'react-native';
+import {useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-type Props = PropsWithChildren<{header?: ReactNode}>;
+import {maxWidths} from '../theme/tokens';
+
+type Props = PropsWithChildren<{
+  header?: ReactNode;
+  /** The controls are in one centered column, so bars and viewers may reach the window's edges. */
+  isSingleColumn?: boolean;
+}>;
 
 /** A screen's root. `header` spans the window; the children stay inside the side safe areas. */
-export function Screen({header, children}: Props) {
-  const insets = useSafeAreaInsets();
+export function Screen({header, isSingleColumn = false, children}: Props) {
+  const {left, right} = useSafeAreaInsets();
+  const columnMargin = (useWindowDimensions().width - maxWidths.content) / 2;
+  const isEdgeToEdge = isSingleColumn && columnMargin >= Math.max(left, right);
 
   return (
     <View className="flex-1 bg-background">
       {header}
-      <View className="flex-1" style={{marginLeft: insets.left, marginRight: insets.right}}>
+      <View className="flex-1" style={!isEdgeToEdge && {marginLeft: left, marginRight: right}}>
         {children}
       </View>
     </View>

@@ -1,6 +1,7 @@
 import {clsx} from 'clsx';
 import {Pressable, View} from 'react-native';
 
+import {useIsLargeText} from '../hooks/useIsLargeText';
 import {Text} from './Text';
 
 type Props<Value> = {
@@ -17,8 +18,13 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
 }: Props<Value>) {
+  const isStacked = useIsLargeText();
+
   return (
-    <View role="radiogroup" aria-label={label} className="flex-row rounded-input bg-surface-raised">
+    <View
+      role="radiogroup"
+      aria-label={label}
+      className={clsx('rounded-input bg-surface-raised', !isStacked && 'flex-row')}>
       {options.map(option => {
         const isSelected = option.value === value;
         return (
@@ -26,7 +32,7 @@ export function SegmentedControl<Value extends string>({
             key={option.value}
             role="radio"
             aria-checked={isSelected}
-            className="flex-1 p-1 active:opacity-60"
+            className={clsx('p-1 active:opacity-60', !isStacked && 'flex-1')}
             onPress={() => onChange(option.value)}>
             <View
               className={clsx(

@@ -25,3 +25,25 @@ test('the back office', async ({backOffice}) => {
     }
   }
 });
+
+test('an import', async ({backOffice}) => {
+  const {page} = backOffice;
+  const priceList = 'Item No.,Product name,Price\nJG-700,Milk Jug,12.50\nJG-701,Water Jug,ask';
+  await backOffice.signIn(DEMO_ADMIN);
+  await backOffice.followLink('Import');
+
+  await page
+    .getByLabel('Spreadsheet')
+    .setInputFiles({name: 'prices.csv', mimeType: 'text/csv', buffer: Buffer.from(priceList)});
+  await backOffice.pressButton('Continue');
+  await page.getByLabel('Import Price as').waitFor();
+  await capturePage(page, 'back-office/import-columns');
+
+  await page.getByRole('button', {name: 'Review the import'}).first().click();
+  await page.getByRole('button', {name: 'Import 1 product'}).waitFor();
+  await capturePage(page, 'back-office/import-review');
+
+  await backOffice.pressButton('Import 1 product');
+  await page.getByRole('heading', {name: 'Import finished'}).waitFor();
+  await capturePage(page, 'back-office/import-finished');
+});

@@ -49,7 +49,7 @@ test('from the cart to a queued quotation', async ({device, page, recorder}) => 
   await device.getByText('Quotation queued').waitFor({state: 'hidden'});
 
   await recorder.captureProfiles('quotations');
-  await device.pressButton(/^Nordlicht Living.*Queued/);
+  await device.pressButton(/^Casa Oliva.*Queued/);
   await recorder.capturePhone('quotation-queued');
   await device.pressButton('Back');
   await device.pressButton(/^Table Nine/);

@@ -5,7 +5,7 @@ import type {Page} from '@playwright/test';
 import {DEMO_ADMIN} from '../e2e/support/backOfficeFixtures';
 import {capturePage} from './support/capturePage';
 import {test} from './support/fixtures';
-import {chooseOption, fillCart, setQuantity, signInAndDownload} from './support/steps';
+import {fillCart, setQuantity, signInAndDownload} from './support/steps';
 
 const PICTURE_WIDTH = 1000;
 
@@ -37,10 +37,11 @@ test('the pictures of the README', async ({backOffice, device, page}) => {
   const home = await capturePage(page, 'readme/home');
 
   await device.pressButton(/^Catalog/);
-  await chooseOption(device, 'Sort by', 'Newest');
+  await device.pressButton(/^Category/);
+  await device.pressButton(/^Tableware/);
   const catalog = await capturePage(page, 'readme/catalog');
   await device.setScreen('tablet', 'landscape');
-  await device.pressButton('Expand Tableware');
+  await device.pressButton(/^All products/);
   await device.pressButton('Expand Drinkware');
   await device.pressButton('Expand Coffee & Tea');
   const tablet = await capturePage(page, 'readme/tablet');

@@ -35,6 +35,7 @@ export function DocumentScreen({route}: ScreenProps<'Document'>) {
 
   return (
     <Screen
+      isSingleColumn
       header={
         <Header
           title={document?.title ?? t('library.title')}

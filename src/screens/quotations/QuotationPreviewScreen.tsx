@@ -40,7 +40,7 @@ export function QuotationPreviewScreen({route, navigation}: ScreenProps<'Quotati
   );
 
   return (
-    <Screen header={header}>
+    <Screen isSingleColumn header={header}>
       {details && <QuotationBanner details={details} />}
       <QuotationLoader quotationId={quotationId}>
         {({quotation}) => (

@@ -34,7 +34,7 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
   const scanner = useAppSelector(selectSerialDevice);
 
   return (
-    <Screen header={<Header title={t('settings.title')} />}>
+    <Screen isSingleColumn header={<Header title={t('settings.title')} />}>
       <SessionExpiredBanner />
       <ScrollContent>
         <Card className="flex-row items-center gap-3.5 p-4">

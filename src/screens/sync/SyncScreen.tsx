@@ -46,7 +46,7 @@ export function SyncScreen() {
   }
 
   return (
-    <Screen header={<Header title={t('sync.title')} />}>
+    <Screen isSingleColumn header={<Header title={t('sync.title')} />}>
       <OfflineBanner message={t('sync.offline')} />
       <SessionExpiredBanner />
       {canSync && error !== null && (

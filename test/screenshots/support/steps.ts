@@ -42,14 +42,14 @@ export async function scanIntoCart(device: DevicePage, skuCodes: string[]) {
   await device.pressButton('Done');
 }
 
-/** Fills the open, empty cart with three discounted lines for Nordlicht Living. */
+/** Fills the open, empty cart with three discounted lines for Casa Oliva. */
 export async function fillCart(device: DevicePage) {
   await scanIntoCart(device, ['MG-101-SAGE', 'TP-121-CHARCOAL', 'TX-601-NATURAL']);
   await device.pressButton('Choose client');
-  await device.pressButton(/^Nordlicht Living/);
+  await device.pressButton(/^Casa Oliva/);
   await setQuantity(device, 'Everyday Mug', '156');
   await setQuantity(device, 'Hearth Teapot', '20');
-  await setQuantity(device, 'Washed Linen', '12.5');
+  await setQuantity(device, 'Washed Linen', '27.5');
   await device.pressButton(/^Discount, Everyday Mug/);
   await device.pressButton('10%');
   await device.pressButton('Apply');

@@ -52,7 +52,7 @@ export function CartEditor({draft, clientCard, onSign}: Props) {
   }
 
   const detailsCard = <DetailsCard validUntil={draft.validUntil} onPress={openDetails} />;
-  // In large text, the totals scroll with the lines, which they would otherwise leave no room.
+  // At large text sizes the totals scroll with the lines, because they would fill half the screen.
   const totals = <CartTotals draft={draft} />;
   const header = isWide ? <View className="h-3" /> : <View className="py-3">{clientCard}</View>;
   const footer = (

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Pressable, ScrollView, View} from 'react-native';
 
 import {BreadcrumbLink} from '../../../components/BreadcrumbLink';
+import {HorizontalScrollView} from '../../../components/HorizontalScrollView';
 import {Icon} from '../../../components/Icon';
 import {Sheet} from '../../../components/Sheet';
 import {Text} from '../../../components/Text';
@@ -33,11 +34,9 @@ export function Breadcrumb({tree, path, productCount, onSelect}: Props) {
 
   return (
     <View className="flex-row items-center gap-3 px-4">
-      <ScrollView
+      <HorizontalScrollView
         ref={scrollRef}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
+
         onLayout={() => scrollRef.current?.scrollToEnd({animated: false})}
         onContentSizeChange={() => scrollRef.current?.scrollToEnd({animated: false})}>
         {ancestors.map(ancestor => (
@@ -58,7 +57,7 @@ export function Breadcrumb({tree, path, productCount, onSelect}: Props) {
           </Text>
           {canOpenTree && <Icon name="chevron-down" size={14} />}
         </Pressable>
-      </ScrollView>
+      </HorizontalScrollView>
       {productCount !== undefined && (
         <Text aria-live="polite" variant="caption" color="textMuted" className="shrink-0">
           {t('catalog.productCount', {

@@ -1,7 +1,6 @@
-import {ScrollView} from 'react-native';
-
 import type {Tag} from '../../../api/types';
 import {Chip} from '../../../components/Chip';
+import {HorizontalScrollView} from '../../../components/HorizontalScrollView';
 
 type Props = {tags: Tag[]; selectedIds: string[]; onChange: (selectedIds: string[]) => void};
 
@@ -15,11 +14,7 @@ export function TagChips({tags, selectedIds, onChange}: Props) {
   }
 
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      contentContainerClassName="gap-2 px-4">
+    <HorizontalScrollView contentContainerClassName="gap-2 px-4">
       {tags.map(tag => (
         <Chip
           key={tag.id}
@@ -29,6 +24,6 @@ export function TagChips({tags, selectedIds, onChange}: Props) {
           onPress={() => toggleTag(tag.id)}
         />
       ))}
-    </ScrollView>
+    </HorizontalScrollView>
   );
 }

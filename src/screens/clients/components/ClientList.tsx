@@ -4,9 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {Chip} from '../../../components/Chip';
 import {ClientRow} from '../../../components/ClientRow';
 import {EmptyState} from '../../../components/EmptyState';
+import {FilterBar} from '../../../components/FilterBar';
 import {RowGroupItem} from '../../../components/RowGroup';
 import {SwipeableRow, type SwipeAction} from '../../../components/SwipeableRow';
 import type {ClientSummary} from '../../../database/clients';
@@ -46,6 +46,11 @@ export function ClientList({clients, query, selectedClientId, onSelect}: Props) 
   const results = searchClients(clients, query);
   const filters = FILTERS.filter(filter => filter === ALL_FILTER || results.some(filter.matches));
   const activeFilter = filters.includes(selectedFilter) ? selectedFilter : ALL_FILTER;
+  const filterOptions = filters.map(filter => ({
+    value: filter,
+    label: t(filter.labelKey),
+    count: results.filter(filter.matches).length,
+  }));
   const visibleClients = results.filter(activeFilter.matches);
 
   function listSwipeActions({id, active, important}: ClientSummary): SwipeAction[] {
@@ -73,17 +78,11 @@ export function ClientList({clients, query, selectedClientId, onSelect}: Props) 
 
   return (
     <>
-      <View className="flex-row flex-wrap gap-x-2 px-4 py-2">
-        {filters.length > 1 &&
-          filters.map(filter => (
-            <Chip
-              key={filter.labelKey}
-              label={`${t(filter.labelKey)} ${results.filter(filter.matches).length}`}
-              selected={filter === activeFilter}
-              onPress={() => setSelectedFilter(filter)}
-            />
-          ))}
-      </View>
+      {filters.length > 1 ? (
+        <FilterBar options={filterOptions} value={activeFilter} onChange={setSelectedFilter} />
+      ) : (
+        <View className="h-2" />
+      )}
       {visibleClients.length === 0 ? (
         <EmptyState
           icon="search-outline"
@@ -123,4 +122,4 @@ export function ClientList({clients, query, selectedClientId, onSelect}: Props) 
   );
 }
 
-const styles = StyleSheet.create({list: {paddingHorizontal: 16, paddingBottom: 16}});
+const styles = StyleSheet.create({list: {padding: 16, paddingTop: 8}});

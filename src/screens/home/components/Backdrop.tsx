@@ -21,12 +21,12 @@ export function Backdrop({uri}: {uri: string}) {
           <Defs>
             <LinearGradient id="textScrim" x1="0" y1="0" x2="1" y2="0">
               <Stop offset={0} stopColor={brand} />
-              <Stop offset={0.48} stopColor={brand} stopOpacity={isWide ? 0.3 : 0.8} />
-              <Stop offset={0.78} stopColor={brand} stopOpacity={0} />
+              <Stop offset={0.44} stopColor={brand} stopOpacity={isWide ? 0.3 : 0.8} />
+              <Stop offset={0.7} stopColor={brand} stopOpacity={0} />
             </LinearGradient>
             <LinearGradient id="statusBarScrim" x1="0" y1="0" x2="0" y2="1">
               <Stop offset={0} stopColor={brand} stopOpacity={0.8} />
-              <Stop offset={isWide ? 0.15 : 0.3} stopColor={brand} stopOpacity={0} />
+              <Stop offset={isWide ? 0.12 : 0.22} stopColor={brand} stopOpacity={0} />
             </LinearGradient>
           </Defs>
           <Rect width="100%" height="100%" fill="url(#textScrim)" />

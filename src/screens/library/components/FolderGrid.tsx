@@ -1,15 +1,13 @@
 import {clsx} from 'clsx';
 import {useTranslation} from 'react-i18next';
-import {Pressable, useWindowDimensions, View} from 'react-native';
+import {Pressable, View} from 'react-native';
 
 import {Icon} from '../../../components/Icon';
 import {Text} from '../../../components/Text';
 import {getFolderName, type Folder} from '../../../domain/libraryListing';
 import {useAppSelector} from '../../../features/hooks';
 import {selectFailedCount, selectInProgressCount} from '../../../features/library/librarySlice';
-
-/** At the default text size. */
-const TWO_COLUMN_MIN_WIDTH = 350;
+import {useIsNarrowLayout} from '../../../hooks/useIsNarrowLayout';
 
 function FolderStatus({folder: {documents}}: {folder: Folder}) {
   const {t} = useTranslation();
@@ -40,8 +38,8 @@ function FolderStatus({folder: {documents}}: {folder: Folder}) {
 type Props = {folders: Folder[]; onOpenFolder: (path: string) => void};
 
 export function FolderGrid({folders, onOpenFolder}: Props) {
-  const {width, fontScale} = useWindowDimensions();
-  const hasTwoColumns = folders.length > 1 && width >= TWO_COLUMN_MIN_WIDTH * fontScale;
+  const isNarrow = useIsNarrowLayout();
+  const hasTwoColumns = folders.length > 1 && !isNarrow;
 
   return (
     <View className="-m-1.5 flex-row flex-wrap">

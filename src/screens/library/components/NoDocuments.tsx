@@ -36,6 +36,7 @@ export function NoDocuments(options: ListingOptions) {
   return (
     <EmptyState
       icon={icons[cause]}
+      tone={cause === 'search' ? 'gray' : 'accent'}
       title={t(`library.empty.${cause}.title`)}
       message={t(`library.empty.${cause}.message`)}
     />

@@ -6,6 +6,7 @@ import {QuantityStepper, type QuantityStepperHandle} from '../../../components/Q
 import {formatMoney} from '../../../domain/money';
 import {useAddToCart} from '../../../features/cart/useAddToCart';
 import {hideSoftKeyboard} from '../../../features/scanning/hideSoftKeyboard';
+import {useIsLargeText} from '../../../hooks/useIsLargeText';
 import {useIsNarrowLayout} from '../../../hooks/useIsNarrowLayout';
 import {describeRounding} from '../quantityText';
 import type {SkuSelection} from '../useSkuSelection';
@@ -19,7 +20,9 @@ export function AddControls({
 }: Props) {
   const {t} = useTranslation();
   const addToCart = useAddToCart();
-  const labelKey = useIsNarrowLayout() ? 'catalog.product.addStacked' : 'catalog.product.add';
+  const isNarrow = useIsNarrowLayout();
+  const hasOwnRow = useIsLargeText();
+  const labelKey = isNarrow && !hasOwnRow ? 'catalog.product.addStacked' : 'catalog.product.add';
   const stepperRef = useRef<QuantityStepperHandle>(null);
 
   async function handleAdd() {

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
-import {ScrollView, View} from 'react-native';
+import {View} from 'react-native';
 
+import {HorizontalScrollView} from '../../../components/HorizontalScrollView';
 import {SectionLabel} from '../../../components/SectionLabel';
 import type {ProductSummary} from '../../../database/productSummaries';
 import {useIsWideLayout} from '../../../hooks/useIsWideLayout';
@@ -16,17 +17,13 @@ export function RelatedProducts({products}: {products: ProductSummary[]}) {
   return (
     <View className="gap-2 pb-4">
       <SectionLabel title={t('catalog.product.related')} className="px-4" />
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerClassName="gap-3 px-4">
+      <HorizontalScrollView contentContainerClassName="gap-3 px-4">
         {products.map(product => (
           <View key={product.id} className={isWide ? 'w-[188px]' : 'w-[150px]'}>
             <ProductCard product={product} displayMode="grid" />
           </View>
         ))}
-      </ScrollView>
+      </HorizontalScrollView>
     </View>
   );
 }

@@ -1,7 +1,8 @@
 import {clsx} from 'clsx';
 import {useTranslation} from 'react-i18next';
-import {Pressable, ScrollView} from 'react-native';
+import {Pressable} from 'react-native';
 
+import {HorizontalScrollView} from '../../../components/HorizontalScrollView';
 import {MediaImage} from '../../../components/MediaImage';
 import type {PagerProps} from './ImagePager';
 
@@ -12,10 +13,7 @@ export function Thumbnails({imageUrls, index, onIndexChange}: PagerProps) {
     return null;
   }
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
+    <HorizontalScrollView
       className="shrink-0 grow-0"
       contentContainerClassName="grow justify-center gap-2">
       {imageUrls.map((url, imageIndex) => (
@@ -32,6 +30,6 @@ export function Thumbnails({imageUrls, index, onIndexChange}: PagerProps) {
           <MediaImage url={url} size="thumbnail" className="h-16 w-16 rounded-input" />
         </Pressable>
       ))}
-    </ScrollView>
+    </HorizontalScrollView>
   );
 }
