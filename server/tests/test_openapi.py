@@ -20,6 +20,7 @@ def tokens(salesperson):
     return factories.commit_record(start_session(salesperson))
 
 
+# The operations share one node id, so pytest-xdist skips them with --dist=loadfile or loadscope.
 @schema.parametrize()
 def test_generated_request_gets_a_documented_body_and_no_server_error(case, app, tokens):
     token = tokens.refresh_token if case.path.startswith("/auth/") else tokens.access_token
