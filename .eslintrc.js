@@ -24,7 +24,7 @@ module.exports = {
   root: true,
   extends: '@react-native',
   plugins: ['import'],
-  ignorePatterns: ['/out/', '/coverage/', '/vendor/', '/ios/', '/android/'],
+  ignorePatterns: ['/out/', '/coverage/', '/ios/', '/android/'],
   reportUnusedDisableDirectives: true,
   settings: {'import/resolver': {node: {extensions: ['.js', '.ts', '.tsx']}}},
   rules: {curly: 'error'},
