@@ -6,4 +6,3 @@ export const metroPort = Number(process.env.METRO_PORT ?? 8081);
 
 // npm runs every script from the repository's root.
 export const serverDirectory = path.resolve('server');
-export const pythonPath = path.join(serverDirectory, '.venv/bin/python');

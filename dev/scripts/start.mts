@@ -1,5 +1,4 @@
 import {spawnSync} from 'node:child_process';
-import {existsSync} from 'node:fs';
 import {parseArgs} from 'node:util';
 
 import concurrently from 'concurrently';
@@ -7,7 +6,8 @@ import getPort from 'get-port';
 
 import logins from '../logins.json';
 import {findChromium} from './chromium.mts';
-import {metroPort, previewPort, pythonPath, serverDirectory, serverPort} from './settings.mts';
+import {findPython} from './python.mts';
+import {metroPort, previewPort, serverDirectory, serverPort} from './settings.mts';
 import {waitForUrl} from './waitForUrl.mts';
 
 const {values: options} = parseArgs({options: {'no-metro': {type: 'boolean'}}});
@@ -22,9 +22,6 @@ async function checkPort(variableName: string, port: number): Promise<void> {
 }
 
 async function checkPrerequisites(): Promise<void> {
-  if (!existsSync(pythonPath)) {
-    throw new Error("The server's packages are not installed. Run: poetry -C server install");
-  }
   findChromium();
   await checkPort('SERVER_PORT', serverPort);
   await checkPort('PREVIEW_PORT', previewPort);
@@ -34,7 +31,7 @@ async function checkPrerequisites(): Promise<void> {
 }
 
 function prepareDatabase(): void {
-  const {status} = spawnSync(pythonPath, ['-m', 'dev', 'prepare'], {
+  const {status} = spawnSync(findPython(), ['-m', 'dev', 'prepare'], {
     cwd: serverDirectory,
     stdio: 'inherit',
   });
@@ -47,7 +44,7 @@ function prepareDatabase(): void {
 function createServerCommand(name: string, commandArguments: string) {
   return {
     name,
-    command: `.venv/bin/python -u -m dev ${commandArguments}`,
+    command: `poetry run python -u -m dev ${commandArguments}`,
     cwd: serverDirectory,
   };
 }

@@ -1,6 +1,7 @@
 import {rm} from 'node:fs/promises';
 
-import {pythonPath, serverDirectory} from '../../dev/scripts/settings.mts';
+import {findPython} from '../../dev/scripts/python.mts';
+import {serverDirectory} from '../../dev/scripts/settings.mts';
 import {expect, test} from './support/backOfficeFixtures';
 import {createDatabaseName, dropDatabase, queryRows} from './support/database';
 import {getServerEnvironment, runCommand} from './support/processes';
@@ -12,7 +13,7 @@ test.use({
   async database({}, runTest) {
     const name = createDatabaseName();
     const options = {cwd: serverDirectory, env: getServerEnvironment(name)};
-    await runCommand(pythonPath, ['-m', 'dev', 'prepare', '--no-seed'], options);
+    await runCommand(findPython(), ['-m', 'dev', 'prepare', '--no-seed'], options);
     await runCommand(
       'poetry',
       [

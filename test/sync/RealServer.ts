@@ -24,8 +24,7 @@ export class RealServer {
   private process: ChildProcess | null = null;
 
   async start() {
-    const pythonPath = path.join(SERVER_DIRECTORY, '.venv/bin/python');
-    const serverProcess = spawn(pythonPath, ['-m', 'tests.control_server'], {
+    const serverProcess = spawn('poetry', ['run', 'python', '-m', 'tests.control_server'], {
       cwd: SERVER_DIRECTORY,
       stdio: ['pipe', 'pipe', 'inherit'],
     });

@@ -3,10 +3,13 @@ import {cp, rm} from 'node:fs/promises';
 import {test as base, expect} from '@playwright/test';
 import getPort from 'get-port';
 
-import {pythonPath, serverDirectory} from '../../../dev/scripts/settings.mts';
+import {findPython} from '../../../dev/scripts/python.mts';
+import {serverDirectory} from '../../../dev/scripts/settings.mts';
 import {copyDatabase, createDatabaseName, dropDatabase, queryRows} from './database';
 import {DevicePage, type Credentials} from './DevicePage';
 import {getServerEnvironment, runCommand, startServer, vitePath} from './processes';
+
+const pythonPath = findPython();
 
 type Fixtures = {
   /** An option for `test.use`. With it, the server's socket events pass through this Redis. */

@@ -1,6 +1,7 @@
 import {rm} from 'node:fs/promises';
 
-import {pythonPath, serverDirectory} from '../../../dev/scripts/settings.mts';
+import {findPython} from '../../../dev/scripts/python.mts';
+import {serverDirectory} from '../../../dev/scripts/settings.mts';
 import {createDatabaseName, dropDatabase} from './database';
 import {getServerEnvironment, runCommand, vitePath} from './processes';
 
@@ -11,7 +12,7 @@ export default async function globalSetup() {
   process.env.TEMPLATE_DATABASE_NAME = databaseName;
 
   await runCommand(vitePath, ['build', 'dev']);
-  await runCommand(pythonPath, ['-m', 'dev', 'prepare'], {cwd: serverDirectory, env});
+  await runCommand(findPython(), ['-m', 'dev', 'prepare'], {cwd: serverDirectory, env});
 
   return async function globalTeardown() {
     dropDatabase(databaseName);
