@@ -1,4 +1,4 @@
-import {cleanup, configure} from '@testing-library/react-native/pure';
+import {cleanupAsync, configure} from '@testing-library/react-native/pure';
 import {Dimensions} from 'react-native';
 import 'react-native-css-interop/dist/runtime/components';
 import {injectData} from 'react-native-css-interop/dist/runtime/native/styles';
@@ -14,4 +14,4 @@ Dimensions.set({window: {width: 390, height: 844, scale: 3, fontScale: 1}});
 configure({asyncUtilTimeout: 20000});
 
 // The library's own hook yields first, so a timer could update the screen outside `act`.
-afterEach(cleanup);
+afterEach(cleanupAsync);

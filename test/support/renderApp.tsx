@@ -1,4 +1,4 @@
-import {act, cleanup, render} from '@testing-library/react-native';
+import {act, cleanupAsync, render} from '@testing-library/react-native';
 
 import type {User} from '../../src/api/types';
 import {App} from '../../src/App';
@@ -30,7 +30,7 @@ class RenderedApp extends TestDevice {
   }
 
   async terminate() {
-    cleanup();
+    await cleanupAsync();
     await super.terminate();
   }
 
