@@ -37,6 +37,27 @@ test('disables Sync now with a banner while offline', async () => {
   expect(screen.getByText(/You’re offline/)).toBeOnTheScreen();
 });
 
+test('disables Sync now while the server is unreachable', async () => {
+  const app = await renderSync();
+  app.server.faults.failAll('dropRequest', 'GET /sync');
+
+  await app.sync();
+
+  expect(screen.getByRole('button', {name: 'Sync now'})).toBeDisabled();
+});
+
+test('Try again syncs once the server is reachable', async () => {
+  const app = await renderSync();
+  app.server.addProduct({name: 'Salt Cellar'}, [{}, {}, {}]);
+  app.server.faults.failAll('dropRequest', 'GET /sync');
+  await app.sync();
+  app.server.faults.clear();
+
+  await pressButton('Try again');
+
+  expect(await screen.findByText('3 updated')).toBeOnTheScreen();
+});
+
 test('says why the last sync stopped', async () => {
   const app = await renderSync();
   app.server.faults.failAll('internalError', 'GET /sync');

@@ -39,6 +39,7 @@ export function SyncScreen() {
   const {isOnline, phase, error, received, downloadBlock} = useAppSelector(selectSyncStatus);
   const isExpired = useAppSelector(selectIsSessionExpired);
   const canSync = isOnline && !isExpired;
+  const isUnreachable = error === 'network';
   const isRunning = phase !== 'idle';
 
   function startSync() {
@@ -50,7 +51,10 @@ export function SyncScreen() {
       <OfflineBanner message={t('sync.offline')} />
       <SessionExpiredBanner />
       {canSync && error !== null && (
-        <Banner message={t('sync.stopped', {reason: describeFailureReason(error, t)})} />
+        <Banner
+          message={t('sync.stopped', {reason: describeFailureReason(error, t)})}
+          action={isUnreachable ? {label: t('common.tryAgain'), onPress: startSync} : undefined}
+        />
       )}
       <ScrollContent>
         <ReadinessCard />
@@ -73,7 +77,7 @@ export function SyncScreen() {
           label={isRunning ? t('sync.syncing') : t('sync.syncNow')}
           icon="sync-outline"
           loading={isRunning}
-          disabled={!canSync}
+          disabled={!canSync || isUnreachable}
           onPress={startSync}
         />
       </BottomBar>
