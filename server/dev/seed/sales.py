@@ -11,6 +11,7 @@ from samplecase.clients.models import Client
 from samplecase.clients.schemas import ClientFieldValues, ClientNote, ClientNoteKind
 from samplecase.clients.services import append_notes, create_client
 from samplecase.database import db, generate_id, select_records
+from samplecase.dates import get_local_date
 from samplecase.quotations.models import Quotation
 from samplecase.quotations.schemas import QuotationStatus
 from samplecase.quotations.services import attach_pdf, change_quotation_status
@@ -50,6 +51,7 @@ def backdate_quotation(quotation: Quotation) -> None:
 
 def seed_quotation(entry: Any, client: Client, skus: dict[str, Sku], admin: User) -> None:
     signed_at = get_past_time(entry["daysAgo"])
+    signing_date = get_local_date(signed_at, admin.company.time_zone)
     lines = [
         build_quote_line(
             skus[line["skuCode"]],
@@ -63,7 +65,7 @@ def seed_quotation(entry: Any, client: Client, skus: dict[str, Sku], admin: User
     submission = build_submission(
         client,
         lines,
-        number=f"{client.owner.owner_code}-{signed_at:%Y%m%d}-001",
+        number=f"{client.owner.owner_code}-{signing_date:%Y%m%d}-001",
         signature_png=draw_signature(client.contact),
         signed_at=signed_at,
         currency=entry["currency"],

@@ -20,7 +20,7 @@
     "text": _("Document"),
     "spreadsheet": _("Spreadsheet"),
     "presentation": _("Presentation"),
-    "image": _("Picture"),
+    "image": _("Image"),
     "video": _("Video"),
   } -%}
   {{ labels_by_kind[document.kind] }} · {{ document.size | file_size }}
