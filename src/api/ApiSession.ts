@@ -1,5 +1,5 @@
 import type {Services} from '../services/Services';
-import {createBearerHeaders, sendRequest, type Operation} from './http';
+import {createBearerHeaders, sendRequest, waitUnlessCancelled, type Operation} from './http';
 import {hasErrorCode, RequestError} from './RequestError';
 import type {TokenPair} from './types';
 
@@ -40,13 +40,17 @@ export class ApiSession {
     signal?: AbortSignal,
     timeoutMs?: number,
   ): Promise<Data> {
-    return this.runAuthorized(accessToken =>
-      this.sendWithToken(accessToken, operation, signal, timeoutMs),
+    return this.runAuthorized(
+      accessToken => this.sendWithToken(accessToken, operation, signal, timeoutMs),
+      signal,
     );
   }
 
   /** Runs `send`. If it fails as `unauthorized`, refreshes the token and runs it once more. */
-  async runAuthorized<Result>(send: (accessToken: string) => Promise<Result>): Promise<Result> {
+  async runAuthorized<Result>(
+    send: (accessToken: string) => Promise<Result>,
+    signal: AbortSignal | undefined,
+  ): Promise<Result> {
     const sentTokens = await this.getTokens();
     try {
       return await send(sentTokens.accessToken);
@@ -55,7 +59,9 @@ export class ApiSession {
         throw error;
       }
       const isReplaced = this.tokens !== sentTokens;
-      const {accessToken} = await (isReplaced ? this.getTokens() : this.refreshTokens());
+      const currentTokens = isReplaced ? this.getTokens() : this.refreshTokens();
+      // Other requests share the refresh, so signal ends only this caller's wait.
+      const {accessToken} = await waitUnlessCancelled(currentTokens, signal);
       return send(accessToken);
     }
   }

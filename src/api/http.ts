@@ -55,6 +55,23 @@ export async function runWithTimeout<Result>(
   }
 }
 
+/** Settles as `promise` does, or rejects as `cancelled` as soon as `signal` aborts. */
+export function waitUnlessCancelled<Result>(
+  promise: Promise<Result>,
+  signal: AbortSignal | undefined,
+): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const rejectAsCancelled = () => reject(new RequestError('cancelled'));
+    if (signal?.aborted) {
+      rejectAsCancelled();
+    }
+    signal?.addEventListener('abort', rejectAsCancelled);
+    promise
+      .then(resolve, reject)
+      .finally(() => signal?.removeEventListener('abort', rejectAsCancelled));
+  });
+}
+
 /** Returns the response body, or rejects with `RequestError`. */
 export async function sendRequest<Data>(
   {network, baseUrl, headers, signal: cancelSignal, timeoutMs = REQUEST_TIMEOUT_MS}: RequestOptions,

@@ -40,14 +40,16 @@ export function downloadFile(
   {api, services}: TransferContext,
   request: Omit<DownloadRequest, 'headers'>,
 ): Promise<void> {
-  return api.runAuthorized(accessToken =>
-    services.files
-      .download({
-        ...request,
-        url: api.getBaseUrl() + request.url,
-        headers: createBearerHeaders(accessToken),
-      })
-      .catch(throwAsRequestError),
+  return api.runAuthorized(
+    accessToken =>
+      services.files
+        .download({
+          ...request,
+          url: api.getBaseUrl() + request.url,
+          headers: createBearerHeaders(accessToken),
+        })
+        .catch(throwAsRequestError),
+    request.signal,
   );
 }
 
@@ -72,5 +74,5 @@ export async function uploadQuotationPdf(
       throw new RequestError('invalid_response', statusCode);
     }
     return quotation;
-  });
+  }, cancelSignal);
 }

@@ -255,6 +255,21 @@ test('clears the cache of everything but signatures and signed PDFs', async () =
   expect(getReadiness()).toBe('partial');
 });
 
+test('clears the cache while a download waits for a token refresh', async () => {
+  addPhotos(1);
+  const pull = server.faults.holdNextResponse('GET /sync');
+  const refresh = server.faults.holdNextResponse('POST /auth/refresh');
+  device.store.dispatch(requestSync());
+  await pull.handled;
+  server.sessions.expireAccessTokens();
+  pull.release();
+  await refresh.handled;
+
+  await device.store.dispatch(clearCache());
+
+  expect(await countRows(device, 'mediaFiles')).toBe(0);
+});
+
 test('refills a cleared cache at the next sync', async () => {
   await device.store.dispatch(clearCache());
 
