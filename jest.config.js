@@ -1,3 +1,5 @@
+const {availableParallelism} = require('node:os');
+
 // Name prefixes of the packages that ship ES modules, JSX or Flow.
 const untranspiledPackages = [
   'react-native',
@@ -39,6 +41,8 @@ const renderingConfig = {
 
 module.exports = {
   testTimeout: 60000,
+  // The default leaves one core idle, which halves the speed on two cores.
+  maxWorkers: Math.min(availableParallelism(), 4),
   projects: [
     {...sharedConfig, displayName: 'unit', testMatch: ['**/*.test.ts']},
     {...renderingConfig, displayName: 'ios', testMatch: ['**/*.test.tsx']},
