@@ -44,3 +44,16 @@ test('counts the matching quotations of each status', async () => {
     submitted: 0,
   });
 });
+
+test('finds a quotation that changed after the previous search', async () => {
+  const db = await createDatabase();
+  await listQuotations(db, {search: 'zoe'});
+
+  await db
+    .updateTable('quotations')
+    .set({ownerName: 'Zoë'})
+    .where('status', '=', 'shipped')
+    .execute();
+
+  expect(await listQuotations(db, {search: 'zoe'})).toMatchObject([{clientName: 'Café Öresund'}]);
+});

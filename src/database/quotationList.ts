@@ -1,10 +1,9 @@
-import {type RawBuilder, sql} from 'kysely';
+import {sql} from 'kysely';
 
 import type {LocalQuotation, QuotationStatus} from '../domain/quotation';
 import {QUOTATION_STATUSES} from '../domain/quotationStatus';
-import {normalizeSearchText, parseSearchTerms} from '../domain/searchText';
+import {buildSearchCondition} from './quotationSearch';
 import type {Database} from './schema';
-import {selectValues} from './selectValues';
 
 export type QuotationSummary = Pick<
   LocalQuotation,
@@ -23,28 +22,6 @@ export type QuotationCounts = Record<QuotationStatus, number>;
 
 /** SQLite returns all rows for a negative limit. */
 const NO_LIMIT = -1;
-
-/** Matches in JavaScript, because SQLite folds neither diacritics nor the case of non-ASCII text. */
-async function buildSearchCondition(db: Database, search: string): Promise<RawBuilder<boolean>> {
-  const terms = parseSearchTerms(search);
-  if (terms.length === 0) {
-    return sql`true`;
-  }
-  const searchableText = sql<string>`concat_ws(' ', number, originalNumber, ownerName,
-    clientSnapshot ->> 'name', clientSnapshot ->> 'contact', clients.searchText)`;
-  const rows = await db
-    .selectFrom('quotations')
-    .leftJoin('clients', 'clients.id', 'quotations.clientId')
-    .select(['quotations.id', searchableText.as('text')])
-    .execute();
-  const matchingIds = rows
-    .filter(row => {
-      const text = normalizeSearchText(row.text);
-      return terms.every(term => text.includes(term));
-    })
-    .map(row => row.id);
-  return sql`id IN ${selectValues(matchingIds)}`;
-}
 
 /** Lists the newest quotations first. */
 export async function listQuotations(
