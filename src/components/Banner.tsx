@@ -4,6 +4,7 @@ import {Pressable, View} from 'react-native';
 import type {Tone} from '../theme/tokens';
 import {useTheme} from '../theme/useTheme';
 import {Icon, type IconName} from './Icon';
+import {useEdgeToEdgeStyle} from './SideInsetsContext';
 import {Text} from './Text';
 
 type Props = {
@@ -23,11 +24,12 @@ export function Banner({
   rounded = false,
 }: Props) {
   const {colors} = useTheme();
+  const edgeToEdgeStyle = useEdgeToEdgeStyle();
 
   return (
     <View
       className={clsx(rounded && 'rounded-input')}
-      style={{backgroundColor: colors[`${tone}Soft`]}}>
+      style={[!rounded && edgeToEdgeStyle, {backgroundColor: colors[`${tone}Soft`]}]}>
       <View
         className={clsx(
           'w-full flex-row items-center gap-2 self-center',

@@ -5,6 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useToastOffset} from '../features/toast/useToastOffset';
 import {ButtonRow} from './ButtonRow';
+import {useEdgeToEdgeStyle} from './SideInsetsContext';
 
 const MIN_BOTTOM_PADDING = 12;
 
@@ -18,6 +19,7 @@ type Props = PropsWithChildren<{
 /** Holds a screen's main actions in a row, above the home indicator. */
 export function BottomBar({summary, avoidsKeyboard = false, children}: Props) {
   const insets = useSafeAreaInsets();
+  const edgeToEdgeStyle = useEdgeToEdgeStyle();
   const [height, setHeight] = useState(0);
   const paddingBottom = Math.max(insets.bottom, MIN_BOTTOM_PADDING);
   useToastOffset(height);
@@ -28,7 +30,7 @@ export function BottomBar({summary, avoidsKeyboard = false, children}: Props) {
       offset={{opened: paddingBottom - MIN_BOTTOM_PADDING}}>
       <View
         className="border-t border-border bg-surface pt-3"
-        style={{paddingBottom}}
+        style={[edgeToEdgeStyle, {paddingBottom}]}
         onLayout={event => setHeight(event.nativeEvent.layout.height)}>
         <View className="w-full max-w-content gap-3 self-center px-4">
           {summary}

@@ -1,8 +1,9 @@
-import type {PropsWithChildren, ReactNode} from 'react';
+import {useMemo, type PropsWithChildren, type ReactNode} from 'react';
 import {useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {maxWidths} from '../theme/tokens';
+import {SideInsetsContext} from './SideInsetsContext';
 
 type Props = PropsWithChildren<{
   header?: ReactNode;
@@ -15,12 +16,16 @@ export function Screen({header, isSingleColumn = false, children}: Props) {
   const {left, right} = useSafeAreaInsets();
   const columnMargin = (useWindowDimensions().width - maxWidths.content) / 2;
   const isEdgeToEdge = isSingleColumn && columnMargin >= Math.max(left, right);
+  const insets = useMemo(
+    () => (isEdgeToEdge ? {left: 0, right: 0} : {left, right}),
+    [isEdgeToEdge, left, right],
+  );
 
   return (
     <View className="flex-1 bg-background">
       {header}
-      <View className="flex-1" style={!isEdgeToEdge && {marginLeft: left, marginRight: right}}>
-        {children}
+      <View className="flex-1" style={{marginLeft: insets.left, marginRight: insets.right}}>
+        <SideInsetsContext value={insets}>{children}</SideInsetsContext>
       </View>
     </View>
   );

@@ -1,7 +1,8 @@
 import {getScreenSize} from '../../dev/frame/screenSizes';
-import {DEMO_ADMIN, test} from '../e2e/support/backOfficeFixtures';
+import {DEMO_ADMIN} from '../e2e/support/backOfficeFixtures';
 import {BACK_OFFICE_VIEWS, openView} from '../e2e/support/backOfficeViews';
 import {capturePage} from './support/capturePage';
+import {test} from './support/fixtures';
 
 const DESKTOP_SIZE = {width: 1280, height: 860};
 const PROFILES = {
@@ -46,4 +47,25 @@ test('an import', async ({backOffice}) => {
   await backOffice.pressButton('Import 1 product');
   await page.getByRole('heading', {name: 'Import finished'}).waitFor();
   await capturePage(page, 'back-office/import-finished');
+});
+
+test('an export of more than 5,000 rows', async ({backOffice, updateServer}) => {
+  const {page} = backOffice;
+  updateServer(`
+    INSERT INTO clients
+    SELECT copy.* FROM clients, generate_series(1, 1000) AS copy_number, jsonb_populate_record(
+      clients, jsonb_build_object('id', gen_random_uuid(), 'name', name || ' ' || copy_number)
+    ) AS copy`);
+  await backOffice.signIn(DEMO_ADMIN);
+  await backOffice.followLink('Clients');
+
+  await backOffice.followLink('Export');
+  await page.getByText('Your export is ready').waitFor();
+  await capturePage(page, 'back-office/export-done');
+
+  for (const status of ['pending', 'failed']) {
+    updateServer(`UPDATE export_jobs SET status = '${status}'`);
+    await page.reload();
+    await capturePage(page, `back-office/export-${status}`);
+  }
 });

@@ -70,7 +70,6 @@ test('slow and failed reads', async ({device, page, recorder}) => {
   await device.getByText('Try again').waitFor();
   await recorder.capturePhone('home-error');
   await captureReadStates(/^Quote cart/, 'cart');
-  await device.getByText('Couldn’t save').waitFor({state: 'hidden'});
   await goBack(1);
   await captureReadStates(/^Library/, 'library');
 

@@ -27,6 +27,15 @@ export function useCart(): LocalQuotation | null {
   return useCartSelector(cart => cart);
 }
 
+/** Returns whether the query for the active draft failed. */
+export function useIsCartError(): boolean {
+  const quotationId = useAppSelector(selectActiveQuotationId);
+  const {isError} = useFindQuotationDetailsQuery(quotationId ?? skipToken, {
+    selectFromResult: result => ({isError: result.isError}),
+  });
+  return isError;
+}
+
 export function useCartId(): string | null {
   return useCartSelector(cart => cart?.id ?? null);
 }

@@ -34,6 +34,7 @@ export function CartScreen() {
     refetch,
   } = useFindQuotationDetailsQuery(activeId ?? skipToken);
   const draft = details?.quotation.status === 'draft' ? details.quotation : undefined;
+  const draftId = draft?.id;
   const hasLines = draft !== undefined && draft.lines.length > 0;
   const [clientPicker, setClientPicker] = useState<{signsNext: boolean} | null>(null);
   const openClientPicker = useCallback(() => setClientPicker({signsNext: false}), []);
@@ -41,10 +42,10 @@ export function CartScreen() {
   // A promotion or the validity can end, and the client can be edited, without a sync.
   useFocusEffect(
     useCallback(() => {
-      if (activeId !== null) {
-        runMutation(cartApi.endpoints.refreshDraft, activeId);
+      if (draftId !== undefined) {
+        runMutation(cartApi.endpoints.refreshDraft, draftId);
       }
-    }, [activeId, runMutation]),
+    }, [draftId, runMutation]),
   );
 
   async function selectClient(clientId: string) {
@@ -95,7 +96,7 @@ export function CartScreen() {
 
   return (
     <Screen
-      header={<CartHeader quotationId={draft?.id} number={draft?.number} hasLines={hasLines} />}>
+      header={<CartHeader quotationId={draftId} number={draft?.number} hasLines={hasLines} />}>
       <ScanReceiver />
       {renderContent()}
       {clientPicker && (

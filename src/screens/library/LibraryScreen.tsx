@@ -4,6 +4,7 @@ import {Keyboard, View} from 'react-native';
 
 import {Header} from '../../components/Header';
 import {OfflineBanner} from '../../components/OfflineBanner';
+import {Pane} from '../../components/Pane';
 import {Screen} from '../../components/Screen';
 import {SearchField} from '../../components/SearchField';
 import {SessionExpiredBanner} from '../../components/SessionExpiredBanner';
@@ -71,7 +72,11 @@ export function LibraryScreen({navigation, route}: ScreenProps<'Library'>) {
             onOpenDocument={openDocument}
           />
         </View>
-        {isWide && <DocumentPane documentId={selectedDocumentId} />}
+        {isWide && (
+          <Pane side="right" className="flex-1">
+            <DocumentPane documentId={selectedDocumentId} />
+          </Pane>
+        )}
       </View>
       <CellularConsentDialog />
     </Screen>

@@ -7,6 +7,7 @@ import {ErrorState} from '../../components/ErrorState';
 import {Header} from '../../components/Header';
 import {HeaderButton} from '../../components/HeaderButton';
 import {LoadingState} from '../../components/LoadingState';
+import {Pane} from '../../components/Pane';
 import {Screen} from '../../components/Screen';
 import {SearchField} from '../../components/SearchField';
 import type {QuotationStatus} from '../../domain/quotation';
@@ -103,11 +104,11 @@ export function QuotationsScreen() {
           {renderList()}
         </View>
         {paneQuotation && (
-          <View className="flex-1 border-l border-border">
+          <Pane side="right" className="flex-1 border-l border-border">
             <QuotationLoader key={paneQuotation.id} quotationId={paneQuotation.id}>
               {details => <QuotationDetail details={details} />}
             </QuotationLoader>
-          </View>
+          </Pane>
         )}
       </View>
     </Screen>

@@ -5,6 +5,7 @@ export const home = {
   ready: 'ready for offline use',
   downloading: 'downloading images',
   incomplete: 'some files missing',
+  loadFailed: 'Couldn’t load',
   productCount_one: '{{count}} product',
   productCount_other: '{{count}} products',
   emptyCart: 'Start a quotation',

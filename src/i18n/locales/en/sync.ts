@@ -23,6 +23,11 @@ export const sync = {
     branding: '{{name}} branding',
     attachment: '{{name}}',
   },
+  brandingFileNames: {
+    logoUrl: 'Company logo',
+    bgImageUrl: 'Background picture',
+    musicUrl: 'Slideshow music',
+  },
   uploads: 'From this device',
   downloads: 'Received',
   waitingCount: '{{count}} waiting',

@@ -7,6 +7,7 @@ export const home: typeof english = {
   ready: '可离线使用',
   downloading: '正在下载图片',
   incomplete: '部分文件未下载',
+  loadFailed: '无法加载',
   productCount_one: '{{count}} 件产品',
   productCount_other: '{{count}} 件产品',
   emptyCart: '开始报价',

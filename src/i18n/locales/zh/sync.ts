@@ -25,6 +25,11 @@ export const sync: typeof english = {
     branding: '{{name}}品牌素材',
     attachment: '{{name}}',
   },
+  brandingFileNames: {
+    logoUrl: '公司标志',
+    bgImageUrl: '背景图片',
+    musicUrl: '幻灯片音乐',
+  },
   uploads: '从本机发送',
   downloads: '已接收',
   waitingCount: '{{count}} 项待发送',

@@ -6,6 +6,7 @@ import {BottomBar} from '../../../components/BottomBar';
 import {Button} from '../../../components/Button';
 import {ButtonRow} from '../../../components/ButtonRow';
 import {Card} from '../../../components/Card';
+import {Pane} from '../../../components/Pane';
 import type {LocalQuotation} from '../../../domain/quotation';
 import {findSigningBlocker} from '../../../domain/quotationStatus';
 import {closeCart} from '../../../features/cart/cartSlice';
@@ -67,7 +68,7 @@ export function CartEditor({draft, clientCard, onSign}: Props) {
 
   return (
     <View className={isWide ? 'flex-1 flex-row' : 'flex-1'}>
-      <View className="flex-1">
+      <Pane side={isWide ? 'left' : 'both'} className="flex-1">
         <BlockedLinesBanner draft={draft} />
         <NoticeBanner
           notices={draft.notices}
@@ -81,8 +82,10 @@ export function CartEditor({draft, clientCard, onSign}: Props) {
           registerStepper={registerStepper}
           commitQuantities={commitQuantities}
         />
-      </View>
-      <View className={isWide ? 'w-[360px] border-l border-border' : 'w-full'}>
+      </Pane>
+      <Pane
+        side={isWide ? 'right' : 'both'}
+        className={isWide ? 'w-[360px] border-l border-border' : 'w-full'}>
         {isWide && (
           <ScrollView
             contentContainerClassName="gap-3 px-4 py-3"
@@ -105,7 +108,7 @@ export function CartEditor({draft, clientCard, onSign}: Props) {
             onPress={() => commitQuantities() && onSign()}
           />
         </BottomBar>
-      </View>
+      </Pane>
       {isEditingDetails && (
         <DetailsSheet
           draft={draft}

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {EmptyState} from '../../../components/EmptyState';
+import {Pane} from '../../../components/Pane';
 import type {ClientSummary} from '../../../database/clients';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {ClientDetail} from './ClientDetail';
@@ -30,7 +31,7 @@ export function ClientPanes({clients, query, chosenClientId}: Props) {
           onSelect={clientId => navigation.setParams({selectedClientId: clientId})}
         />
       </View>
-      <View key={selectedClientId} className="flex-1">
+      <Pane key={selectedClientId} side="right" className="flex-1">
         {selectedClientId === undefined ? (
           <EmptyState
             icon="person-outline"
@@ -48,7 +49,7 @@ export function ClientPanes({clients, query, chosenClientId}: Props) {
             )}
           </ClientLoader>
         )}
-      </View>
+      </Pane>
     </View>
   );
 }

@@ -14,12 +14,13 @@ import {useCurrentUser} from '../../../features/session/useCurrentUser';
 import {selectIsSyncing, selectOfflineReadiness} from '../../../features/sync/syncSlice';
 import {useIsOnline} from '../../../features/sync/useIsOnline';
 import {useIsLargeText} from '../../../hooks/useIsLargeText';
+import {useIsNarrowLayout} from '../../../hooks/useIsNarrowLayout';
 import {useIsShortLayout} from '../../../hooks/useIsShortLayout';
 import {useIsWideLayout} from '../../../hooks/useIsWideLayout';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {Backdrop} from './Backdrop';
 
-function ConnectionStatus() {
+function ConnectionStatus({className}: {className?: string}) {
   const {t} = useTranslation();
   const isOnline = useIsOnline();
   const isReady = useAppSelector(selectOfflineReadiness) === 'ready';
@@ -28,7 +29,7 @@ function ConnectionStatus() {
     : t('home.incomplete');
 
   return (
-    <View className="flex-row items-center gap-1.5">
+    <View className={clsx('flex-row items-center gap-1.5', className)}>
       <View className={clsx('h-2 w-2 rounded-full', isOnline ? 'bg-online' : 'bg-star')} />
       <Text variant="caption" weight="medium" color="onBrand" className="shrink">
         {joinDetails(
@@ -45,6 +46,7 @@ export function HomeHeader() {
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
+  const isNarrow = useIsNarrowLayout();
   const isShort = useIsShortLayout();
   const company = useCompany();
   const [firstName] = useCurrentUser().name.split(' ');
@@ -90,7 +92,7 @@ export function HomeHeader() {
           <Text role="heading" variant="display" color="onBrand" numberOfLines={1}>
             {t('home.greeting', {name: firstName})}
           </Text>
-          <ConnectionStatus />
+          <ConnectionStatus className={clsx(hasBackdrop && isNarrow && 'w-1/2')} />
         </View>
       </View>
     </View>

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 
 import {formatMoney} from '../../../domain/money';
-import {useCart} from '../../../features/cart/useCart';
+import {useCart, useIsCartError} from '../../../features/cart/useCart';
 import {useCountProductsQuery} from '../../../features/catalog/catalogApi';
 import {useCountActiveClientsQuery} from '../../../features/clients/clientsApi';
 import {useAppSelector} from '../../../features/hooks';
@@ -22,7 +22,7 @@ import {Tile} from './Tile';
 export function CatalogTile() {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const {data: count} = useCountProductsQuery();
+  const {data: count, isError} = useCountProductsQuery();
 
   return (
     <Tile
@@ -30,6 +30,7 @@ export function CatalogTile() {
       tone="accent"
       title={t('catalog.title')}
       subtitle={count === undefined ? undefined : t('home.productCount', {count})}
+      isError={isError}
       onPress={() => navigation.navigate('Catalog')}
     />
   );
@@ -39,6 +40,7 @@ export function CartTile() {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const cart = useCart();
+  const isError = useIsCartError();
   const subtitle =
     cart === null || cart.lines.length === 0
       ? t('home.emptyCart')
@@ -53,6 +55,7 @@ export function CartTile() {
       tone="amber"
       title={t('quotations.cart.title')}
       subtitle={subtitle}
+      isError={isError}
       onPress={() => navigation.navigate('Cart')}
     />
   );
@@ -63,8 +66,8 @@ export function QuotationsTile() {
   const navigation = useAppNavigation();
   const isAdmin = useCurrentUser().role === 'admin';
   // Each change in the cart repeats both queries. Their fetching state must not render the tile.
-  const {counts} = useCountQuotationsQuery(undefined, {
-    selectFromResult: ({data}) => ({counts: data}),
+  const {counts, isError} = useCountQuotationsQuery(undefined, {
+    selectFromResult: result => ({counts: result.data, isError: result.isError}),
   });
   const {unsentCount} = useGetUnsentCountsQuery(undefined, {
     selectFromResult: ({data}) => ({unsentCount: data?.quotations ?? 0}),
@@ -80,6 +83,7 @@ export function QuotationsTile() {
       tone="blue"
       title={isAdmin ? t('quotations.list.adminTitle') : t('quotations.list.title')}
       subtitle={counts && subtitle}
+      isError={isError}
       badge={
         unsentCount > 0
           ? {label: t('home.unsentCount', {count: unsentCount}), tone: 'amber'}
@@ -93,7 +97,7 @@ export function QuotationsTile() {
 export function ClientsTile() {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const {data: count} = useCountActiveClientsQuery();
+  const {data: count, isError} = useCountActiveClientsQuery();
 
   return (
     <Tile
@@ -101,6 +105,7 @@ export function ClientsTile() {
       tone="violet"
       title={t('clients.title')}
       subtitle={count === undefined ? undefined : t('home.clientCount', {count})}
+      isError={isError}
       onPress={() => navigation.navigate('Clients')}
     />
   );

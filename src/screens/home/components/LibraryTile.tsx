@@ -8,7 +8,7 @@ import {Tile} from './Tile';
 export function LibraryTile() {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const {data: documents} = useListDocumentsQuery();
+  const {data: documents, isError} = useListDocumentsQuery();
   const changedCount = documents?.filter(isNewOrUpdated).length ?? 0;
 
   return (
@@ -17,6 +17,7 @@ export function LibraryTile() {
       tone="rose"
       title={t('home.library')}
       subtitle={documents && t('library.documentCount', {count: documents.length})}
+      isError={isError}
       badge={
         changedCount > 0
           ? {label: t('library.changedCount', {count: changedCount}), tone: 'rose'}

@@ -1,4 +1,5 @@
 import {clsx} from 'clsx';
+import {useTranslation} from 'react-i18next';
 import {Pressable, View} from 'react-native';
 
 import {Badge} from '../../../components/Badge';
@@ -16,13 +17,17 @@ type Props = {
   title: string;
   /** Undefined while it loads. */
   subtitle: string | undefined;
+  /** The subtitle's query failed. */
+  isError?: boolean;
   badge?: {label: string; tone: Tone};
   onPress: () => void;
 };
 
-export function Tile({icon, tone, title, subtitle, badge, onPress}: Props) {
+export function Tile({icon, tone, title, subtitle, isError = false, badge, onPress}: Props) {
+  const {t} = useTranslation();
   const isWide = useIsWideLayout();
   const narrowWidthClassName = useIsLargeText() ? 'w-full' : 'w-2/5';
+  const caption = isError ? t('home.loadFailed') : subtitle;
 
   return (
     <Pressable
@@ -36,11 +41,11 @@ export function Tile({icon, tone, title, subtitle, badge, onPress}: Props) {
       <Text variant="large" weight="bold" className="mt-2.5">
         {title}
       </Text>
-      {subtitle === undefined ? (
+      {caption === undefined ? (
         <Skeleton className="my-[3px] h-3 w-20 rounded-full" />
       ) : (
         <Text variant="caption" color="textMuted">
-          {subtitle}
+          {caption}
         </Text>
       )}
       {badge && (

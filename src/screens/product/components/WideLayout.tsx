@@ -3,6 +3,7 @@ import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Header} from '../../../components/Header';
+import {Pane} from '../../../components/Pane';
 import {Screen} from '../../../components/Screen';
 import {useIsLandscape} from '../../../hooks/useIsLandscape';
 import {useIsShortLayout} from '../../../hooks/useIsShortLayout';
@@ -44,13 +45,13 @@ export function WideLayout({
       {isLandscape ? (
         <View className="flex-1 flex-row">
           {gallery}
-          <View className="flex-1 border-l border-border">
+          <Pane side="right" className="flex-1 border-l border-border">
             <ScrollView {...scrollProps}>
               {information}
               {relatedProducts}
             </ScrollView>
             {bottomBar}
-          </View>
+          </Pane>
         </View>
       ) : (
         <>

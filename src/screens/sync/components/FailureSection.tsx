@@ -8,6 +8,8 @@ import {IconBox} from '../../../components/IconBox';
 import {Row} from '../../../components/Row';
 import {RowGroup} from '../../../components/RowGroup';
 import {SectionLabel} from '../../../components/SectionLabel';
+import {MEDIA_URL_PREFIX} from '../../../database/mediaFiles';
+import {useCompany} from '../../../features/company/useCompany';
 import {useAppSelector} from '../../../features/hooks';
 import {describeFailureReason} from '../../../features/sync/describeFailureReason';
 import {selectSyncFailures} from '../../../features/sync/syncSlice';
@@ -15,6 +17,7 @@ import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import type {SyncFailure} from '../../../sync/failures';
 
 const PAGE_SIZE = 10;
+const BRANDING_FIELDS = ['logoUrl', 'bgImageUrl', 'musicUrl'] as const;
 
 const icons: Record<SyncFailure['kind'], IconName> = {
   client: 'person-outline',
@@ -27,11 +30,23 @@ const icons: Record<SyncFailure['kind'], IconName> = {
 
 type Props = {canRetry: boolean; onRetry: () => void};
 
+function useFailureTitle({kind, id, name, photoNumber}: SyncFailure): string {
+  const {t} = useTranslation();
+  const company = useCompany();
+  const brandingField = BRANDING_FIELDS.find(
+    field => company[field] === `${MEDIA_URL_PREFIX}${id}`,
+  );
+
+  return brandingField
+    ? t(`sync.brandingFileNames.${brandingField}`)
+    : t(`sync.failureNames.${kind}`, {name, photoNumber});
+}
+
 function FailureRow({failure, canRetry, onRetry}: Props & {failure: SyncFailure}) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
-  const {kind, id, name, photoNumber, reason, isRefused} = failure;
-  const title = t(`sync.failureNames.${kind}`, {name, photoNumber});
+  const {kind, id, reason, isRefused} = failure;
+  const title = useFailureTitle(failure);
 
   function openRecord() {
     if (kind === 'client') {
