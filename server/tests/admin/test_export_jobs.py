@@ -83,6 +83,16 @@ def test_failed_write_is_shown(browser, monkeypatch):
     assert "Try again" in browser.open(CLIENT_EXPORT_PATH).text
 
 
+def test_retry_exports_the_records_of_the_failed_job(browser, job, salesperson):
+    factories.update_record(job, status="failed")
+    factories.create_client(salesperson, name="Created later")
+
+    browser.open(f"/admin/exports/{job.id}").submit()
+
+    new_job = db.session.scalars(select(ExportJob).where(ExportJob.status == "done")).one()
+    assert new_job.record_ids == job.record_ids
+
+
 def test_workbook_is_deleted_after_a_day(job):
     path = resolve_path(job.workbook_path)
     factories.update_record(job, created_at=datetime.now(UTC) - timedelta(hours=25))

@@ -1,4 +1,5 @@
 {% extends "admin/imports/layout.html" %}
+{% import "admin/macros/forms.html" as forms %}
 {% import "admin/macros/ui.html" as ui %}
 {% set title = _("Export") %}
 
@@ -20,7 +21,11 @@
     </div>
   {% else %}
     <div class="card import-failure" role="alert">
-      {{ ui.empty_state("exclamation-triangle", _("Something went wrong"), _("The server stopped before it finished. Try again.")) }}
+      {% call ui.empty_state("exclamation-triangle", _("Something went wrong"), _("The server stopped before it finished. Try again.")) %}
+        <form method="post" action="{{ url_for('.retry_job', job_id=job.id) }}">
+          {{ forms.csrf_field() }}<button class="btn btn-primary">{{ _("Try again") }}</button>
+        </form>
+      {% endcall %}
     </div>
   {% endif %}
 {% endblock %}
