@@ -10,7 +10,7 @@ export type Point = {x: number; y: number};
 export type Stroke = readonly Point[];
 type Bounds = Point & {width: number; height: number};
 
-function clamp(value: number, max: number): number {
+function clampCoordinate(value: number, max: number): number {
   return Math.min(Math.max(value, 0), max);
 }
 
@@ -18,8 +18,8 @@ function clamp(value: number, max: number): number {
 export function toSignaturePoint(touch: Point, padWidth: number): Point {
   const scale = SIGNATURE_SIZE.width / padWidth;
   return {
-    x: clamp(touch.x * scale, SIGNATURE_SIZE.width),
-    y: clamp(touch.y * scale, SIGNATURE_SIZE.height),
+    x: clampCoordinate(touch.x * scale, SIGNATURE_SIZE.width),
+    y: clampCoordinate(touch.y * scale, SIGNATURE_SIZE.height),
   };
 }
 
