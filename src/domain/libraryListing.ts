@@ -61,9 +61,11 @@ export function listRecentDocuments(documents: LocalDocument[]): LocalDocument[]
     .slice(0, RECENT_DOCUMENT_COUNT);
 }
 
-function matchesTerms({title, fileName, folder}: LocalDocument, terms: string[]): boolean {
-  const searchText = normalizeSearchText(`${title} ${fileName} ${folder}`);
-  return terms.every(term => searchText.includes(term));
+/** `searchText` adds the pinyin. In a migrated database it is empty until the next pull. */
+function matchesTerms(document: LocalDocument, terms: string[]): boolean {
+  const {title, fileName, folder, searchText} = document;
+  const text = normalizeSearchText(`${title} ${fileName} ${folder} ${searchText}`);
+  return terms.every(term => text.includes(term));
 }
 
 function createSections(documents: LocalDocument[], folder: string): DocumentSection[] {

@@ -44,7 +44,7 @@ export const SYNC_TABLES: {[Name in SyncTableName]: TableDescriptor<Name>} = {
   documents: {
     columns: [
       'folder', 'title', 'fileName', 'fileType', 'contentType', 'url', 'size', 'version',
-      'createdAt', 'updatedAt',
+      'searchText', 'createdAt', 'updatedAt',
     ],
     // The documents that exist at the first sync get no badge and no notification.
     async afterChange(db, {isFirstPull}) {

@@ -26,6 +26,15 @@ test('a search names the folder of each result', async () => {
   expect(screen.queryByText('Checklist')).not.toBeOnTheScreen();
 });
 
+test('finds a Chinese title by the pinyin that the server derived', async () => {
+  await openLibrary({title: '价目表', searchText: '价目表 jiamubiao jmb'}, CHECKLIST);
+
+  fireEvent.changeText(screen.getByLabelText('Search documents'), 'jmb');
+
+  expect(await screen.findByText('价目表')).toBeOnTheScreen();
+  expect(screen.queryByText('Checklist')).not.toBeOnTheScreen();
+});
+
 test('lists only downloaded documents while offline', async () => {
   const {app} = await openLibrary(LOOKBOOK, CHECKLIST);
   await downloadDocument('Lookbook');

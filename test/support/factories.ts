@@ -173,6 +173,7 @@ export function buildDocument(overrides: Partial<Document> = {}): Document {
     url: `/media/${createUuid()}`,
     size: 2_000,
     version: 1,
+    searchText: '',
     createdAt: TIMESTAMP,
     updatedAt: TIMESTAMP,
     ...overrides,

@@ -7,6 +7,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 from samplecase.database import CompanyRecord, DeletableRecord, create_sync_index
 from samplecase.documents.file_types import FILE_TYPES, DocumentKind
 from samplecase.media.models import Media, get_media_url
+from samplecase.search_text import build_search_text
 
 
 class Folder(CompanyRecord):
@@ -54,6 +55,10 @@ class Document(DeletableRecord):
     @property
     def content_type(self) -> str:
         return self.media.content_type
+
+    @property
+    def search_text(self) -> str:
+        return build_search_text([self.title, self.folder, self.file_name])
 
     @property
     def kind(self) -> DocumentKind:

@@ -17,5 +17,7 @@ class DocumentSchema(Schema):
     """In bytes."""
     version: int
     """Incremented when the file is replaced, not when the document is renamed or moved."""
+    search_text: str
+    """The normalized words of title, folder and fileName, with pinyin."""
     created_at: Timestamp
     updated_at: Timestamp

@@ -162,6 +162,14 @@ def test_reactivated_product_returns_with_its_skus(api, company):
     assert get_row_ids(tables["skus"]) == [str(product.skus[0].id)]
 
 
+def test_document_search_text_has_the_pinyin_of_its_title_and_folder(api, company):
+    factories.create_document(company, title="价目表", folder="培训")
+
+    [row] = pull_tables(api)["documents"]["rows"]
+
+    assert {"jiamubiao", "jmb", "peixun", "px"} <= set(row["searchText"].split())
+
+
 def test_deleted_document_is_removed(api, company):
     document = factories.create_document(company)
     first_tables = pull_tables(api)
