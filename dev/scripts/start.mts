@@ -6,7 +6,6 @@ import getPort from 'get-port';
 
 import logins from '../logins.json';
 import {findChromium} from './chromium.mts';
-import {findPython} from './python.mts';
 import {metroPort, previewPort, serverDirectory, serverPort} from './settings.mts';
 import {waitForUrl} from './waitForUrl.mts';
 
@@ -21,7 +20,20 @@ async function checkPort(variableName: string, port: number): Promise<void> {
   }
 }
 
+function checkServerPackages(): void {
+  const {error, status} = spawnSync('poetry', ['run', 'python', '-c', 'import flask'], {
+    cwd: serverDirectory,
+  });
+  if (error) {
+    throw new Error('Poetry was not found. Run: pipx install poetry');
+  }
+  if (status !== 0) {
+    throw new Error("The server's packages are not installed. Run: poetry -C server install");
+  }
+}
+
 async function checkPrerequisites(): Promise<void> {
+  checkServerPackages();
   findChromium();
   await checkPort('SERVER_PORT', serverPort);
   await checkPort('PREVIEW_PORT', previewPort);
@@ -31,7 +43,7 @@ async function checkPrerequisites(): Promise<void> {
 }
 
 function prepareDatabase(): void {
-  const {status} = spawnSync(findPython(), ['-m', 'dev', 'prepare'], {
+  const {status} = spawnSync('poetry', ['run', 'python', '-m', 'dev', 'prepare'], {
     cwd: serverDirectory,
     stdio: 'inherit',
   });

@@ -1,10 +1,6 @@
-import {rm} from 'node:fs/promises';
-
-import {findPython} from '../../dev/scripts/python.mts';
-import {serverDirectory} from '../../dev/scripts/settings.mts';
 import {expect, test} from './support/backOfficeFixtures';
-import {createDatabaseName, dropDatabase, queryRows} from './support/database';
-import {getServerEnvironment, runCommand} from './support/processes';
+import {createDatabaseName, deleteServerData, queryRows} from './support/database';
+import {runServerCommand} from './support/processes';
 
 const ADMIN = {email: 'ada@example.com', password: 'password-of-ada'};
 const SALESPERSON = {email: 'noor@example.com', password: 'password-of-noor'};
@@ -12,26 +8,17 @@ const SALESPERSON = {email: 'noor@example.com', password: 'password-of-noor'};
 test.use({
   async database({}, runTest) {
     const name = createDatabaseName();
-    const options = {cwd: serverDirectory, env: getServerEnvironment(name)};
-    await runCommand(findPython(), ['-m', 'dev', 'prepare', '--no-seed'], options);
-    await runCommand(
-      'poetry',
-      [
-        'run',
-        'samplecase',
-        'create-company',
-        '--name=Northwind',
-        '--base-currency=USD',
-        `--admin-email=${ADMIN.email}`,
-        `--password=${ADMIN.password}`,
-      ],
-      options,
-    );
-
+    await runServerCommand(name, ['python', '-m', 'dev', 'prepare', '--no-seed']);
+    await runServerCommand(name, [
+      'samplecase',
+      'create-company',
+      '--name=Northwind',
+      '--base-currency=USD',
+      `--admin-email=${ADMIN.email}`,
+      `--password=${ADMIN.password}`,
+    ]);
     await runTest({name, queryRows: sql => queryRows(name, sql)});
-
-    dropDatabase(name);
-    await rm(options.env.MEDIA_DIRECTORY, {recursive: true, force: true});
+    await deleteServerData(name);
   },
 });
 

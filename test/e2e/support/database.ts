@@ -1,5 +1,7 @@
 import {execFileSync} from 'node:child_process';
 import {randomUUID} from 'node:crypto';
+import {cp, rm} from 'node:fs/promises';
+import path from 'node:path';
 
 /** Selects the PostgreSQL server. The tests never open the database that this URL names. */
 const clusterUrl = process.env.DATABASE_URL ?? 'postgresql:///postgres';
@@ -20,12 +22,19 @@ export function getDatabaseUrl(databaseName: string) {
   return url.href;
 }
 
-export function copyDatabase(sourceName: string, databaseName: string) {
-  runSql(maintenanceUrl, `CREATE DATABASE ${databaseName} TEMPLATE ${sourceName}`);
+export function getMediaDirectory(databaseName: string) {
+  return path.resolve('out/playwright-media', databaseName);
 }
 
-export function dropDatabase(databaseName: string) {
+/** Copies the database `sourceName` and its media directory. */
+export async function copyServerData(sourceName: string, databaseName: string) {
+  runSql(maintenanceUrl, `CREATE DATABASE ${databaseName} TEMPLATE ${sourceName}`);
+  await cp(getMediaDirectory(sourceName), getMediaDirectory(databaseName), {recursive: true});
+}
+
+export async function deleteServerData(databaseName: string) {
   runSql(maintenanceUrl, `DROP DATABASE ${databaseName} WITH (FORCE)`);
+  await rm(getMediaDirectory(databaseName), {recursive: true, force: true});
 }
 
 /** Changes synced rows as the back office would, so that devices pull them. */

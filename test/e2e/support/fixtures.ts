@@ -1,15 +1,10 @@
-import {cp, rm} from 'node:fs/promises';
-
 import {test as base, expect} from '@playwright/test';
 import getPort from 'get-port';
 
-import {findPython} from '../../../dev/scripts/python.mts';
 import {serverDirectory} from '../../../dev/scripts/settings.mts';
-import {copyDatabase, createDatabaseName, dropDatabase, queryRows} from './database';
+import {copyServerData, createDatabaseName, deleteServerData, queryRows} from './database';
 import {DevicePage, type Credentials} from './DevicePage';
-import {getServerEnvironment, runCommand, startServer, vitePath} from './processes';
-
-const pythonPath = findPython();
+import {getServerEnvironment, runServerCommand, startServer, vitePath} from './processes';
 
 type Fixtures = {
   /** An option for `test.use`. With it, the server's socket events pass through this Redis. */
@@ -29,41 +24,31 @@ export const test = base.extend<Fixtures>({
   redisUrl: [undefined, {option: true}],
 
   async database({}, runTest) {
-    const templateName = process.env.TEMPLATE_DATABASE_NAME!;
     const name = createDatabaseName();
-    const mediaDirectory = getServerEnvironment(name).MEDIA_DIRECTORY;
-    copyDatabase(templateName, name);
-    await cp(getServerEnvironment(templateName).MEDIA_DIRECTORY, mediaDirectory, {recursive: true});
-
+    await copyServerData(process.env.TEMPLATE_DATABASE_NAME!, name);
     await runTest({name, queryRows: sql => queryRows(name, sql)});
-
-    dropDatabase(name);
-    await rm(mediaDirectory, {recursive: true});
+    await deleteServerData(name);
   },
 
   async salesperson({database}, runTest) {
     const credentials = {email: 'robin@example.com', password: 'password-of-robin'};
-    await runCommand(
-      'poetry',
-      [
-        'run',
-        'samplecase',
-        'create-user',
-        '--company-name=Kilnworth',
-        '--name=Robin Tan',
-        '--owner-code=RT',
-        `--email=${credentials.email}`,
-        `--password=${credentials.password}`,
-      ],
-      {cwd: serverDirectory, env: getServerEnvironment(database.name)},
-    );
+    await runServerCommand(database.name, [
+      'samplecase',
+      'create-user',
+      '--company-name=Kilnworth',
+      '--name=Robin Tan',
+      '--owner-code=RT',
+      `--email=${credentials.email}`,
+      `--password=${credentials.password}`,
+    ]);
     await runTest(credentials);
   },
 
   async serverUrl({database, redisUrl}, runTest, testInfo) {
     const port = await getPort();
     const url = `http://127.0.0.1:${port}`;
-    const stopServer = await startServer(pythonPath, ['-m', 'dev', 'serve', `--port=${port}`], {
+    const poetryArguments = ['run', 'python', '-m', 'dev', 'serve', `--port=${port}`];
+    const stopServer = await startServer('poetry', poetryArguments, {
       cwd: serverDirectory,
       env: {...getServerEnvironment(database.name), REDIS_URL: redisUrl},
       readyUrl: `${url}/health`,

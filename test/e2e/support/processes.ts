@@ -4,8 +4,9 @@ import {open} from 'node:fs/promises';
 import path from 'node:path';
 import {promisify} from 'node:util';
 
+import {serverDirectory} from '../../../dev/scripts/settings.mts';
 import {waitForUrl} from '../../../dev/scripts/waitForUrl.mts';
-import {getDatabaseUrl} from './database';
+import {getDatabaseUrl, getMediaDirectory} from './database';
 
 const START_TIMEOUT_MS = 60_000;
 
@@ -18,10 +19,16 @@ export function getServerEnvironment(databaseName: string) {
     ...process.env,
     DATABASE_URL: getDatabaseUrl(databaseName),
     SECRET_KEY: 'secret-key-of-the-end-to-end-tests',
-    MEDIA_DIRECTORY: path.resolve('out/playwright-media', databaseName),
+    MEDIA_DIRECTORY: getMediaDirectory(databaseName),
     // Without Redis, jobs run in the server's process and concurrent tests share no state.
     REDIS_URL: undefined,
   };
+}
+
+/** Runs `command` in the server's Poetry environment, on the database `databaseName`. */
+export async function runServerCommand(databaseName: string, command: string[]) {
+  const env = getServerEnvironment(databaseName);
+  await runCommand('poetry', ['run', ...command], {cwd: serverDirectory, env});
 }
 
 type ServerOptions = SpawnOptions & {readyUrl: string; logPath: string};
