@@ -13,25 +13,18 @@ from flask_compress import Compress
 from flask_migrate import Migrate
 from werkzeug.middleware.proxy_fix import ProxyFix
 
-from samplecase.accounts import commands as account_commands
 from samplecase.accounts import routes as account_routes
 from samplecase.accounts.authentication import jwt
 from samplecase.accounts.browser_sessions import login_manager
 from samplecase.accounts.rate_limits import limiter
 from samplecase.admin.blueprint import init_admin
-from samplecase.cleanup import commands as cleanup_commands
+from samplecase.base_app import init_base_app
 from samplecase.clients import routes as client_routes
 from samplecase.config import load_config
 from samplecase.database import db
 from samplecase.documents.events import init_event_publisher
 from samplecase.error_handlers import init_error_handlers
 from samplecase.health import routes as health_routes
-from samplecase.i18n import init_i18n
-from samplecase.imports import commands as import_commands
-from samplecase.jobs import init_jobs
-from samplecase.logs import init_logs
-from samplecase.mail import commands as mail_commands
-from samplecase.mail.tasks import mail
 from samplecase.media import routes as media_routes
 from samplecase.openapi import init_openapi
 from samplecase.quotations import routes as quotation_routes
@@ -48,10 +41,6 @@ BLUEPRINTS = (
     media_routes.blueprint,
     health_routes.blueprint,
     web_library_blueprint,
-    account_commands.blueprint,
-    cleanup_commands.blueprint,
-    import_commands.blueprint,
-    mail_commands.blueprint,
 )
 
 
@@ -94,18 +83,14 @@ def create_app(config: Mapping[str, Any] | None = None) -> APIFlask:
     proxy_count = app.config["PROXY_COUNT"]
     app.wsgi_app = ProxyFix(app.wsgi_app, x_for=proxy_count, x_proto=proxy_count)  # type: ignore[method-assign]
 
-    init_logs(app)
+    init_base_app(app)
     init_error_handlers(app)
     init_openapi(app)
-    init_jobs(app)
     init_event_publisher(app)
-    init_i18n(app)
     init_admin(app)
-    db.init_app(app)
     jwt.init_app(app)
     limiter.init_app(app)
     login_manager.init_app(app)
-    mail.init_app(app)
     Migrate(app, db, directory=str(MIGRATIONS_DIRECTORY))
     Compress(app)
     app.after_request(add_security_headers)

@@ -10,7 +10,7 @@ from samplecase.accounts.rate_limits import limiter
 from samplecase.app import create_app
 from samplecase.config import load_config
 from samplecase.database import Base, db
-from samplecase.mail.tasks import mail
+from samplecase.mail.smtp import mail
 from tests import factories
 from tests.browser import create_browser
 from tests.environment import create_temporary_database, reduce_password_hash_cost

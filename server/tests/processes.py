@@ -25,15 +25,18 @@ def get_port(bound_socket):
     return bound_socket.getsockname()[1]
 
 
+def get_system_variables():
+    return {
+        name: value for name, value in os.environ.items() if name.startswith(("PG", "HOME", "PATH"))
+    }
+
+
 @contextmanager
 def run_module(arguments, environment, **options):
     """Runs `python -m arguments` with only the settings in environment, and stops it on exit."""
-    system_variables = {
-        name: value for name, value in os.environ.items() if name.startswith(("PG", "HOME", "PATH"))
-    }
     process = subprocess.Popen(
         [sys.executable, "-m", *arguments],
-        env=system_variables | environment,
+        env=get_system_variables() | environment,
         start_new_session=True,
         **options,
     )

@@ -1,19 +1,18 @@
 import click
-from flask import Blueprint
+from flask.cli import with_appcontext
 
 from samplecase.accounts.schemas import Role
 from samplecase.accounts.services import create_company, create_user, get_company_by_name
 from samplecase.database import db
 
-blueprint = Blueprint("account_commands", __name__, cli_group=None)
 
-
-@blueprint.cli.command("create-company")
+@click.command("create-company")
 @click.option("--name", required=True)
 @click.option("--base-currency", required=True, help="An ISO 4217 code, such as USD.")
 @click.option("--admin-email", required=True)
 @click.option("--admin-name", default="Administrator", show_default=True)
 @click.password_option(help="The administrator's password. Prompted for when left out.")
+@with_appcontext
 def run_create_company(
     name: str, base_currency: str, admin_email: str, admin_name: str, password: str
 ) -> None:
@@ -31,13 +30,14 @@ def run_create_company(
     click.echo(f"Created company {company.name} with administrator {admin.email}.")
 
 
-@blueprint.cli.command("create-user")
+@click.command("create-user")
 @click.option("--company-name", required=True)
 @click.option("--email", required=True)
 @click.option("--name", required=True)
 @click.option("--owner-code", required=True, help="The prefix of the user's quotation numbers.")
 @click.option("--admin", "is_admin", is_flag=True, help="Create an administrator.")
 @click.password_option(help="Prompted for when left out.")
+@with_appcontext
 def run_create_user(
     company_name: str, email: str, name: str, owner_code: str, is_admin: bool, password: str
 ) -> None:

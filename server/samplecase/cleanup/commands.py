@@ -1,11 +1,11 @@
-from flask import Blueprint
+import click
+from flask.cli import with_appcontext
 
 from samplecase.cleanup.tasks import delete_unused_files
 
-blueprint = Blueprint("cleanup_commands", __name__, cli_group=None)
 
-
-@blueprint.cli.command("delete-unused-files")
+@click.command("delete-unused-files")
+@with_appcontext
 def run_delete_unused_files() -> None:
     """Delete old imports, exports and unused media, as the Celery worker does every day."""
     delete_unused_files()

@@ -2,7 +2,7 @@ from collections.abc import Sequence
 from pathlib import Path
 
 import click
-from flask import Blueprint
+from flask.cli import with_appcontext
 
 from samplecase.accounts.services import get_company_by_name
 from samplecase.database import db
@@ -16,8 +16,6 @@ from samplecase.imports.reading.table import ENCODINGS, ReadOptions
 from samplecase.imports.services import import_products
 from samplecase.imports.source import ImportRequest, open_source
 from samplecase.spreadsheets import write_workbook
-
-blueprint = Blueprint("import_commands", __name__, cli_group=None)
 
 
 def parse_column_mapping(
@@ -49,7 +47,7 @@ def list_directory_files(path: Path | None, spreadsheet_path: Path) -> list[tupl
     ]
 
 
-@blueprint.cli.command("import-products")
+@click.command("import-products")
 @click.argument("file", type=click.Path(exists=True, dir_okay=False, path_type=Path))
 @click.option("--company-name", required=True)
 @click.option(
@@ -73,6 +71,7 @@ def list_directory_files(path: Path | None, spreadsheet_path: Path) -> list[tupl
     help="Decides numbers with two readings, such as 1,250.",
 )
 @click.option("--dry-run", "is_dry_run", is_flag=True, help="Report without writing.")
+@with_appcontext
 def run_import_products(
     file: Path,
     company_name: str,
@@ -110,9 +109,10 @@ def run_import_products(
         click.echo("Dry run: nothing was written.")
 
 
-@blueprint.cli.command("export-products")
+@click.command("export-products")
 @click.argument("file", type=click.Path(dir_okay=False, path_type=Path))
 @click.option("--company-name", required=True)
+@with_appcontext
 def run_export_products(file: Path, company_name: str) -> None:
     """Write every product to an XLSX or CSV file that import-products reads."""
     extension = file.suffix.lower()

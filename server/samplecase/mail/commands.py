@@ -1,11 +1,11 @@
-from flask import Blueprint
+import click
+from flask.cli import with_appcontext
 
 from samplecase.mail.tasks import send_due_emails
 
-blueprint = Blueprint("mail_commands", __name__, cli_group=None)
 
-
-@blueprint.cli.command("send-emails")
+@click.command("send-emails")
+@with_appcontext
 def run_send_emails() -> None:
     """Send the outbox's due emails, as the Celery worker does every minute."""
     send_due_emails()

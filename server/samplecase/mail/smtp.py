@@ -28,3 +28,6 @@ class VerifyingConnection(Connection):
 class VerifyingMail(Mail):
     def connect(self) -> Connection:
         return VerifyingConnection(current_app.extensions["mail"])
+
+
+mail = VerifyingMail()

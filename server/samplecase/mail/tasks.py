@@ -11,13 +11,12 @@ from sqlalchemy import func, select
 
 from samplecase.database import db
 from samplecase.mail.models import OutgoingEmail
-from samplecase.mail.smtp import VerifyingMail
+from samplecase.mail.smtp import mail
 from samplecase.media.storage import resolve_path
 
 MAX_RETRY_DELAY_MINUTES = 30
 
 logger = logging.getLogger(__name__)
-mail = VerifyingMail()
 
 
 def build_message(email: OutgoingEmail) -> Message:

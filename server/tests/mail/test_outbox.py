@@ -6,7 +6,8 @@ from sqlalchemy import func, select, update
 from samplecase.accounts.services import request_password_reset
 from samplecase.database import db
 from samplecase.mail.models import OutgoingEmail
-from samplecase.mail.tasks import mail, send_due_emails
+from samplecase.mail.smtp import mail
+from samplecase.mail.tasks import send_due_emails
 from tests import factories
 
 

@@ -5,7 +5,7 @@ import pytest
 from aiosmtpd.controller import Controller
 from aiosmtpd.handlers import Sink
 
-from samplecase.mail.tasks import mail
+from samplecase.mail.smtp import mail
 from tests.processes import get_port, reserve_port
 
 
