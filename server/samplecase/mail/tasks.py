@@ -2,10 +2,12 @@
 
 import logging
 from datetime import UTC, datetime, timedelta
+from email.utils import parseaddr
 from smtplib import SMTPDataError, SMTPRecipientsRefused
 
 from celery import shared_task
 from celery.signals import worker_ready
+from flask import current_app
 from flask_mail import Message
 from sqlalchemy import func, select
 
@@ -19,10 +21,21 @@ MAX_RETRY_DELAY_MINUTES = 30
 logger = logging.getLogger(__name__)
 
 
+def get_sender_domain() -> str:
+    _, address = parseaddr(current_app.config["MAIL_DEFAULT_SENDER"])
+    return address.rpartition("@")[2].encode("idna").decode()
+
+
 def build_message(email: OutgoingEmail) -> Message:
+    """Every attempt has the same Message-ID and Date, by which mail systems drop a repeat."""
     message = Message(
-        email.subject, recipients=[email.recipient], body=email.body, reply_to=email.reply_to
+        email.subject,
+        recipients=[email.recipient],
+        body=email.body,
+        reply_to=email.reply_to,
+        date=email.created_at.timestamp(),
     )
+    message.msgId = f"<{email.id}@{get_sender_domain()}>"
     if email.pdf_path:
         message.attach(
             email.pdf_file_name, "application/pdf", resolve_path(email.pdf_path).read_bytes()

@@ -1,3 +1,4 @@
+from contextlib import suppress
 from smtplib import SMTPRecipientsRefused
 from unittest.mock import patch
 
@@ -37,6 +38,20 @@ def test_sent_email_is_not_sent_again(salesperson, sent_emails):
     send_due_emails()
 
     assert len(sent_emails) == 1
+
+
+def test_email_that_is_repeated_after_a_crash_keeps_its_message_id(salesperson, sent_emails):
+    with patch.object(mail, "send", side_effect=ConnectionRefusedError):
+        queue_and_commit(salesperson)
+    skip_retry_delay()
+    expected_header = f"Message-ID: <{db.session.scalar(select(OutgoingEmail.id))}@localhost>"
+
+    with patch.object(db.session, "commit", side_effect=SystemExit), suppress(SystemExit):
+        send_due_emails.run()
+    db.session.rollback()
+    send_due_emails()
+
+    assert [expected_header in email.as_string() for email in sent_emails] == [True, True]
 
 
 def test_email_is_sent_when_the_mail_server_is_back(salesperson, sent_emails):
