@@ -50,9 +50,11 @@ class Page:
         """Posts the page's main form. A change to None removes the field, like unchecking it."""
         values = self.get_form_values().to_dict(flat=False) | (changes or {})
         data = {name: value for name, value in values.items() if value is not None}
-        return self.browser.send_request(
-            "POST", url or self.get_form().get("action", self.url), data=data
-        )
+        form = self.get_form()
+        page = self.browser.send_request("POST", url or form.get("action", self.url), data=data)
+        if page.status_code == 204 and form["id"] == "page-form":
+            return self.browser.open(page.response.location or self.url)
+        return page
 
 
 class Browser:

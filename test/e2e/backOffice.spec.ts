@@ -73,3 +73,15 @@ test('the branding preview shows an unsaved color with readable text', async ({b
   await expect(header).toHaveCSS('background-color', 'rgb(255, 221, 0)');
   await expect(header).toHaveCSS('color', 'rgb(0, 0, 0)');
 });
+
+test('a form whose save cannot reach the server can be saved again', async ({backOffice}) => {
+  const {page} = backOffice;
+  await backOffice.open('settings');
+  await backOffice.fillField('Address', '1 Mill Lane');
+  await page.route('**/admin/settings*', route => route.abort(), {times: 1});
+  await backOffice.saveForm('The server cannot be reached');
+
+  await backOffice.saveForm('Saved');
+
+  await expect(page.getByLabel('Address')).toHaveValue('1 Mill Lane');
+});

@@ -15,8 +15,8 @@ def render_form(template_name: str, **context: object) -> Response:
     return Response(render_template(template_name, **context), status_code)
 
 
-def close_dialog(message: str, *, next_url: str | None = None) -> Response:
-    """Ends a dialog: the browser opens next_url, or reloads its page, and shows message."""
+def finish_form(message: str, *, next_url: str | None = None) -> Response:
+    """Answers a saved form or dialog: the browser opens next_url, or reloads, with message."""
     flash(message)
     return Response(status=204, headers={"Location": next_url} if next_url else None)
 

@@ -9,7 +9,7 @@ from samplecase.admin.forms.base import PageForm
 from samplecase.admin.forms.categories import CategoryForm
 from samplecase.admin.forms.fields import add_error
 from samplecase.admin.lists import OFFSETS_BY_DIRECTION
-from samplecase.admin.responses import close_dialog, render_form
+from samplecase.admin.responses import finish_form, render_form
 from samplecase.catalog import categories
 from samplecase.catalog.models import Category, Product, Tag
 from samplecase.catalog.queries import count_products_by_tag
@@ -60,7 +60,7 @@ def edit_category(category_id: UUID | None = None) -> Response:
             add_error(form.parent_id, _("Choose a category that is not inside this one."))
         else:
             db.session.commit()
-            return close_dialog(_("Category saved"))
+            return finish_form(_("Category saved"))
     return render_form("admin/categories/form.html", form=form, category=category)
 
 
@@ -89,4 +89,4 @@ def delete_category(category_id: UUID) -> Response:
 
     categories.delete_category(category)
     db.session.commit()
-    return close_dialog(_("Category deleted"))
+    return finish_form(_("Category deleted"))

@@ -6,7 +6,7 @@ from samplecase.admin.access import get_company, lock_on_submit
 from samplecase.admin.forms.base import PageForm
 from samplecase.admin.forms.client_fields import FieldDefForm
 from samplecase.admin.lists import OFFSETS_BY_DIRECTION
-from samplecase.admin.responses import close_dialog, render_form
+from samplecase.admin.responses import finish_form, render_form
 from samplecase.clients import field_defs
 from samplecase.database import db
 from samplecase.queries import count_rows
@@ -34,7 +34,7 @@ def edit_field(key: str | None = None) -> Response:
 
     field_defs.save_field_def(company, form.build_field_def())
     db.session.commit()
-    return close_dialog(_("Field saved"))
+    return finish_form(_("Field saved"))
 
 
 @blueprint.post("/<key>/move/<any(up, down):direction>")
@@ -61,4 +61,4 @@ def delete_field(key: str) -> Response:
 
     field_defs.delete_field_def(company, key)
     db.session.commit()
-    return close_dialog(_("Field deleted"))
+    return finish_form(_("Field deleted"))

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from flask import Blueprint, flash, redirect, render_template, url_for
+from flask import Blueprint, render_template, url_for
 from flask_babel import gettext as _
 from flask_babel import ngettext
 from sqlalchemy import func
@@ -11,7 +11,7 @@ from samplecase.accounts.models import User
 from samplecase.admin.access import get_company, get_company_record, lock_on_submit
 from samplecase.admin.forms.clients import AssignmentForm, ClientFilterForm, create_client_form
 from samplecase.admin.lists import build_selection_condition, load_page
-from samplecase.admin.responses import close_dialog, render_form
+from samplecase.admin.responses import finish_form, render_form
 from samplecase.clients.models import Client
 from samplecase.clients.services import assign_clients, create_client, set_client_fields
 from samplecase.database import db, matches_any, select_records
@@ -78,8 +78,7 @@ def edit_client(client_id: UUID | None = None) -> Response:
             owner, form.build_field_values(), hidden_keys=form.list_hidden_keys()
         )
     db.session.commit()
-    flash(_("Client saved"))
-    return redirect(url_for(".show_client", client_id=client.id))
+    return finish_form(_("Client saved"), next_url=url_for(".show_client", client_id=client.id))
 
 
 @blueprint.route("/assign", methods=["GET", "POST"])
@@ -94,6 +93,6 @@ def assign_selected_clients() -> Response:
 
     assign_clients(client_ids, owner_id=form.owner_id.data, company_id=company_id)
     db.session.commit()
-    return close_dialog(
+    return finish_form(
         ngettext("%(num)d client assigned", "%(num)d clients assigned", len(client_ids))
     )

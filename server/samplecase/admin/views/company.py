@@ -1,12 +1,12 @@
 """The company's branding and settings."""
 
-from flask import Blueprint, flash, redirect, request
+from flask import Blueprint
 from flask_babel import gettext as _
 from werkzeug import Response
 
 from samplecase.admin.access import get_company, lock_on_submit
 from samplecase.admin.forms.company import BrandingForm, SettingsForm
-from samplecase.admin.responses import render_form
+from samplecase.admin.responses import finish_form, render_form
 from samplecase.database import db
 from samplecase.sync.models import SyncGroup
 
@@ -22,8 +22,7 @@ def edit_company(form_class: type[BrandingForm | SettingsForm], template_name: s
 
     form.update_company(company)
     db.session.commit()
-    flash(_("Saved. The app shows the change after its next sync."))
-    return redirect(request.path)
+    return finish_form(_("Saved. The app shows the change after its next sync."))
 
 
 @blueprint.route("/branding", methods=["GET", "POST"])

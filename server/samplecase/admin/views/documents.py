@@ -6,7 +6,7 @@ media directory, where a multipart body would be spooled to the system's tempora
 
 from uuid import UUID
 
-from flask import Blueprint, flash, redirect, request, url_for
+from flask import Blueprint, request
 from flask_babel import gettext as _
 from werkzeug import Response
 
@@ -19,7 +19,7 @@ from samplecase.admin.access import (
 from samplecase.admin.error_pages import render_error_page
 from samplecase.admin.forms.fields import clean_form_text
 from samplecase.admin.forms.library import DocumentForm
-from samplecase.admin.responses import render_form
+from samplecase.admin.responses import finish_form, render_form
 from samplecase.admin.views.library import get_folder_path
 from samplecase.database import db
 from samplecase.documents import services
@@ -116,8 +116,7 @@ def edit_document(document_id: UUID) -> Response:
     document.folder = form.folder.data
     services.set_attached_products(document, form.product_ids.data)
     db.session.commit()
-    flash(_("Document saved"))
-    return redirect(url_for(".edit_document", document_id=document.id))
+    return finish_form(_("Document saved"))
 
 
 @blueprint.get("/documents/<uuid:document_id>/file")

@@ -13,7 +13,7 @@ from samplecase.admin.forms.base import PageForm
 from samplecase.admin.forms.fields import add_error
 from samplecase.admin.forms.library import DocumentFilterForm, FolderForm, MoveDocumentsForm
 from samplecase.admin.lists import build_selection_condition, load_page
-from samplecase.admin.responses import close_dialog, render_form
+from samplecase.admin.responses import finish_form, render_form
 from samplecase.catalog.queries import select_product_ids
 from samplecase.database import db
 from samplecase.documents import folders, queries
@@ -97,7 +97,7 @@ def create_folder(parent_id: UUID | None = None) -> Response:
             add_error(form.name, _("This name is already in use."))
         else:
             db.session.commit()
-            return close_dialog(_("Folder created"), next_url=build_folder_url(folder.path))
+            return finish_form(_("Folder created"), next_url=build_folder_url(folder.path))
     return render_form("admin/library/folder_form.html", form=form)
 
 
@@ -113,7 +113,7 @@ def edit_folder(folder_id: UUID) -> Response:
             add_error(form.name, _("This name is already in use."))
         else:
             db.session.commit()
-            return close_dialog(_("Folder saved"))
+            return finish_form(_("Folder saved"))
     return render_form("admin/library/folder_form.html", form=form, folder=folder)
 
 
@@ -129,7 +129,7 @@ def delete_folder(folder_id: UUID) -> Response:
     delete_documents([document.id for document in documents], company_id=folder.company_id)
     folders.delete_folder_tree(folder)
     db.session.commit()
-    return close_dialog(_("Folder deleted"), next_url=parent_url)
+    return finish_form(_("Folder deleted"), next_url=parent_url)
 
 
 @blueprint.route("/selection/move", methods=["GET", "POST"])
@@ -145,7 +145,7 @@ def move_selected_documents(folder_id: UUID | None = None) -> Response:
     for document in documents:
         document.folder = form.folder.data
     db.session.commit()
-    return close_dialog(
+    return finish_form(
         ngettext("%(num)d document moved", "%(num)d documents moved", len(documents))
     )
 
@@ -161,4 +161,4 @@ def delete_selected_documents(folder_id: UUID | None = None) -> Response:
     delete_documents([document.id for document in documents], company_id=get_company().id)
     db.session.commit()
     message = ngettext("%(num)d document deleted", "%(num)d documents deleted", len(documents))
-    return close_dialog(message, next_url=url_for(".show_folder", folder_id=folder_id))
+    return finish_form(message, next_url=url_for(".show_folder", folder_id=folder_id))

@@ -8,7 +8,7 @@ from samplecase.admin.forms.base import PageForm
 from samplecase.admin.forms.product_actions import BULK_EDIT_FORMS
 from samplecase.admin.forms.products import ProductFilterForm
 from samplecase.admin.lists import build_selection_condition
-from samplecase.admin.responses import close_dialog, render_form
+from samplecase.admin.responses import finish_form, render_form
 from samplecase.catalog.models import Product
 from samplecase.catalog.promotions import remove_from_promotions
 from samplecase.catalog.queries import find_product_usage, select_product_ids
@@ -35,9 +35,7 @@ def edit_selected_products(action: str) -> Response:
         form.update_draft(draft)
     save_products(company_id, drafts)
     db.session.commit()
-    return close_dialog(
-        ngettext("%(num)d product updated", "%(num)d products updated", len(drafts))
-    )
+    return finish_form(ngettext("%(num)d product updated", "%(num)d products updated", len(drafts)))
 
 
 @blueprint.route("/delete", methods=["GET", "POST"])
@@ -58,4 +56,4 @@ def delete_selected_products() -> Response:
     delete_products(product_ids, company_id=company_id)
     db.session.commit()
     message = ngettext("%(num)d product deleted", "%(num)d products deleted", len(product_ids))
-    return close_dialog(message, next_url=url_for("admin.products.list_products"))
+    return finish_form(message, next_url=url_for("admin.products.list_products"))

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from flask import Blueprint, flash, redirect, render_template, request, url_for
+from flask import Blueprint, render_template, request, url_for
 from flask_babel import gettext as _
 from sqlalchemy.orm import selectinload
 from werkzeug import Response
@@ -9,7 +9,7 @@ from samplecase.admin.access import get_company, get_company_record, lock_on_sub
 from samplecase.admin.forms.product_actions import BULK_EDIT_FORMS
 from samplecase.admin.forms.products import ProductFilterForm, ProductForm
 from samplecase.admin.lists import load_page
-from samplecase.admin.responses import render_form
+from samplecase.admin.responses import finish_form, render_form
 from samplecase.admin.sku_grid.combinations import (
     copy_prices,
     count_missing_combinations,
@@ -62,8 +62,8 @@ def edit_product(product_id: UUID | None = None) -> Response:
             form.add_refusal(error)
         else:
             db.session.commit()
-            flash(_("Product saved"))
-            return redirect(url_for(".edit_product", product_id=draft.id))
+            product_url = url_for(".edit_product", product_id=draft.id)
+            return finish_form(_("Product saved"), next_url=product_url)
     return render_form("admin/products/form.html", form=form, product=product)
 
 

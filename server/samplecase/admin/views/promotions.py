@@ -1,7 +1,7 @@
 from datetime import UTC, datetime
 from uuid import UUID
 
-from flask import Blueprint, flash, redirect, render_template, url_for
+from flask import Blueprint, render_template, url_for
 from flask_babel import gettext as _
 from sqlalchemy import func
 from sqlalchemy.orm import defer
@@ -11,7 +11,7 @@ from samplecase.admin.access import get_company, get_company_record, lock_on_sub
 from samplecase.admin.forms.base import PageForm
 from samplecase.admin.forms.promotions import PromotionFilterForm, PromotionForm, get_promotion_days
 from samplecase.admin.lists import load_page
-from samplecase.admin.responses import close_dialog, render_form
+from samplecase.admin.responses import finish_form, render_form
 from samplecase.catalog.models import Promotion
 from samplecase.database import db, select_records
 from samplecase.sync.models import SyncGroup
@@ -52,8 +52,8 @@ def edit_promotion(promotion_id: UUID | None = None) -> Response:
     form.update_promotion(promotion)
     db.session.add(promotion)
     db.session.commit()
-    flash(_("Promotion saved"))
-    return redirect(url_for(".edit_promotion", promotion_id=promotion.id))
+    promotion_url = url_for(".edit_promotion", promotion_id=promotion.id)
+    return finish_form(_("Promotion saved"), next_url=promotion_url)
 
 
 @blueprint.route("/<uuid:promotion_id>/delete", methods=["GET", "POST"])
@@ -65,4 +65,4 @@ def delete_promotion(promotion_id: UUID) -> Response:
 
     promotion.deleted_at = datetime.now(UTC)
     db.session.commit()
-    return close_dialog(_("Promotion deleted"), next_url=url_for(".list_promotions"))
+    return finish_form(_("Promotion deleted"), next_url=url_for(".list_promotions"))

@@ -7,7 +7,7 @@ from flask_babel import ngettext
 from samplecase.admin.access import get_admin, get_company, get_company_record, lock_on_submit
 from samplecase.admin.forms.quotations import QuotationFilterForm, create_status_form
 from samplecase.admin.lists import build_selection_condition, load_page
-from samplecase.admin.responses import close_dialog, render_form
+from samplecase.admin.responses import finish_form, render_form
 from samplecase.database import db
 from samplecase.quotations.files import send_pdf, send_signature
 from samplecase.quotations.models import Quotation
@@ -82,7 +82,7 @@ def change_status(status_name: str) -> Response:
             note = form.get_note(quotation)
             change_quotation_status(quotation.id, status, admin=get_admin(), note=note)
         db.session.commit()
-        return close_dialog(describe_status_change(status, len(quotations)))
+        return finish_form(describe_status_change(status, len(quotations)))
     return render_form(
         "admin/quotations/change_status.html",
         form=form,

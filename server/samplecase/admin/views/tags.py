@@ -8,7 +8,7 @@ from flask_babel import gettext as _
 from samplecase.admin.access import get_company, get_company_record, lock_on_submit
 from samplecase.admin.forms.base import PageForm
 from samplecase.admin.forms.categories import TagForm
-from samplecase.admin.responses import close_dialog, render_form
+from samplecase.admin.responses import finish_form, render_form
 from samplecase.catalog import tags
 from samplecase.catalog.models import Tag
 from samplecase.catalog.queries import count_products_by_tag
@@ -33,7 +33,7 @@ def edit_tag(tag_id: UUID | None = None) -> Response:
     else:
         tags.create_tag(get_company().id, name=name, color=color)
     db.session.commit()
-    return close_dialog(_("Tag saved"))
+    return finish_form(_("Tag saved"))
 
 
 @blueprint.route("/<uuid:tag_id>/delete", methods=["GET", "POST"])
@@ -46,4 +46,4 @@ def delete_tag(tag_id: UUID) -> Response:
 
     tags.delete_tag(tag)
     db.session.commit()
-    return close_dialog(_("Tag deleted"))
+    return finish_form(_("Tag deleted"))

@@ -1,6 +1,6 @@
 from uuid import UUID
 
-from flask import Blueprint, flash, redirect, render_template, request, url_for
+from flask import Blueprint, render_template, request, url_for
 from flask_babel import gettext as _
 from sqlalchemy import select
 from werkzeug import Response
@@ -13,7 +13,7 @@ from samplecase.admin.access import get_admin, get_company, get_company_record
 from samplecase.admin.forms.base import PageForm, get_attribute_values
 from samplecase.admin.forms.team import InvitationForm, MemberDeactivationForm, MemberForm
 from samplecase.admin.lists import load_page
-from samplecase.admin.responses import close_dialog, render_form
+from samplecase.admin.responses import finish_form, render_form
 from samplecase.clients.models import Client
 from samplecase.clients.services import assign_clients
 from samplecase.database import db, select_records
@@ -70,7 +70,7 @@ def invite_member() -> Response:
                 team.queue_invitation(user, get_admin())
             db.session.commit()
             message = _("Invitation sent") if form.send_email.data else _("Invitation link created")
-            return close_dialog(message, next_url=url_for(".edit_member", user_id=user.id))
+            return finish_form(message, next_url=url_for(".edit_member", user_id=user.id))
     return render_form("admin/team/invite.html", form=form)
 
 
@@ -93,8 +93,7 @@ def edit_member(user_id: UUID) -> Response:
             form.add_refusal(error)
         else:
             db.session.commit()
-            flash(_("Changes saved"))
-            return redirect(request.path)
+            return finish_form(_("Changes saved"))
     return render_form("admin/team/member.html", form=form, user=user)
 
 
@@ -110,7 +109,7 @@ def send_password_link(user_id: UUID) -> Response:
     else:
         team.queue_invitation(user, get_admin())
     db.session.commit()
-    return close_dialog(_("Link sent to %(email)s", email=user.email))
+    return finish_form(_("Link sent to %(email)s", email=user.email))
 
 
 @blueprint.route("/<uuid:user_id>/deactivate", methods=["GET", "POST"])
@@ -131,7 +130,7 @@ def deactivate_member(user_id: UUID) -> Response:
         assign_clients(client_ids, owner_id=form.new_owner_id.data, company_id=user.company_id)
     deactivate_user(user)
     db.session.commit()
-    return close_dialog(_("%(name)s is deactivated", name=user.name))
+    return finish_form(_("%(name)s is deactivated", name=user.name))
 
 
 @blueprint.route("/<uuid:user_id>/reactivate", methods=["GET", "POST"])
@@ -143,4 +142,4 @@ def reactivate_member(user_id: UUID) -> Response:
 
     user.active = True
     db.session.commit()
-    return close_dialog(_("%(name)s is active again", name=user.name))
+    return finish_form(_("%(name)s is active again", name=user.name))

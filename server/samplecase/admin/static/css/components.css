@@ -238,16 +238,6 @@
   overflow: visible;
 }
 
-/* The form is inert while it is being submitted. */
-.dialog:has([inert]) {
-  cursor: progress;
-}
-
-.dialog [inert] {
-  opacity: 0.55;
-  transition: opacity 0.2s 0.2s;
-}
-
 .dialog::backdrop {
   background: rgb(15 23 42 / 50%);
 }
@@ -287,10 +277,11 @@ body > .notices {
 
 body > .notices .notice {
   box-shadow: var(--shadow);
-  animation: hide-notice 0.3s 6s forwards;
+  animation: hide-notice 0.3s var(--notice-duration, 6s) forwards;
 }
 
 .notice-error {
+  --notice-duration: 15s;
   border-left-color: #fb7185;
 }
 

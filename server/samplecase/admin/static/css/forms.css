@@ -1,3 +1,13 @@
+/* A form is inert while it is being submitted. */
+:is(.page, .dialog):has(form[inert]) {
+  cursor: progress;
+}
+
+form[inert] {
+  opacity: 0.55;
+  transition: opacity 0.2s 0.2s;
+}
+
 .field-stack {
   display: flex;
   flex-direction: column;

@@ -23,6 +23,6 @@ function updateColors() {
   stylesheet.href = url;
 }
 
-delegateEvent('input', '[data-uploader]', updateImages);
+delegateEvent('input', '#page-form', updateImages);
 delegateEvent('input', '[data-color-field]', debounce(updateColors, 60));
 updateImages();

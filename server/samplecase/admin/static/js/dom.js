@@ -27,7 +27,7 @@ export function debounce(callback, delayMs = 200) {
   };
 }
 
-/** category is 'message' or 'error', as in Flask's flash(). */
+/** category is 'message' or 'error'. */
 export function showNotice(message, category = 'message') {
   const notice = document.createElement('p');
   notice.className = `notice notice-${category}`;

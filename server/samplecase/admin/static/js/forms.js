@@ -1,71 +1,85 @@
+// Submits a page's form or a dialog by request, so that a failure keeps what was typed.
 import {delegateEvent, dispatchInput, showNotice} from './dom.js';
+import {requestHtml, serializeForm} from './requests.js';
 
-const pageForm = document.getElementById('page-form');
-let isLeavingOnPurpose = false;
+const FORM_SELECTOR = '#page-form, #dialog-form';
+const UPLOAD_SELECTOR = '[aria-busy=true]';
 
-function trackSubmission(form, event) {
-  // A second click on Save would create the record twice.
-  if (isLeavingOnPurpose) {
-    event.preventDefault();
-  } else if (!event.defaultPrevented) {
-    isLeavingOnPurpose = true;
-  }
+function focusFirstError(container) {
+  container.querySelector('[aria-invalid]')?.focus();
 }
 
-function markChanged() {
-  isLeavingOnPurpose = false;
-  pageForm.toggleAttribute('data-changed', true);
+function showRefusedForm(form, content) {
+  form.replaceChildren(...content.getElementById(form.id).childNodes);
+  dispatchInput(form);
+  form.querySelector('.banner[role=alert]')?.scrollIntoView({block: 'nearest'});
+  focusFirstError(form);
 }
 
-function removeItem(button) {
-  const list = button.closest('[data-items]');
-  button.closest('[data-item]').remove();
-  dispatchInput(list);
-}
+function leaveSavedForm(form, nextPath) {
+  const dialog = form.closest('dialog');
+  // Until the next page loads, another submission would create the record twice.
+  form.inert = true;
+  form.removeAttribute('data-changed');
+  dialog?.close();
 
-function moveItem(button) {
-  const item = button.closest('[data-item]');
-  if (button.dataset.moveItem === 'previous') {
-    item.previousElementSibling?.before(item);
+  if (nextPath === location.pathname) {
+    // Keeps the filters and the scroll position.
+    location.reload();
+  } else if (dialog) {
+    location.assign(nextPath);
   } else {
-    item.nextElementSibling?.after(item);
-  }
-  button.focus();
-  dispatchInput(item);
-}
-
-function synchronizeColorInputs(field, {target}) {
-  const [swatch, textInput] = field.querySelectorAll('input');
-  if (target === swatch) {
-    textInput.value = swatch.value.toUpperCase();
-  } else if (/^#[0-9a-f]{6}$/i.test(textInput.value)) {
-    swatch.value = textInput.value;
+    location.replace(nextPath);
   }
 }
 
-async function copyLink(button) {
-  const input = button.previousElementSibling;
-  // Without HTTPS there is no clipboard API, and the selected text can be copied by hand.
-  input.select();
-  if (navigator.clipboard) {
-    await navigator.clipboard.writeText(input.value);
-    showNotice(button.dataset.copiedMessage);
+async function submitForm(form, event) {
+  event.preventDefault();
+  if (document.querySelector(UPLOAD_SELECTOR)) {
+    showNotice(document.body.dataset.uploadError, 'error');
+    return;
+  }
+
+  form.inert = true;
+  const {response, content} = await requestHtml(form.getAttribute('action'), {
+    method: 'POST',
+    body: serializeForm(form),
+  }).finally(() => (form.inert = false));
+
+  if (response.ok) {
+    leaveSavedForm(form, response.headers.get('Location') ?? location.pathname);
+  } else {
+    showRefusedForm(form, content);
   }
 }
 
-delegateEvent('input', '#page-form', markChanged);
-delegateEvent('submit', '#page-form', trackSubmission);
-delegateEvent('click', '[data-discard]', () => (isLeavingOnPurpose = true));
-delegateEvent('click', '[data-remove-item]', removeItem);
-delegateEvent('click', '[data-move-item]', moveItem);
-delegateEvent('input', '[data-color-field]', synchronizeColorInputs);
-delegateEvent('click', '[data-copied-message]', copyLink);
+function markChanged(form, {target}) {
+  // A picker's search text is not part of the form.
+  if (!target.matches('[role=combobox]')) {
+    form.toggleAttribute('data-changed', true);
+  }
+}
 
-window.addEventListener('pageshow', () => (isLeavingOnPurpose = false));
+function clearError(field) {
+  field.querySelector('[aria-invalid]')?.removeAttribute('aria-invalid');
+  field.querySelector('.field-error[id]')?.replaceChildren();
+}
+
+function discardChanges({form}) {
+  form.removeAttribute('data-changed');
+  location.reload();
+}
+
+delegateEvent('submit', FORM_SELECTOR, submitForm);
+delegateEvent('input', FORM_SELECTOR, markChanged);
+delegateEvent('input', '.field', clearError);
+delegateEvent('click', '[data-discard]', discardChanges);
+
 window.addEventListener('beforeunload', event => {
-  if (pageForm?.hasAttribute('data-changed') && !isLeavingOnPurpose) {
+  if (document.querySelector(`#page-form[data-changed], ${UPLOAD_SELECTOR}`)) {
     event.preventDefault();
   }
 });
 
-document.querySelector('[aria-invalid]')?.focus();
+// The sign-in and import forms post without a script.
+focusFirstError(document);

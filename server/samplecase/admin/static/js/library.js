@@ -1,6 +1,6 @@
 // Uploads the chosen or dropped files one at a time, each with a row in the upload queue.
 import {delegateEvent, parseHtml, showNotice} from './dom.js';
-import {RequestError, requestHtml} from './requests.js';
+import {findErrorMessage, getCsrfToken, RequestError, requestHtml} from './requests.js';
 
 const queue = document.getElementById('upload-queue');
 const dropOverlay = document.getElementById('drop-overlay');
@@ -27,7 +27,7 @@ function createResponseError(request) {
   if (request.status === 200) {
     return new RequestError(sessionError);
   }
-  const message = parseHtml(request.response).querySelector('[data-error-message]')?.textContent;
+  const message = findErrorMessage(parseHtml(request.response));
   return request.status === 422
     ? new RefusedFileError(message)
     : new RequestError(message ?? networkError);
@@ -39,7 +39,7 @@ function sendFile(file, {signal, onProgress}) {
     const request = new XMLHttpRequest();
     request.open('POST', `${queue.dataset.url}?${new URLSearchParams({name: file.name})}`);
     request.setRequestHeader('Content-Type', 'application/octet-stream');
-    request.setRequestHeader('X-CSRFToken', document.querySelector('[name=csrf-token]').content);
+    request.setRequestHeader('X-CSRFToken', getCsrfToken());
     request.upload.addEventListener('progress', ({loaded, total}) => onProgress(loaded / total));
     request.addEventListener('loadend', () =>
       request.status === 204 ? resolve() : reject(createResponseError(request)),
@@ -52,6 +52,7 @@ function sendFile(file, {signal, onProgress}) {
 /** state is 'active', 'done' or 'failed'. */
 function showState(row, state, message) {
   row.dataset.state = state;
+  row.setAttribute('aria-busy', state === 'active');
   row.querySelector('[data-status]').textContent = message;
 }
 
@@ -116,8 +117,3 @@ document.addEventListener('dragenter', ({dataTransfer}) => {
 dropOverlay.addEventListener('dragover', event => event.preventDefault());
 dropOverlay.addEventListener('dragleave', () => (dropOverlay.hidden = true));
 dropOverlay.addEventListener('drop', uploadDroppedFiles);
-window.addEventListener('beforeunload', event => {
-  if (queue.querySelector('[data-state=active]')) {
-    event.preventDefault();
-  }
-});

@@ -3,9 +3,18 @@ import {parseHtml, showNotice} from './dom.js';
 /** Its message is translated text for the administrator. */
 export class RequestError extends Error {}
 
+export function getCsrfToken() {
+  return document.querySelector('meta[name=csrf-token]').content;
+}
+
+/** Returns the advice of an error page, or undefined for other content. */
+export function findErrorMessage(content) {
+  return content.querySelector('[data-error-message]')?.textContent;
+}
+
 /** Resolves to the response and its parsed HTML. A refused form (422) is not an error. */
 export async function requestHtml(url, options = {}) {
-  const headers = {'X-CSRFToken': document.querySelector('meta[name=csrf-token]').content};
+  const headers = {'X-CSRFToken': getCsrfToken()};
   const response = await fetch(url, {...options, headers}).catch(() => {
     throw new RequestError(document.body.dataset.networkError);
   });
@@ -14,7 +23,7 @@ export async function requestHtml(url, options = {}) {
   }
 
   const content = parseHtml(await response.text());
-  const errorMessage = content.querySelector('[data-error-message]')?.textContent;
+  const errorMessage = findErrorMessage(content);
   if (errorMessage || !(response.ok || response.status === 422)) {
     throw new RequestError(errorMessage ?? document.body.dataset.networkError);
   }

@@ -1,6 +1,7 @@
 import {delegateEvent, dispatchInput, showNotice} from './dom.js';
 import {requestHtml} from './requests.js';
 
+const queuedFilesByUploader = new Map();
 let draggedItem = null;
 
 async function uploadFile(uploader, file) {
@@ -20,15 +21,22 @@ async function uploadFile(uploader, file) {
 
 /** Uploads in sequence, which keeps the order. A refused file does not stop the others. */
 async function uploadFiles(uploader, files) {
+  if (queuedFilesByUploader.has(uploader)) {
+    queuedFilesByUploader.get(uploader).push(...files);
+    return;
+  }
   const errorOutput = uploader.querySelector('[data-upload-errors]');
   errorOutput.textContent = '';
+  queuedFilesByUploader.set(uploader, files);
   uploader.setAttribute('aria-busy', true);
-  for (const file of files) {
+  while (files.length > 0) {
+    const file = files.shift();
     await uploadFile(uploader, file).catch(error => {
       errorOutput.append(`${file.name}: ${error.message}\n`);
     });
   }
   uploader.removeAttribute('aria-busy');
+  queuedFilesByUploader.delete(uploader);
 }
 
 function moveDraggedItem(uploader, event) {
@@ -46,14 +54,6 @@ function moveDraggedItem(uploader, event) {
   dispatchInput(draggedItem);
 }
 
-function refuseSubmitDuringUpload(event) {
-  const busyUploader = event.target.querySelector('[data-uploader][aria-busy]');
-  if (busyUploader) {
-    event.preventDefault();
-    showNotice(busyUploader.dataset.busyMessage, 'error');
-  }
-}
-
 delegateEvent('change', '[data-uploader]', (uploader, {target}) => {
   uploadFiles(uploader, [...target.files]);
   target.value = '';
@@ -67,4 +67,3 @@ delegateEvent('drop', '[data-uploader]', (uploader, event) => {
 delegateEvent('dragstart', '[data-uploader] [data-item]', item => (draggedItem = item));
 delegateEvent('dragover', '[data-uploader]', moveDraggedItem);
 document.addEventListener('dragend', () => (draggedItem = null));
-document.addEventListener('submit', refuseSubmitDuringUpload, {capture: true});

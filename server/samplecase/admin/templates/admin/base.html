@@ -17,12 +17,11 @@
   {% block head %}{% endblock %}
 </head>
 <body data-network-error="{{ _('The server cannot be reached. Check your connection and try again.') }}"
-      data-session-error="{{ _('You are signed out. Sign in again in a new tab, then retry here.') }}">
+      data-session-error="{{ _('You are signed out. Sign in again in a new tab, then retry here.') }}"
+      data-upload-error="{{ _('Wait until the upload has finished, then save.') }}">
   {% block body %}{% endblock %}
   <div class="notices" role="status">
-    {% for category, message in get_flashed_messages(with_categories=true) %}
-      <p class="notice notice-{{ category }}">{{ message }}</p>
-    {% endfor %}
+    {% for message in get_flashed_messages() %}<p class="notice">{{ message }}</p>{% endfor %}
   </div>
   {{ bootstrap.load_js() }}
 </body>

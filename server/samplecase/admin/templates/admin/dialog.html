@@ -1,10 +1,10 @@
 {#
   The content of the page's <dialog>, which a ui.dialog_button loads. A dialog sets `title`,
   `submit_label` (without one it only informs) and optionally `is_destructive`. It posts to its own
-  URL, whose view answers with close_dialog or, to refuse, render_form.
+  URL, whose view answers with finish_form or, to refuse, render_form.
 #}
 {% import "admin/macros/forms.html" as forms %}
-<form method="post" action="{{ request.full_path }}" novalidate>
+<form id="dialog-form" method="post" action="{{ request.full_path }}" novalidate>
   {{ forms.csrf_field() }}
   <h2 id="dialog-title">{{ title }}</h2>
   <div class="field-stack">{% block content %}{% endblock %}</div>

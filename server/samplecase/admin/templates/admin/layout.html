@@ -34,7 +34,7 @@
         <form class="sidebar-account" method="post" action="{{ url_for('admin.sign_in.sign_out') }}">
           {{ forms.csrf_field() }}
           {{ ui.avatar(admin.name) }}
-          <span class="text-truncate">{{ admin.name }}</span>
+          <a class="text-truncate" href="{{ url_for('admin.team.edit_member', user_id=admin.id) }}">{{ admin.name }}</a>
           {{ ui.icon_button("box-arrow-right", _("Sign out"), type="submit") }}
         </form>
       </div>
@@ -43,5 +43,5 @@
   <main class="page" id="content">
     <div class="page-content {{ 'page-narrow' if is_narrow }}">{% block content %}{% endblock %}</div>
   </main>
-  <dialog class="dialog" id="dialog" aria-labelledby="dialog-title"></dialog>
+  <dialog class="dialog" id="dialog" aria-labelledby="dialog-title" data-discard-question="{{ _('Discard changes?') }}"></dialog>
 {% endblock %}

@@ -15,7 +15,7 @@
       data-type-message="{{ rules.type_message }}" data-max-bytes="{{ rules.max_bytes }}" data-size-message="{{ rules.size_message }}"
       data-saving-message="{{ _('Saving the file…') }}" data-done-message="{{ _('Uploaded') }}"></ul>
   <template id="upload-row">
-    <li data-state="active">
+    <li data-state="active" aria-busy="true">
       <span class="when-active">{{ ui.icon_box("upload") }}</span>
       <span class="when-done">{{ ui.icon_box("check-lg", "green") }}</span>
       <span class="when-failed">{{ ui.icon_box("exclamation-lg", "rose") }}</span>

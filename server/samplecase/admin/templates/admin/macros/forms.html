@@ -85,9 +85,9 @@
   {% endif %}
 {% endmacro %}
 
-{# A page's main form, with a save bar. It asks before the page is left with unsaved changes. #}
-{% macro page_form(form, submit_label=none) %}
-  <form class="card-stack" id="page-form" method="post" novalidate {{ "data-changed" if form.is_submitted() }}>
+{# A page's main form, with a save bar. Its view answers with finish_form or, to refuse, render_form. #}
+{% macro page_form(form) %}
+  <form class="card-stack" id="page-form" method="post" action="{{ request.full_path }}" novalidate>
     {{ csrf_field() }}
     {{ version_field(form, request.path) if "version" in form }}
     {% if form.is_submitted() and "version" not in form.errors %}
@@ -96,8 +96,8 @@
     {{ caller() }}
     <div class="save-bar">
       <span class="when-changed">{{ _("Unsaved changes") }}</span>
-      <a class="btn btn-light when-changed" href="{{ request.path }}" data-discard>{{ _("Discard") }}</a>
-      <button class="btn btn-primary">{{ submit_label or _("Save") }}</button>
+      <button type="button" class="btn btn-light when-changed" data-discard>{{ _("Discard") }}</button>
+      <button class="btn btn-primary">{{ _("Save") }}</button>
     </div>
   </form>
 {% endmacro %}

@@ -66,8 +66,7 @@
 
 {% macro uploader(field, prompt, is_label_hidden=false) %}
   <fieldset class="field uploader uploader-{{ field.kind }}" id="{{ field.id }}" data-uploader {{ "data-multiple" if field.multiple }}
-            data-url="{{ url_for('admin.media.upload_media', kind=field.kind, field=field.name) }}"
-            data-busy-message="{{ _('Wait until the upload has finished, then save.') }}">
+            data-url="{{ url_for('admin.media.upload_media', kind=field.kind, field=field.name) }}">
     <legend class="{{ 'visually-hidden' if is_label_hidden else 'form-label' }}">{{ field.label.text }}</legend>
     <div class="uploader-items">
       <ul data-items>{% for media_id in field.data %}{{ media_item(field.name, media_id, field.kind) }}{% endfor %}</ul>
