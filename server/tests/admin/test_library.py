@@ -151,3 +151,14 @@ def test_empty_folder_can_be_deleted(browser, company):
     browser.open(f"{get_folder_url(company, 'Fairs')}/delete").submit()
 
     assert list_folder_paths(company) == []
+
+
+def test_folder_deletion_spares_a_document_added_after_the_dialog_opened(
+    browser, company, document
+):
+    dialog = browser.open(f"{get_folder_url(company, 'Sales')}/delete")
+    later_document = factories.create_document(company, folder="Sales")
+
+    dialog.submit()
+
+    assert later_document.deleted_at is None

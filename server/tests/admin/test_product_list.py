@@ -109,3 +109,13 @@ def test_deleted_product_leaves_its_promotions(browser, company):
 
     assert product.deleted_at is not None
     assert promotion.product_ids == []
+
+
+def test_deleting_all_spares_a_product_added_after_the_dialog_opened(browser, company):
+    create_product(company)
+    dialog = browser.open("/admin/products/selection/delete?all=1")
+    later_product = create_product(company)
+
+    dialog.submit()
+
+    assert later_product.deleted_at is None

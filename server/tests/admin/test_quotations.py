@@ -123,15 +123,29 @@ def test_bulk_acceptance_skips_a_rejected_quotation(browser, salesperson, quotat
     assert (quotation.status, rejected_quotation.status) == ("accepted", "rejected")
 
 
-def test_select_all_leaves_a_quotation_that_arrived_after_the_dialog_opened(
-    browser, salesperson, quotation
-):
+@pytest.fixture
+def repeated_dialog(browser, salesperson, quotation):
+    """The answer to accepting all quotations when another arrived after the dialog opened."""
     dialog = browser.open("/admin/quotations/mark/accepted?all=1")
-    later_quotation = create_quotation(salesperson)
+    create_quotation(salesperson)
+    return dialog.submit()
 
-    dialog.submit()
 
-    assert (quotation.status, later_quotation.status) == ("accepted", "submitted")
+def test_select_all_asks_again_when_another_quotation_has_arrived(repeated_dialog, quotation):
+    assert repeated_dialog.get_texts("h2") == ["Accept 2 quotations?"]
+    assert quotation.status == "submitted"
+
+
+def test_changed_selection_applies_once_it_is_confirmed(repeated_dialog, quotation):
+    repeated_dialog.submit()
+
+    assert quotation.status == "accepted"
+
+
+def test_dialog_for_one_quotation_names_it(browser, quotation):
+    dialog = browser.open(f"/admin/quotations/mark/rejected?id={quotation.id}")
+
+    assert dialog.get_texts("h2") == [f"Reject {quotation.number}?"]
 
 
 def test_acceptance_after_a_colleague_rejected_is_refused(browser, quotation):

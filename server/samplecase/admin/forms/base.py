@@ -1,8 +1,10 @@
-from collections.abc import Mapping
+from collections.abc import Iterable, Mapping
 from hashlib import sha256
 from typing import Self
+from uuid import UUID
 
 from flask import request
+from flask_babel import gettext as _
 from flask_wtf import FlaskForm
 from pydantic_core import to_json
 from sqlalchemy import ColumnElement, and_, true
@@ -11,6 +13,10 @@ from wtforms import Field, Form, HiddenField, ValidationError
 from samplecase.admin.forms.fields import TextField
 
 MAX_SEARCH_LENGTH = 200
+
+
+def calculate_version(values: object) -> str:
+    return sha256(to_json(values)).hexdigest()
 
 
 class PageForm(FlaskForm):  # type: ignore[misc]
@@ -36,7 +42,7 @@ class EditForm(PageForm):
     overwritten_version = HiddenField()
 
     def __init__(self, stored_values: Mapping[str, object]) -> None:
-        self.stored_version = sha256(to_json(stored_values)).hexdigest()
+        self.stored_version = calculate_version(stored_values)
         super().__init__(data={**stored_values, "version": self.stored_version})
 
     def validate_version(self, field: HiddenField) -> None:
@@ -44,6 +50,28 @@ class EditForm(PageForm):
             field.data = self.stored_version
         if field.data != self.stored_version:
             raise ValidationError(f"version={field.data} is not {self.stored_version}")
+
+
+class SelectionForm(PageForm):
+    """Confirms an action on selected_ids, and asks again if they changed while it was open.
+
+    Otherwise "Select all" would reach rows that the administrator has not seen.
+    """
+
+    selection_version = HiddenField()
+
+    def __init__(self, selected_ids: Iterable[UUID], **defaults: object) -> None:
+        self.current_version = calculate_version(sorted(selected_ids))
+        super().__init__(selection_version=self.current_version, **defaults)
+
+    @property
+    def visible_fields(self) -> list[Field]:
+        return [field for field in self if field is not self.selection_version]
+
+    def validate_selection_version(self, field: HiddenField) -> None:
+        if field.data != self.current_version:
+            field.data = self.current_version
+            raise ValidationError(_("The list has changed meanwhile. Check and confirm again."))
 
 
 class FilterForm(Form):

@@ -16,7 +16,7 @@ from wtforms.validators import DataRequired
 
 from samplecase.accounts.schemas import ClientFieldDef, ClientFieldType
 from samplecase.admin.access import get_company
-from samplecase.admin.forms.base import EditForm, FilterForm, PageForm, get_attribute_values
+from samplecase.admin.forms.base import EditForm, FilterForm, SelectionForm, get_attribute_values
 from samplecase.admin.forms.fields import MultilineField, TextField
 from samplecase.admin.forms.numbers import format_number_input, parse_number
 from samplecase.admin.forms.record_fields import UserField
@@ -43,12 +43,16 @@ class ClientFilterForm(FilterForm):
         return {"": true(), "important": Client.important.is_(True), "inactive": ~Client.active}
 
 
-class AssignmentForm(PageForm):
-    owner_id = UserField(
+def create_owner_field() -> UserField:
+    return UserField(
         lazy_gettext("Salesperson"),
-        blank_label="",
+        blank_label=lazy_gettext("Choose…"),
         validators=[DataRequired(lazy_gettext("Choose a salesperson."))],
     )
+
+
+class AssignmentForm(SelectionForm):
+    owner_id = create_owner_field()
 
 
 def normalize_number(_form: Form, field: TextField) -> None:
@@ -83,11 +87,12 @@ def build_custom_field(field_def: ClientFieldDef, stored_value: str) -> Field:
             return field_class(field_def.label, max_length=MAX_CLIENT_TEXT_LENGTH)
 
 
-class ClientForm(AssignmentForm, EditForm):
+class ClientForm(EditForm):
     """create_client_form adds custom_<key> for each client field, and hide_<key> if it can hide."""
 
     name = TextField(lazy_gettext("Name"), required=True)
     contact = TextField(lazy_gettext("Contact person"))
+    owner_id = create_owner_field()
     important = BooleanField(lazy_gettext("Important"))
     active = BooleanField(lazy_gettext("Active"), default=True)
 

@@ -1,10 +1,12 @@
+from collections.abc import Iterable
+
 from flask_babel import gettext as _
 from flask_babel import lazy_gettext
 from sqlalchemy import ColumnElement
 from wtforms import SelectChoice, SelectField, ValidationError
 
 from samplecase.admin.access import get_company
-from samplecase.admin.forms.base import EditForm, FilterForm, PageForm, get_attribute_values
+from samplecase.admin.forms.base import EditForm, FilterForm, SelectionForm, get_attribute_values
 from samplecase.admin.forms.fields import TextField, build_choices
 from samplecase.admin.forms.record_fields import PickerField
 from samplecase.catalog.models import Product
@@ -53,11 +55,11 @@ class DocumentForm(EditForm):
         self.folder.choices = list_folder_choices()
 
 
-class MoveDocumentsForm(PageForm):
+class MoveDocumentsForm(SelectionForm):
     folder = SelectField(lazy_gettext("Folder"))
 
-    def __init__(self, folder_path: str) -> None:
-        super().__init__(data={"folder": folder_path})
+    def __init__(self, documents: Iterable[Document], folder_path: str) -> None:
+        super().__init__((document.id for document in documents), folder=folder_path)
         self.folder.choices = list_folder_choices()
 
 

@@ -1,12 +1,12 @@
 from flask_babel import lazy_gettext
 from wtforms.validators import DataRequired
 
-from samplecase.admin.forms.base import PageForm
+from samplecase.admin.forms.base import SelectionForm
 from samplecase.admin.forms.record_fields import PickerField
 from samplecase.catalog.drafts import ProductDraft
 
 
-class BulkEditForm(PageForm):
+class BulkEditForm(SelectionForm):
     """A change to each selected product."""
 
     title: str

@@ -5,7 +5,7 @@ from flask_babel import lazy_gettext
 from sqlalchemy import ColumnElement, true
 
 from samplecase.admin.access import get_company
-from samplecase.admin.forms.base import FilterForm, PageForm
+from samplecase.admin.forms.base import FilterForm, SelectionForm
 from samplecase.admin.forms.fields import DateField, MultilineField, TextField
 from samplecase.admin.forms.record_fields import UserField
 from samplecase.dates import get_day_end, get_day_start
@@ -41,7 +41,7 @@ class QuotationFilterForm(FilterForm):
         return {"": true(), **{status: Quotation.status == status for status in QuotationStatus}}
 
 
-class StatusForm(PageForm):
+class StatusForm(SelectionForm):
     def get_note(self, quotation: Quotation) -> str | None:
         return None
 
@@ -66,16 +66,17 @@ class ShippingForm(StatusForm):
 
 
 def create_status_form(status: QuotationStatus, quotations: Sequence[Quotation]) -> StatusForm:
+    quotation_ids = [quotation.id for quotation in quotations]
     if status == QuotationStatus.REJECTED:
-        return RejectionForm()
+        return RejectionForm(quotation_ids)
     if status == QuotationStatus.SHIPPED:
         fields = {
             f"tracking_{quotation.id}": TextField(
                 _("Tracking number for %(number)s", number=quotation.number),
                 max_length=MAX_CODE_LENGTH,
-                description=quotation.client_snapshot.name,
+                description=quotation.client_snapshot.name if len(quotations) > 1 else "",
             )
             for quotation in quotations
         }
-        return ShippingForm.add_fields(fields)()
-    return StatusForm()
+        return ShippingForm.add_fields(fields)(quotation_ids)
+    return StatusForm(quotation_ids)

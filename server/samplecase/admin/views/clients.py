@@ -83,13 +83,19 @@ def edit_client(client_id: UUID | None = None) -> Response:
 
 @blueprint.route("/assign", methods=["GET", "POST"])
 def assign_selected_clients() -> Response:
+    lock_on_submit(SyncGroup.CLIENTS)
     company_id = get_company().id
     selection = build_selection_condition(Client, ClientFilterForm())
     query = select_records(Client, company_id).where(selection).with_only_columns(Client.id)
     client_ids = db.session.scalars(query).all()
-    form = AssignmentForm()
+    form = AssignmentForm(client_ids)
     if not form.validate_on_submit():
-        return render_form("admin/clients/assign.html", form=form, client_count=len(client_ids))
+        return render_form(
+            "admin/clients/assign.html",
+            form=form,
+            client_count=len(client_ids),
+            only_client=get_company_record(Client, client_ids[0]) if len(client_ids) == 1 else None,
+        )
 
     assign_clients(client_ids, owner_id=form.owner_id.data, company_id=company_id)
     db.session.commit()

@@ -9,7 +9,7 @@ from flask_babel import ngettext
 from sqlalchemy import ColumnElement
 
 from samplecase.admin.access import get_company, get_company_record, lock_on_submit
-from samplecase.admin.forms.base import PageForm
+from samplecase.admin.forms.base import SelectionForm
 from samplecase.admin.forms.fields import add_error
 from samplecase.admin.forms.library import DocumentFilterForm, FolderForm, MoveDocumentsForm
 from samplecase.admin.lists import build_selection_condition, load_page
@@ -55,11 +55,17 @@ def load_selected_documents(folder_path: str) -> list[Document]:
     return load_documents(build_selection_condition(Document, DocumentFilterForm(folder_path)))
 
 
-def render_delete_dialog(documents: list[Document], folder: Folder | None = None) -> Response:
+def render_delete_dialog(
+    form: SelectionForm, documents: list[Document], folder: Folder | None = None
+) -> Response:
     is_attached = queries.has_attachment(document.id for document in documents)
     product_count = count_rows(select_product_ids(get_company().id, is_attached))
     return render_form(
-        "admin/library/delete.html", folder=folder, documents=documents, product_count=product_count
+        "admin/library/delete.html",
+        form=form,
+        folder=folder,
+        documents=documents,
+        product_count=product_count,
     )
 
 
@@ -122,8 +128,9 @@ def delete_folder(folder_id: UUID) -> Response:
     lock_on_submit(SyncGroup.DOCUMENTS)
     folder = get_company_record(Folder, folder_id)
     documents = load_documents(queries.is_within(Document.folder, folder.path))
-    if not PageForm().validate_on_submit():
-        return render_delete_dialog(documents, folder)
+    form = SelectionForm(document.id for document in documents)
+    if not form.validate_on_submit():
+        return render_delete_dialog(form, documents, folder)
 
     parent_url = build_folder_url(folder.parent_path)
     delete_documents([document.id for document in documents], company_id=folder.company_id)
@@ -138,9 +145,9 @@ def move_selected_documents(folder_id: UUID | None = None) -> Response:
     lock_on_submit(SyncGroup.DOCUMENTS)
     path = get_folder_path(folder_id)
     documents = load_selected_documents(path)
-    form = MoveDocumentsForm(path)
+    form = MoveDocumentsForm(documents, path)
     if not form.validate_on_submit():
-        return render_form("admin/library/move.html", form=form, document_count=len(documents))
+        return render_form("admin/library/move.html", form=form, documents=documents)
 
     for document in documents:
         document.folder = form.folder.data
@@ -155,8 +162,9 @@ def move_selected_documents(folder_id: UUID | None = None) -> Response:
 def delete_selected_documents(folder_id: UUID | None = None) -> Response:
     lock_on_submit(SyncGroup.DOCUMENTS)
     documents = load_selected_documents(get_folder_path(folder_id))
-    if not PageForm().validate_on_submit():
-        return render_delete_dialog(documents)
+    form = SelectionForm(document.id for document in documents)
+    if not form.validate_on_submit():
+        return render_delete_dialog(form, documents)
 
     delete_documents([document.id for document in documents], company_id=get_company().id)
     db.session.commit()

@@ -1,7 +1,6 @@
-from collections.abc import Sequence
 from uuid import UUID
 
-from flask import Blueprint, Response, render_template, request
+from flask import Blueprint, Response, render_template
 from flask_babel import ngettext
 
 from samplecase.admin.access import get_admin, get_company, get_company_record, lock_on_submit
@@ -10,13 +9,18 @@ from samplecase.admin.lists import build_selection_condition, load_page
 from samplecase.admin.responses import finish_form, render_form
 from samplecase.database import db
 from samplecase.quotations.files import send_pdf, send_signature
-from samplecase.quotations.models import Quotation
+from samplecase.quotations.models import Quotation, QuoteLine
 from samplecase.quotations.queries import select_quotations
 from samplecase.quotations.schemas import QuotationStatus
 from samplecase.quotations.services import STATUS_TRANSITIONS, change_quotation_status
 from samplecase.sync.models import SyncGroup
 
 blueprint = Blueprint("quotations", __name__, url_prefix="/quotations")
+
+
+@blueprint.app_template_global()
+def index_lines_by_sku(quotation: Quotation) -> dict[UUID, QuoteLine]:
+    return {line.sku_id: line for line in quotation.lines}
 
 
 @blueprint.get("")
@@ -29,11 +33,7 @@ def list_quotations() -> str:
 @blueprint.get("/<uuid:quotation_id>")
 def show_quotation(quotation_id: UUID) -> str:
     quotation = get_company_record(Quotation, quotation_id)
-    return render_template(
-        "admin/quotations/detail.html",
-        quotation=quotation,
-        lines_by_sku={line.sku_id: line for line in quotation.lines},
-    )
+    return render_template("admin/quotations/detail.html", quotation=quotation)
 
 
 @blueprint.get("/<uuid:quotation_id>/pdf")
@@ -44,16 +44,6 @@ def download_pdf(quotation_id: UUID) -> Response:
 @blueprint.get("/<uuid:quotation_id>/signature")
 def download_signature(quotation_id: UUID) -> Response:
     return send_signature(get_company_record(Quotation, quotation_id))
-
-
-def load_selected_quotations() -> Sequence[Quotation]:
-    selection = build_selection_condition(Quotation, QuotationFilterForm())
-    quotations = db.session.scalars(select_quotations(get_company().id).where(selection)).all()
-    if request.method == "GET":
-        return quotations
-    # "Select all" must not reach a quotation that arrived while the dialog was open.
-    confirmed_ids = set(request.form.get("confirmed_ids", "").split())
-    return [quotation for quotation in quotations if str(quotation.id) in confirmed_ids]
 
 
 def describe_status_change(status: QuotationStatus, count: int) -> str:
@@ -69,7 +59,9 @@ def change_status(status_name: str) -> Response:
     """Changes one quotation or many. Those whose status does not allow the change are skipped."""
     lock_on_submit(SyncGroup.QUOTATIONS)
     status = QuotationStatus(status_name)
-    selected_quotations = load_selected_quotations()
+    selection = build_selection_condition(Quotation, QuotationFilterForm())
+    query = select_quotations(get_company().id).where(selection)
+    selected_quotations = db.session.scalars(query).all()
     quotations = [
         quotation
         for quotation in selected_quotations

@@ -89,7 +89,8 @@
   border-bottom: 0;
 }
 
-.table td small {
+.table td small,
+.row-summary small {
   display: block;
 }
 

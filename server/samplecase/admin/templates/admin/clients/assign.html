@@ -1,6 +1,6 @@
 {% extends "admin/dialog.html" %}
 {% import "admin/macros/forms.html" as forms %}
-{% set title = ngettext("Assign %(num)d client", "Assign %(num)d clients", client_count) %}
+{% set title = _("Assign %(name)s", name=only_client.name) if only_client else ngettext("Assign %(num)d client", "Assign %(num)d clients", client_count) %}
 {% set submit_label = _("Assign") %}
 
 {% block content %}

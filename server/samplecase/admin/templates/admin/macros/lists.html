@@ -105,7 +105,7 @@
 {% endmacro %}
 
 {# A thumbnail, avatar or icon box beside a name and a detail line. #}
-{% macro row_summary(picture, name, detail, url) %}
+{% macro row_summary(picture, name, detail, url=none) %}
   <div class="row-summary">
     {{ picture }}
     <div>

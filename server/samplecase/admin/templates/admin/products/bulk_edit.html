@@ -5,5 +5,5 @@
 
 {% block content %}
   {% if form.advice %}<p>{{ form.advice }}</p>{% endif %}
-  {% for field in form %}{{ pickers.picker(field, _("Search")) }}{% endfor %}
+  {% for field in form.visible_fields %}{{ pickers.picker(field, _("Search")) }}{% endfor %}
 {% endblock %}

@@ -1,25 +1,12 @@
 {% extends "admin/layout.html" %}
 {% import "admin/macros/ui.html" as ui %}
 {% import "admin/macros/lists.html" as lists %}
-{% from "admin/quotations/macros.html" import STATUS_TONES, status_badge %}
+{% from "admin/quotations/macros.html" import STATUS_TONES, review_banner, status_badge %}
 {% set title = quotation.number %}
 {% set currency = quotation.currency %}
 
 {% macro status_button(label, status_name, style) %}
   {{ ui.dialog_button(label, url_for(".change_status", status_name=status_name, id=quotation.id), style) }}
-{% endmacro %}
-
-{% macro review_flag(flag) %}
-  {% set line = lines_by_sku[flag.sku_id] %}
-  {% if flag.type == "ownerChanged" %}
-    {{ _("The client had been assigned to another salesperson.") }}
-  {% elif flag.type == "skuRemoved" %}
-    {{ _("%(name)s is no longer in the catalog.", name=line.name) }}
-  {% elif flag.current_unit_price is none %}
-    {{ _("%(name)s no longer has a price in %(currency)s.", name=line.name, currency=currency) }}
-  {% else %}
-    {{ _("%(name)s was quoted at %(signed)s; the catalog says %(current)s.", name=line.name, signed=line.unit_price | money(currency), current=flag.current_unit_price | money(currency)) }}
-  {% endif %}
 {% endmacro %}
 
 {% macro line_row(line) %}
@@ -63,11 +50,7 @@
     {% endif %}
   {% endcall %}
 
-  {% if quotation.review_flags %}
-    {% call ui.banner(_("Something had changed by the time this quotation arrived")) %}
-      <ul>{% for flag in quotation.review_flags %}<li>{{ review_flag(flag) }}</li>{% endfor %}</ul>
-    {% endcall %}
-  {% endif %}
+  {{ review_banner(quotation) }}
 
   <div class="columns">
     <div class="card-stack">

@@ -7,6 +7,27 @@
   {{ ui.badge(labels.QUOTATION_STATUSES[status], STATUS_TONES[status]) }}
 {%- endmacro %}
 
+{% macro review_flag(flag, line, currency) %}
+  {% if flag.type == "ownerChanged" %}
+    {{ _("The client had been assigned to another salesperson.") }}
+  {% elif flag.type == "skuRemoved" %}
+    {{ _("%(name)s is no longer in the catalog.", name=line.name) }}
+  {% elif flag.current_unit_price is none %}
+    {{ _("%(name)s no longer has a price in %(currency)s.", name=line.name, currency=currency) }}
+  {% else %}
+    {{ _("%(name)s was quoted at %(signed)s; the catalog says %(current)s.", name=line.name, signed=line.unit_price | money(currency), current=flag.current_unit_price | money(currency)) }}
+  {% endif %}
+{% endmacro %}
+
+{% macro review_banner(quotation) %}
+  {% if quotation.review_flags %}
+    {% set lines_by_sku = index_lines_by_sku(quotation) %}
+    {% call ui.banner(_("Something had changed by the time this quotation arrived")) %}
+      <ul>{% for flag in quotation.review_flags %}<li>{{ review_flag(flag, lines_by_sku[flag.sku_id], quotation.currency) }}</li>{% endfor %}</ul>
+    {% endcall %}
+  {% endif %}
+{% endmacro %}
+
 {% macro quotation_table(quotations, is_selectable=false, has_client=true) %}
   {% call lists.table(_("Quotations")) %}
     <thead>
