@@ -4,15 +4,21 @@ from collections.abc import Callable
 from datetime import UTC, date, datetime, timedelta
 from decimal import Decimal
 from functools import cache
+from math import ceil
 from uuid import UUID
 
 import flask_babel
-from babel import dates, numbers
+from babel import numbers
 from flask import get_template_attribute, url_for
 from flask_babel import gettext as _
 from markupsafe import Markup
 
+from samplecase.accounts.schemas import Language
 from samplecase.media.schemas import MediaSize
+
+# The app's patterns, so that a date reads the same everywhere.
+DAY_PATTERNS = {Language.ENGLISH: "d MMM y", Language.CHINESE: "y年M月d日"}
+MONTH_AND_DAY_PATTERNS = {Language.ENGLISH: "d MMM", Language.CHINESE: "M月d日"}
 
 
 def format_money(amount: Decimal | str, currency: str) -> str:
@@ -34,12 +40,26 @@ def format_compact_number(value: Decimal) -> str:
     )
 
 
+def format_file_size(byte_count: int) -> str:
+    """Uses the app's units and rounding, so that a document has one size everywhere."""
+    kilobytes = ceil(byte_count / 1e3)
+    if kilobytes < 1000:
+        return f"{kilobytes} KB"
+    megabytes = round(byte_count / 1e6, 1 if byte_count < 1e7 else 0)
+    return f"{megabytes:g} MB" if megabytes < 1000 else f"{round(byte_count / 1e9, 1):g} GB"
+
+
+def format_day(value: date | datetime) -> str:
+    return str(flask_babel.format_date(value, DAY_PATTERNS[flask_babel.get_locale().language]))
+
+
 def format_month_and_day(day: date) -> str:
-    return dates.format_skeleton("MMMd", day, locale=flask_babel.get_locale())
+    pattern = MONTH_AND_DAY_PATTERNS[flask_babel.get_locale().language]
+    return str(flask_babel.format_date(day, pattern))
 
 
 def format_timestamp(instant: datetime) -> str:
-    return f"{flask_babel.format_date(instant)} {flask_babel.format_time(instant, 'HH:mm')}"
+    return f"{format_day(instant)} {flask_babel.format_time(instant, 'HH:mm')}"
 
 
 def format_relative_time(instant: datetime) -> str:
@@ -65,6 +85,8 @@ def build_media_url(media_id: UUID | str, size: str = MediaSize.THUMBNAIL) -> st
 
 TEMPLATE_FILTERS: dict[str, Callable[..., str]] = {
     "compact_number": format_compact_number,
+    "day": format_day,
+    "file_size": format_file_size,
     "icon_svg": render_icon_svg,
     "initials": format_initials,
     "media_url": build_media_url,

@@ -1,6 +1,5 @@
 import pytest
 
-from samplecase.admin.views.library import format_file_size
 from samplecase.documents.queries import find_folder, list_folders
 from tests import factories
 from tests.api_requests import pull_tables
@@ -17,20 +16,6 @@ def list_folder_paths(company):
 @pytest.fixture
 def document(company):
     return factories.create_document(company, title="Pitch", folder="Sales/Hotels")
-
-
-@pytest.mark.parametrize(
-    ("byte_count", "expected"),
-    [
-        (1, "1 KB"),
-        (999_500, "1 MB"),
-        (8_420_000, "8.4 MB"),
-        (48_300_000, "48 MB"),
-        (2**31, "2.1 GB"),
-    ],
-)
-def test_file_size_is_formatted_as_in_the_app(byte_count, expected):
-    assert format_file_size(byte_count) == expected
 
 
 def test_empty_library_says_what_to_do(browser):

@@ -1,6 +1,5 @@
 """The library's folders, and the actions on the documents that a folder lists."""
 
-from math import ceil
 from uuid import UUID
 
 from flask import Blueprint, Response, render_template, url_for
@@ -24,16 +23,6 @@ from samplecase.queries import count_rows
 from samplecase.sync.models import SyncGroup
 
 blueprint = Blueprint("library", __name__, url_prefix="/library")
-
-
-@blueprint.app_template_filter("file_size")
-def format_file_size(byte_count: int) -> str:
-    """Uses the app's units and rounding, so that a document has one size everywhere."""
-    kilobytes = ceil(byte_count / 1e3)
-    if kilobytes < 1000:
-        return f"{kilobytes} KB"
-    megabytes = round(byte_count / 1e6, 1 if byte_count < 1e7 else 0)
-    return f"{megabytes:g} MB" if megabytes < 1000 else f"{round(byte_count / 1e9, 1):g} GB"
 
 
 def get_folder_path(folder_id: UUID | None) -> str:

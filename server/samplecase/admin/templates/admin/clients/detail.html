@@ -55,7 +55,7 @@
       <dl class="details">
         {{ field_details(client) }}
         {{ ui.detail(_("Salesperson"), ui.link(client.owner.name, url_for("admin.team.edit_member", user_id=client.owner_id))) }}
-        {{ ui.detail(_("Added"), client.created_at | dateformat) }}
+        {{ ui.detail(_("Added"), client.created_at | day) }}
       </dl>
     {% endcall %}
   </div>

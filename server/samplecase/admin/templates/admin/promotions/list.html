@@ -10,7 +10,7 @@
   {% set url = url_for(".edit_promotion", promotion_id=promotion.id) %}
   <tr>
     <td>{{ lists.row_summary(ui.icon_box("percent" if is_percent else "cash"), promotion.name, _("%(amount)s off", amount=amount), url) }}</td>
-    <td>{{ get_promotion_days(promotion) | map("dateformat") | join(" – ") }}</td>
+    <td>{{ get_promotion_days(promotion) | map("day") | join(" – ") }}</td>
     <td>{{ schedule_badge(promotion, now) }}</td>
     <td class="numeric">{{ product_counts.get(promotion.id, 0) | number }}</td>
   </tr>

@@ -80,7 +80,7 @@
         <dl class="details">
           {{ ui.detail(_("Notes"), quotation.notes) }}
           {{ ui.detail(_("Terms"), quotation.terms) }}
-          {{ ui.detail(_("Valid until"), quotation.valid_until | dateformat) }}
+          {{ ui.detail(_("Valid until"), quotation.valid_until | day) }}
           {{ ui.detail(_("Client’s copy goes to"), quotation.copy_recipient_email) }}
         </dl>
       {% endcall %}

@@ -51,7 +51,7 @@
             <small class="text-nowrap">{{ quotation.number if has_client else quotation.owner.name }}</small>
           </td>
           {% if has_client %}<td>{{ quotation.owner.name }}</td>{% endif %}
-          <td class="text-nowrap">{{ quotation.submitted_at | dateformat }}</td>
+          <td class="text-nowrap">{{ quotation.submitted_at | day }}</td>
           <td>
             <div class="badges">
               {{ status_badge(quotation.status) }}
