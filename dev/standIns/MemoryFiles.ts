@@ -2,6 +2,7 @@ import {fromByteArray, toByteArray} from 'base64-js';
 
 import {
   TransferError,
+  validateDownload,
   type DownloadRequest,
   type FileEntry,
   type FileService,
@@ -45,6 +46,11 @@ export class MemoryFiles implements FileService {
     await this.remove(sourcePath);
   }
 
+  async append(sourcePath: string, destinationPath: string): Promise<void> {
+    const parts = [this.findBlob(destinationPath) ?? '', this.readBlob(sourcePath)];
+    await this.writeBlob(destinationPath, new Blob(parts));
+  }
+
   async remove(path: string): Promise<void> {
     this.listPaths(path).forEach(filePath => this.blobsByPath.delete(filePath));
   }
@@ -67,17 +73,9 @@ export class MemoryFiles implements FileService {
   }
 
   async download(request: DownloadRequest): Promise<void> {
-    const {url, path, headers, signal, expectedByteCount, onProgress} = request;
+    const {url, path, headers, signal, onProgress} = request;
     const {statusCode, body} = await this.transfer(new Request(url, {headers, signal}));
-    if (statusCode !== 200) {
-      throw new TransferError('httpStatus', `url=${url} returned ${statusCode}`, statusCode);
-    }
-    if (expectedByteCount !== undefined && body.size !== expectedByteCount) {
-      throw new TransferError(
-        'sizeMismatch',
-        `expectedByteCount=${expectedByteCount}, got ${body.size}`,
-      );
-    }
+    validateDownload(request, statusCode, body.size);
     onProgress?.(body.size);
     await this.writeBlob(path, body);
   }

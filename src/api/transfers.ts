@@ -4,7 +4,7 @@ import {calculateUploadTimeoutMs, createBearerHeaders, runWithTimeout} from './h
 import {createResponseError, RequestError} from './RequestError';
 import type {Quotation} from './types';
 
-type TransferContext = {api: ApiSession; services: {files: FileService}};
+export type TransferContext = {api: ApiSession; services: {files: FileService}};
 
 function throwAsRequestError(error: unknown): never {
   if (!(error instanceof TransferError)) {
@@ -39,6 +39,7 @@ function parseBody(text: string): unknown {
 export function downloadFile(
   {api, services}: TransferContext,
   request: Omit<DownloadRequest, 'headers'>,
+  headers: DownloadRequest['headers'] = {},
 ): Promise<void> {
   return api.runAuthorized(
     accessToken =>
@@ -46,7 +47,7 @@ export function downloadFile(
         .download({
           ...request,
           url: api.getBaseUrl() + request.url,
-          headers: createBearerHeaders(accessToken),
+          headers: {...headers, ...createBearerHeaders(accessToken)},
         })
         .catch(throwAsRequestError),
     request.signal,

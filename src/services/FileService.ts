@@ -4,6 +4,7 @@ export type DownloadRequest = {
   url: string;
   /** Destination. Its directory is excluded from device backups, so keep unsent work elsewhere. */
   path: string;
+  /** With `Range`, the response must be a 206, and iOS reports no progress. */
   headers: Record<string, string>;
   /** When given, a body of any other size fails with `sizeMismatch`. */
   expectedByteCount?: number;
@@ -37,6 +38,24 @@ export class TransferError extends Error {
   }
 }
 
+/** Throws `TransferError` unless the response has the status and size that `request` expects. */
+export function validateDownload(
+  {headers, expectedByteCount}: DownloadRequest,
+  statusCode: number,
+  byteCount: number,
+): void {
+  const expectedStatusCode = 'Range' in headers ? 206 : 200;
+  if (statusCode !== expectedStatusCode) {
+    throw new TransferError('httpStatus', `Download returned statusCode=${statusCode}`, statusCode);
+  }
+  if (expectedByteCount !== undefined && byteCount !== expectedByteCount) {
+    throw new TransferError(
+      'sizeMismatch',
+      `Download returned byteCount=${byteCount}, expectedByteCount=${expectedByteCount}`,
+    );
+  }
+}
+
 /**
  * The app's private files. Every `path` is relative to the app's data directory, whose location
  * changes with an iOS update. Use only letters, digits, `.`, `_`, `-` and `/` in a path, and give
@@ -50,6 +69,8 @@ export interface FileService {
   readBase64(path: string): Promise<string>;
   writeBase64(path: string, base64: string): Promise<void>;
   move(sourcePath: string, destinationPath: string): Promise<void>;
+  /** Adds the source's content to the destination. iOS ignores a failed write, so check the size. */
+  append(sourcePath: string, destinationPath: string): Promise<void>;
   /** Removes a file, or a directory with its contents. A missing path is not an error. */
   remove(path: string): Promise<void>;
   /** Lists the files directly inside a directory. A missing directory has none. */

@@ -1,5 +1,7 @@
 import {sql} from 'kysely';
 
+import {isPartialDownload} from '../api/resumableDownload';
+import type {Document} from '../api/types';
 import {clearLocalCopy} from '../database/documents';
 import {selectValues} from '../database/selectValues';
 import type {FileService} from '../services/FileService';
@@ -26,8 +28,15 @@ export function getMediaDirectory({directory}: AccountResources): string {
   return `${directory}/media`;
 }
 
-export function getDocumentDirectory({directory}: AccountResources): string {
+function getDocumentDirectory({directory}: AccountResources): string {
   return `${directory}/documents`;
+}
+
+export function getDocumentPath(
+  account: AccountResources,
+  {id, version, fileType}: Pick<Document, 'id' | 'version' | 'fileType'>,
+): string {
+  return `${getDocumentDirectory(account)}/${id}-v${version}.${fileType}`;
 }
 
 /** Holds copies of the PDFs that were signed on other devices. */
@@ -87,7 +96,10 @@ async function reconcileMediaFiles(account: AccountResources): Promise<void> {
 async function reconcileDocumentFiles(account: AccountResources): Promise<void> {
   const {db, services} = account;
   const directory = getDocumentDirectory(account);
-  const documents = await db.selectFrom('documents').select(['id', 'localPath']).execute();
+  const documents = await db
+    .selectFrom('documents')
+    .select(['id', 'version', 'fileType', 'localPath'])
+    .execute();
   const entries = await services.files.listFiles(directory);
   const paths = entries.map(entry => `${directory}/${entry.name}`);
 
@@ -98,7 +110,11 @@ async function reconcileDocumentFiles(account: AccountResources): Promise<void> 
   }
   // Matching by id spares the file of a download that is still in progress.
   for (const path of paths) {
-    if (!documents.some(document => path.includes(document.id))) {
+    const document = documents.find(({id}) => path.includes(id));
+    const isObsolete =
+      document === undefined ||
+      (isPartialDownload(path) && !path.startsWith(getDocumentPath(account, document)));
+    if (isObsolete) {
       await services.files.remove(path);
     }
   }

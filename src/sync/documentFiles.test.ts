@@ -1,6 +1,7 @@
 import {TestServer} from '../../test/server/TestServer';
 import {createSyncedDevice, type TestDevice} from '../../test/support/TestDevice';
 import type {Document} from '../api/types';
+import {getDocumentPath} from './cache';
 import {downloadDocument} from './documentFiles';
 import {getFailureReason} from './failures';
 
@@ -75,4 +76,42 @@ test('refuses a download that would not fit', async () => {
   const download = downloadDocument({...device.account, services: device.services}, attachment);
 
   expect(await download.catch(getFailureReason)).toBe('storage_full');
+});
+
+describe('with a partial download', () => {
+  let video: Document;
+  let partialPath: string;
+
+  function getAccount() {
+    return {...device.account, services: device.services};
+  }
+
+  beforeEach(async () => {
+    video = server.addDocument({fileType: 'mp4', size: 4_000_500});
+    partialPath = `${getDocumentPath(getAccount(), video)}.partial`;
+    await device.services.files.writeBlob(partialPath, new Blob([Buffer.alloc(4_000_000)]));
+  });
+
+  test('a sync keeps it', async () => {
+    await device.sync();
+
+    expect(listDocumentPaths()).toContain(partialPath);
+  });
+
+  test('a sync deletes it when a new version has arrived', async () => {
+    server.uploadDocumentVersion(video.id);
+
+    await device.sync();
+
+    expect(listDocumentPaths()).not.toContain(partialPath);
+  });
+
+  test('only the missing bytes need free space', async () => {
+    await device.sync();
+    device.services.files.freeByteCount = 50_000_500;
+
+    await downloadDocument(getAccount(), video);
+
+    expect(listDocumentPaths()).toContain(getDocumentPath(getAccount(), video));
+  });
 });

@@ -1,7 +1,7 @@
-import {downloadFile} from '../api/transfers';
+import {downloadFileResumably, getPartialByteCount} from '../api/resumableDownload';
 import type {Document} from '../api/types';
 import type {DownloadRequest} from '../services/FileService';
-import {getAvailableByteCount, getDocumentDirectory} from './cache';
+import {getAvailableByteCount, getDocumentPath} from './cache';
 import type {AccountResources} from './SyncContext';
 
 export type DocumentVersion = Pick<Document, 'id' | 'url' | 'version' | 'fileType' | 'size'>;
@@ -12,17 +12,21 @@ export type DocumentVersion = Pick<Document, 'id' | 'url' | 'version' | 'fileTyp
  */
 export async function downloadDocument(
   account: AccountResources,
-  {id, url, version, fileType, size}: DocumentVersion,
+  document: DocumentVersion,
   options: Pick<DownloadRequest, 'signal' | 'onProgress'> = {},
 ): Promise<void> {
   const {db, services} = account;
+  const {id, url, version, size} = document;
+  const path = getDocumentPath(account, document);
+  const missingByteCount = size - (await getPartialByteCount(services.files, path));
   const availableByteCount = await getAvailableByteCount(services.files);
-  if (size > availableByteCount) {
-    throw new Error(`ENOSPC: size=${size} exceeds availableByteCount=${availableByteCount}`);
+  if (missingByteCount > availableByteCount) {
+    throw new Error(
+      `ENOSPC: missingByteCount=${missingByteCount} exceeds availableByteCount=${availableByteCount}`,
+    );
   }
 
-  const path = `${getDocumentDirectory(account)}/${id}-v${version}.${fileType}`;
-  await downloadFile(account, {...options, url, path, expectedByteCount: size});
+  await downloadFileResumably(account, {...options, url, path, expectedByteCount: size});
 
   const obsoletePath = await db.transaction().execute(async transaction => {
     const row = await transaction

@@ -1,4 +1,4 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
 import {pressButton} from '../steps/controls';
 import {downloadDocument, openLibrary, waitForDownload} from '../steps/library';
@@ -157,6 +157,44 @@ test('asks before it downloads more than 100 MB on cellular data', async () => {
 
   await pressButton('Download');
   expect(await screen.findByText('PDF · 0 KB of 150 MB')).toBeOnTheScreen();
+});
+
+test('stops a large download and asks when Wi-Fi changes to cellular data', async () => {
+  const {app, server, documents} = await openLibrary(LOOKBOOK);
+  const {url} = server.updateRow('documents', documents[0].id, {size: 150_000_000});
+  await app.sync();
+  server.faults.holdNextResponse(`GET ${url}`);
+  await pressButton('Download Lookbook');
+
+  await act(async () => app.services.network.setState({isCellular: true}));
+
+  expect(await screen.findByText('Use mobile data?')).toBeOnTheScreen();
+  expect(screen.queryByText(/of 150 MB/)).not.toBeOnTheScreen();
+});
+
+test('continues an interrupted download when the connection returns', async () => {
+  const {app, server} = await openLibrary(LOOKBOOK);
+  server.faults.holdNextResponse('GET /media');
+  await pressButton('Download Lookbook');
+  await app.goOffline();
+
+  await app.goOnline();
+
+  expect(await waitForDownload('Lookbook')).toBeOnTheScreen();
+});
+
+test('cancelling a download deletes the part that has arrived', async () => {
+  const {app, server} = await openLibrary({title: 'Lookbook', size: 4_100_000});
+  server.faults.holdNextResponse('GET /media').release();
+  server.faults.holdNextResponse('GET /media');
+  await pressButton('Download Lookbook');
+  await waitFor(() =>
+    expect(listDownloadedPaths(app)).toEqual([expect.stringMatching(/partial$/)]),
+  );
+
+  await pressButton('Cancel download of Lookbook');
+
+  await waitFor(() => expect(listDownloadedPaths(app)).toEqual([]));
 });
 
 test('removes a local copy and keeps the document in the library', async () => {

@@ -3,6 +3,7 @@ import {getRoute} from './faults';
 import {HttpError} from './HttpError';
 import {pullChanges} from './pullChanges';
 import {pushClient} from './pushClient';
+import type {StoredFile} from './ServerData';
 import {attachPdf, submitQuotation} from './submitQuotation';
 import type {TestServer} from './TestServer';
 import {PASSWORD} from './users';
@@ -15,6 +16,14 @@ function logIn(server: TestServer, {email, password, region}: LoginRequest): Log
   user.region = region;
   const tokens = server.sessions.issueTokens({user, isRevoked: false});
   return {...tokens, user, company: server.getRow('company', user.companyId)};
+}
+
+function createFileResponse(request: Request, file: StoredFile) {
+  const headers = {'Content-Type': file.contentType};
+  const range = request.headers.get('Range')?.match(/^bytes=(\d+)-(\d+)$/);
+  return range
+    ? new Response(file.bytes.slice(Number(range[1]), Number(range[2]) + 1), {status: 206, headers})
+    : new Response(file.bytes, {headers});
 }
 
 async function handleAuthorizedRequest(server: TestServer, request: Request) {
@@ -48,7 +57,7 @@ async function handleAuthorizedRequest(server: TestServer, request: Request) {
       if (file === undefined) {
         throw new HttpError(404, 'not_found');
       }
-      return new Response(file.bytes, {headers: {'Content-Type': file.contentType}});
+      return createFileResponse(request, file);
     }
   }
 }

@@ -1,7 +1,10 @@
+import {discardPartialDownload} from '../../api/resumableDownload';
 import type {Document} from '../../api/types';
 import {markDocumentsSeen} from '../../database/documents';
 import {sumSizes} from '../../domain/document';
+import type {NetworkState} from '../../services/NetworkService';
 import type {AppThunk} from '../../store';
+import {getDocumentPath} from '../../sync/cache';
 import {downloadDocument} from '../../sync/documentFiles';
 import {CELLULAR_LIMIT_BYTES} from '../../sync/Downloader';
 import {
@@ -17,6 +20,8 @@ import {
   queueDownloads,
   removeDownloads,
   requestCellularConsent,
+  selectInterruptedDocuments,
+  selectIsInProgress,
   selectIsQueued,
   setDownload,
 } from './librarySlice';
@@ -52,7 +57,7 @@ function runDownload(document: Document): AppThunk<Promise<FailureReason | null>
     } catch (error) {
       const reason = getFailureReason(error);
       reportFailure(account.services.crashReporter, 'downloadDocument', error);
-      reportState({status: 'failed', reason});
+      reportState({status: 'failed', reason, document});
       return signal.aborted ? null : reason;
     }
   };
@@ -71,7 +76,7 @@ export function startDownloads(documents: Document[]): AppThunk<Promise<void>> {
         continue;
       }
       if (reason !== null && isConnectionFailure(reason)) {
-        dispatch(setDownload({id: document.id, download: {status: 'failed', reason}}));
+        dispatch(setDownload({id: document.id, download: {status: 'failed', reason, document}}));
       } else {
         reason = await dispatch(runDownload(document));
       }
@@ -79,23 +84,61 @@ export function startDownloads(documents: Document[]): AppThunk<Promise<void>> {
   };
 }
 
-/** Starts the downloads, or asks first if they exceed the limit for a cellular connection. */
-export function requestDownloads(documents: Document[]): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, {services}) => {
-    const {isCellular} = await services.network.getState();
-    if (isCellular && sumSizes(documents) > CELLULAR_LIMIT_BYTES) {
-      dispatch(requestCellularConsent(documents));
-    } else {
-      await dispatch(startDownloads(documents));
-    }
+/** Keeps the partial files, so that the downloads can continue. */
+function stopDownloads(documents: Document[]): AppThunk {
+  return (dispatch, _getState, {account}) => {
+    const documentIds = documents.map(document => document.id);
+    documentIds.forEach(documentId => account?.downloadControllers.get(documentId)?.abort());
+    dispatch(removeDownloads(documentIds));
   };
 }
 
-export function cancelDownloads(documents: Document[]): AppThunk {
-  return (dispatch, _getState, extra) => {
-    const {downloadControllers} = requireAccount(extra);
-    const documentIds = documents.map(document => document.id);
-    documentIds.forEach(documentId => downloadControllers.get(documentId)?.abort());
-    dispatch(removeDownloads(documentIds));
+function needsConsent(documents: Document[], {isCellular}: NetworkState): boolean {
+  return isCellular && sumSizes(documents) > CELLULAR_LIMIT_BYTES;
+}
+
+/**
+ * Starts the downloads, or asks first if they exceed the limit for a cellular connection. It also
+ * stops and asks when the connection becomes cellular before they end.
+ */
+export function requestDownloads(documents: Document[]): AppThunk<Promise<void>> {
+  return async (dispatch, getState, {services: {network}}) => {
+    const isInProgress = (document: Document) => selectIsInProgress(getState(), document.id);
+
+    function askForConsent(waitingDocuments: Document[]) {
+      dispatch(stopDownloads(waitingDocuments));
+      dispatch(requestCellularConsent(waitingDocuments));
+    }
+
+    const newDocuments = documents.filter(document => !isInProgress(document));
+    if (needsConsent(newDocuments, await network.getState())) {
+      askForConsent(newDocuments);
+      return;
+    }
+    const unsubscribe = network.onStateChange(networkState => {
+      const remainingDocuments = documents.filter(isInProgress);
+      if (needsConsent(remainingDocuments, networkState)) {
+        askForConsent(remainingDocuments);
+      }
+    });
+    await dispatch(startDownloads(documents)).finally(unsubscribe);
+  };
+}
+
+/** Continues the downloads that lost their connection. */
+export function resumeInterruptedDownloads(): AppThunk<Promise<void>> {
+  return (dispatch, getState) => dispatch(requestDownloads(selectInterruptedDocuments(getState())));
+}
+
+/** Stops the downloads and frees the space of their partial files. */
+export function cancelDownloads(documents: Document[]): AppThunk<Promise<void>> {
+  return async (dispatch, _getState, extra) => {
+    const account = {...requireAccount(extra), services: extra.services};
+    dispatch(stopDownloads(documents));
+    await Promise.all(
+      documents.map(document =>
+        discardPartialDownload(extra.services.files, getDocumentPath(account, document)),
+      ),
+    );
   };
 }

@@ -2,12 +2,12 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
 import type {Document} from '../../api/types';
 import {hasCurrentCopy, type LocalDocument} from '../../domain/document';
-import type {FailureReason} from '../../sync/failures';
+import {type FailureReason, isConnectionFailure} from '../../sync/failures';
 
 export type DocumentDownload =
   | {status: 'queued'}
   | {status: 'running'; receivedByteCount: number}
-  | {status: 'failed'; reason: FailureReason};
+  | {status: 'failed'; reason: FailureReason; document: Document};
 
 type LibraryState = {
   downloadsById: Partial<Record<string, DocumentDownload>>;
@@ -51,8 +51,11 @@ export const librarySlice = createSlice({
         delete state.downloadsById[documentId];
       }
     },
-    requestCellularConsent(state, action: PayloadAction<Document[]>) {
-      state.documentsAwaitingConsent = action.payload;
+    requestCellularConsent(state, {payload: documents}: PayloadAction<Document[]>) {
+      const otherDocuments = state.documentsAwaitingConsent.filter(
+        ({id}) => !documents.some(document => document.id === id),
+      );
+      state.documentsAwaitingConsent = [...otherDocuments, ...documents];
     },
     clearConsentRequest(state) {
       state.documentsAwaitingConsent = [];
@@ -65,6 +68,14 @@ export const librarySlice = createSlice({
     selectDownload: findDownload,
     selectIsQueued: (state, documentId: string) =>
       state.downloadsById[documentId]?.status === 'queued',
+    selectIsInProgress: (state, documentId: string) =>
+      isInProgress(state.downloadsById[documentId]),
+    selectInterruptedDocuments: state =>
+      Object.values(state.downloadsById).flatMap(download =>
+        download?.status === 'failed' && isConnectionFailure(download.reason)
+          ? download.document
+          : [],
+      ),
     selectInProgressCount: (state, documents: LocalDocument[]) =>
       documents.filter(document => isInProgress(findDownload(state, document))).length,
     selectFailedCount: (state, documents: LocalDocument[]) =>
@@ -86,6 +97,8 @@ export const {
 export const {
   selectDownload,
   selectIsQueued,
+  selectIsInProgress,
+  selectInterruptedDocuments,
   selectInProgressCount,
   selectFailedCount,
   selectDocumentsAwaitingConsent,

@@ -2,6 +2,7 @@ import {getCompany} from '../../database/company';
 import type {Database} from '../../database/schema';
 import type {AppDispatch} from '../../store';
 import type {SyncListener} from '../../sync/SyncContext';
+import {resumeInterruptedDownloads} from '../library/downloadThunks';
 import {announceDocumentChanges} from '../library/notificationThunks';
 import {localApi} from '../localApi';
 import {MEDIA_DOWNLOAD_TAG} from '../media/mediaApi';
@@ -13,7 +14,10 @@ export function createSyncListener(db: Database, dispatch: AppDispatch): SyncLis
   return {
     onStatusChange: change => dispatch(updateSyncStatus(change)),
     onUserReceive: user => dispatch(setUser(user)),
-    onPullComplete: tableNames => dispatch(markPullComplete(tableNames)),
+    onPullComplete(tableNames) {
+      dispatch(markPullComplete(tableNames));
+      dispatch(resumeInterruptedDownloads());
+    },
     onMediaDownload: () => dispatch(localApi.util.invalidateTags([MEDIA_DOWNLOAD_TAG])),
     async onTablesChange(tableNames) {
       // The company changes first, because the invalidated endpoints read it from the state.

@@ -1,6 +1,11 @@
 import RNFS, {type DownloadResult} from 'react-native-fs';
 
-import {TransferError, type DownloadRequest, type FileService} from '../FileService';
+import {
+  TransferError,
+  validateDownload,
+  type DownloadRequest,
+  type FileService,
+} from '../FileService';
 import {getAbsolutePath, getParentPath, moveFile, removeIfExists} from './fileSystem';
 
 const STALL_TIMEOUT_MS = 30_000;
@@ -21,7 +26,9 @@ export function createDownloader(): FileService['download'] {
     await startupCleanup;
     await RNFS.mkdir(temporaryDirectory, EXCLUDED_FROM_BACKUP);
     try {
-      validateResult(await transferFile(request, temporaryPath), request);
+      // `RNFS.downloadFile` also resolves for an error status.
+      const {statusCode, bytesWritten} = await transferFile(request, temporaryPath);
+      validateDownload(request, statusCode, bytesWritten);
       await RNFS.mkdir(getParentPath(destinationPath), EXCLUDED_FROM_BACKUP);
       await moveFile(temporaryPath, destinationPath);
     } catch (error) {
@@ -29,20 +36,6 @@ export function createDownloader(): FileService['download'] {
       throw error;
     }
   };
-}
-
-/** `RNFS.downloadFile` also resolves for an error status. */
-function validateResult(result: DownloadResult, {expectedByteCount}: DownloadRequest): void {
-  const {statusCode, bytesWritten} = result;
-  if (statusCode !== 200) {
-    throw new TransferError('httpStatus', `Download returned statusCode=${statusCode}`, statusCode);
-  }
-  if (expectedByteCount !== undefined && bytesWritten !== expectedByteCount) {
-    throw new TransferError(
-      'sizeMismatch',
-      `Download returned ${bytesWritten} bytes, expectedByteCount=${expectedByteCount}`,
-    );
-  }
 }
 
 /** Always settles. The library's promise stays pending when iOS interrupts or cancels a transfer. */
@@ -54,13 +47,13 @@ function transferFile(request: DownloadRequest, toFile: string): Promise<Downloa
       return;
     }
 
-    let stallTimer: ReturnType<typeof setTimeout> | undefined;
     let isSettled = false;
     const {jobId, promise} = RNFS.downloadFile({
       fromUrl: url,
       toFile,
       headers,
       connectionTimeout: STALL_TIMEOUT_MS,
+      // Both platforms restart this timeout whenever data arrives.
       readTimeout: STALL_TIMEOUT_MS,
       progressInterval: PROGRESS_INTERVAL_MS,
       // iOS reports no progress unless `begin` is set.
@@ -69,18 +62,8 @@ function transferFile(request: DownloadRequest, toFile: string): Promise<Downloa
       resumable: () => stopTransfer(new TransferError('network', 'Download was interrupted')),
     });
 
-    function restartStallTimer() {
-      clearTimeout(stallTimer);
-      stallTimer = setTimeout(
-        () =>
-          stopTransfer(new TransferError('network', `Download stalled for ${STALL_TIMEOUT_MS} ms`)),
-        STALL_TIMEOUT_MS,
-      );
-    }
-
     function reportProgress(receivedByteCount: number) {
       if (!isSettled) {
-        restartStallTimer();
         onProgress?.(receivedByteCount);
       }
     }
@@ -97,11 +80,9 @@ function transferFile(request: DownloadRequest, toFile: string): Promise<Downloa
 
     function releaseListeners() {
       isSettled = true;
-      clearTimeout(stallTimer);
       signal?.removeEventListener('abort', cancelTransfer);
     }
 
-    restartStallTimer();
     signal?.addEventListener('abort', cancelTransfer);
     promise.finally(releaseListeners).then(resolve, error => reject(classifyError(error)));
   });

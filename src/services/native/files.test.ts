@@ -1,8 +1,10 @@
+import BlobUtil from 'react-native-blob-util';
+
 import {resetFileSystem, storedFiles} from '../../../test/native/mocks/reactNativeFs';
 import {createFileService} from './files';
 
 jest.mock('react-native-fs', () => require('../../../test/native/mocks/reactNativeFs'));
-jest.mock('react-native-blob-util', () => ({}));
+jest.mock('react-native-blob-util', () => ({fs: {appendFile: jest.fn()}}));
 
 const files = createFileService();
 
@@ -27,6 +29,16 @@ test('keeps the destination when the source of a move is missing', async () => {
 
   await expect(files.move('missing.pdf', 'current.pdf')).rejects.toThrow('missing.pdf');
   expect(await files.exists('current.pdf')).toBe(true);
+});
+
+test('appends a file natively, with the destination as the first argument', async () => {
+  await files.append('1.range', '1.partial');
+
+  expect(BlobUtil.fs.appendFile).toHaveBeenCalledWith(
+    '/documents/1.partial',
+    '/documents/1.range',
+    'uri',
+  );
 });
 
 test('treats a missing path as empty', async () => {

@@ -1,3 +1,4 @@
+import BlobUtil from 'react-native-blob-util';
 import RNFS from 'react-native-fs';
 
 import type {FileService} from '../FileService';
@@ -20,6 +21,15 @@ export function createFileService(): FileService {
       const absolutePath = getAbsolutePath(path);
       await RNFS.mkdir(getParentPath(absolutePath));
       await RNFS.writeFile(absolutePath, base64, 'base64');
+    },
+
+    async append(sourcePath, destinationPath) {
+      // `RNFS.appendFile` would pass the content through JavaScript as Base64.
+      await BlobUtil.fs.appendFile(
+        getAbsolutePath(destinationPath),
+        getAbsolutePath(sourcePath),
+        'uri',
+      );
     },
 
     async listFiles(directoryPath) {

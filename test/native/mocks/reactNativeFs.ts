@@ -86,14 +86,14 @@ const reactNativeFs = {
   },
 };
 
-/** Answers downloads as the library does: it resolves for every status, and writes only a 200. */
+/** Answers downloads as the library does: it resolves for every status, and writes only a 2xx. */
 export function answerDownloads(
   getResponse: (options: DownloadFileOptions) => Promise<{statusCode: number; body: string}>,
 ) {
   reactNativeFs.downloadFile.mockImplementation((options: DownloadFileOptions) => ({
     jobId: 1,
     promise: getResponse(options).then(async ({statusCode, body}) => {
-      if (statusCode === 200) {
+      if (statusCode < 300) {
         await writeFile(options.toFile, body);
       }
       return {statusCode, bytesWritten: body.length};
