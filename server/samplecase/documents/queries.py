@@ -13,6 +13,8 @@ from samplecase.documents.models import Document, Folder
 from samplecase.queries import count_rows_by
 from samplecase.search_text import build_sort_name, matches_terms
 
+RECENT_DOCUMENT_COUNT = 10
+
 
 @dataclass(frozen=True)
 class FolderSummary:
@@ -61,6 +63,13 @@ def summarize_subfolders(company_id: UUID, parent_path: str) -> list[FolderSumma
 
 def select_documents_by_title(company_id: UUID) -> Select[Document]:
     return select_records(Document, company_id).order_by(func.lower(Document.title), Document.id)
+
+
+def list_recent_documents(company_id: UUID) -> list[Document]:
+    """Leaves out the top level's documents, which the same page lists."""
+    query = select_records(Document, company_id).where(Document.folder != "")
+    newest_first = query.order_by(Document.updated_at.desc(), Document.id)
+    return list(db.session.scalars(newest_first.limit(RECENT_DOCUMENT_COUNT)))
 
 
 def matches_document_search(company_id: UUID, search: str) -> ColumnElement[bool]:

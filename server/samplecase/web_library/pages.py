@@ -7,7 +7,7 @@ from werkzeug import Response
 
 from samplecase.admin.brand_colors import WHITE, derive_palette, mix_colors
 from samplecase.admin.forms.base import FilterForm
-from samplecase.database import db, get_record, select_records
+from samplecase.database import db, get_record
 from samplecase.documents import queries
 from samplecase.documents.models import Document, Folder
 from samplecase.documents.pdf_pages import list_page_sizes
@@ -19,7 +19,6 @@ from samplecase.web_library.sessions import (
 )
 from samplecase.web_library.sign_in import is_wechat_browser
 
-RECENT_DOCUMENT_COUNT = 10
 # Enough white for a contrast of 4.5:1 on the dark surfaces, even for a black brand color.
 DARK_ACCENT_WHITE_RATIO = 0.6
 
@@ -35,13 +34,6 @@ def build_folder_url(path: str) -> str:
     return url_for(".show_folder", folder_id=folder.id if folder else None)
 
 
-def list_recent_documents(company_id: UUID) -> list[Document]:
-    """Leaves out the top level's documents, which the same page lists."""
-    query = select_records(Document, company_id).where(Document.folder != "")
-    newest_first = query.order_by(Document.updated_at.desc(), Document.id)
-    return list(db.session.scalars(newest_first.limit(RECENT_DOCUMENT_COUNT)))
-
-
 @blueprint.get("/")
 @blueprint.get("/folders/<uuid:folder_id>")
 def show_folder(folder_id: UUID | None = None) -> str:
@@ -49,14 +41,15 @@ def show_folder(folder_id: UUID | None = None) -> str:
     folder = get_record(Folder, folder_id, company_id=company_id) if folder_id else None
     path = folder.path if folder else ""
     query = queries.select_documents_by_title(company_id).where(Document.folder == path)
+    subfolders = queries.summarize_subfolders(company_id, path)
     return render_template(
         "web_library/folder.html",
         folder=folder,
         back_url=build_folder_url(folder.parent_path) if folder else None,
         enclosing_folders=queries.list_enclosing_folders(company_id, path),
-        subfolders=queries.summarize_subfolders(company_id, path),
+        subfolders=[summary for summary in subfolders if summary.document_count],
         documents=db.session.scalars(query).all(),
-        recent_documents=[] if folder else list_recent_documents(company_id),
+        recent_documents=[] if folder else queries.list_recent_documents(company_id),
     )
 
 

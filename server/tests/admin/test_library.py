@@ -31,6 +31,12 @@ def test_folder_card_counts_the_documents_of_its_subfolders(browser, company, do
     assert cards == ["Sales 2 documents", "Sales kit 1 document"]
 
 
+def test_top_level_lists_the_latest_documents_of_all_folders(browser, company, document):
+    factories.create_document(company, title="Lookbook", folder="Fairs")
+
+    assert browser.open("/admin/library").get_texts(".row-link") == ["Lookbook", "Pitch"]
+
+
 def test_folder_lists_only_its_own_documents(browser, company, document):
     factories.create_document(company, title="Lookbook", folder="Sales")
 

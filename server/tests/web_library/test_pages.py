@@ -3,6 +3,7 @@ from io import BytesIO
 import pytest
 from PIL import Image
 
+from samplecase.documents.folders import create_folder
 from tests import factories
 from tests.factories import VIDEO_BYTES, build_pdf_bytes
 
@@ -19,6 +20,12 @@ def test_folder_shows_its_subfolders_and_documents(library_browser, company):
     page = library_browser.open(folder_url)
 
     assert page.get_texts(".folder-card, .document-row strong") == ["Hotels 1 document", "Lookbook"]
+
+
+def test_empty_folder_is_not_listed(library_browser, company):
+    factories.commit_record(create_folder(company.id, name="Fairs", parent_path=""))
+
+    assert library_browser.open("/library/").get_texts(".folder-card") == []
 
 
 def test_search_finds_a_document_in_any_folder(library_browser, company):

@@ -68,6 +68,9 @@ def show_folder(folder_id: UUID | None = None) -> str:
         folder_id=folder_id,
         enclosing_folders=queries.list_enclosing_folders(company_id, path),
         subfolders=[] if filters.search else queries.summarize_subfolders(company_id, path),
+        recent_documents=[]
+        if path or filters.search
+        else queries.list_recent_documents(company_id),
         filters=filters,
         page=load_page(queries.select_documents_by_title(company_id), filters),
     )

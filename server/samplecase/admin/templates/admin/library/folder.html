@@ -7,33 +7,29 @@
 
 {% block head %}{{ ui.stylesheet("folders") }}{{ ui.stylesheet("library") }}{{ ui.script("library") }}{% endblock %}
 
-{% macro document_table() %}
-  {% call lists.bulk_bar(page) %}
-    {{ lists.bulk_action(_("Move"), url_for(".move_selected_documents", folder_id=folder_id)) }}
-    {{ lists.bulk_action(_("Delete"), url_for(".delete_selected_documents", folder_id=folder_id)) }}
-  {% endcall %}
-  {% call lists.table(_("Documents")) %}
+{% macro document_table(label, documents, is_selectable=false, has_folder=false) %}
+  {% call lists.table(label) %}
     <thead>
       <tr>
-        {{ lists.select_page_cell() }}
+        {{ lists.select_page_cell() if is_selectable }}
         <th>{{ _("Title") }}</th>
-        <th class="numeric">{{ _("Version") }}</th>
+        <th class="numeric secondary-cell">{{ _("Version") }}</th>
         <th class="numeric">{{ _("Last change") }}</th>
       </tr>
     </thead>
     <tbody>
-      {% for document in page.rows %}
+      {% for document in documents %}
         <tr>
-          {{ lists.select_row_cell(document.id, document.title) }}
+          {{ lists.select_row_cell(document.id, document.title) if is_selectable }}
           <td>
             {{ lists.row_summary(
               library.document_icon(document),
               document.title,
-              library.document_summary(document, has_folder=filters.search),
+              library.document_summary(document, has_folder),
               url_for("admin.documents.edit_document", document_id=document.id)
             ) }}
           </td>
-          <td class="numeric">{{ document.version }}</td>
+          <td class="numeric secondary-cell">{{ document.version }}</td>
           <td class="numeric">{{ document.updated_at | relative_time }}</td>
         </tr>
       {% endfor %}
@@ -59,7 +55,13 @@
     {{ library.folder_grid(subfolders, ".show_folder") if subfolders }}
     {% if page.rows or filters.search %}
       {% if subfolders %}<h2 class="section-label">{{ _("Documents") }}</h2>{% endif %}
-      {% call lists.results(page) %}{{ document_table() }}{% endcall %}
+      {% call lists.results(page) %}
+        {% call lists.bulk_bar(page) %}
+          {{ lists.bulk_action(_("Move"), url_for(".move_selected_documents", folder_id=folder_id)) }}
+          {{ lists.bulk_action(_("Delete"), url_for(".delete_selected_documents", folder_id=folder_id)) }}
+        {% endcall %}
+        {{ document_table(_("Documents"), page.rows, is_selectable=true, has_folder=filters.search) }}
+      {% endcall %}
     {% elif not subfolders %}
       <div class="card">
         {{ ui.empty_state(
@@ -68,6 +70,10 @@
           _("Upload or drop PDF, Office, picture and video files here. Your team gets a notification for each one.")
         ) }}
       </div>
+    {% endif %}
+    {% if recent_documents %}
+      <h2 class="section-label">{{ _("Recent") }}</h2>
+      <div class="card card-flush">{{ document_table(_("Recent"), recent_documents, has_folder=true) }}</div>
     {% endif %}
   </div>
 {% endblock %}
