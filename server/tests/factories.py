@@ -97,11 +97,8 @@ def build_pdf_bytes(page_colors):
 
 
 def create_document(company, *, content=PDF_BYTES, file_name="Price list.pdf", **values):
-    return commit_record(
-        document_services.create_document(
-            company.id, BytesIO(content), file_name=file_name, **values
-        )
-    )
+    file = document_services.store_document_file(company.id, BytesIO(content), file_name)
+    return commit_record(document_services.create_document(file, **values))
 
 
 def replace_document_file(document, content):

@@ -14,7 +14,7 @@ from samplecase.catalog.schemas import Price, PromotionType
 from samplecase.catalog.services import save_products
 from samplecase.catalog.tags import create_tag
 from samplecase.database import db, generate_id
-from samplecase.documents.services import create_document
+from samplecase.documents.services import create_document, store_document_file
 
 
 def seed_documents(company: Company) -> dict[str, list[UUID]]:
@@ -22,13 +22,8 @@ def seed_documents(company: Company) -> dict[str, list[UUID]]:
     attachment_ids = defaultdict(list)
     for entry in read_demo_json("company.json")["documents"]:
         with (DEMO_DIRECTORY / "documents" / entry["fileName"]).open("rb") as stream:
-            document = create_document(
-                company.id,
-                stream,
-                file_name=entry["fileName"],
-                folder=entry["folder"],
-                title=entry["title"],
-            )
+            file = store_document_file(company.id, stream, entry["fileName"])
+        document = create_document(file, folder=entry["folder"], title=entry["title"])
         for product_code in entry.get("productCodes", []):
             attachment_ids[product_code].append(document.id)
     return attachment_ids

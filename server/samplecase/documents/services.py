@@ -16,6 +16,7 @@ from samplecase.limits import MAX_FILE_BYTES
 from samplecase.media.models import Media, MediaKind
 from samplecase.media.services import get_accepted_extension, prepare_file, save_media
 from samplecase.media.storage import receive_file
+from samplecase.queries import count_rows
 from samplecase.sync.clock import lock_sync_groups
 from samplecase.sync.models import SyncGroup
 
@@ -26,13 +27,17 @@ class StoredFile:
     stem: str
     extension: str
 
+    @property
+    def name(self) -> str:
+        return f"{self.stem}.{self.extension}"
+
 
 def normalize_folder(folder: str) -> str:
     return "/".join(segment.strip() for segment in folder.split("/") if segment.strip())
 
 
 def store_document_file(
-    company_id: UUID, stream: IO[bytes], file_name: str, expected_size: int | None
+    company_id: UUID, stream: IO[bytes], file_name: str, expected_size: int | None = None
 ) -> StoredFile:
     """Streams the file to disk, and only then locks the catalog and documents groups."""
     declared_extension = get_accepted_extension(file_name, FILE_TYPES)
@@ -53,21 +58,22 @@ def store_document_file(
 def set_document_file(document: Document, file: StoredFile) -> None:
     document.media = file.media
     document.size = file.media.original_size
-    document.file_name = f"{file.stem}.{file.extension}"
+    document.file_name = file.name
     document.file_type = file.extension
 
 
-def create_document(
-    company_id: UUID,
-    stream: IO[bytes],
-    *,
-    file_name: str,
-    folder: str = "",
-    title: str = "",
-    expected_size: int | None = None,
-) -> Document:
-    """title defaults to file_name without its extension."""
-    file = store_document_file(company_id, stream, file_name, expected_size)
+def is_file_in_folder(file: StoredFile, folder: str) -> bool:
+    query = select_records(Document, file.media.company_id).where(
+        Document.folder == folder,
+        Document.media_id == file.media.id,
+        Document.file_name == file.name,
+    )
+    return count_rows(query) > 0
+
+
+def create_document(file: StoredFile, *, folder: str = "", title: str = "") -> Document:
+    """title defaults to the file's name without its extension."""
+    company_id = file.media.company_id
     document = Document(
         company_id=company_id, folder=normalize_folder(folder), title=title or file.stem
     )

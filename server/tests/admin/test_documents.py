@@ -4,8 +4,11 @@ import pytest
 from sqlalchemy import select
 
 from samplecase.database import db
+from samplecase.documents import services
+from samplecase.documents.folders import move_folder
 from samplecase.documents.models import Document
 from samplecase.documents.queries import find_folder
+from samplecase.documents.services import store_document_file
 from samplecase.limits import MAX_FILE_BYTES, MAX_JSON_BYTES
 from tests import factories
 from tests.api_requests import pull_tables
@@ -39,6 +42,30 @@ def test_uploaded_file_reaches_the_device_in_its_folder(browser, api, company, d
     [row] = pull_tables(api, first_tables)["documents"]["rows"]
     assert (row["title"], row["folder"]) == ("Lookbook", "Sales")
     assert api.get(row["url"]).data == SECOND_VERSION_BYTES
+
+
+def test_repeated_upload_adds_no_second_document(browser):
+    upload_file(browser, "/admin/library/documents", PDF_BYTES)
+
+    page = upload_file(browser, "/admin/library/documents", PDF_BYTES)
+
+    assert "This file is already in this folder." in page.text
+    assert db.session.scalars(select(Document.title)).all() == ["Lookbook"]
+
+
+def test_upload_follows_a_folder_that_is_renamed_meanwhile(browser, company, document, monkeypatch):
+    folder = find_folder(company.id, "Sales")
+
+    def store_file_and_rename_folder(*arguments):
+        file = store_document_file(*arguments)
+        move_folder(find_folder(file.media.company_id, "Sales"), name="Selling", parent_path="")
+        return file
+
+    monkeypatch.setattr(services, "store_document_file", store_file_and_rename_folder)
+
+    upload_file(browser, f"/admin/library/folders/{folder.id}/documents", SECOND_VERSION_BYTES)
+
+    assert db.session.scalars(select(Document.folder)).all() == ["Selling", "Selling"]
 
 
 def test_document_may_exceed_the_limit_of_other_requests(browser):

@@ -9,7 +9,7 @@ from samplecase.accounts.passwords import set_password
 from samplecase.accounts.services import deactivate_user
 from samplecase.database import db
 from samplecase.documents.events import init_event_server
-from samplecase.documents.services import create_document
+from samplecase.documents.services import create_document, store_document_file
 from tests import factories
 from tests.factories import PDF_BYTES, commit_record
 
@@ -65,7 +65,7 @@ def test_unchanged_file_sends_no_event(company, salesperson):
 def test_event_is_not_sent_before_the_commit(company, salesperson):
     socket = connect_user(salesperson)
 
-    create_document(company.id, BytesIO(PDF_BYTES), file_name="Price list.pdf")
+    create_document(store_document_file(company.id, BytesIO(PDF_BYTES), "Price list.pdf"))
 
     assert read_events(socket) == []
 

@@ -70,13 +70,16 @@ def get_uploaded_file_name() -> str:
 @blueprint.post("/folders/<uuid:folder_id>/documents")
 @accept_large_body(MAX_FILE_BYTES)
 def upload_document(folder_id: UUID | None = None) -> tuple[str, int]:
-    services.create_document(
-        get_company().id,
-        request.stream,
-        folder=get_folder_path(folder_id),
-        file_name=get_uploaded_file_name(),
-        expected_size=request.content_length,
+    # Raises NotFoundError for an unknown folder_id before the body is read.
+    get_folder_path(folder_id)
+    file = services.store_document_file(
+        get_company().id, request.stream, get_uploaded_file_name(), request.content_length
     )
+    # Read again, because the folder can be renamed during a long upload.
+    folder_path = get_folder_path(folder_id)
+    if services.is_file_in_folder(file, folder_path):
+        return refuse_file(_("This file is already in this folder."))
+    services.create_document(file, folder=folder_path)
     db.session.commit()
     return "", 204
 
