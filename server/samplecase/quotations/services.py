@@ -85,3 +85,13 @@ def change_quotation_status(
     if status == QuotationStatus.SHIPPED:
         quotation.tracking_number = note
     return quotation
+
+
+def set_tracking_number(quotation: Quotation, tracking_number: str | None) -> None:
+    """Corrects a shipped quotation. The caller holds the quotations lock."""
+    quotation.tracking_number = tracking_number
+    *earlier_changes, shipment = quotation.status_history
+    quotation.status_history = [
+        *earlier_changes,
+        shipment.model_copy(update={"note": tracking_number}),
+    ]

@@ -3,6 +3,7 @@ from datetime import UTC, datetime
 import pytest
 
 from tests import factories
+from tests.api_requests import pull_tables
 from tests.factories import create_client, create_quotation, update_record
 
 
@@ -153,3 +154,28 @@ def test_acceptance_after_a_colleague_rejected_is_refused(browser, quotation):
     update_record(quotation, status="rejected")
 
     assert dialog.submit().get_texts("h2") == ["Nothing to change"]
+
+
+def test_accepted_quotation_links_to_the_next_one_to_review(browser, salesperson, quotation):
+    create_client_quotation(salesperson, "Waiting")
+    update_record(quotation, status="accepted")
+
+    page = browser.open(f"/admin/quotations/{quotation.id}")
+
+    assert page.get_texts("[rel=next]") == ["Next to review Waiting"]
+
+
+def test_tracking_number_added_after_shipping_reaches_the_device(browser, api, quotation):
+    for status in ("accepted", "shipped"):
+        browser.open(f"/admin/quotations/mark/{status}?id={quotation.id}").submit()
+    first_tables = pull_tables(api)
+
+    dialog = browser.open(f"/admin/quotations/{quotation.id}/tracking-number")
+    dialog.submit({"tracking_number": "KW1"})
+
+    [row] = pull_tables(api, first_tables)["quotations"]["rows"]
+    assert (row["trackingNumber"], row["statusHistory"][-1]["note"]) == ("KW1", "KW1")
+
+
+def test_unshipped_quotation_has_no_tracking_number_dialog(browser, quotation):
+    assert browser.open(f"/admin/quotations/{quotation.id}/tracking-number").status_code == 404

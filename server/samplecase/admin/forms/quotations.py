@@ -5,7 +5,7 @@ from flask_babel import lazy_gettext
 from sqlalchemy import ColumnElement, true
 
 from samplecase.admin.access import get_company
-from samplecase.admin.forms.base import FilterForm, SelectionForm
+from samplecase.admin.forms.base import EditForm, FilterForm, SelectionForm
 from samplecase.admin.forms.fields import DateField, MultilineField, TextField
 from samplecase.admin.forms.record_fields import UserField
 from samplecase.dates import get_day_end, get_day_start
@@ -63,6 +63,14 @@ class ShippingForm(StatusForm):
 
     def get_note(self, quotation: Quotation) -> str | None:
         return self[f"tracking_{quotation.id}"].data or None
+
+
+class TrackingNumberForm(EditForm):
+    tracking_number = TextField(
+        lazy_gettext("Tracking number"),
+        max_length=MAX_CODE_LENGTH,
+        description=lazy_gettext("The salesperson sees this in the app."),
+    )
 
 
 def create_status_form(status: QuotationStatus, quotations: Sequence[Quotation]) -> StatusForm:

@@ -1,18 +1,27 @@
 from uuid import UUID
 
-from flask import Blueprint, Response, render_template
+from flask import Blueprint, Response, abort, render_template
+from flask_babel import gettext as _
 from flask_babel import ngettext
 
 from samplecase.admin.access import get_admin, get_company, get_company_record, lock_on_submit
-from samplecase.admin.forms.quotations import QuotationFilterForm, create_status_form
+from samplecase.admin.forms.quotations import (
+    QuotationFilterForm,
+    TrackingNumberForm,
+    create_status_form,
+)
 from samplecase.admin.lists import build_selection_condition, load_page
 from samplecase.admin.responses import finish_form, render_form
-from samplecase.database import db
+from samplecase.database import db, select_records
 from samplecase.quotations.files import send_pdf, send_signature
 from samplecase.quotations.models import Quotation, QuoteLine
 from samplecase.quotations.queries import select_quotations
 from samplecase.quotations.schemas import QuotationStatus
-from samplecase.quotations.services import STATUS_TRANSITIONS, change_quotation_status
+from samplecase.quotations.services import (
+    STATUS_TRANSITIONS,
+    change_quotation_status,
+    set_tracking_number,
+)
 from samplecase.sync.models import SyncGroup
 
 blueprint = Blueprint("quotations", __name__, url_prefix="/quotations")
@@ -30,10 +39,21 @@ def list_quotations() -> str:
     return render_template("admin/quotations/list.html", filters=filters, page=page)
 
 
+def find_next_quotation(quotation: Quotation) -> Quotation | None:
+    """Returns the oldest quotation that waits for the action which quotation last received."""
+    previous_statuses = [old for old, new in STATUS_TRANSITIONS if new == quotation.status]
+    query = select_records(Quotation, quotation.company_id).order_by(Quotation.submitted_at)
+    return db.session.scalar(query.where(Quotation.status.in_(previous_statuses)).limit(1))
+
+
 @blueprint.get("/<uuid:quotation_id>")
 def show_quotation(quotation_id: UUID) -> str:
     quotation = get_company_record(Quotation, quotation_id)
-    return render_template("admin/quotations/detail.html", quotation=quotation)
+    return render_template(
+        "admin/quotations/detail.html",
+        quotation=quotation,
+        next_quotation=find_next_quotation(quotation),
+    )
 
 
 @blueprint.get("/<uuid:quotation_id>/pdf")
@@ -82,3 +102,18 @@ def change_status(status_name: str) -> Response:
         quotations=quotations,
         skipped_count=len(selected_quotations) - len(quotations),
     )
+
+
+@blueprint.route("/<uuid:quotation_id>/tracking-number", methods=["GET", "POST"])
+def edit_tracking_number(quotation_id: UUID) -> Response:
+    lock_on_submit(SyncGroup.QUOTATIONS)
+    quotation = get_company_record(Quotation, quotation_id)
+    if quotation.status != QuotationStatus.SHIPPED:
+        abort(404)
+    form = TrackingNumberForm({"tracking_number": quotation.tracking_number})
+    if not form.validate_on_submit():
+        return render_form("admin/quotations/tracking_number.html", form=form, quotation=quotation)
+
+    set_tracking_number(quotation, form.tracking_number.data or None)
+    db.session.commit()
+    return finish_form(_("Changes saved"))

@@ -35,6 +35,25 @@
   font-weight: 700;
 }
 
+.card.next-link {
+  flex-direction: row;
+  align-items: center;
+  justify-content: space-between;
+  gap: 12px;
+  padding: 12px 20px;
+  color: var(--accent);
+  text-decoration: none;
+  overflow-wrap: anywhere;
+}
+
+.next-link:hover {
+  border-color: var(--border-control);
+}
+
+.next-link small {
+  display: block;
+}
+
 .signature {
   width: 100%;
   height: 120px;

@@ -47,6 +47,8 @@
       {{ status_button(_("Accept"), "accepted", "primary") }}
     {% elif quotation.status == "accepted" %}
       {{ status_button(_("Mark as shipped"), "shipped", "primary") }}
+    {% elif quotation.status == "shipped" %}
+      {{ ui.dialog_button(_("Tracking number"), url_for(".edit_tracking_number", quotation_id=quotation.id), icon_name="pencil") }}
     {% endif %}
   {% endcall %}
 
@@ -101,6 +103,15 @@
     </div>
 
     <div class="card-stack">
+      {% if next_quotation %}
+        <a class="card next-link" rel="next" href="{{ url_for('.show_quotation', quotation_id=next_quotation.id) }}">
+          <span>
+            <small>{{ _("Next to review") if next_quotation.status == "submitted" else _("Next to ship") }}</small>
+            {{ next_quotation.client_snapshot.name }}
+          </span>
+          {{ ui.icon("arrow-right") }}
+        </a>
+      {% endif %}
       {% call ui.card(_("Client")) %}
         <a class="row-summary" href="{{ url_for('admin.clients.show_client', client_id=quotation.client_id) }}">
           {{ ui.avatar(quotation.client_snapshot.name) }}{{ quotation.client_snapshot.name }}
