@@ -87,6 +87,15 @@ def test_tag_adds_its_products_except_those_left_out(submit_promotion, company):
     assert load_promotion().product_ids == [mug.id]
 
 
+def test_chosen_tag_is_replaced_by_its_products_before_saving(browser, company):
+    tag = factories.create_tag(company)
+    create_product(company, name="Mug", code="MG-1", tag_ids=[tag.id])
+
+    card = browser.post("/admin/promotions/products", {"tag_ids": tag.id})
+
+    assert card.get_texts(".option-label") == ["Mug MG-1"]
+
+
 def test_deleted_promotion_leaves_the_list(browser, company):
     promotion = factories.create_promotion(company)
 

@@ -1,5 +1,4 @@
 from datetime import UTC, date, datetime, timedelta
-from uuid import UUID
 
 from flask_babel import gettext as _
 from flask_babel import lazy_gettext
@@ -8,7 +7,7 @@ from wtforms import RadioField, SelectChoice, SelectField, ValidationError
 
 from samplecase import labels
 from samplecase.admin.access import get_company
-from samplecase.admin.forms.base import EditForm, FilterForm, get_attribute_values
+from samplecase.admin.forms.base import EditForm, FilterForm, PageForm, get_attribute_values
 from samplecase.admin.forms.fields import DateField, NumberField, TextField, build_choices
 from samplecase.admin.forms.numbers import parse_price
 from samplecase.admin.forms.record_fields import PickerField
@@ -39,7 +38,34 @@ class PromotionFilterForm(FilterForm):
         }
 
 
-class PromotionForm(EditForm):
+class PromotionProductsForm(PageForm):
+    """product_ids is what a promotion stores. The other fields add to it or remove from it."""
+
+    category_ids = PickerField(lazy_gettext("Add from a category"), source_name="categories")
+    tag_ids = PickerField(lazy_gettext("Add by tag"), source_name="tags")
+    excluded_ids = PickerField(lazy_gettext("Remove a product"), source_name="products")
+    # Last, because its validation reads the three fields above.
+    product_ids = PickerField(lazy_gettext("Add a product"), source_name="products")
+
+    def validate_product_ids(self, field: PickerField) -> None:
+        self.merge_product_ids()
+        if not field.data:
+            raise ValidationError(_("Choose at least one product."))
+
+    def merge_product_ids(self) -> None:
+        """Applies the other fields to product_ids and empties them."""
+        grouped_ids = find_grouped_product_ids(
+            get_company().id, category_ids=self.category_ids.data, tag_ids=self.tag_ids.data
+        )
+        product_ids = dict.fromkeys([*self.product_ids.data, *grouped_ids])
+        self.product_ids.data = [
+            product_id for product_id in product_ids if product_id not in self.excluded_ids.data
+        ]
+        for field in (self.category_ids, self.tag_ids, self.excluded_ids):
+            field.data = []
+
+
+class PromotionForm(PromotionProductsForm, EditForm):
     name = TextField(
         lazy_gettext("Name"),
         required=True,
@@ -57,11 +83,6 @@ class PromotionForm(EditForm):
         lazy_gettext("First day"), required=True, default=lambda: get_today(get_company().time_zone)
     )
     last_day = DateField(lazy_gettext("Last day"), required=True)
-    category_ids = PickerField(lazy_gettext("Add whole categories"), source_name="categories")
-    tag_ids = PickerField(lazy_gettext("Add everything with a tag"), source_name="tags")
-    excluded_ids = PickerField(lazy_gettext("Leave out"), source_name="products")
-    # Last, because its validation reads the three fields above.
-    product_ids = PickerField(lazy_gettext("Products"), source_name="products")
 
     def __init__(self, promotion: Promotion | None) -> None:
         values: dict[str, object] = {}
@@ -88,22 +109,9 @@ class PromotionForm(EditForm):
         if field.data and self.first_day.data and field.data < self.first_day.data:
             raise ValidationError(_("Choose the first day or a later one."))
 
-    def validate_product_ids(self, _field: PickerField) -> None:
-        if not self.collect_product_ids():
-            raise ValidationError(_("Choose at least one product."))
-
-    def collect_product_ids(self) -> list[UUID]:
-        grouped_ids = find_grouped_product_ids(
-            get_company().id, category_ids=self.category_ids.data, tag_ids=self.tag_ids.data
-        )
-        product_ids = dict.fromkeys([*self.product_ids.data, *grouped_ids])
-        return [
-            product_id for product_id in product_ids if product_id not in self.excluded_ids.data
-        ]
-
     def update_promotion(self, promotion: Promotion) -> None:
         time_zone = get_company().time_zone
-        promotion.product_ids = self.collect_product_ids()
+        promotion.product_ids = self.product_ids.data
         promotion.name = self.name.data
         promotion.type = self.type.data
         promotion.value = self.value.data

@@ -9,7 +9,12 @@ from werkzeug import Response
 
 from samplecase.admin.access import get_company, get_company_record, lock_on_submit
 from samplecase.admin.forms.base import PageForm
-from samplecase.admin.forms.promotions import PromotionFilterForm, PromotionForm, get_promotion_days
+from samplecase.admin.forms.promotions import (
+    PromotionFilterForm,
+    PromotionForm,
+    PromotionProductsForm,
+    get_promotion_days,
+)
 from samplecase.admin.lists import load_page
 from samplecase.admin.responses import finish_form, render_form
 from samplecase.catalog.models import Promotion
@@ -54,6 +59,14 @@ def edit_promotion(promotion_id: UUID | None = None) -> Response:
     db.session.commit()
     promotion_url = url_for(".edit_promotion", promotion_id=promotion.id)
     return finish_form(_("Promotion saved"), next_url=promotion_url)
+
+
+@blueprint.post("/products")
+def preview_products() -> str:
+    """Returns the form's product list after the chosen category, tag or removal."""
+    form = PromotionProductsForm()
+    form.merge_product_ids()
+    return render_template("admin/promotions/products.html", form=form)
 
 
 @blueprint.route("/<uuid:promotion_id>/delete", methods=["GET", "POST"])

@@ -6,6 +6,8 @@
 {% set title = promotion.name if promotion else _("New promotion") %}
 {% set is_narrow = true %}
 
+{% block head %}{{ ui.script("promotion-editor") }}{% endblock %}
+
 {% block content %}
   {% call ui.page_header(title, url_for(".list_promotions"), status=schedule_badge(promotion, now) if promotion) %}
     {{ ui.dialog_button(_("Delete"), url_for(".delete_promotion", promotion_id=promotion.id), "soft-danger") if promotion }}
@@ -22,13 +24,6 @@
     {% call ui.card(_("Dates"), _("Both days count, in the time zone %(name)s.", name=get_admin().company.time_zone)) %}
       <div class="field-row">{{ forms.field(form.first_day) }}{{ forms.field(form.last_day) }}</div>
     {% endcall %}
-    {% call ui.card(_("Products"), _("A category or tag adds the products that it has when you save.")) %}
-      {{ pickers.picker(form.product_ids, _("Search products"), is_label_hidden=true) }}
-      <div class="field-row">
-        {{ pickers.picker(form.category_ids, _("Search categories")) }}
-        {{ pickers.picker(form.tag_ids, _("Search tags")) }}
-        {{ pickers.picker(form.excluded_ids, _("Search products")) }}
-      </div>
-    {% endcall %}
+    {% include "admin/promotions/products.html" %}
   {% endcall %}
 {% endblock %}

@@ -1,0 +1,29 @@
+// Replaces a chosen category or tag with its products, and keeps their count current.
+import {delegateEvent} from './dom.js';
+import {requestHtml, serializeForm} from './requests.js';
+
+const form = document.getElementById('page-form');
+let requestCount = 0;
+
+async function refreshProducts(selection) {
+  const requestNumber = ++requestCount;
+  const card = selection.closest('#promotion-products');
+  const {content} = await requestHtml(card.dataset.url, {
+    method: 'POST',
+    body: serializeForm(form),
+  });
+  if (requestNumber !== requestCount) {
+    return;
+  }
+
+  const focusedInput = card.querySelector('[role=combobox]:focus');
+  const newInput = content.getElementById(focusedInput?.id);
+  card.replaceWith(content);
+  // The old input has the search text that was typed during the request.
+  if (newInput) {
+    newInput.replaceWith(focusedInput);
+    focusedInput.focus({preventScroll: true});
+  }
+}
+
+delegateEvent('input', '#promotion-products [data-items]', refreshProducts);
