@@ -36,6 +36,18 @@ def test_new_product_gets_one_sku_named_after_it(browser):
     assert sku.prices == [Price(currency="USD", amount="13.80")]
 
 
+def test_duplicate_has_the_prices_but_its_own_codes(browser, company):
+    sku_draft = build_sku_draft(combo={"Color": "Sage"}, barcode="0012345", price="10.00")
+    attributes = [{"name": "Color", "values": ["Sage"]}]
+    source = create_product(company, attributes=attributes, skus=[sku_draft])
+
+    browser.open(f"/admin/products/new?copy={source.id}").submit({"code": "MG-2"})
+
+    [sku] = db.session.scalars(select(Product).where(Product.code == "MG-2")).one().skus
+    assert (sku.code, sku.barcode, sku.prices) == ("MG-2-SAGE", None, sku_draft.prices)
+    assert [source_sku.id for source_sku in source.skus] == [sku_draft.id]
+
+
 def test_saving_without_changes_syncs_nothing(browser, company):
     sku_draft = build_sku_draft(
         combo={"Size": "1,5 l"},

@@ -76,6 +76,14 @@ class ProductForm(EditForm):
             self.grid = build_grid(draft, currencies) if draft else SkuGrid(currencies)
         update_combinations(self.grid)
 
+    def copy_product(self, source: Product) -> None:
+        """Fills a new product's form from source, without the codes and barcodes."""
+        draft = ProductDraft.model_validate(source)
+        self.process(data=dict(draft, code="", version=self.stored_version))
+        self.grid = build_grid(draft, self.grid.currencies)
+        for sku in self.grid.skus:
+            sku.code = sku.barcode = ""
+
     def parse_draft(self) -> ProductDraft | None:
         """Returns None when a field or the grid has an error."""
         is_valid = self.validate()

@@ -55,6 +55,12 @@ def edit_product(product_id: UUID | None = None) -> Response:
     lock_on_submit(SyncGroup.CATALOG)
     product = get_company_record(Product, product_id) if product_id else None
     form = ProductForm(product)
+    if (
+        not form.is_submitted()
+        and not product
+        and (source_id := request.args.get("copy", type=UUID))
+    ):
+        form.copy_product(get_company_record(Product, source_id))
     if form.is_submitted() and (draft := form.parse_draft()):
         try:
             save_products(get_company().id, [draft])

@@ -10,6 +10,7 @@
   {% call ui.page_header(title, url_for(".list_products"), status=ui.badge(_("Inactive")) if product and not product.active) %}
     {% if product %}
       {{ ui.dialog_button(_("Delete"), url_for("admin.product_actions.delete_selected_products", id=product.id), "soft-danger") }}
+      {{ ui.link_button(_("Duplicate"), url_for(".edit_product", copy=product.id), icon_name="copy") }}
       {{ ui.link_button(_("New product"), url_for(".edit_product"), icon_name="plus-lg") }}
     {% endif %}
   {% endcall %}
