@@ -1,7 +1,7 @@
 import click
 from flask.cli import with_appcontext
 
-from samplecase.accounts.schemas import Role
+from samplecase.accounts.schemas import Language, Role
 from samplecase.accounts.services import create_company, create_user, get_company_by_name
 from samplecase.database import db
 
@@ -11,13 +11,26 @@ from samplecase.database import db
 @click.option("--base-currency", required=True, help="An ISO 4217 code, such as USD.")
 @click.option("--admin-email", required=True)
 @click.option("--admin-name", default="Administrator", show_default=True)
+@click.option(
+    "--language",
+    type=Language,
+    metavar="[en|zh]",
+    default="en",
+    show_default=True,
+    help="The language of the default client fields and of the administrator's back office.",
+)
 @click.password_option(help="The administrator's password. Prompted for when left out.")
 @with_appcontext
 def run_create_company(
-    name: str, base_currency: str, admin_email: str, admin_name: str, password: str
+    name: str,
+    base_currency: str,
+    admin_email: str,
+    admin_name: str,
+    language: Language,
+    password: str,
 ) -> None:
     """Create a company and its first administrator."""
-    company = create_company(name=name, base_currency=base_currency.upper())
+    company = create_company(name=name, base_currency=base_currency.upper(), language=language)
     admin = create_user(
         company,
         email=admin_email,
@@ -26,6 +39,7 @@ def run_create_company(
         owner_code="ADM",
         password=password,
     )
+    admin.language = language
     db.session.commit()
     click.echo(f"Created company {company.name} with administrator {admin.email}.")
 

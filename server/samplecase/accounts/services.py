@@ -1,6 +1,8 @@
 import re
 
 from babel.numbers import is_currency
+from flask_babel import force_locale
+from flask_babel import gettext as _
 from sqlalchemy import select
 
 from samplecase.accounts.models import Company, User
@@ -11,7 +13,7 @@ from samplecase.accounts.passwords import (
     revoke_credentials,
     verify_password,
 )
-from samplecase.accounts.schemas import ClientFieldDef, ClientFieldType, Role
+from samplecase.accounts.schemas import ClientFieldDef, ClientFieldType, Language, Role
 from samplecase.database import db, generate_id, select_records
 from samplecase.errors import (
     DuplicateValueError,
@@ -25,13 +27,6 @@ from samplecase.schemas import EMAIL_PATTERN, UNSTORABLE_CHARACTERS
 from samplecase.sync.clock import lock_sync_groups
 from samplecase.sync.models import SyncGroup
 
-DEFAULT_CLIENT_FIELD_DEFS = [
-    ClientFieldDef(
-        key=label.lower(), label=label, type=ClientFieldType.TEXT, options=[], hideable=True
-    )
-    for label in ("Phone", "Email", "Address")
-]
-
 
 class InvalidCredentialsError(ServiceError):
     status_code = 401
@@ -43,7 +38,18 @@ def validate_name(name: str) -> None:
         raise InvalidValueError("name must not be empty", field="name")
 
 
-def create_company(*, name: str, base_currency: str) -> Company:
+def build_default_field_defs(language: Language) -> list[ClientFieldDef]:
+    with force_locale(language):
+        labels_by_key = {"phone": _("Phone"), "email": _("Email"), "address": _("Address")}
+    return [
+        ClientFieldDef(key=key, label=label, type=ClientFieldType.TEXT, options=[], hideable=True)
+        for key, label in labels_by_key.items()
+    ]
+
+
+def create_company(
+    *, name: str, base_currency: str, language: Language = Language.ENGLISH
+) -> Company:
     validate_name(name)
     if not is_currency(base_currency):
         raise InvalidValueError(
@@ -58,7 +64,7 @@ def create_company(*, name: str, base_currency: str) -> Company:
         name=name,
         base_currency=base_currency,
         currencies=[base_currency],
-        client_field_defs=DEFAULT_CLIENT_FIELD_DEFS,
+        client_field_defs=build_default_field_defs(language),
     )
     lock_sync_groups(company.id, SyncGroup.CATALOG)
     db.session.add(company)

@@ -28,6 +28,14 @@ def test_new_company_has_phone_email_and_address_fields(company):
     assert [field.label for field in company.client_field_defs] == ["Phone", "Email", "Address"]
 
 
+def test_chinese_company_has_chinese_field_labels(anonymous_api):
+    run_command_line(f"{CREATE_COMPANY} --language zh")
+
+    field_defs = log_in(anonymous_api, "ada@example.com").json["company"]["clientFieldDefs"]
+
+    assert [field_def["label"] for field_def in field_defs] == ["电话", "邮箱", "地址"]
+
+
 def test_create_company_refuses_a_name_in_use():
     factories.create_company(name="Acme")
 
