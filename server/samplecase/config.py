@@ -73,7 +73,8 @@ def load_config(variables: Mapping[str, str]) -> dict[str, Any]:
             "max_overflow": -1,
             # Keeps clients' data out of logged exceptions.
             "hide_parameters": True,
-            "connect_args": {"options": "-c timezone=UTC", "connect_timeout": 10},
+            # JIT compilation takes longer than any of this application's queries gains from it.
+            "connect_args": {"options": "-c timezone=UTC -c jit=off", "connect_timeout": 10},
         },
         "JWT_ACCESS_TOKEN_EXPIRES": timedelta(hours=1),
         "JWT_REFRESH_TOKEN_EXPIRES": timedelta(days=30),

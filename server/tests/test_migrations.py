@@ -10,6 +10,7 @@ from samplecase.database import Base, db
 from samplecase.documents.queries import list_folders
 from samplecase.sync.tables import list_sync_tables
 from tests import factories
+from tests.api_requests import pull_tables
 
 
 def test_migrations_produce_the_schema_of_the_models():
@@ -62,3 +63,25 @@ def test_folders_are_created_for_existing_documents(company):
 
     paths = [folder.path for folder in list_folders(company.id)]
     assert paths == ["Sales", "Sales/Hotels", "Sales/Shops"]
+
+
+def test_existing_quotation_is_pulled_unchanged(api, company, salesperson):
+    skus = [factories.create_sku(company, name=name) for name in ('杯 "A"', "Bowl")]
+    lines = [factories.build_quote_line(sku, qty="0.5", agreed_unit_price="9") for sku in skus]
+    factories.create_quotation(salesperson, lines=lines)
+    expected_page = pull_tables(api)["quotations"]
+
+    downgrade(revision="0006")
+    upgrade()
+
+    assert pull_tables(api)["quotations"] == expected_page
+
+
+def test_existing_lines_get_their_product(company, salesperson):
+    sku = factories.create_sku(company)
+    quotation = factories.create_quotation(salesperson, lines=[factories.build_quote_line(sku)])
+
+    downgrade(revision="0006")
+    upgrade()
+
+    assert quotation.lines[0].product_id == sku.product_id

@@ -2,14 +2,14 @@ from datetime import date, datetime
 from decimal import Decimal
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, Index, Numeric, UniqueConstraint
+from sqlalchemy import Computed, ForeignKey, Index, Numeric, UniqueConstraint
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from samplecase.accounts.models import User
 from samplecase.accounts.schemas import Language
 from samplecase.clients.models import Client
 from samplecase.database import Base, SyncedRecord, create_sync_index
-from samplecase.json_column import TypedJson
+from samplecase.json_column import RawJson, TypedJson
 from samplecase.quotations.schemas import ClientSnapshot, QuotationStatus, ReviewFlag, StatusChange
 
 
@@ -21,6 +21,8 @@ class QuoteLine(Base):
     quotation_id: Mapped[UUID] = mapped_column(ForeignKey("quotations.id"), primary_key=True)
     line_index: Mapped[int] = mapped_column(primary_key=True)
     sku_id: Mapped[UUID] = mapped_column(ForeignKey("skus.id"), index=True)
+    # A copy of Sku.product_id, which never changes, so that reports need no join.
+    product_id: Mapped[UUID]
     code: Mapped[str]
     name: Mapped[str]
     product_name: Mapped[str]
@@ -71,6 +73,16 @@ class Quotation(SyncedRecord):
     # created_at and signed_at come from the device's clock, submitted_at from the server's.
     created_at: Mapped[datetime]
     submitted_at: Mapped[datetime]
+    # The lines as devices pull them, written once by serialize_lines.
+    lines_json: Mapped[bytes] = mapped_column(RawJson, deferred=True)
+    search_text: Mapped[str] = mapped_column(
+        Computed(
+            "lower(number || ' ' || coalesce(original_number, '')"
+            " || ' ' || coalesce(tracking_number, '') || ' ' || (client_snapshot ->> 'name'))",
+            persisted=True,
+        ),
+        deferred=True,
+    )
 
     owner: Mapped[User] = relationship()
     client: Mapped[Client] = relationship()

@@ -10,7 +10,7 @@ from sqlalchemy import ColumnElement, Date, Row, Select, cast, func, or_, select
 from sqlalchemy.orm import selectinload
 
 from samplecase.accounts.models import Company, User
-from samplecase.catalog.models import Product, Sku
+from samplecase.catalog.models import Product
 from samplecase.clients.models import Client
 from samplecase.database import db, select_records
 from samplecase.dates import get_day_start, get_today
@@ -38,14 +38,8 @@ def matches_quotation_search(company_id: UUID, search: str) -> ColumnElement[boo
     client_ids = select(Client.id).where(
         Client.company_id == company_id, contains_terms(Client.search_text, search)
     )
-    identifiers = func.concat_ws(
-        " ",
-        Quotation.number,
-        Quotation.original_number,
-        Quotation.tracking_number,
-        Quotation.client_snapshot["name"].as_string(),
-    )
-    return or_(identifiers.icontains(search, autoescape=True), Quotation.client_id.in_(client_ids))
+    has_text = func.strpos(Quotation.search_text, func.lower(search)) > 0
+    return or_(has_text, Quotation.client_id.in_(client_ids))
 
 
 @dataclass(frozen=True)
@@ -93,11 +87,10 @@ class SalesReport:
     def rank_products(self, currency: str) -> Sequence[Row[Product, Decimal]]:
         value = func.round(func.sum(NET_LINE_TOTAL), 2).label("value")
         ranking = (
-            select(Sku.product_id, value)
+            select(QuoteLine.product_id, value)
             .join_from(Quotation, QuoteLine)
-            .join(Sku)
             .where(*self.conditions, Quotation.currency == currency)
-            .group_by(Sku.product_id)
+            .group_by(QuoteLine.product_id)
             .order_by(value.desc())
             .limit(RANKING_LENGTH)
             .subquery()

@@ -1,9 +1,10 @@
 """Stores the quotation that a device submits."""
 
-from collections.abc import Mapping
+from collections.abc import Iterable, Mapping
 from datetime import UTC, date, datetime, timedelta
 from uuid import UUID
 
+from pydantic_core import to_json
 from sqlalchemy import select
 
 from samplecase.accounts.models import Company, User
@@ -13,6 +14,7 @@ from samplecase.clients.services import get_ever_owned_client
 from samplecase.database import db, matches_any, select_records
 from samplecase.dates import get_local_date
 from samplecase.errors import ErrorCode, InvalidValueError, ServiceError
+from samplecase.pricing import TOTAL_PRECISION
 from samplecase.quotations.emails import queue_submission_emails
 from samplecase.quotations.models import Quotation, QuoteLine
 from samplecase.quotations.review import find_review_flags
@@ -22,6 +24,7 @@ from samplecase.quotations.schemas import (
     QuotationContent,
     QuotationStatus,
     QuotationSubmission,
+    QuoteLineSchema,
     StatusChange,
 )
 from samplecase.quotations.validation import (
@@ -76,18 +79,25 @@ def calculate_valid_until(company: Company, signed_at: datetime) -> date:
 def build_lines(submission: QuotationSubmission, skus: Mapping[UUID, Sku]) -> list[QuoteLine]:
     return [
         QuoteLine(
-            **line.model_dump(by_alias=False, exclude={"code", "product_name"}),
+            **line.model_dump(by_alias=False, exclude={"code", "product_name", "line_total"}),
             line_index=index,
+            product_id=skus[line.sku_id].product_id,
             code=line.code or skus[line.sku_id].code,
             product_name=line.product_name or line.name,
+            line_total=line.line_total.quantize(TOTAL_PRECISION),
         )
         for index, line in enumerate(submission.lines)
     ]
 
 
+def serialize_lines(lines: Iterable[QuoteLine | QuoteLineSchema]) -> bytes:
+    return to_json([QuoteLineSchema.model_validate(line) for line in lines])
+
+
 def build_quotation(submission: QuotationSubmission, sender: User) -> Quotation:
     client = get_ever_owned_client(submission.client_id, sender)
     skus = load_skus([line.sku_id for line in submission.lines], sender.company_id)
+    lines = build_lines(submission, skus)
     snapshot = submission.client_snapshot or build_client_snapshot(client)
     submitted_at = datetime.now(UTC)
     signed_at = submission.signed_at or submitted_at
@@ -97,7 +107,8 @@ def build_quotation(submission: QuotationSubmission, sender: User) -> Quotation:
         company_id=sender.company_id,
         owner_id=sender.id,
         client_snapshot=remove_hidden_fields(snapshot, client),
-        lines=build_lines(submission, skus),
+        lines=lines,
+        lines_json=serialize_lines(lines),
         valid_until=submission.valid_until or calculate_valid_until(sender.company, signed_at),
         signature_png=decode_signature(submission.signature_png),
         review_flags=find_review_flags(submission, skus, client, sender, submitted_at),

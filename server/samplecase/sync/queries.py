@@ -9,20 +9,31 @@ from functools import cache
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Integer, Select, bindparam, func, literal_column, select, tuple_
+from pydantic_core import to_json
+from sqlalchemy import (
+    ColumnElement,
+    Integer,
+    Select,
+    bindparam,
+    func,
+    literal_column,
+    select,
+    true,
+    tuple_,
+)
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 
 from samplecase.accounts.models import Company, User
 from samplecase.accounts.schemas import Role
 from samplecase.database import SyncedRecord, db
+from samplecase.json_column import RawJson
 from samplecase.sync.cursor import Cursor
-from samplecase.sync.row_json import build_row_json
+from samplecase.sync.row_json import select_fields
 from samplecase.sync.tables import SyncTable, list_sync_tables
 
 
 class ChangePage(NamedTuple):
-    # The rows' JSON objects, separated by commas.
-    rows_json: str
+    rows_json: bytes
     removed_ids: list[UUID]
     change_count: int
     last_updated_at: datetime
@@ -65,23 +76,44 @@ def build_count_query(role: Role, limit: int | None) -> Select[*tuple[Any, ...]]
     )
 
 
+def build_page_limit(table: SyncTable) -> ColumnElement[int]:
+    """Returns the number of changes, up to row_limit, that start within byte_limit."""
+    row_limit = bindparam("row_limit", type_=Integer)
+    if table.variable_size is None:
+        return row_limit
+    preceding_size = func.sum(table.variable_size).over(
+        order_by=(table.model.updated_at, table.model.id), rows=(None, -1)
+    )
+    offsets = select_changes(table, func.coalesce(preceding_size, 0)).limit(row_limit)
+    [byte_offset] = offsets.subquery().c
+    return select(func.count()).where(byte_offset < bindparam("byte_limit")).scalar_subquery()
+
+
 @cache
 def build_page_query(table: SyncTable) -> Select[*tuple[Any, ...]]:
     """Returns one row with the fields of ChangePage, or no row when nothing has changed."""
-    changes = select_changes(
-        table,
-        table.model.id,
-        table.model.updated_at,
-        table.is_removed.label("is_removed"),
-        build_row_json(table.model, table.schema).label("row_json"),
-    ).limit(bindparam("row_limit", type_=Integer))
-    row_id, updated_at, is_removed, row_json = changes.subquery().c
+    model = table.model
+    fields = select_fields(model, table.schema).lateral()
+    changes = (
+        select_changes(
+            table,
+            model.id,
+            model.updated_at,
+            table.is_removed.label("is_removed"),
+            fields.table_valued().label("fields"),
+        )
+        .join_from(model, fields, true())
+        .limit(build_page_limit(table))
+    )
+    row_id, updated_at, is_removed, row = changes.subquery().c
     return select(
-        func.coalesce(func.string_agg(row_json, ",").filter(~is_removed), ""),
+        func.coalesce(
+            func.json_agg(row).filter(~is_removed), func.json_build_array(), type_=RawJson
+        ),
         func.coalesce(func.array_agg(row_id).filter(is_removed), []),
         func.count(),
         func.max(updated_at),
-        func.array_agg(aggregate_order_by(row_id, updated_at.desc(), row_id.desc()))[1],
+        func.array_agg(aggregate_order_by(row_id, updated_at, row_id))[func.count()],
     ).having(func.count() > 0)
 
 
@@ -92,22 +124,26 @@ def count_changes(user: User, cursors: Mapping[str, Cursor], limit: int | None) 
 
 
 def read_page(
-    table: SyncTable, user: User, cursors: Mapping[str, Cursor], limit: int
+    table: SyncTable, user: User, cursors: Mapping[str, Cursor], *, row_limit: int, byte_limit: int
 ) -> ChangePage | None:
     """Returns None when the table has no change."""
-    parameters = {**build_parameters(user, cursors), "row_limit": limit}
+    parameters = {
+        **build_parameters(user, cursors),
+        "row_limit": row_limit,
+        "byte_limit": byte_limit,
+    }
     if table.is_serialized_in_sql:
         row = db.session.execute(build_page_query(table), parameters).one_or_none()
         return ChangePage(*row) if row else None
 
-    query = select_changes(table, table.model, table.is_removed).limit(limit)
+    query = select_changes(table, table.model, table.is_removed).limit(build_page_limit(table))
     changes = db.session.execute(query, parameters).all()
     if not changes:
         return None
-    rows = (table.schema.model_validate(record) for record, is_removed in changes if not is_removed)
+    rows = [table.schema.model_validate(record) for record, is_removed in changes if not is_removed]
     last_record, _ = changes[-1]
     return ChangePage(
-        rows_json=",".join(row.model_dump_json() for row in rows),
+        rows_json=to_json(rows),
         removed_ids=[record.id for record, is_removed in changes if is_removed],
         change_count=len(changes),
         last_updated_at=last_record.updated_at,

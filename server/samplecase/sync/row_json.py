@@ -1,4 +1,4 @@
-"""SQL expressions that give the same JSON as a row's schema, in a fraction of the CPU time."""
+"""SQL rows whose JSON is the same as their schema's, and takes a fraction of the CPU time."""
 
 from typing import Any
 
@@ -20,8 +20,7 @@ from samplecase.accounts.models import User
 from samplecase.catalog.models import Product
 from samplecase.database import Base
 from samplecase.media.models import MEDIA_URL_PREFIX
-from samplecase.quotations.models import Quotation, QuoteLine
-from samplecase.quotations.schemas import QuoteLineSchema
+from samplecase.quotations.models import Quotation
 from samplecase.schemas import Schema
 
 
@@ -40,13 +39,7 @@ def build_field_value(model: type[Base], field_name: str) -> SQLColumnExpression
             urls = select(func.concat(MEDIA_URL_PREFIX, func.unnest(Product.image_ids)))
             return func.array(urls.correlate(Product).scalar_subquery())
         case "quotations", "lines":
-            lines = (
-                select_fields(QuoteLine, QuoteLineSchema)
-                .where(QuoteLine.quotation_id == Quotation.id)
-                .order_by(QuoteLine.line_index)
-                .correlate(Quotation)
-            )
-            return func.array(convert_rows_to_json(lines))
+            return Quotation.lines_json
         case "quotations", "owner_name":
             owner_name = select(User.name).where(User.id == Quotation.owner_id)
             return owner_name.correlate(Quotation).scalar_subquery()
@@ -60,15 +53,6 @@ def build_field_value(model: type[Base], field_name: str) -> SQLColumnExpression
 
 
 def select_fields(model: type[Base], schema: type[Schema]) -> Select[*tuple[Any, ...]]:
-    names = schema.model_fields
-    return select(*(build_field_value(model, name).label(to_camel(name)) for name in names))
-
-
-def convert_rows_to_json(query: Select[*tuple[Any, ...]]) -> SQLColumnExpression[Any]:
-    rows = query.subquery()
-    return select(func.row_to_json(rows.table_valued())).select_from(rows).scalar_subquery()
-
-
-def build_row_json(model: type[Base], schema: type[Schema]) -> SQLColumnExpression[str]:
-    """Returns the JSON text of the enclosing query's current row of model."""
-    return cast(convert_rows_to_json(select_fields(model, schema).correlate(model)), Text)
+    """Returns schema's fields for the enclosing query's current row of model."""
+    values = (build_field_value(model, name).label(to_camel(name)) for name in schema.model_fields)
+    return select(*values).correlate(model)

@@ -1,4 +1,4 @@
-"""Builds a page of changes. Rows stay JSON text from the database to the response."""
+"""Builds a page of changes. Rows stay encoded JSON from the database to the response."""
 
 from collections.abc import Iterator, Mapping
 from datetime import UTC, datetime
@@ -8,7 +8,7 @@ from samplecase.accounts.schemas import UserSchema
 from samplecase.sync.cursor import Cursor, format_cursor
 from samplecase.sync.queries import ChangePage, count_changes, read_page
 from samplecase.sync.schemas import TablePage
-from samplecase.sync.tables import MAX_RESPONSE_ROWS, list_sync_tables
+from samplecase.sync.tables import MAX_RESPONSE_ROWS, TARGET_RESPONSE_BYTES, list_sync_tables
 
 
 def select_valid_cursors(user: User, cursors: Mapping[str, Cursor]) -> dict[str, Cursor]:
@@ -23,27 +23,28 @@ def select_valid_cursors(user: User, cursors: Mapping[str, Cursor]) -> dict[str,
 def read_pages(user: User, cursors: Mapping[str, Cursor], max_rows: int) -> dict[str, ChangePage]:
     """Returns the pages of the first tables that have changes, by table name."""
     pages = {}
-    available_rows = max_rows
+    row_limit, byte_limit = max_rows, TARGET_RESPONSE_BYTES
     change_counts = count_changes(user, cursors, limit=1)
     for table in list_sync_tables(user.role):
-        if available_rows == 0 or change_counts[table.name] == 0:
+        if row_limit == 0 or byte_limit <= 0 or change_counts[table.name] == 0:
             continue
-        if page := read_page(table, user, cursors, min(available_rows, table.max_rows)):
+        if page := read_page(table, user, cursors, row_limit=row_limit, byte_limit=byte_limit):
             pages[table.name] = page
-            available_rows -= page.change_count
+            row_limit -= page.change_count
+            byte_limit -= len(page.rows_json)
     return pages
 
 
 def generate_response_parts(
     user: User, summaries: Mapping[str, TablePage], pages: Mapping[str, ChangePage]
-) -> Iterator[str]:
-    yield f'{{"user":{UserSchema.model_validate(user).model_dump_json()},"tables":{{'
+) -> Iterator[bytes]:
+    yield f'{{"user":{UserSchema.model_validate(user).model_dump_json()},"tables":{{'.encode()
     for index, (name, summary) in enumerate(summaries.items()):
         separator = "," if index > 0 else ""
-        yield f'{separator}"{name}":{summary.model_dump_json().removesuffix("}")},"rows":['
-        yield pages[name].rows_json if name in pages else ""
-        yield "]}"
-    yield "}}"
+        yield f'{separator}"{name}":{summary.model_dump_json().removesuffix("}")},"rows":'.encode()
+        yield pages[name].rows_json if name in pages else b"[]"
+        yield b"}"
+    yield b"}}"
 
 
 def pull_changes(
@@ -52,8 +53,8 @@ def pull_changes(
     *,
     include_counts: bool = True,
     max_rows: int = MAX_RESPONSE_ROWS,
-) -> str:
-    """Returns a SyncResponse as JSON text, with at most max_rows changes over all its tables."""
+) -> bytes:
+    """Returns a SyncResponse as JSON, with at most max_rows changes over all its tables."""
     cursors = select_valid_cursors(user, cursors)
     pages = read_pages(user, cursors, max_rows)
     for name, page in pages.items():
@@ -71,4 +72,4 @@ def pull_changes(
         )
         for name, remaining_count in remaining_counts.items()
     }
-    return "".join(generate_response_parts(user, summaries, pages))
+    return b"".join(generate_response_parts(user, summaries, pages))

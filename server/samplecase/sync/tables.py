@@ -3,14 +3,7 @@
 from dataclasses import dataclass
 from functools import cache
 
-from sqlalchemy import (
-    ColumnElement,
-    Uuid,
-    bindparam,
-    exists,
-    false,
-    true,
-)
+from sqlalchemy import ColumnElement, Uuid, bindparam, exists, false, func, true
 
 from samplecase.accounts.models import Company
 from samplecase.accounts.schemas import CompanySchema, Role
@@ -34,8 +27,10 @@ from samplecase.quotations.schemas import QuotationSchema
 from samplecase.schemas import Schema
 
 MAX_RESPONSE_ROWS = 2_000
-# One quotation has up to 2,000 lines.
-MAX_QUOTATION_ROWS = 100
+# About the size of 2,000 SKUs. A response exceeds it by its last row, and by the columns that
+# SyncTable.variable_size leaves out.
+TARGET_RESPONSE_BYTES = 1_000_000
+UUID_JSON_BYTES = 39
 
 USER_ID = bindparam("user_id", type_=Uuid)
 
@@ -48,9 +43,10 @@ class SyncTable:
     # Selects, among the company's rows, those that the user receives as a row or a removal.
     is_visible: ColumnElement[bool] = true()  # noqa: RUF009
     is_removed: ColumnElement[bool] = false()  # noqa: RUF009
-    # For large tables; see row_json.py.
-    is_serialized_in_sql: bool = False
-    max_rows: int = MAX_RESPONSE_ROWS
+    # False for a small table whose schema reads properties of the model; see row_json.py.
+    is_serialized_in_sql: bool = True
+    # Estimates the bytes of a row's columns that can be long.
+    variable_size: ColumnElement[int] | None = None
     # A cursor that was issued for another role is discarded, so the table is sent again.
     depends_on_role: bool = False
 
@@ -59,37 +55,45 @@ class SyncTable:
 def list_sync_tables(role: Role) -> list[SyncTable]:
     """Returns the tables in the order in which they fill a response."""
     return [
-        SyncTable("company", Company, CompanySchema),
+        SyncTable("company", Company, CompanySchema, is_serialized_in_sql=False),
         SyncTable(
             "categories", Category, CategorySchema, is_removed=Category.deleted_at.is_not(None)
         ),
         SyncTable("tags", Tag, TagSchema, is_removed=Tag.deleted_at.is_not(None)),
         SyncTable(
-            "promotions", Promotion, PromotionSchema, is_removed=Promotion.deleted_at.is_not(None)
+            "promotions",
+            Promotion,
+            PromotionSchema,
+            is_removed=Promotion.deleted_at.is_not(None),
+            variable_size=func.cardinality(Promotion.product_ids) * UUID_JSON_BYTES,
         ),
         SyncTable(
             "products",
             Product,
             ProductSchema,
             is_removed=Product.deleted_at.is_not(None) | ~Product.active,
-            is_serialized_in_sql=True,
+            variable_size=(
+                func.octet_length(Product.description) + func.octet_length(Product.search_text)
+            ),
         ),
         SyncTable(
             "skus",
             Sku,
             SkuSchema,
             is_removed=Sku.deleted_at.is_not(None) | ~Sku.active,
-            is_serialized_in_sql=True,
         ),
         SyncTable(
             "media",
             Media,
             MediaSchema,
             is_visible=Media.kind != MediaKind.DOCUMENT,
-            is_serialized_in_sql=True,
         ),
         SyncTable(
-            "documents", Document, DocumentSchema, is_removed=Document.deleted_at.is_not(None)
+            "documents",
+            Document,
+            DocumentSchema,
+            is_removed=Document.deleted_at.is_not(None),
+            is_serialized_in_sql=False,
         ),
         SyncTable(
             "clients",
@@ -99,15 +103,18 @@ def list_sync_tables(role: Role) -> list[SyncTable]:
                 ClientAssignment.client_id == Client.id, ClientAssignment.user_id == USER_ID
             ),
             is_removed=Client.owner_id != USER_ID,
-            is_serialized_in_sql=True,
+            variable_size=func.pg_column_size(Client.notes) + func.pg_column_size(Client.custom),
         ),
         SyncTable(
             "quotations",
             Quotation,
             QuotationSchema,
             is_visible=true() if role == Role.ADMIN else Quotation.owner_id == USER_ID,
-            is_serialized_in_sql=True,
-            max_rows=MAX_QUOTATION_ROWS,
+            variable_size=(
+                func.pg_column_size(Quotation.lines_json)
+                + func.octet_length(Quotation.notes)
+                + func.octet_length(Quotation.terms)
+            ),
             depends_on_role=True,
         ),
     ]

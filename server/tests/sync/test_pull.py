@@ -10,7 +10,7 @@ from samplecase.documents.services import delete_documents
 from samplecase.sync.schemas import SyncResponse
 from samplecase.sync.tables import list_sync_tables
 from tests import factories
-from tests.api_requests import get_row_ids, pull_tables
+from tests.api_requests import get_row_ids, post_quotation, pull_tables
 
 
 def create_one_row_per_table(company, salesperson):
@@ -118,6 +118,44 @@ def test_table_that_did_not_fit_in_the_response_has_more(api, company, salespers
         "hasMore": True,
         "remainingCount": 1,
     }
+
+
+def test_quotation_page_ends_with_the_row_that_passes_one_megabyte(api, company, salesperson):
+    line = factories.build_quote_line(factories.create_sku(company))
+    long_line = line.model_copy(update={"note": "n" * 600_000})
+    quotations = [factories.create_quotation(salesperson, lines=[long_line]) for _ in range(3)]
+
+    first_tables = pull_tables(api)
+    second_tables = pull_tables(api, first_tables)
+
+    assert get_row_ids(first_tables["quotations"]) == [str(row.id) for row in quotations[:2]]
+    assert get_row_ids(second_tables["quotations"]) == [str(quotations[2].id)]
+
+
+def test_row_above_one_megabyte_is_still_pulled(api, quotation):
+    factories.update_record(quotation, notes="n" * 1_100_000)
+
+    assert get_row_ids(pull_tables(api)["quotations"]) == [str(quotation.id)]
+
+
+def test_long_descriptions_leave_later_rows_to_the_next_response(api, company):
+    drafts = [factories.build_product_draft(description="d" * 30_000) for _ in range(40)]
+    save_products(company.id, drafts)
+
+    tables = pull_tables(api)
+
+    assert (tables["products"]["remainingCount"], tables["skus"]["remainingCount"]) == (6, 40)
+
+
+def test_pulled_lines_equal_those_that_the_submission_returned(api, salesperson):
+    submission = factories.build_submission(salesperson)
+    sku_id = str(submission.lines[0].sku_id)
+    line = {"skuId": sku_id, "name": '杯 "A"', "qty": "12", "unitPrice": "10", "lineTotal": "120"}
+    expected_lines = post_quotation(api, submission, lines=[line]).json["lines"]
+
+    [row] = pull_tables(api)["quotations"]["rows"]
+
+    assert row["lines"] == expected_lines
 
 
 def test_pull_without_counts_still_reports_more_rows(api, company):
