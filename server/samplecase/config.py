@@ -13,6 +13,8 @@ REQUIRED_VARIABLES = ("DATABASE_URL", "SECRET_KEY")
 DATABASE_DRIVER = "postgresql+psycopg"
 # Not relative, so that a command and the server agree wherever each of them is started.
 DEFAULT_MEDIA_DIRECTORY = "~/.local/share/samplecase/media"
+# From a sign-in, or from the last refresh of the app's tokens.
+SESSION_LIFETIME = timedelta(days=30)
 # In seconds. Short, because requests continue without Redis.
 REDIS_TIMEOUTS = {"socket_connect_timeout": 1, "socket_timeout": 1}
 
@@ -77,13 +79,11 @@ def load_config(variables: Mapping[str, str]) -> dict[str, Any]:
             "connect_args": {"options": "-c timezone=UTC -c jit=off", "connect_timeout": 10},
         },
         "JWT_ACCESS_TOKEN_EXPIRES": timedelta(hours=1),
-        "JWT_REFRESH_TOKEN_EXPIRES": timedelta(days=30),
+        "JWT_REFRESH_TOKEN_EXPIRES": SESSION_LIFETIME,
         # Two regions' clocks differ slightly, and each accepts the other's new tokens.
         "JWT_DECODE_LEEWAY": 60,
         "SESSION_COOKIE_SECURE": uses_https,
         "SESSION_COOKIE_SAMESITE": "Lax",
-        "REMEMBER_COOKIE_SECURE": uses_https,
-        "REMEMBER_COOKIE_SAMESITE": "Lax",
         "COMPRESS_ALGORITHM": "gzip",
         "COMPRESS_LEVEL": 4,
         "RATELIMIT_STORAGE_URI": redis_url or "memory://",

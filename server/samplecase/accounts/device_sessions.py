@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, select
+from sqlalchemy import delete, func, select, update
 
 from samplecase.accounts.models import DeviceSession, User
 from samplecase.database import db
@@ -19,6 +19,11 @@ def find_session_user(session_id: UUID) -> User | None:
     """Returns None when the session has ended or its user is deactivated."""
     query = select(User).join(DeviceSession).where(DeviceSession.id == session_id, User.active)
     return db.session.scalar(query)
+
+
+def renew_session(session_id: UUID) -> None:
+    statement = update(DeviceSession).where(DeviceSession.id == session_id)
+    db.session.execute(statement.values(renewed_at=func.now()))
 
 
 def end_session(session_id: UUID) -> None:

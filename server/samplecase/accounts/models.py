@@ -83,3 +83,5 @@ class DeviceSession(Base):
     id: Mapped[UUID] = mapped_column(primary_key=True, default=generate_id)
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"), index=True)
     created_at: Mapped[datetime] = mapped_column(server_default=func.now())
+    # The cleanup deletes the row SESSION_LIFETIME after this time.
+    renewed_at: Mapped[datetime] = mapped_column(server_default=func.now())

@@ -6,7 +6,7 @@ from samplecase.accounts.authentication import (
     start_session,
     verify_refresh_token,
 )
-from samplecase.accounts.device_sessions import end_session
+from samplecase.accounts.device_sessions import end_session, renew_session
 from samplecase.accounts.rate_limits import limit_password_resets, limit_sign_ins
 from samplecase.accounts.schemas import (
     CompanySchema,
@@ -48,6 +48,8 @@ def log_in(body: LoginRequest) -> LoginResponse:
 def refresh_tokens() -> TokenPair:
     """Renew both tokens"""
     session_id = verify_refresh_token()
+    renew_session(session_id)
+    db.session.commit()
     return issue_tokens(get_api_user(), session_id)
 
 

@@ -47,3 +47,4 @@ class ProcessedMutation(Base):
     mutation_id: Mapped[UUID] = mapped_column(primary_key=True)
     # NULL when the edit lost a conflict.
     applied_updated_at: Mapped[datetime | None]
+    created_at: Mapped[datetime] = mapped_column(server_default=func.now())

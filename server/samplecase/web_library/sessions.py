@@ -17,20 +17,20 @@ from samplecase.accounts.device_sessions import (
     find_session_user,
 )
 from samplecase.accounts.models import User
+from samplecase.config import SESSION_LIFETIME
 from samplecase.database import get_record
 from samplecase.documents.models import Document
 from samplecase.signing import load_signed_value, sign_value
 
 COOKIE_NAME = "library_session"
 COOKIE_PATH = "/library"
-COOKIE_LIFETIME = timedelta(days=30)
 FILE_LINK_SALT = "library-file"
 FILE_LINK_LIFETIME = timedelta(minutes=10)
 
 
 def load_cookie_session() -> BrowserSession | None:
     cookie_value = request.cookies.get(COOKIE_NAME, "")
-    session_id = load_signed_value(cookie_value, salt=COOKIE_NAME, max_age=COOKIE_LIFETIME)
+    session_id = load_signed_value(cookie_value, salt=COOKIE_NAME, max_age=SESSION_LIFETIME)
     return load_browser_session(session_id) if session_id else None
 
 
@@ -57,7 +57,7 @@ def start_library_session(user: User, response: Response) -> None:
     response.set_cookie(
         COOKIE_NAME,
         create_cookie_value(user),
-        max_age=COOKIE_LIFETIME,
+        max_age=SESSION_LIFETIME,
         path=COOKIE_PATH,
         secure=current_app.config["SESSION_COOKIE_SECURE"],
         httponly=True,
