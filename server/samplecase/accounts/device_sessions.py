@@ -2,10 +2,15 @@
 
 from uuid import UUID
 
-from sqlalchemy import delete, func, select, update
+from sqlalchemy import bindparam, delete, func, select, update
 
 from samplecase.accounts.models import DeviceSession, User
 from samplecase.database import db
+
+# Built once, because every request runs it.
+SESSION_USER_QUERY = (
+    select(User).join(DeviceSession).where(DeviceSession.id == bindparam("session_id"), User.active)
+)
 
 
 def create_device_session(user: User) -> DeviceSession:
@@ -17,8 +22,7 @@ def create_device_session(user: User) -> DeviceSession:
 
 def find_session_user(session_id: UUID) -> User | None:
     """Returns None when the session has ended or its user is deactivated."""
-    query = select(User).join(DeviceSession).where(DeviceSession.id == session_id, User.active)
-    return db.session.scalar(query)
+    return db.session.scalar(SESSION_USER_QUERY, {"session_id": session_id})
 
 
 def renew_session(session_id: UUID) -> None:

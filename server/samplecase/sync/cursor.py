@@ -1,5 +1,5 @@
-from dataclasses import dataclass
 from datetime import UTC, datetime
+from typing import NamedTuple
 from uuid import UUID
 
 from pydantic import TypeAdapter
@@ -12,23 +12,31 @@ TIMESTAMP_FORMAT = "%Y%m%dT%H%M%S.%f"
 since_adapter = TypeAdapter(dict[str, str | None])
 
 
-@dataclass(frozen=True)
-class Cursor:
-    """The last row that a device received, and the user's role at that time."""
+class ChangeKey(NamedTuple):
+    """Orders a table's changes. Python and PostgreSQL compare it alike."""
 
     updated_at: datetime
     id: UUID
+
+
+INITIAL_KEY = ChangeKey(datetime.fromtimestamp(0, UTC), UUID(int=0))
+
+
+class Cursor(NamedTuple):
+    """The last row that a device received, and the user's role at that time."""
+
+    key: ChangeKey
     role: Role
 
 
 def format_cursor(cursor: Cursor) -> str:
-    return f"{cursor.updated_at.strftime(TIMESTAMP_FORMAT)}_{cursor.id.hex}_{cursor.role}"
+    return f"{cursor.key.updated_at.strftime(TIMESTAMP_FORMAT)}_{cursor.key.id.hex}_{cursor.role}"
 
 
 def parse_cursor(text: str) -> Cursor:
     timestamp, row_id, role = text.split("_")
-    updated_at = datetime.strptime(timestamp, TIMESTAMP_FORMAT).replace(tzinfo=UTC)
-    return Cursor(updated_at, UUID(row_id), Role(role))
+    updated_at = datetime.fromisoformat(timestamp).replace(tzinfo=UTC)
+    return Cursor(ChangeKey(updated_at, UUID(row_id)), Role(role))
 
 
 def parse_since(since: str) -> dict[str, Cursor]:

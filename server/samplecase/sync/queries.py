@@ -3,8 +3,6 @@
 Building these statements costs more than running them, so each is built once, with parameters.
 """
 
-from collections.abc import Mapping
-from datetime import UTC, datetime
 from functools import cache
 from typing import Any, NamedTuple
 from uuid import UUID
@@ -12,6 +10,7 @@ from uuid import UUID
 from pydantic_core import to_json
 from sqlalchemy import (
     ColumnElement,
+    CompoundSelect,
     Integer,
     Select,
     bindparam,
@@ -20,6 +19,7 @@ from sqlalchemy import (
     select,
     true,
     tuple_,
+    union_all,
 )
 from sqlalchemy.dialects.postgresql import aggregate_order_by
 
@@ -27,53 +27,65 @@ from samplecase.accounts.models import Company, User
 from samplecase.accounts.schemas import Role
 from samplecase.database import SyncedRecord, db
 from samplecase.json_column import RawJson
-from samplecase.sync.cursor import Cursor
+from samplecase.sync.cursor import ChangeKey
 from samplecase.sync.row_json import select_fields
-from samplecase.sync.tables import SyncTable, list_sync_tables
+from samplecase.sync.tables import COMPANY_ID, SyncTable, list_sync_tables
+
+AnySelect = Select[*tuple[Any, ...]]
 
 
 class ChangePage(NamedTuple):
     rows_json: bytes
     removed_ids: list[UUID]
     change_count: int
-    last_updated_at: datetime
-    last_id: UUID
+    last_key: ChangeKey
 
 
-def build_parameters(user: User, cursors: Mapping[str, Cursor]) -> dict[str, object]:
-    parameters: dict[str, object] = {"company_id": user.company_id, "user_id": user.id}
-    initial_cursor = Cursor(datetime.fromtimestamp(0, UTC), UUID(int=0), user.role)
-    for table in list_sync_tables(user.role):
-        cursor = cursors.get(table.name, initial_cursor)
-        parameters[f"{table.name}_after_time"] = cursor.updated_at
-        parameters[f"{table.name}_after_id"] = cursor.id
-    return parameters
-
-
-def select_changes(table: SyncTable, *columns: Any) -> Select[*tuple[Any, ...]]:
+def select_visible_rows(table: SyncTable, *columns: Any) -> AnySelect:
     model = table.model
     company_column = model.company_id if issubclass(model, SyncedRecord) else Company.id
-    cursor = tuple_(bindparam(f"{table.name}_after_time"), bindparam(f"{table.name}_after_id"))
-    return (
-        select(*columns)
-        .where(company_column == bindparam("company_id"), table.is_visible)
-        .where(tuple_(model.updated_at, model.id) > cursor)
-        .order_by(model.updated_at, model.id)
-    )
+    return select(*columns).where(company_column == COMPANY_ID, table.is_visible)
+
+
+def select_changes(table: SyncTable, *columns: Any) -> AnySelect:
+    key_columns = (table.model.updated_at, table.model.id)
+    is_newer = tuple_(*key_columns) > tuple_(bindparam("after_time"), bindparam("after_id"))
+    return select_visible_rows(table, *columns).where(is_newer).order_by(*key_columns)
+
+
+def build_parameters(user: User, after_key: ChangeKey) -> dict[str, object]:
+    return {
+        "company_id": user.company_id,
+        "user_id": user.id,
+        "after_time": after_key.updated_at,
+        "after_id": after_key.id,
+    }
 
 
 @cache
-def build_count_query(role: Role, limit: int | None) -> Select[*tuple[Any, ...]]:
-    # With a bound limit, PostgreSQL would plan the ten subqueries again for each request.
-    limit_clause = None if limit is None else literal_column(str(limit), Integer)
-    return select(
+def build_latest_key_query(role: Role) -> CompoundSelect[*tuple[Any, ...]]:
+    # Constants instead of parameters let PostgreSQL plan this statement once.
+    return union_all(
         *(
-            select(func.count())
-            .select_from(select_changes(table, table.model.id).limit(limit_clause).subquery())
-            .label(table.name)
+            select_visible_rows(table, literal_column(f"'{table.name}'"))
+            .add_columns(table.model.updated_at, table.model.id)
+            .order_by(table.model.updated_at.desc(), table.model.id.desc())
+            .limit(literal_column("1"))
             for table in list_sync_tables(role)
         )
     )
+
+
+def find_latest_keys(user: User) -> dict[str, ChangeKey]:
+    """Returns the key of the latest change by table name, for the tables that have a row."""
+    parameters = {"company_id": user.company_id, "user_id": user.id}
+    rows = db.session.connection().execute(build_latest_key_query(user.role), parameters)
+    return {name: ChangeKey(updated_at, row_id) for name, updated_at, row_id in rows.all()}
+
+
+def count_changes(table: SyncTable, user: User, after_key: ChangeKey) -> int:
+    query = select_changes(table).with_only_columns(func.count()).order_by(None)
+    return db.session.scalars(query, build_parameters(user, after_key)).one()
 
 
 def build_page_limit(table: SyncTable) -> ColumnElement[int]:
@@ -90,62 +102,45 @@ def build_page_limit(table: SyncTable) -> ColumnElement[int]:
 
 
 @cache
-def build_page_query(table: SyncTable) -> Select[*tuple[Any, ...]]:
-    """Returns one row with the fields of ChangePage, or no row when nothing has changed."""
+def build_page_query(table: SyncTable) -> AnySelect:
+    """Returns one row with the values of ChangePage."""
     model = table.model
     fields = select_fields(model, table.schema).lateral()
     changes = (
-        select_changes(
-            table,
-            model.id,
-            model.updated_at,
-            table.is_removed.label("is_removed"),
-            fields.table_valued().label("fields"),
-        )
+        select_changes(table, model.id, model.updated_at)
+        .add_columns(table.is_removed.label("is_removed"), fields.table_valued().label("fields"))
         .join_from(model, fields, true())
         .limit(build_page_limit(table))
     )
     row_id, updated_at, is_removed, row = changes.subquery().c
+    rows_json = func.json_agg(row).filter(~is_removed)
     return select(
-        func.coalesce(
-            func.json_agg(row).filter(~is_removed), func.json_build_array(), type_=RawJson
-        ),
+        func.coalesce(rows_json, func.json_build_array(), type_=RawJson),
         func.coalesce(func.array_agg(row_id).filter(is_removed), []),
         func.count(),
         func.max(updated_at),
         func.array_agg(aggregate_order_by(row_id, updated_at, row_id))[func.count()],
-    ).having(func.count() > 0)
-
-
-def count_changes(user: User, cursors: Mapping[str, Cursor], limit: int | None) -> dict[str, int]:
-    """Returns the number of changes by table name. Each count stops at limit."""
-    parameters = build_parameters(user, cursors)
-    return db.session.execute(build_count_query(user.role, limit), parameters).one()._asdict()
+    )
 
 
 def read_page(
-    table: SyncTable, user: User, cursors: Mapping[str, Cursor], *, row_limit: int, byte_limit: int
-) -> ChangePage | None:
-    """Returns None when the table has no change."""
-    parameters = {
-        **build_parameters(user, cursors),
-        "row_limit": row_limit,
-        "byte_limit": byte_limit,
-    }
+    table: SyncTable, user: User, after_key: ChangeKey, *, row_limit: int, byte_limit: int
+) -> ChangePage:
+    """table must have a change after after_key."""
+    limits = {"row_limit": row_limit, "byte_limit": byte_limit}
+    parameters = {**build_parameters(user, after_key), **limits}
     if table.is_serialized_in_sql:
-        row = db.session.execute(build_page_query(table), parameters).one_or_none()
-        return ChangePage(*row) if row else None
+        row = db.session.connection().execute(build_page_query(table), parameters).one()
+        rows_json, removed_ids, change_count, *last_key = row
+        return ChangePage(rows_json, removed_ids, change_count, ChangeKey(*last_key))
 
     query = select_changes(table, table.model, table.is_removed).limit(build_page_limit(table))
     changes = db.session.execute(query, parameters).all()
-    if not changes:
-        return None
     rows = [table.schema.model_validate(record) for record, is_removed in changes if not is_removed]
     last_record, _ = changes[-1]
     return ChangePage(
         rows_json=to_json(rows),
         removed_ids=[record.id for record, is_removed in changes if is_removed],
         change_count=len(changes),
-        last_updated_at=last_record.updated_at,
-        last_id=last_record.id,
+        last_key=ChangeKey(last_record.updated_at, last_record.id),
     )

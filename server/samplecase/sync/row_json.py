@@ -22,6 +22,7 @@ from samplecase.database import Base
 from samplecase.media.models import MEDIA_URL_PREFIX
 from samplecase.quotations.models import Quotation
 from samplecase.schemas import Schema
+from samplecase.sync.tables import COMPANY_ID
 
 
 def build_column_value(column: InstrumentedAttribute[Any]) -> SQLColumnExpression[Any]:
@@ -41,8 +42,10 @@ def build_field_value(model: type[Base], field_name: str) -> SQLColumnExpression
         case "quotations", "lines":
             return Quotation.lines_json
         case "quotations", "owner_name":
-            owner_name = select(User.name).where(User.id == Quotation.owner_id)
-            return owner_name.correlate(Quotation).scalar_subquery()
+            # A correlated subquery would scan the users once for each quotation.
+            names_by_id = select(func.jsonb_object_agg(User.id, User.name))
+            names = names_by_id.where(User.company_id == COMPANY_ID).scalar_subquery()
+            return func.jsonb_object_field_text(names, cast(Quotation.owner_id, Text))
         case "quotations", "signature_url":
             return func.concat("/quotations/", Quotation.id, "/signature")
         case "quotations", "pdf_url":
@@ -54,5 +57,6 @@ def build_field_value(model: type[Base], field_name: str) -> SQLColumnExpression
 
 def select_fields(model: type[Base], schema: type[Schema]) -> Select[*tuple[Any, ...]]:
     """Returns schema's fields for the enclosing query's current row of model."""
-    values = (build_field_value(model, name).label(to_camel(name)) for name in schema.model_fields)
-    return select(*values).correlate(model)
+    names = schema.model_fields
+    query = select(*(build_field_value(model, name).label(to_camel(name)) for name in names))
+    return query.correlate(model)

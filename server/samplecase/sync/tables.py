@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from functools import cache
 
-from sqlalchemy import ColumnElement, Uuid, bindparam, exists, false, func, true
+from sqlalchemy import ColumnElement, Uuid, bindparam, exists, false, func, literal_column, true
 
 from samplecase.accounts.models import Company
 from samplecase.accounts.schemas import CompanySchema, Role
@@ -32,6 +32,7 @@ MAX_RESPONSE_ROWS = 2_000
 TARGET_RESPONSE_BYTES = 1_000_000
 UUID_JSON_BYTES = 39
 
+COMPANY_ID = bindparam("company_id", type_=Uuid)
 USER_ID = bindparam("user_id", type_=Uuid)
 
 
@@ -86,7 +87,8 @@ def list_sync_tables(role: Role) -> list[SyncTable]:
             "media",
             Media,
             MediaSchema,
-            is_visible=Media.kind != MediaKind.DOCUMENT,
+            # With a parameter here, PostgreSQL would plan the statements again for each request.
+            is_visible=Media.kind != literal_column(f"'{MediaKind.DOCUMENT}'"),
         ),
         SyncTable(
             "documents",

@@ -1,5 +1,6 @@
 import gzip
 import json
+from unittest.mock import patch
 
 import pytest
 
@@ -7,6 +8,7 @@ from samplecase.accounts.schemas import Role
 from samplecase.catalog.services import delete_products, save_products
 from samplecase.database import db
 from samplecase.documents.services import delete_documents
+from samplecase.sync.queries import read_page
 from samplecase.sync.schemas import SyncResponse
 from samplecase.sync.tables import list_sync_tables
 from tests import factories
@@ -156,6 +158,21 @@ def test_pulled_lines_equal_those_that_the_submission_returned(api, salesperson)
     [row] = pull_tables(api)["quotations"]["rows"]
 
     assert row["lines"] == expected_lines
+
+
+def test_commit_during_a_pull_is_reported_for_the_tables_that_were_not_read(api, company):
+    product = factories.create_product(company)
+    first_tables = pull_tables(api)
+    factories.update_product(product, description="Now in sage")
+
+    def read_page_after_a_commit(table, user, *arguments, **limits):
+        factories.create_product(user.company)
+        return read_page(table, user, *arguments, **limits)
+
+    with patch("samplecase.sync.services.read_page", read_page_after_a_commit):
+        tables = pull_tables(api, first_tables)
+
+    assert (len(tables["products"]["rows"]), tables["skus"]["hasMore"]) == (2, True)
 
 
 def test_pull_without_counts_still_reports_more_rows(api, company):
