@@ -105,7 +105,7 @@ def build_page_limit(table: SyncTable) -> ColumnElement[int]:
 def build_page_query(table: SyncTable) -> AnySelect:
     """Returns one row with the values of ChangePage."""
     model = table.model
-    fields = select_fields(model, table.schema).lateral()
+    fields = select_fields(model, table.schema).correlate(model).lateral()
     changes = (
         select_changes(table, model.id, model.updated_at)
         .add_columns(table.is_removed.label("is_removed"), fields.table_valued().label("fields"))

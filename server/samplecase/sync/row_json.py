@@ -56,7 +56,5 @@ def build_field_value(model: type[Base], field_name: str) -> SQLColumnExpression
 
 
 def select_fields(model: type[Base], schema: type[Schema]) -> Select[*tuple[Any, ...]]:
-    """Returns schema's fields for the enclosing query's current row of model."""
     names = schema.model_fields
-    query = select(*(build_field_value(model, name).label(to_camel(name)) for name in names))
-    return query.correlate(model)
+    return select(*(build_field_value(model, name).label(to_camel(name)) for name in names))
