@@ -1,6 +1,7 @@
 import {createInstance} from 'i18next';
 import {initReactI18next} from 'react-i18next';
 
+import {formatDecimal} from '../domain/decimal';
 import {en} from './locales/en';
 import {zh} from './locales/zh';
 
@@ -21,3 +22,6 @@ i18n.use(initReactI18next).init({
   initAsync: false,
   interpolation: {escapeValue: false},
 });
+
+// The built-in format of this name uses Intl.NumberFormat.
+i18n.services.formatter?.add('number', value => formatDecimal(value, 0));

@@ -1,7 +1,8 @@
-import {screen} from '@testing-library/react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 
 import {pressButton} from '../steps/controls';
 import {renderCart} from '../steps/quotations';
+import {renderApp} from '../support/renderApp';
 
 /** Renders Home with a draft in the cart, while documents and quotations cannot be read. */
 async function renderHomeWithFailingReads() {
@@ -31,6 +32,19 @@ test('Try again on Home reloads the tiles', async () => {
 
   expect(await screen.findByText('1 item · $120.00')).toBeOnTheScreen();
   expect(screen.queryByText('Couldn’t load')).not.toBeOnTheScreen();
+});
+
+test('a tile that failed alone can be reloaded', async () => {
+  const app = await renderApp();
+  app.services.sqlite.failStatements(/^select \* from "documents"/);
+  await app.restart();
+  await screen.findByText('Couldn’t load');
+  app.services.sqlite.failStatements(null);
+
+  await pressButton('Reload Library');
+
+  const tile = screen.getByRole('button', {name: /^Library/});
+  await waitFor(() => expect(tile).toHaveTextContent(/None yet/));
 });
 
 test('a cart that cannot be read reports no failed save', async () => {

@@ -68,7 +68,7 @@ test('slow and failed reads', async ({device, page, recorder}) => {
   // Home reads the cart and the documents too, so their screens load only after it has failed.
   await restartWithFailingStatements(device, /^select.*from "(documents|quotations)"/);
   await device.getByText('Try again').waitFor();
-  await recorder.capturePhone('home-error');
+  await recorder.captureProfiles('home-error');
   await captureReadStates(/^Quote cart/, 'cart');
   await goBack(1);
   await captureReadStates(/^Library/, 'library');

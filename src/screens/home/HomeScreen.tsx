@@ -5,11 +5,41 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {ScreenStatusBar} from '../../components/ScreenStatusBar';
 import {SessionExpiredBanner} from '../../components/SessionExpiredBanner';
+import {useIsLandscape} from '../../hooks/useIsLandscape';
+import {useIsLargeText} from '../../hooks/useIsLargeText';
+import {useIsShortLayout} from '../../hooks/useIsShortLayout';
 import {useIsWideLayout} from '../../hooks/useIsWideLayout';
 import {HomeHeader} from './components/HomeHeader';
-import {CartTile, CatalogTile, ClientsTile, QuotationsTile, SyncTile} from './components/HomeTiles';
-import {LibraryTile} from './components/LibraryTile';
+import {HomeTiles} from './components/HomeTiles';
 import {RecentQuotations} from './components/RecentQuotations';
+
+function HomeSections() {
+  const isWide = useIsWideLayout();
+  const isLandscape = useIsLandscape();
+  const isShort = useIsShortLayout();
+  const isLargeText = useIsLargeText();
+  const narrowColumnCount = isLargeText ? 1 : 2;
+  const isSideBySide = isWide && isLandscape && !isShort && !isLargeText;
+
+  if (isSideBySide) {
+    return (
+      <View className="flex-row gap-6">
+        <View className="flex-1">
+          <HomeTiles columnCount={2} />
+        </View>
+        <View className="flex-1 gap-3 pt-10">
+          <RecentQuotations limit={5} />
+        </View>
+      </View>
+    );
+  }
+  return (
+    <>
+      <HomeTiles columnCount={isWide ? 3 : narrowColumnCount} />
+      <RecentQuotations limit={isWide ? 7 : 3} />
+    </>
+  );
+}
 
 export function HomeScreen() {
   const insets = useSafeAreaInsets();
@@ -32,15 +62,7 @@ export function HomeScreen() {
               isWide ? 'px-8' : 'px-4',
             )}>
             <SessionExpiredBanner rounded />
-            <View className="flex-row flex-wrap gap-3">
-              <CatalogTile />
-              <CartTile />
-              <QuotationsTile />
-              <ClientsTile />
-              <LibraryTile />
-              <SyncTile />
-            </View>
-            <RecentQuotations />
+            <HomeSections />
           </View>
         </View>
       </ScrollView>

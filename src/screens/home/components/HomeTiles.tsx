@@ -1,10 +1,14 @@
+import {clsx} from 'clsx';
 import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
 
+import {isNewOrUpdated} from '../../../domain/document';
 import {formatMoney} from '../../../domain/money';
 import {useCart, useIsCartError} from '../../../features/cart/useCart';
 import {useCountProductsQuery} from '../../../features/catalog/catalogApi';
 import {useCountActiveClientsQuery} from '../../../features/clients/clientsApi';
 import {useAppSelector} from '../../../features/hooks';
+import {useListDocumentsQuery} from '../../../features/library/libraryApi';
 import {useCountQuotationsQuery} from '../../../features/quotations/quotationsApi';
 import {useCurrentUser} from '../../../features/session/useCurrentUser';
 import {useGetUnsentCountsQuery} from '../../../features/sync/syncApi';
@@ -19,7 +23,7 @@ import {useFormatters} from '../../../hooks/useFormatters';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {Tile} from './Tile';
 
-export function CatalogTile() {
+function CatalogTile() {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {data: count, isError} = useCountProductsQuery();
@@ -36,7 +40,7 @@ export function CatalogTile() {
   );
 }
 
-export function CartTile() {
+function CartTile() {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const cart = useCart();
@@ -61,7 +65,7 @@ export function CartTile() {
   );
 }
 
-export function QuotationsTile() {
+function QuotationsTile() {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const isAdmin = useCurrentUser().role === 'admin';
@@ -94,7 +98,7 @@ export function QuotationsTile() {
   );
 }
 
-export function ClientsTile() {
+function ClientsTile() {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const {data: count, isError} = useCountActiveClientsQuery();
@@ -107,6 +111,29 @@ export function ClientsTile() {
       subtitle={count === undefined ? undefined : t('home.clientCount', {count})}
       isError={isError}
       onPress={() => navigation.navigate('Clients')}
+    />
+  );
+}
+
+function LibraryTile() {
+  const {t} = useTranslation();
+  const navigation = useAppNavigation();
+  const {data: documents, isError} = useListDocumentsQuery();
+  const changedCount = documents?.filter(isNewOrUpdated).length ?? 0;
+
+  return (
+    <Tile
+      icon="library-outline"
+      tone="rose"
+      title={t('library.title')}
+      subtitle={documents && t('library.documentCount', {count: documents.length})}
+      isError={isError}
+      badge={
+        changedCount > 0
+          ? {label: t('library.changedCount', {count: changedCount}), tone: 'rose'}
+          : undefined
+      }
+      onPress={() => navigation.navigate('Library', {})}
     />
   );
 }
@@ -125,7 +152,7 @@ function useSyncBadge() {
   return isPaused ? ({label: t('home.paused'), tone: 'amber'} as const) : undefined;
 }
 
-export function SyncTile() {
+function SyncTile() {
   const {t} = useTranslation();
   const {formatRelativeTime} = useFormatters();
   const navigation = useAppNavigation();
@@ -147,5 +174,22 @@ export function SyncTile() {
       badge={badge}
       onPress={() => navigation.navigate('Sync')}
     />
+  );
+}
+
+const TILE_COMPONENTS = [CatalogTile, CartTile, QuotationsTile, ClientsTile, LibraryTile, SyncTile];
+
+// Each is below its exact share, so that rounding to pixels cannot wrap the last column.
+const COLUMN_CLASS_NAMES = {1: 'w-full', 2: 'w-2/5', 3: 'w-[30%]'};
+
+export function HomeTiles({columnCount}: {columnCount: keyof typeof COLUMN_CLASS_NAMES}) {
+  return (
+    <View className="-m-1.5 flex-row flex-wrap">
+      {TILE_COMPONENTS.map((TileComponent, index) => (
+        <View key={index} className={clsx('grow p-1.5', COLUMN_CLASS_NAMES[columnCount])}>
+          <TileComponent />
+        </View>
+      ))}
+    </View>
   );
 }
