@@ -18,6 +18,15 @@ function addProductWithPhoto(server: TestServer) {
   return imageUrl.replace('/media/', '');
 }
 
+async function renderSyncWhileDownloading() {
+  const app = await renderSync();
+  addProductWithPhoto(app.server);
+  const {handled} = app.server.faults.holdNextResponse('GET /media');
+  await pressButton('Sync now');
+  await act(() => handled);
+  return app;
+}
+
 test('Sync now shows what arrived for each table', async () => {
   const {server} = await renderSync();
   server.addProduct({name: 'Salt Cellar'}, [{}, {}, {}]);
@@ -26,6 +35,21 @@ test('Sync now shows what arrived for each table', async () => {
 
   expect(await screen.findByText('3 updated')).toBeOnTheScreen();
   expect(screen.getByText('1 updated')).toBeOnTheScreen();
+});
+
+test('the button is busy while images download', async () => {
+  await renderSyncWhileDownloading();
+
+  expect(await screen.findByRole('button', {name: 'Downloading files…'})).toBeBusy();
+});
+
+test('Check again pulls changes while images download', async () => {
+  const {server} = await renderSyncWhileDownloading();
+  server.addProduct({name: 'Pepper Mill'}, [{}, {}, {}]);
+
+  await pressButton('Check again');
+
+  expect(await screen.findByText('3 updated')).toBeOnTheScreen();
 });
 
 test('disables Sync now with a banner while offline', async () => {
@@ -80,6 +104,20 @@ test('retries a failed photo, which is listed by its product', async () => {
   await pressButton('Retry Salt Cellar, photo 1');
 
   expect(await screen.findByText('Ready for offline use')).toBeOnTheScreen();
+});
+
+test.each([
+  {field: 'logoUrl', contentType: 'image/png', expectedTitle: 'Company logo'},
+  {field: 'bgImageUrl', contentType: 'image/png', expectedTitle: 'Background image'},
+  {field: 'musicUrl', contentType: 'audio/mpeg', expectedTitle: 'Slideshow music'},
+])('lists a failed $field as $expectedTitle', async ({field, contentType, expectedTitle}) => {
+  const app = await renderSync();
+  app.server.updateCompany({[field]: app.server.addMedia(contentType)});
+  app.server.faults.failAll('internalError', 'GET /media');
+
+  await app.sync();
+
+  expect(await screen.findByText(expectedTitle)).toBeOnTheScreen();
 });
 
 test('opens a quotation that the server refused', async () => {

@@ -36,15 +36,37 @@ test('sync', async ({device, page, recorder}) => {
     await recorder.capturePhone('sync-low-storage');
   });
 
-  await test.step('two downloads fail', async () => {
+  await test.step('the images download, then the server is unreachable', async () => {
     await page.evaluate(() => (window.device.services.files.freeByteCount = 32e9));
-    await page.route(MEDIA_URL_PATTERN, route => route.fulfill({status: 500}), {times: 2});
+    await page.route(MEDIA_URL_PATTERN, () => {});
     await device.pressButton('Sync now');
-    await device.getByText('Retry all').waitFor({timeout: 90_000});
-    await recorder.captureProfiles('sync-error');
+    await device.getByText('Check again').waitFor();
+    await recorder.capturePhone('sync-downloading');
+    await device.setConnection('offline');
+    await page.unroute(MEDIA_URL_PATTERN);
+    await page.route(SYNC_URL_PATTERN, route => route.abort());
+    await device.setConnection('wifi');
+    await device.getByText('Try again').waitFor();
+    await recorder.captureProfiles('sync-unreachable');
   });
 
-  await device.pressButton('Retry all');
+  await test.step('two downloads fail', async () => {
+    const failingUrls = new Set<string>();
+    await page.route(MEDIA_URL_PATTERN, (route, request) => {
+      if (failingUrls.size < 2) {
+        failingUrls.add(request.url());
+      }
+      return failingUrls.has(request.url()) ? route.fulfill({status: 500}) : route.continue();
+    });
+    await device.setConnection('offline');
+    await page.unroute(SYNC_URL_PATTERN);
+    await device.setConnection('wifi');
+    await device.getByText('2 of 2').waitFor({timeout: 90_000});
+    await recorder.captureProfiles('sync-error');
+    await page.unroute(MEDIA_URL_PATTERN);
+  });
+
+  await device.pressButton('Sync now');
   await device.getByText(/^Ready for offline use/).waitFor();
   await recorder.capturePhone('sync');
   await device.setConnection('offline');

@@ -36,14 +36,23 @@ const DISPLAYED_TABLE_NAMES = [
 export function SyncScreen() {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const {isOnline, phase, error, received, downloadBlock} = useAppSelector(selectSyncStatus);
+  const {isOnline, phase, error, received, isDownloading, downloadBlock} =
+    useAppSelector(selectSyncStatus);
   const isExpired = useAppSelector(selectIsSessionExpired);
   const canSync = isOnline && !isExpired;
   const isUnreachable = error === 'network';
   const isRunning = phase !== 'idle';
+  const isOnlyDownloading = canSync && error === null && !isRunning && isDownloading;
 
   function startSync() {
     dispatch(requestSync());
+  }
+
+  function getButtonLabel() {
+    if (isRunning) {
+      return t('sync.syncing');
+    }
+    return isOnlyDownloading ? t('sync.downloading') : t('sync.syncNow');
   }
 
   return (
@@ -63,7 +72,13 @@ export function SyncScreen() {
         <UploadSection />
         {(isRunning || Object.keys(received).length > 0) && (
           <>
-            <SectionLabel title={t('sync.downloads')} />
+            {/* Images can take hours, during which the records can still be synced. */}
+            <SectionLabel
+              title={t('sync.downloads')}
+              action={
+                isOnlyDownloading ? {label: t('sync.checkAgain'), onPress: startSync} : undefined
+              }
+            />
             <RowGroup>
               {DISPLAYED_TABLE_NAMES.map(tableName => (
                 <ReceivedTableRow key={tableName} tableName={tableName} />
@@ -74,9 +89,9 @@ export function SyncScreen() {
       </ScrollContent>
       <BottomBar>
         <Button
-          label={isRunning ? t('sync.syncing') : t('sync.syncNow')}
+          label={getButtonLabel()}
           icon="sync-outline"
-          loading={isRunning}
+          loading={isRunning || isOnlyDownloading}
           disabled={!canSync || isUnreachable}
           onPress={startSync}
         />

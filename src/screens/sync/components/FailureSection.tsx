@@ -61,7 +61,7 @@ function FailureRow({failure, canRetry, onRetry}: Props & {failure: SyncFailure}
       title={title}
       subtitle={describeFailureReason(reason, t)}
       leading={<IconBox icon={icons[kind]} tone="rose" />}
-      trailing={
+      details={
         isRefused ? (
           <Chip
             label={t('sync.review')}

@@ -11,7 +11,7 @@ export function LabeledProgress({label, progress}: {label: string; progress: Fil
 
   return (
     <View className="gap-1.5">
-      <View className="flex-row justify-between gap-3">
+      <View className="flex-row flex-wrap justify-between gap-x-3">
         <Text variant="caption" color="textMuted" className="shrink">
           {label}
         </Text>
