@@ -60,6 +60,18 @@ test('opens the system settings when notifications were refused', async () => {
   expect(services.system.openSettingsCount).toBe(1);
 });
 
+test('opens the system settings when Android denies a repeated permission request', async () => {
+  const {services} = await renderApp({configureServices: ({push}) => (push.status = 'denied')});
+  jest.spyOn(services.push, 'getStatus').mockResolvedValue('undetermined');
+  await pressButton(/^Library/);
+  await pressButton('Back');
+  await pressButton('Settings');
+
+  await pressElement(await screen.findByText('Turn on'));
+
+  expect(services.system.openSettingsCount).toBe(1);
+});
+
 test('Clear cache removes the images and keeps an unsent quotation', async () => {
   const app = await renderApp();
   await app.goOffline();

@@ -2,6 +2,7 @@ import {claimUnannouncedDocuments} from '../../database/documents';
 import {getDocumentChange} from '../../domain/document';
 import {listRecentDocuments} from '../../domain/libraryListing';
 import {i18n} from '../../i18n/i18n';
+import type {PermissionStatus} from '../../services/Permission';
 import type {AppThunk} from '../../store';
 import {reportFailure} from '../../sync/failures';
 import {selectIsPresenting} from '../presentation/presentationSlice';
@@ -46,5 +47,21 @@ export function requestNotificationPermissionOnce(): AppThunk<Promise<void>> {
       dispatch(markNotificationPermissionRequested());
       await services.push.requestPermission();
     }
+  };
+}
+
+/**
+ * Prompts for the permission. Android denies a repeated request without showing a prompt, and its
+ * status stays `undetermined`, so a repeated denial opens the system settings.
+ */
+export function enableNotifications(): AppThunk<Promise<PermissionStatus>> {
+  return async (dispatch, getState, {services: {push, system}}) => {
+    const isRepeated = getState().settings.hasRequestedNotificationPermission;
+    dispatch(markNotificationPermissionRequested());
+    const status = await push.requestPermission();
+    if (status === 'denied' && isRepeated) {
+      await system.openAppSettings();
+    }
+    return status;
   };
 }

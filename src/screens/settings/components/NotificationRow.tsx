@@ -4,11 +4,14 @@ import {AppState} from 'react-native';
 
 import {IconBox} from '../../../components/IconBox';
 import {Row} from '../../../components/Row';
+import {useAppDispatch} from '../../../features/hooks';
+import {enableNotifications} from '../../../features/library/notificationThunks';
 import type {PermissionStatus} from '../../../services/Permission';
 import {useServices} from '../../../services/ServicesContext';
 
 export function NotificationRow() {
   const {t} = useTranslation();
+  const dispatch = useAppDispatch();
   const {push, system} = useServices();
   const [status, setStatus] = useState<PermissionStatus>();
 
@@ -22,7 +25,7 @@ export function NotificationRow() {
 
   async function changePermission() {
     if (status === 'undetermined') {
-      setStatus(await push.requestPermission());
+      setStatus(await dispatch(enableNotifications()));
     } else {
       await system.openAppSettings();
     }
