@@ -5,13 +5,15 @@ import {listDistinctWords, normalizeSearchText, parseSearchTerms} from './search
 export const MAX_CLIENT_NAME_LENGTH = 200;
 export const MAX_CLIENT_TEXT_LENGTH = 10_000;
 
-export type ClientValues = Pick<
-  Client,
-  'name' | 'contact' | 'important' | 'active' | 'custom' | 'hiddenKeys' | 'searchText'
->;
+const STANDARD_KEYS = ['name', 'contact', 'important', 'active'] as const;
+
+type StandardKey = (typeof STANDARD_KEYS)[number];
+type EditableValues = Pick<Client, StandardKey | 'custom'>;
+
+export type ClientValues = EditableValues & Pick<Client, 'hiddenKeys' | 'searchText'>;
 
 /** Only what the user changed, so that a value pulled while the form was open is kept. */
-export type ClientEdit = Partial<Pick<Client, 'name' | 'contact' | 'important' | 'active'>> & {
+export type ClientEdit = Partial<Pick<Client, StandardKey>> & {
   /** New values by field key. An empty string removes the value. */
   custom?: Record<string, string>;
   /** Whether the field is hidden, by field key. */
@@ -58,6 +60,18 @@ export function applyClientEdit(client: ClientValues, edit: ClientEdit): ClientV
     hiddenKeys,
     searchText: listDistinctWords(searchableTexts.join(' ')).join(' '),
   };
+}
+
+/** Returns the edit that gives `source` the values of `target`. It changes no field's hiding. */
+export function createEditBetween(source: EditableValues, target: EditableValues): ClientEdit {
+  const standardEntries = STANDARD_KEYS.filter(key => source[key] !== target[key]).map(key => [
+    key,
+    target[key],
+  ]);
+  const customEntries = Object.keys({...source.custom, ...target.custom})
+    .filter(key => getFieldValue(source, key) !== getFieldValue(target, key))
+    .map(key => [key, getFieldValue(target, key)]);
+  return {...Object.fromEntries(standardEntries), custom: Object.fromEntries(customEntries)};
 }
 
 /** Whether `edit`, which started from `base`, replaces a value that has changed since. */

@@ -4,6 +4,7 @@ import type {TestServer} from '../server/TestServer';
 import {OTHER_SALESPERSON, SALESPERSON} from '../server/users';
 import {renderClient, renderClientList, saveClientForm} from '../steps/clients';
 import {chooseOption, fillField, pressButton, pressElement} from '../steps/controls';
+import {buildClientNote} from '../support/factories';
 
 function getServerClient({server}: {server: TestServer}) {
   return server.listRows('clients')[0];
@@ -195,6 +196,41 @@ test('shows a losing edit as a conflict copy in which hidden fields stay masked'
   expect(await screen.findByText('Conflict copy')).toBeOnTheScreen();
   expect(screen.getByText('Maria Silva')).toBeOnTheScreen();
   expect(screen.queryByText('25000')).not.toBeOnTheScreen();
+});
+
+describe('Use these values on a conflict copy', () => {
+  async function applyConflictCopy() {
+    const fieldValues = {
+      name: 'Harbor Hotel',
+      contact: 'Maria Silva',
+      important: false,
+      active: true,
+      custom: {},
+    };
+    const notes = [buildClientNote({kind: 'conflictCopy', text: '', fieldValues})];
+    const app = await renderClient({contact: 'Tom Reed', custom: {phone: '555 0199'}, notes});
+    await pressButton('Use these values');
+    await screen.findByText('This edit now matches the client’s details.');
+    return app;
+  }
+
+  test('replaces the client’s values', async () => {
+    const app = await applyConflictCopy();
+
+    await app.sync();
+
+    const {contact, custom} = getServerClient(app);
+    expect({contact, custom}).toEqual({contact: 'Maria Silva', custom: {}});
+  });
+
+  test('can be undone', async () => {
+    const app = await applyConflictCopy();
+
+    await pressButton('Undo');
+    await app.sync();
+
+    expect(getServerClient(app)).toMatchObject({contact: 'Tom Reed', custom: {phone: '555 0199'}});
+  });
 });
 
 test('a deleted synced client can be reactivated from the Inactive filter', async () => {

@@ -2,10 +2,14 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import type {ClientNote} from '../../../api/types';
+import {Button} from '../../../components/Button';
 import {Text} from '../../../components/Text';
 import type {LocalClient} from '../../../database/clients';
+import {createEditBetween} from '../../../domain/client';
 import {getFieldValue, listClientFields} from '../../../domain/clientFields';
+import {useUpdateClient} from '../../../features/clients/useUpdateClient';
 import {useCompany} from '../../../features/company/useCompany';
+import {useToast} from '../../../features/toast/useToast';
 import {FieldRow, type DisplayedField} from './FieldRow';
 
 const STANDARD_FIELDS = [
@@ -17,10 +21,22 @@ const STANDARD_FIELDS = [
 
 type Props = {client: LocalClient; values: NonNullable<ClientNote['fieldValues']>};
 
-/** Shows the values of a conflict copy that differ from the client's current ones. */
+/** Shows the values of a conflict copy that differ from the client's current ones, and applies them. */
 export function ConflictingValues({client, values}: Props) {
   const {t} = useTranslation();
   const {clientFieldDefs} = useCompany();
+  const {showToast} = useToast();
+  const updateClient = useUpdateClient();
+
+  async function applyValues() {
+    const undoEdit = createEditBetween(values, client);
+    if (await updateClient(client.id, createEditBetween(client, values))) {
+      showToast({
+        title: t('clients.notes.applied'),
+        action: {label: t('common.undo'), onPress: () => updateClient(client.id, undoEdit)},
+      });
+    }
+  }
 
   function formatValue(value: string | boolean): string {
     return typeof value === 'string' ? value : t(value ? 'clients.notes.yes' : 'clients.notes.no');
@@ -51,6 +67,13 @@ export function ConflictingValues({client, values}: Props) {
           <FieldRow key={index} clientId={client.id} field={field} />
         ))}
       </View>
+      <Button
+        variant="secondary"
+        size="small"
+        label={t('clients.notes.apply')}
+        className="mb-1"
+        onPress={applyValues}
+      />
     </>
   );
 }
