@@ -17,7 +17,7 @@ export const account: typeof english = {
   errors: {
     credentials: '邮箱或密码不正确。',
     offline: '登录需要联网。',
-    unreachable: '服务器没有响应。请检查网络，或换一个区域再试。',
+    unreachable: '服务器没有响应。请检查网络，或换一个服务区域再试。',
     rateLimited: '尝试次数过多，请几分钟后再试。',
     storageFull: '本机存储空间已满，请清理后再试。',
     unknown: '出了点问题，请稍后再试。',

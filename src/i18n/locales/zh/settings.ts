@@ -3,7 +3,7 @@ import type {settings as english} from '../en/settings';
 export const settings: typeof english = {
   title: '设置',
   roles: {salesperson: '业务员', admin: '管理员'},
-  preferences: '偏好',
+  preferences: '通用',
   language: '语言',
   appearance: '外观',
   system: '跟随系统',
@@ -23,7 +23,7 @@ export const settings: typeof english = {
     title: '存储空间',
     images: '图片',
     documents: '资料',
-    records: '目录、客户和报价单',
+    records: '产品目录、客户和报价单',
     used: '已用 {{size}}',
     free: '可用 {{size}}',
   },
