@@ -52,6 +52,11 @@ export function getLocalCopy({localPath, contentType}: LocalDocument): LocalCopy
   };
 }
 
+/** Returns the kind of the file that opens: the local copy, or else the current version. */
+export function getViewedKind(document: LocalDocument): DocumentKind {
+  return getDocumentKind((getLocalCopy(document) ?? document).fileType);
+}
+
 export function hasLocalCopy(document: LocalDocument): boolean {
   return document.localVersion !== null;
 }

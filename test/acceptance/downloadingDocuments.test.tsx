@@ -45,6 +45,16 @@ test('lists only downloaded documents while offline', async () => {
   expect(screen.queryByText(/Checklist|Training/)).not.toBeOnTheScreen();
 });
 
+test('offers no Downloaded filter while offline', async () => {
+  const {app} = await openLibrary(LOOKBOOK);
+  await pressButton('Downloaded');
+
+  await app.goOffline();
+
+  expect(screen.queryByRole('button', {name: 'Downloaded'})).not.toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: 'All'})).toBeSelected();
+});
+
 test('shows the progress of a download', async () => {
   const {app} = await openLibrary({title: 'Lookbook', size: 8_000});
   jest.spyOn(app.services.files, 'download').mockImplementationOnce(({onProgress}) => {

@@ -1,4 +1,5 @@
-import {fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
+import {Dimensions} from 'react-native';
 
 import {TestServer} from '../server/TestServer';
 import {openCatalog, openProduct} from '../steps/catalog';
@@ -49,6 +50,16 @@ test('shares a document under its title', async () => {
   expect(app.services.share.sharedFiles).toMatchObject([{fileName: 'Lookbook.pdf'}]);
 });
 
+test('shares a downloaded document without opening it', async () => {
+  const {app} = await openLibrary(CARTONS);
+  await downloadDocument('Cartons');
+  await pressButton('Downloaded: options for Cartons');
+
+  await pressButton('Share');
+
+  expect(app.services.share.sharedFiles).toMatchObject([{fileName: 'Cartons.xls'}]);
+});
+
 test('says so when the open document is deleted', async () => {
   const {app, server, documents} = await openLibrary({title: 'Lookbook'});
   await pressButton(/^Lookbook/);
@@ -60,6 +71,10 @@ test('says so when the open document is deleted', async () => {
 });
 
 describe('video', () => {
+  const portraitWindow = Dimensions.get('window');
+
+  afterEach(() => act(() => Dimensions.set({window: portraitWindow})));
+
   test('streams with headers that the server accepts', async () => {
     const {server} = await playVideo();
 
@@ -100,6 +115,16 @@ describe('video', () => {
 
     await pressButton('Pause');
 
+    expect(screen.getByTestId('video-view')).toHaveProp('isPaused', true);
+  });
+
+  test('replaces the header without restarting when a phone rotates to landscape', async () => {
+    await playVideo();
+    await pressButton('Pause');
+
+    await act(async () => Dimensions.set({window: {...portraitWindow, width: 844, height: 390}}));
+
+    expect(screen.queryByRole('heading', {name: 'Tour'})).not.toBeOnTheScreen();
     expect(screen.getByTestId('video-view')).toHaveProp('isPaused', true);
   });
 

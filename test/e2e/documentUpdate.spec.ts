@@ -1,5 +1,14 @@
+import {readFileSync} from 'node:fs';
+
 import logins from '../../dev/logins.json';
+import {RANGE_BYTE_COUNT} from '../../src/api/resumableDownload';
 import {DEMO_ADMIN, expect, test} from './support/backOfficeFixtures';
+
+/** The padding makes the app request it in two ranges. */
+const NEW_VERSION = Buffer.concat([
+  readFileSync('dev/demo/documents/care-guide.pdf'),
+  Buffer.alloc(RANGE_BYTE_COUNT, '\n'),
+]);
 
 test.use({redisUrl: process.env.REDIS_URL});
 
@@ -24,7 +33,7 @@ test('a new version from the back office reaches the open app', async ({
     await backOffice.followLink('Spring lookbook');
     await backOffice.page
       .getByLabel('Upload new version')
-      .setInputFiles('dev/demo/documents/care-guide.pdf');
+      .setInputFiles({name: 'care-guide.pdf', mimeType: 'application/pdf', buffer: NEW_VERSION});
   });
 
   await test.step('the badge appears, and the notification opens the document', async () => {
@@ -35,14 +44,17 @@ test('a new version from the back office reaches the open app', async ({
 
   await test.step('an interrupted download leaves the old copy readable', async () => {
     await page.route('**/media/*', route => route.abort('connectionreset'));
+    await page.route('**/media/*', route => route.continue(), {times: 1});
     await device.pressButton('Update');
     await expect(device.getByText('You still have version 1.')).toBeVisible();
     await expect(pdfView).toContainText('lookbook', {ignoreCase: true});
   });
 
-  await test.step('a complete download replaces it', async () => {
+  await test.step('the retry continues the download, which replaces the copy', async () => {
     await page.unrouteAll();
+    const request = page.waitForRequest('**/media/*');
     await device.pressButton('Retry');
+    expect((await request).headers().range).toBe(`bytes=4000000-${NEW_VERSION.length - 1}`);
     await expect(pdfView).toContainText('Care guide', {ignoreCase: true});
     await device.pressButton('Back');
     await expect(page.getByRole('button', {name: /^Spring lookbook PDF/})).toBeVisible();

@@ -2,11 +2,11 @@ import type {library as english} from '../en/library';
 
 export const library: typeof english = {
   title: '资料库',
-  search: '搜索资料',
+  search: '资料名称或拼音',
   offline: '当前离线，仅显示已下载的资料。',
   documentCount_zero: '暂无',
-  documentCount_one: '{{count}} 份资料',
-  documentCount_other: '{{count}} 份资料',
+  documentCount_one: '{{count, number}} 份资料',
+  documentCount_other: '{{count, number}} 份资料',
   changedCount: '{{count}} 份更新',
   markAllSeen: '全部标为已读',
   localVersion: '本机为第 {{version}} 版',
@@ -47,7 +47,7 @@ export const library: typeof english = {
     },
     downloaded: {
       title: '还没有下载资料',
-      message: '点按资料旁的云朵图标，即可离线使用。',
+      message: '点击资料旁的云朵图标，下载后即可离线使用。',
     },
     offline: {
       title: '还没有下载资料',
@@ -61,7 +61,7 @@ export const library: typeof english = {
     startLabel: '下载{{title}}',
     updateLabel: '更新{{title}}',
     cancelLabel: '取消下载{{title}}',
-    retryLabel: '重新下载{{title}}',
+    retryLabel: '继续下载{{title}}',
     doneLabel: '已下载：{{title}}的选项',
     startAll: '全部下载 · {{size}}',
     cancelAll_one: '取消下载',
@@ -85,10 +85,10 @@ export const library: typeof english = {
     open: '详情',
     folder: '文件夹',
     changedAt: '最后修改',
-    localCopy: '本机副本',
+    localCopy: '本机版本',
     attachmentHint: '这是产品附件，每次同步都会保存到本机。',
-    remove: '移除本机副本',
-    removeTitle: '移除本机副本？',
+    remove: '从本机移除',
+    removeTitle: '从本机移除这份资料？',
     removeMessage: '资料仍保留在资料库中，再次打开需要联网。',
   },
   viewer: {

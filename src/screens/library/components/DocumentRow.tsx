@@ -9,7 +9,6 @@ import {getDocumentChange, hasOutdatedCopy, type LocalDocument} from '../../../d
 import {joinDetails} from '../../../domain/joinDetails';
 import {getFolderName} from '../../../domain/libraryListing';
 import {useDownload} from '../../../features/library/useDownload';
-import {useIsLargeText} from '../../../hooks/useIsLargeText';
 import {useDescribeFile} from '../useDescribeFile';
 import {DocumentIcon} from './DocumentIcon';
 import {DownloadButton} from './DownloadButton';
@@ -26,7 +25,6 @@ type Props = {
 
 export function DocumentRow({document, selected, showsFolder, onOpen, onShowDetails}: Props) {
   const {t} = useTranslation();
-  const isLargeText = useIsLargeText();
   const describeFile = useDescribeFile();
   const {progress, failureMessage} = useDownload(document);
   const change = getDocumentChange(document);
@@ -52,7 +50,7 @@ export function DocumentRow({document, selected, showsFolder, onOpen, onShowDeta
         onLongPress={onShowDetails}>
         <DocumentIcon fileType={document.fileType} />
         <View className="flex-1">
-          <View className={clsx('flex-row items-center gap-x-1.5', isLargeText && 'flex-wrap')}>
+          <View className="flex-row flex-wrap items-center gap-x-1.5">
             <Text weight="semibold" numberOfLines={2} className="shrink">
               {document.title}
             </Text>

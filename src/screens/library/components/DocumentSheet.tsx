@@ -10,6 +10,7 @@ import {Sheet} from '../../../components/Sheet';
 import {getLocalCopy, type LocalDocument} from '../../../domain/document';
 import {joinDetails} from '../../../domain/joinDetails';
 import {libraryApi, useIsProductAttachmentQuery} from '../../../features/library/libraryApi';
+import {useShareDocument} from '../../../features/library/useShareDocument';
 import {useRunMutation} from '../../../features/useRunMutation';
 import {useFormatters} from '../../../hooks/useFormatters';
 import {useDescribeFile} from '../useDescribeFile';
@@ -17,13 +18,10 @@ import {DocumentIcon} from './DocumentIcon';
 
 type Props = {document: LocalDocument; onClose: () => void};
 
-function RemoveCopyButton({document, onPress}: {document: LocalDocument; onPress: () => void}) {
+function RemoveCopyButton({documentId, onPress}: {documentId: string; onPress: () => void}) {
   const {t} = useTranslation();
-  const {data: isAttachment, isLoading} = useIsProductAttachmentQuery(document.id);
+  const {data: isAttachment, isLoading} = useIsProductAttachmentQuery(documentId);
 
-  if (getLocalCopy(document) === null) {
-    return null;
-  }
   if (isAttachment) {
     return (
       <Banner rounded tone="gray" icon="attach" message={t('library.details.attachmentHint')} />
@@ -45,6 +43,7 @@ export function DocumentSheet({document, onClose}: Props) {
   const {formatDateTime} = useFormatters();
   const describeFile = useDescribeFile();
   const runMutation = useRunMutation();
+  const shareDocument = useShareDocument();
   const [isConfirming, setIsConfirming] = useState(false);
   const {version, localVersion} = document;
   const copy = getLocalCopy(document);
@@ -85,7 +84,17 @@ export function DocumentSheet({document, onClose}: Props) {
           }
         />
       </RowGroup>
-      <RemoveCopyButton document={document} onPress={() => setIsConfirming(true)} />
+      {copy && (
+        <>
+          <Button
+            variant="secondary"
+            icon="share-outline"
+            label={t('common.share')}
+            onPress={() => shareDocument(document.title, copy)}
+          />
+          <RemoveCopyButton documentId={document.id} onPress={() => setIsConfirming(true)} />
+        </>
+      )}
     </Sheet>
   );
 }

@@ -7,7 +7,7 @@ import {useIsOnline} from '../../../features/sync/useIsOnline';
 
 const appearances = {
   start: {icon: 'cloud-download-outline', color: 'accent'},
-  update: {icon: 'refresh-circle', color: 'accent'},
+  update: {icon: 'arrow-down-circle', color: 'amber'},
   retry: {icon: 'refresh', color: 'accent'},
   cancel: {icon: 'close-circle-outline', color: 'textMuted'},
   done: {icon: 'checkmark-circle', color: 'green'},

@@ -2,8 +2,8 @@ import {useEffect, useState} from 'react';
 
 import {PdfPages} from '../../../components/PdfPages';
 import {
-  getDocumentKind,
   getLocalCopy,
+  getViewedKind,
   hasCurrentCopy,
   isUnseen,
   type LocalDocument,
@@ -14,6 +14,7 @@ import {DownloadState} from './DownloadState';
 import {ImageViewer} from './ImageViewer';
 import {OfficeViewer} from './OfficeViewer';
 import {useDownloadOnOpen} from './useDownloadOnOpen';
+import {useIsFullHeightVideo} from './useIsFullHeightVideo';
 import {VideoViewer} from './VideoViewer';
 
 /** Shows the local copy, even an outdated one. Without one, it streams a video or downloads. */
@@ -21,7 +22,8 @@ export function DocumentViewer({document}: {document: LocalDocument}) {
   const [markDocumentsSeen] = useMarkDocumentsSeenMutation();
   const [attemptCount, setAttemptCount] = useState(0);
   const copy = getLocalCopy(document);
-  const kind = getDocumentKind((copy ?? document).fileType);
+  const kind = getViewedKind(document);
+  const isFullHeight = useIsFullHeightVideo(document);
   useDownloadOnOpen(document);
 
   useEffect(() => {
@@ -56,7 +58,7 @@ export function DocumentViewer({document}: {document: LocalDocument}) {
   }
   return (
     <>
-      {!hasCurrentCopy(document) && <DownloadBanner document={document} />}
+      {!hasCurrentCopy(document) && !isFullHeight && <DownloadBanner document={document} />}
       {viewer}
     </>
   );
