@@ -24,6 +24,7 @@ import {revealedFieldsSlice} from './features/clients/revealedFieldsSlice';
 import {librarySlice} from './features/library/librarySlice';
 import {localApi} from './features/localApi';
 import {presentationSlice} from './features/presentation/presentationSlice';
+import {createPdfRetryMiddleware} from './features/quotations/pdfRetryMiddleware';
 import {scannerSlice} from './features/scanning/scannerSlice';
 import type {ThunkExtra} from './features/session/account';
 import {endSession, sessionSlice} from './features/session/sessionSlice';
@@ -88,7 +89,7 @@ export function createAppStore(services: Services): AppStore {
         thunk: {extraArgument},
         immutableCheck: checkOptions,
         serializableCheck: {...checkOptions, ignoredActions: [FLUSH, PAUSE, PERSIST, REHYDRATE]},
-      }).concat(localApi.middleware, createRepricingMiddleware()),
+      }).concat(localApi.middleware, createRepricingMiddleware(), createPdfRetryMiddleware()),
   });
 
   const persistor = persistStore(store);

@@ -119,17 +119,3 @@ export async function takeNextNumber(db: Database, prefix: string): Promise<stri
   const usedNumbers = rows.map(row => row.number);
   return getNextQuotationNumber(prefix, usedNumbers);
 }
-
-/** Has no effect if the signature that the PDF shows was cleared while it was being rendered. */
-export async function setPdfPath(
-  db: Database,
-  {id, signedAt}: LocalQuotation,
-  pdfPath: string,
-): Promise<void> {
-  await db
-    .updateTable('quotations')
-    .set({pdfPath})
-    .where('id', '=', id)
-    .where('signedAt', '=', signedAt)
-    .execute();
-}

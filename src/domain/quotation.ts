@@ -44,7 +44,7 @@ export type LocalQuotation = Omit<Quotation, DeferredField | 'status' | 'lines'>
   notices: DraftNotice[];
   /** A FileService path. Null for a draft and for a quotation signed on another device. */
   signaturePath: string | null;
-  /** The FileService path of the signed PDF, if this device rendered it. */
+  /** The FileService path of the PDF that this device uploads. The file may not be printed yet. */
   pdfPath: string | null;
   /** The reason for which the server refused the submission. */
   submitError: ApiError | null;

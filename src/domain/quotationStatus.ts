@@ -16,6 +16,8 @@ type SigningBlocker = 'noLines' | 'blockedLines' | 'noClient';
 
 type Signature = {signerName: string; signaturePath: string; signedAt: string};
 
+type Submission = {copyRecipientEmail: string | null; pdfPath: string};
+
 function assertStatus(quotation: LocalQuotation, expectedStatus: QuotationStatus): void {
   if (quotation.status !== expectedStatus) {
     throw new QuotationError(
@@ -65,13 +67,7 @@ export function clearSignature(quotation: LocalQuotation): LocalQuotation {
   };
 }
 
-export function queueQuotation(
-  quotation: LocalQuotation,
-  copyRecipientEmail: string | null,
-): LocalQuotation {
+export function queueQuotation(quotation: LocalQuotation, submission: Submission): LocalQuotation {
   assertStatus(quotation, 'signed');
-  if (quotation.pdfPath === null) {
-    throw new QuotationError('invalidStatus', `quotationId=${quotation.id} has no pdfPath`);
-  }
-  return {...quotation, status: 'queued', copyRecipientEmail, submitError: null};
+  return {...quotation, ...submission, status: 'queued', submitError: null};
 }

@@ -63,7 +63,7 @@ export async function renderQuotationPdf(
   try {
     await services.pdfRenderer.renderPdf(renderQuotationHtml(content), path);
   } catch {
-    // Android stops printing after 30 s, and a quotation without a PDF cannot be submitted.
+    // Android stops printing after 30 s. A page without photos is much smaller.
     const html = renderQuotationHtml({...content, photoDataUris: new Map()});
     await services.pdfRenderer.renderPdf(html, path);
   }

@@ -18,7 +18,8 @@ async function listUnsentPdfs({db, services}: SyncContext): Promise<UnsentPdf[]>
   const pdfs = await Promise.all(
     rows.map(async row => ({...row, byteCount: await services.files.getByteCount(row.path)})),
   );
-  return pdfs.sort((first, second) => first.byteCount - second.byteCount);
+  // A PDF that is not printed yet has no file.
+  return pdfs.filter(pdf => pdf.byteCount > 0).sort((first, second) => first.byteCount - second.byteCount);
 }
 
 /** Uploads the signed PDFs of submitted quotations. */

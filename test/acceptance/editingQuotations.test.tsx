@@ -149,7 +149,7 @@ describe('lines', () => {
     await pressButton('Got it');
 
     await waitFor(() =>
-      expect(screen.queryByText('2 things changed in this draft.')).not.toBeOnTheScreen(),
+      expect(screen.queryByText('This draft has 2 changes.')).not.toBeOnTheScreen(),
     );
   });
 

@@ -1,5 +1,6 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen, waitFor} from '@testing-library/react-native';
 
+import {countUnsentWork} from '../../src/database/unsentWork';
 import {OTHER_SALESPERSON} from '../server/users';
 import {chooseOption, fillField, pressButton} from '../steps/controls';
 import {
@@ -136,19 +137,50 @@ describe('the PDF', () => {
 
     expect(services.pdfRenderer.renderedDocuments).toHaveLength(1);
   });
+});
 
-  test('is rendered on retry after a failure, without signing again', async () => {
-    const {services} = await renderCart();
-    services.pdfRenderer.error = new Error('Conversion timed out');
+describe('after the signed PDF fails to print', () => {
+  async function signWithFailingPrinter() {
+    const app = await renderCart();
+    app.services.pdfRenderer.error = new Error('Conversion timed out');
     await pressButton('Review and sign');
     await drawSignature();
     await pressButton('Accept');
-    await screen.findByText('The PDF couldn’t be prepared. The quotation is saved.');
+    await screen.findByText(/^The PDF couldn’t be prepared/);
+    return app;
+  }
+
+  test('Try again prints it without a new signature', async () => {
+    const {services} = await signWithFailingPrinter();
 
     services.pdfRenderer.error = null;
     await pressButton('Try again');
 
     expect(await screen.findByTestId('pdf-view')).toBeOnTheScreen();
+  });
+
+  test('the quotation is submitted, and its PDF counts as unsent', async () => {
+    const app = await signWithFailingPrinter();
+
+    await submitQuotation();
+    await app.sync();
+
+    expect(app.server.listRows('quotations')).toMatchObject([{total: '120.00', pdfUrl: null}]);
+    expect(await countUnsentWork(app.db)).toEqual({clients: 0, quotations: 0, pdfs: 1});
+    expect(app.store.getState().sync.pushFailures).toEqual([]);
+  });
+
+  test('a later sync prints and uploads it', async () => {
+    const app = await signWithFailingPrinter();
+    await submitQuotation();
+    await screen.findByText('Submitted');
+
+    app.services.pdfRenderer.error = null;
+    await app.restart();
+
+    await waitFor(() =>
+      expect(app.server.listRows('quotations')).toMatchObject([{pdfUrl: expect.any(String)}]),
+    );
   });
 });
 

@@ -3,11 +3,13 @@ import {v7 as createUuid} from 'uuid';
 
 import {downloadFile} from '../../api/transfers';
 import {getCompany} from '../../database/company';
-import {getQuotation, setPdfPath} from '../../database/quotations';
+import {getQuotation} from '../../database/quotations';
+import type {LocalQuotation} from '../../domain/quotation';
 import {renderQuotationPdf} from '../../pdf/renderQuotationPdf';
-import type {AppThunk} from '../../store';
+import type {AppDispatch, AppThunk} from '../../store';
 import {getDownloadedPdfDirectory} from '../../sync/cache';
 import {requireAccount, type ThunkExtra} from '../session/account';
+import {requestSync} from '../sync/syncThunks';
 
 /** Prevents a second caller from rendering a signed PDF that is still being rendered. */
 const runExclusively = pLimit(1);
@@ -17,16 +19,23 @@ export function getQuotationDirectory(accountDirectory: string, quotationId: str
   return `${accountDirectory}/quotations/${quotationId}`;
 }
 
-async function findOrCreatePdf(extra: ThunkExtra, quotationId: string): Promise<string | null> {
+/** The name holds `signedAt`, so the PDF of a cleared signature is never used for a later one. */
+export function getSignedPdfPath(accountDirectory: string, quotation: LocalQuotation): string {
+  const fileName = `${quotation.signedAt?.replace(/\D/g, '')}.pdf`;
+  return quotation.pdfPath ?? `${getQuotationDirectory(accountDirectory, quotation.id)}/${fileName}`;
+}
+
+async function findOrCreatePdf(
+  extra: ThunkExtra,
+  dispatch: AppDispatch,
+  quotationId: string,
+): Promise<string | null> {
   const {services} = extra;
   const account = {...requireAccount(extra), services};
   const {db, directory} = account;
   const quotation = await getQuotation(db, quotationId);
   const context = {db, services, company: await getCompany(db)};
 
-  if (quotation.pdfPath !== null && (await services.files.exists(quotation.pdfPath))) {
-    return quotation.pdfPath;
-  }
   if (quotation.status === 'draft') {
     const previewDirectory = `${directory}/quotations/preview`;
     const path = `${previewDirectory}/${createUuid()}.pdf`;
@@ -34,11 +43,17 @@ async function findOrCreatePdf(extra: ThunkExtra, quotationId: string): Promise<
     await renderQuotationPdf(context, quotation, path);
     return path;
   }
+  const signedPdfPath = getSignedPdfPath(directory, quotation);
+  if (await services.files.exists(signedPdfPath)) {
+    return signedPdfPath;
+  }
   if (quotation.signaturePath !== null && quotation.pdfUrl === null) {
-    const path = `${getQuotationDirectory(directory, quotationId)}/${createUuid()}.pdf`;
-    await renderQuotationPdf(context, quotation, path);
-    await setPdfPath(db, quotation, path);
-    return path;
+    await renderQuotationPdf(context, quotation, signedPdfPath);
+    // Submit does not wait for the PDF, so the sync that it requested may have found no file.
+    if ((await getQuotation(db, quotationId)).status !== 'signed') {
+      dispatch(requestSync());
+    }
+    return signedPdfPath;
   }
   if (quotation.pdfUrl === null) {
     return null;
@@ -56,5 +71,5 @@ async function findOrCreatePdf(extra: ThunkExtra, quotationId: string): Promise<
  * until that device has uploaded it.
  */
 export function prepareQuotationPdf(quotationId: string): AppThunk<Promise<string | null>> {
-  return (_dispatch, _getState, extra) => runExclusively(() => findOrCreatePdf(extra, quotationId));
+  return (dispatch, _getState, extra) => runExclusively(() => findOrCreatePdf(extra, dispatch, quotationId));
 }

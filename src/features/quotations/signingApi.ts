@@ -7,7 +7,7 @@ import {attachClient, refreshDraft} from '../cart/draftOperations';
 import {type AccountContext, localApi, runInTransaction, withAccount} from '../localApi';
 import {requestSync} from '../sync/syncThunks';
 import {encodeSignaturePng} from './encodeSignaturePng';
-import {getQuotationDirectory, prepareQuotationPdf} from './quotationPdf';
+import {getQuotationDirectory, getSignedPdfPath} from './quotationPdf';
 
 type SigningRequest = {
   /** The draft as the client saw it. */
@@ -46,10 +46,11 @@ async function reopenQuotation(context: AccountContext, quotationId: string): Pr
 }
 
 async function submitQuotation(context: AccountContext, request: SubmissionRequest): Promise<void> {
-  await context.dispatch(prepareQuotationPdf(request.quotationId));
+  const {quotationId, copyRecipientEmail} = request;
   await runInTransaction(context, async ({db}) => {
-    const quotation = await getQuotation(db, request.quotationId);
-    await saveQuotation(db, queueQuotation(quotation, request.copyRecipientEmail));
+    const quotation = await getQuotation(db, quotationId);
+    const pdfPath = getSignedPdfPath(context.directory, quotation);
+    await saveQuotation(db, queueQuotation(quotation, {copyRecipientEmail, pdfPath}));
   });
   context.dispatch(requestSync());
 }

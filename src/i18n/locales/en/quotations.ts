@@ -122,6 +122,7 @@ export const quotations = {
     draftTitle: 'Draft preview',
     preparing: 'Preparing the PDF…',
     failed: 'The PDF couldn’t be prepared. The quotation is saved.',
+    failedSigned: 'The PDF couldn’t be prepared. You can submit now, and the PDF will follow.',
     downloadFailed: 'This PDF is on the server. Check your connection and try again.',
     offlineTitle: 'Not on this device yet',
     offline: 'You’re offline. Connect to download this PDF.',

@@ -124,6 +124,7 @@ export const quotations: typeof english = {
     draftTitle: '草稿预览',
     preparing: '正在生成 PDF…',
     failed: 'PDF 生成失败，报价单已保存。',
+    failedSigned: 'PDF 生成失败。可以先提交报价单，PDF 稍后自动补传。',
     downloadFailed: '这份 PDF 在服务器上，请检查网络后重试。',
     offlineTitle: '尚未下载到本机',
     offline: '当前离线，联网后即可下载这份 PDF。',

@@ -28,6 +28,7 @@ export function PdfPreview({quotation, mainAction, onRetry}: Props) {
   const pdf = useQuotationPdf(quotation.id);
   const isOnServerOnly = quotation.pdfPath === null && quotation.pdfUrl !== null;
   const needsConnection = !useIsOnline() && isOnServerOnly;
+  const printFailureKey = quotation.status === 'signed' ? 'failedSigned' : 'failed';
 
   function sharePdf(path: string) {
     share
@@ -48,7 +49,7 @@ export function PdfPreview({quotation, mainAction, onRetry}: Props) {
       )}
       {pdf.status === 'failed' && !needsConnection && (
         <ErrorState
-          message={t(`quotations.preview.${isOnServerOnly ? 'downloadFailed' : 'failed'}`)}
+          message={t(`quotations.preview.${isOnServerOnly ? 'downloadFailed' : printFailureKey}`)}
           onRetry={onRetry}
         />
       )}
@@ -66,7 +67,6 @@ export function PdfPreview({quotation, mainAction, onRetry}: Props) {
           icon="share-outline"
           label={t('common.share')}
           disabled={pdf.status !== 'ready'}
-
           onPress={() => pdf.status === 'ready' && sharePdf(pdf.path)}
         />
         {mainAction}

@@ -99,7 +99,6 @@ export function QuotationDetail({details}: {details: QuotationDetails}) {
         <Button
           variant={isOwn ? 'secondary' : 'primary'}
           label={t('quotations.detail.viewPdf')}
-
           onPress={() => navigation.navigate('QuotationPreview', {quotationId: quotation.id})}
         />
         {isOwn && <MainAction quotation={quotation} />}
