@@ -6,7 +6,9 @@ import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider as StoreProvider} from 'react-redux';
 
 import {CrashState} from './components/CrashState';
+import {KeyboardCapture} from './components/KeyboardCapture';
 import {ToastHost} from './components/ToastHost';
+import {ScanProvider} from './features/scanning/ScanProvider';
 import {SerialScannerProvider} from './features/scanning/SerialScannerProvider';
 import {SettingsProvider} from './features/settings/SettingsProvider';
 import {ToastProvider} from './features/toast/ToastProvider';
@@ -30,9 +32,12 @@ export function App({services}: {services: Services}) {
                     FallbackComponent={CrashState}
                     onError={error => reportFailure(services.crashReporter, 'render', error)}>
                     <ToastProvider>
-                      <SerialScannerProvider>
-                        <RootNavigator />
-                      </SerialScannerProvider>
+                      <ScanProvider>
+                        <SerialScannerProvider>
+                          <RootNavigator />
+                        </SerialScannerProvider>
+                        <KeyboardCapture isWindowShown />
+                      </ScanProvider>
                       <ToastHost position="bottom" />
                     </ToastProvider>
                   </ErrorBoundary>

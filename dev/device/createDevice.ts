@@ -106,7 +106,7 @@ export async function createDevice() {
     }
     const field = getFocusedField();
     if (field !== null) {
-      typeText(field, code);
+      [...code].forEach(key => typeText(field, key));
       pressEnter(field);
       return 'keyboard';
     }

@@ -34,4 +34,7 @@ export function typeText(field: TextField, text: string): void {
 
 export function pressEnter(field: TextField): void {
   field.dispatchEvent(new KeyboardEvent('keydown', {key: 'Enter', bubbles: true}));
+  if (field instanceof HTMLTextAreaElement) {
+    typeText(field, '\n');
+  }
 }

@@ -1,5 +1,5 @@
 import {clsx} from 'clsx';
-import {createContext, useContext, type PropsWithChildren, type ReactNode} from 'react';
+import {createContext, useContext, useState, type PropsWithChildren, type ReactNode} from 'react';
 import {Modal, Pressable, StyleSheet, View} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -7,6 +7,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useIsShortLayout} from '../hooks/useIsShortLayout';
 import {ThemeScope} from '../theme/ThemeScope';
 import {FadeIn} from './FadeIn';
+import {KeyboardCapture} from './KeyboardCapture';
 import {ModalQueue} from './ModalQueue';
 import {ToastHost} from './ToastHost';
 
@@ -63,6 +64,7 @@ type Props = LayerProps & {
 /** The modal of a sheet or a dialog: a backdrop, and content that avoids the keyboard. */
 export function Overlay({dialog, ...layerProps}: Props) {
   const isInsideModal = useContext(IsInsideModalContext);
+  const [isShown, setIsShown] = useState(false);
   const layer = <Layer {...layerProps} isCovered={Boolean(dialog)} />;
 
   if (isInsideModal) {
@@ -78,7 +80,9 @@ export function Overlay({dialog, ...layerProps}: Props) {
         navigationBarTranslucent
         animationType="none"
         supportedOrientations={['portrait', 'landscape']}
+        onShow={() => setIsShown(true)}
         onRequestClose={layerProps.onClose}>
+        <KeyboardCapture isWindowShown={isShown} />
         <ThemeScope>
           {layer}
           <IsInsideModalContext.Provider value>{dialog}</IsInsideModalContext.Provider>

@@ -2,8 +2,9 @@ import Big from 'big.js';
 import {clsx} from 'clsx';
 import {useEffect, useEffectEvent, useImperativeHandle, useRef, useState, type Ref} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, Pressable, TextInput, useWindowDimensions, View} from 'react-native';
+import {Keyboard, Pressable, useWindowDimensions, View} from 'react-native';
 
+import {BURST_TIMEOUT_MS} from '../domain/keystrokes';
 import {parseNumberInput} from '../domain/numberInput';
 import {
   addQuantities,
@@ -17,8 +18,10 @@ import {
 import {useToast} from '../features/toast/useToast';
 import {MAX_FONT_SCALE} from '../theme/tokens';
 import {Icon, type IconName} from './Icon';
+import {ScanAwareInput} from './ScanAwareInput';
 
 const DIGIT_WIDTH = 10.5;
+const MAX_VISIBLE_DIGIT_COUNT = 11;
 const MIN_INPUT_WIDTH = 44;
 
 type StepButtonProps = {icon: IconName; label: string; disabled: boolean; onPress: () => void};
@@ -72,14 +75,15 @@ export function QuantityStepper({
   const {fontScale} = useWindowDimensions();
   const [typedText, setTypedText] = useState<string | null>(null);
   // Two commits can precede the next render, and the text must be applied only once.
-  const hasUncommittedTextRef = useRef(false);
+  const uncommittedTextRef = useRef<string | null>(null);
   const text = typedText ?? new Big(value).toFixed();
-  const textWidth = (text.length + 1) * DIGIT_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
+  const digitCount = Math.min(text.length, MAX_VISIBLE_DIGIT_COUNT);
+  const textWidth = (digitCount + 1) * DIGIT_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
   const displayedQty = parseNumberInput(text) ?? value;
   const decrementedQty = subtractQuantity(displayedQty, minBatch);
 
   function applyQuantity(requestedQty: string | null): RoundedQuantity | null {
-    hasUncommittedTextRef.current = false;
+    uncommittedTextRef.current = null;
     setTypedText(null);
     if (requestedQty === null) {
       showToast({type: 'warning', title: t('common.quantity.invalid')});
@@ -108,24 +112,39 @@ export function QuantityStepper({
   }
 
   function commitText(): RoundedQuantity | null {
-    if (typedText === null || !hasUncommittedTextRef.current) {
+    const uncommittedText = uncommittedTextRef.current;
+    if (uncommittedText === null) {
       return {qty: value, wasRounded: false};
     }
-    return applyQuantity(allowZero && typedText === '' ? '0' : parseNumberInput(typedText));
+    return applyQuantity(
+      allowZero && uncommittedText === '' ? '0' : parseNumberInput(uncommittedText),
+    );
   }
 
   function handleChangeText(nextText: string) {
-    hasUncommittedTextRef.current = true;
+    uncommittedTextRef.current = nextText;
     setTypedText(nextText);
   }
 
   useImperativeHandle(ref, () => ({commitText}));
 
-  // Android's back key and a modal both hide the keyboard without blurring the field.
-  const handleKeyboardHide = useEffectEvent(commitText);
+  // Android's back key hides the keyboard without blurring the field. So can a scanner's first key,
+  // so the text must have stopped changing.
+  const commitSettledText = useEffectEvent(commitText);
   useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidHide', () => handleKeyboardHide());
-    return () => subscription.remove();
+    let timer: ReturnType<typeof setTimeout>;
+    const subscription = Keyboard.addListener('keyboardDidHide', () => {
+      const textAtHide = uncommittedTextRef.current;
+      clearTimeout(timer);
+      timer = setTimeout(
+        () => uncommittedTextRef.current === textAtHide && commitSettledText(),
+        BURST_TIMEOUT_MS,
+      );
+    });
+    return () => {
+      subscription.remove();
+      clearTimeout(timer);
+    };
   }, []);
 
   return (
@@ -136,14 +155,13 @@ export function QuantityStepper({
         disabled={disabled || (allowZero ? displayedQty : decrementedQty) === '0'}
         onPress={() => applyQuantity(decrementedQty)}
       />
-      <TextInput
+      <ScanAwareInput
         aria-label={t('common.quantity.label', {name})}
         value={text}
         editable={!disabled}
         inputMode="decimal"
         returnKeyType="done"
         selectTextOnFocus
-        maxLength={12}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
         className="h-11 p-0 text-center text-large font-bold text-text"
         style={{width: Math.max(MIN_INPUT_WIDTH, textWidth)}}

@@ -1,12 +1,13 @@
 import {clsx} from 'clsx';
 import {useImperativeHandle, useRef, useState, type Ref} from 'react';
 import {useTranslation} from 'react-i18next';
-import {TextInput, View, type TextInputProps} from 'react-native';
+import {View, type TextInput} from 'react-native';
 
 import {MAX_FONT_SCALE} from '../theme/tokens';
 import {useTheme} from '../theme/useTheme';
 import {Icon} from './Icon';
 import {IconButton} from './IconButton';
+import {ScanAwareInput, type ScanAwareInputProps} from './ScanAwareInput';
 
 const variants = {
   header: {className: 'bg-brand-field', textColor: 'onBrand', hintColor: 'onBrandMuted'},
@@ -15,7 +16,7 @@ const variants = {
 
 export type SearchFieldHandle = {clear: () => void; focus: () => void};
 
-type Props = Omit<TextInputProps, 'value'> & {
+type Props = Omit<ScanAwareInputProps, 'value' | 'ref'> & {
   placeholder: string;
   onChangeText: (text: string) => void;
   variant?: keyof typeof variants;
@@ -45,7 +46,7 @@ export function SearchField({variant = 'header', onChangeText, ref, ...props}: P
   return (
     <View className={clsx('flex-1 flex-row items-center rounded-input pl-3', className)}>
       <Icon name="search-outline" size={18} color={hintColor} />
-      <TextInput
+      <ScanAwareInput
         ref={inputRef}
         role="searchbox"
         aria-label={props.placeholder}

@@ -14,7 +14,7 @@ export function SectionLabel({title, action, className}: Props) {
   return (
     <View
       className={clsx(
-        'min-h-5 flex-row flex-wrap items-center justify-between gap-x-3 gap-y-1',
+        'min-h-5 flex-row flex-wrap content-center items-center justify-between gap-x-3 gap-y-1',
         className,
       )}>
       <Text

@@ -1,13 +1,13 @@
 import {clsx} from 'clsx';
-import {useState, type ReactNode, type Ref} from 'react';
-import {TextInput, View, type TextInputProps} from 'react-native';
+import {useState, type ReactNode} from 'react';
+import {View} from 'react-native';
 
 import {MAX_FONT_SCALE} from '../theme/tokens';
 import {useTheme} from '../theme/useTheme';
 import {Field, type FieldProps} from './Field';
+import {ScanAwareInput, type ScanAwareInputProps} from './ScanAwareInput';
 
-export type TextFieldProps = TextInputProps &
-  FieldProps & {trailing?: ReactNode; ref?: Ref<TextInput>};
+export type TextFieldProps = ScanAwareInputProps & FieldProps & {trailing?: ReactNode};
 
 /**
  * For text that may be Chinese, pass `defaultValue`: `value` and `maxLength` interrupt Pinyin
@@ -36,7 +36,7 @@ export function TextField({
           error ? 'border-rose' : borderClassName,
           props.editable === false && 'opacity-50',
         )}>
-        <TextInput
+        <ScanAwareInput
           aria-label={label}
           keyboardAppearance={scheme}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
@@ -51,9 +51,9 @@ export function TextField({
             setIsFocused(true);
             onFocus?.(event);
           }}
-          onBlur={event => {
+          onBlur={() => {
             setIsFocused(false);
-            onBlur?.(event);
+            onBlur?.();
           }}
           {...props}
         />

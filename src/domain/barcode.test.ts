@@ -1,4 +1,4 @@
-import {findTrailingGtin, listEquivalentGtins} from './barcode';
+import {listEquivalentGtins} from './barcode';
 
 describe('listEquivalentGtins', () => {
   test('adds and removes leading zeros', () => {
@@ -11,15 +11,5 @@ describe('listEquivalentGtins', () => {
 
   test.each(['0042', 'MUG-00000001', '000000000000001'])('returns none for %s', code => {
     expect(listEquivalentGtins(code)).toEqual([]);
-  });
-});
-
-describe('findTrailingGtin', () => {
-  test('returns the digits after search text', () => {
-    expect(findTrailingGtin('mug6901234567892')).toBe('6901234567892');
-  });
-
-  test.each(['6901234567892', 'MG-101', 'mug123456789012345'])('returns null for %s', text => {
-    expect(findTrailingGtin(text)).toBeNull();
   });
 });

@@ -1,7 +1,6 @@
 const MIN_GTIN_LENGTH = 8;
 const MAX_GTIN_LENGTH = 14;
 const GTIN_PATTERN = /^\d{8,14}$/;
-const TRAILING_GTIN_PATTERN = /\D(\d{8,14})$/;
 
 /**
  * Lists the GTINs that differ from code only in leading zeros, or none when code is not a GTIN.
@@ -17,9 +16,4 @@ export function listEquivalentGtins(code: string): string[] {
     gtins.push(shortestGtin.padStart(length, '0'));
   }
   return gtins.filter(gtin => gtin !== code);
-}
-
-/** Returns the GTIN that a keyboard-mode scanner appended to other text, as in "mug6901234567892". */
-export function findTrailingGtin(text: string): string | null {
-  return TRAILING_GTIN_PATTERN.exec(text)?.[1] ?? null;
 }

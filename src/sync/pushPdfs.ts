@@ -19,7 +19,9 @@ async function listUnsentPdfs({db, services}: SyncContext): Promise<UnsentPdf[]>
     rows.map(async row => ({...row, byteCount: await services.files.getByteCount(row.path)})),
   );
   // A PDF that is not printed yet has no file.
-  return pdfs.filter(pdf => pdf.byteCount > 0).sort((first, second) => first.byteCount - second.byteCount);
+  return pdfs
+    .filter(pdf => pdf.byteCount > 0)
+    .sort((first, second) => first.byteCount - second.byteCount);
 }
 
 /** Uploads the signed PDFs of submitted quotations. */

@@ -1,5 +1,5 @@
-import {act, fireEvent, screen, userEvent, waitFor} from '@testing-library/react-native';
-import {Keyboard} from 'react-native';
+import {act, fireEvent, screen, userEvent, waitFor, within} from '@testing-library/react-native';
+import {Keyboard, Modal} from 'react-native';
 
 import {TestServer} from '../server/TestServer';
 import {
@@ -8,21 +8,35 @@ import {
   openProduct,
   renderCatalog,
 } from '../steps/catalog';
-import {pressButton, pressElement} from '../steps/controls';
+import {chooseOption, pressButton, pressElement} from '../steps/controls';
+import {renderCart, SAGE_MUG_NAME} from '../steps/quotations';
 import {renderApp} from '../support/renderApp';
 
 const SAGE_MUG = '2000001010013';
 const OAT_MUG = '2000001010020';
+const MUG_QUANTITY = `Quantity of ${SAGE_MUG_NAME}`;
 
-async function typeInSearch(text) {
-  await userEvent.type(screen.getByRole('searchbox'), text, {submitEditing: true, skipBlur: true});
+/** `userEvent` gives every key the same timestamp, so the field takes them for a scanner's. */
+async function scanInto(field, keys) {
+  const submitEditing = !field.props.multiline;
+  await userEvent.type(field, keys, {submitEditing, skipPress: true, skipBlur: true});
+}
+
+async function submitSearch(text) {
+  const field = screen.getByRole('searchbox');
+  fireEvent.changeText(field, text);
+  await act(async () => fireEvent(field, 'submitEditing', {nativeEvent: {text}}));
+}
+
+function getHiddenField(container = screen.root) {
+  return within(container).getByTestId('hidden-scan-field', {includeHiddenElements: true});
 }
 
 describe('keyboard-mode scanner', () => {
   test('a known barcode in the search field adds one batch', async () => {
     const app = await renderCatalog();
 
-    await typeInSearch(SAGE_MUG);
+    await scanInto(screen.getByRole('searchbox'), SAGE_MUG);
 
     await expectCartQuantities(app, {'MG-101-SAGE': '12'});
   });
@@ -30,7 +44,7 @@ describe('keyboard-mode scanner', () => {
   test('an unknown code is reported', async () => {
     await renderCatalog();
 
-    await typeInSearch('4006381333931');
+    await scanInto(screen.getByRole('searchbox'), '4006381333931');
 
     expect(await screen.findByText('No product for code 4006381333931')).toBeOnTheScreen();
   });
@@ -39,19 +53,21 @@ describe('keyboard-mode scanner', () => {
     await renderCatalog();
     const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
 
-    await typeInSearch('mug');
+    await submitSearch('mug');
     await waitFor(() => expect(dismissKeyboard).toHaveBeenCalled());
 
     expect(await screen.findByText('1 product')).toBeOnTheScreen();
     expect(screen.queryByText(/No product for code/)).not.toBeOnTheScreen();
   });
 
-  test('a barcode that follows search text is added', async () => {
+  test('a barcode that follows search text is added, and the search stays', async () => {
     const app = await renderCatalog();
+    fireEvent.changeText(screen.getByRole('searchbox'), 'teapot');
 
-    await typeInSearch(`teapot${SAGE_MUG}`);
+    await scanInto(screen.getByRole('searchbox'), SAGE_MUG);
 
     await expectCartQuantities(app, {'MG-101-SAGE': '12'});
+    expect(screen.getByRole('searchbox')).toHaveDisplayValue('teapot');
   });
 
   test('scans that arrive before the field is cleared are not concatenated', async () => {
@@ -67,13 +83,13 @@ describe('keyboard-mode scanner', () => {
     expect(screen.queryByRole('button', {name: 'Clear search'})).not.toBeOnTheScreen();
   });
 
-  test('a hyphenated barcode adds only its exact match', async () => {
+  test('a barcode that is typed by hand adds only its exact match', async () => {
     const server = new TestServer();
     server.addProduct({code: 'MUG-010'}, [{barcode: 'MUG-010'}]);
     server.addProduct({code: 'MUG-01'}, [{barcode: 'MUG-01'}]);
     const app = await renderCatalog({server});
 
-    await typeInSearch('MUG-01');
+    await submitSearch('MUG-01');
 
     await expectCartQuantities(app, {'MUG-01': '1'});
   });
@@ -81,11 +97,65 @@ describe('keyboard-mode scanner', () => {
   test('works on a product without a focused field', async () => {
     const app = await renderCatalog();
     await openProduct('Moon Vase');
-    const field = screen.getByTestId('keyboard-capture', {includeHiddenElements: true});
 
-    await userEvent.type(field, SAGE_MUG, {submitEditing: true});
+    await scanInto(getHiddenField(), SAGE_MUG);
 
     await expectCartQuantities(app, {'MG-101-SAGE': '12'});
+  });
+
+  test('works in the window of an open sheet, while a choice waits for that sheet', async () => {
+    const app = await renderCatalog();
+    await pressButton('Sort by');
+    const modal = screen.UNSAFE_getByType(Modal);
+    fireEvent(modal, 'show');
+
+    await scanInto(getHiddenField(modal), 'MG-101');
+    await scanInto(getHiddenField(modal), SAGE_MUG);
+
+    await expectCartQuantities(app, {'MG-101-SAGE': '12'});
+  });
+
+  test('a scan after a typed quantity applies that quantity and adds its product', async () => {
+    const app = await renderCart();
+    fireEvent.changeText(screen.getByLabelText(MUG_QUANTITY), '36');
+
+    await scanInto(screen.getByLabelText(MUG_QUANTITY), OAT_MUG);
+
+    await expectCartQuantities(app, {'MG-101-SAGE': '36', 'MG-101-OAT': '12'});
+  });
+
+  test('an unknown code of four digits does not become a quantity', async () => {
+    const app = await renderCart();
+
+    await scanInto(screen.getByLabelText(MUG_QUANTITY), '1200');
+
+    expect(await screen.findByText('No product for code 1200')).toBeOnTheScreen();
+    await expectCartQuantities(app, {'MG-101-SAGE': '12'});
+  });
+
+  test('a code keeps its first digit when that digit replaces an equal selected one', async () => {
+    const app = await renderCart();
+    const field = screen.getByLabelText(MUG_QUANTITY);
+    fireEvent.changeText(field, '2');
+
+    fireEvent(field, 'selectionChange', {nativeEvent: {selection: {start: 1}}, timeStamp: 0});
+    await scanInto(field, OAT_MUG.slice(1));
+
+    await expectCartQuantities(app, {'MG-101-SAGE': '12', 'MG-101-OAT': '12'});
+  });
+
+  test.each([
+    ['Agreed price (USD)', '9.5', OAT_MUG],
+    ['Note on this item', 'Gift boxes', `${OAT_MUG}\n`],
+  ])('a scan into "%s" leaves its text as it was', async (label, text, keys) => {
+    const app = await renderCart();
+    await chooseOption(`Discount, ${SAGE_MUG_NAME}`, 'Agreed price');
+    fireEvent.changeText(screen.getByLabelText(label), text);
+
+    await scanInto(screen.getByLabelText(label), keys);
+
+    await expectCartQuantities(app, {'MG-101-SAGE': '12', 'MG-101-OAT': '12'});
+    expect(screen.getByLabelText(label)).toHaveDisplayValue(text);
   });
 });
 

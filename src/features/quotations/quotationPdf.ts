@@ -22,7 +22,9 @@ export function getQuotationDirectory(accountDirectory: string, quotationId: str
 /** The name holds `signedAt`, so the PDF of a cleared signature is never used for a later one. */
 export function getSignedPdfPath(accountDirectory: string, quotation: LocalQuotation): string {
   const fileName = `${quotation.signedAt?.replace(/\D/g, '')}.pdf`;
-  return quotation.pdfPath ?? `${getQuotationDirectory(accountDirectory, quotation.id)}/${fileName}`;
+  return (
+    quotation.pdfPath ?? `${getQuotationDirectory(accountDirectory, quotation.id)}/${fileName}`
+  );
 }
 
 async function findOrCreatePdf(
@@ -71,5 +73,6 @@ async function findOrCreatePdf(
  * until that device has uploaded it.
  */
 export function prepareQuotationPdf(quotationId: string): AppThunk<Promise<string | null>> {
-  return (dispatch, _getState, extra) => runExclusively(() => findOrCreatePdf(extra, dispatch, quotationId));
+  return (dispatch, _getState, extra) =>
+    runExclusively(() => findOrCreatePdf(extra, dispatch, quotationId));
 }

@@ -1,6 +1,5 @@
 import {hasMatchingProduct} from '../../database/productSearch';
 import {findSkusByCode} from '../../database/skus';
-import {findTrailingGtin} from '../../domain/barcode';
 import type {SkuDetails} from '../../domain/draftPricing';
 import {localApi, withAccount} from '../localApi';
 
@@ -13,16 +12,11 @@ export const scanApi = localApi.injectEndpoints({
   endpoints: build => ({
     // A mutation, because RTK Query merges concurrent queries that have the same argument.
     lookUpScan: build.mutation<ScanLookup, Scan>({
-      queryFn: withAccount(async ({db}, {code, isFromSearchField}): Promise<ScanLookup> => {
+      queryFn: withAccount(async ({db}, {code, isFromSearchField = false}): Promise<ScanLookup> => {
         const matches = await findSkusByCode(db, code);
-        if (matches.length > 0 || !isFromSearchField) {
-          return {matches, isSearch: false};
-        }
-        if (await hasMatchingProduct(db, code)) {
-          return {matches: [], isSearch: true};
-        }
-        const gtin = findTrailingGtin(code);
-        return {matches: gtin === null ? [] : await findSkusByCode(db, gtin), isSearch: false};
+        const isSearch =
+          matches.length === 0 && isFromSearchField && (await hasMatchingProduct(db, code));
+        return {matches, isSearch};
       }),
     }),
   }),

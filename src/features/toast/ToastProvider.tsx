@@ -1,6 +1,7 @@
 import {useEffect, useMemo, useState, type PropsWithChildren} from 'react';
 import {AccessibilityInfo} from 'react-native';
 
+import {useRegistry} from '../../hooks/useRegistry';
 import {
   ToastControlsContext,
   ToastStateContext,
@@ -13,7 +14,7 @@ const DURATION_WITH_ACTION_MS = 7000;
 
 export function ToastProvider({children}: PropsWithChildren) {
   const [toast, setToast] = useState<Toast | null>(null);
-  const [hostIds, setHostIds] = useState<string[]>([]);
+  const [activeHostId, registerHost] = useRegistry<string>();
   const [bottomBarHeight, setBottomBarHeight] = useState(0);
 
   useEffect(() => {
@@ -30,18 +31,15 @@ export function ToastProvider({children}: PropsWithChildren) {
     () => ({
       showToast: setToast,
       hideToast: () => setToast(null),
-      registerHost: hostId => {
-        setHostIds(ids => [...ids, hostId]);
-        return () => setHostIds(ids => ids.filter(id => id !== hostId));
-      },
+      registerHost,
       setBottomBarHeight,
     }),
-    [],
+    [registerHost],
   );
 
   return (
     <ToastControlsContext.Provider value={controls}>
-      <ToastStateContext.Provider value={{toast, activeHostId: hostIds.at(-1), bottomBarHeight}}>
+      <ToastStateContext.Provider value={{toast, activeHostId, bottomBarHeight}}>
         {children}
       </ToastStateContext.Provider>
     </ToastControlsContext.Provider>

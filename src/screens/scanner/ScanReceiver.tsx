@@ -1,8 +1,8 @@
 import {useIsFocused} from '@react-navigation/native';
 import {type Ref, useImperativeHandle} from 'react';
 
+import {useScanListener} from '../../features/scanning/ScanProvider';
 import {type ScanHandler, useScanHandler} from '../../features/scanning/useScanHandler';
-import {ScanListener} from './components/ScanListener';
 import {SkuChooserSheet} from './components/SkuChooserSheet';
 
 export type ScanReceiverHandle = Pick<ScanHandler, 'handleScan'>;
@@ -15,15 +15,9 @@ export function ScanReceiver({ref}: {ref?: Ref<ScanReceiverHandle>}) {
   const isFocused = useIsFocused();
   const {handleScan, ambiguousScan, resolveAmbiguousScan} = useScanHandler();
   useImperativeHandle(ref, () => ({handleScan}));
+  useScanListener(code => handleScan({code}), isFocused);
 
-  if (!isFocused) {
-    return null;
-  }
-  // On Android, an open sheet is a separate window that gets the keys, so the listener moves into it.
-  const listener = <ScanListener onScan={code => handleScan({code})} />;
-  return ambiguousScan ? (
-    <SkuChooserSheet scan={ambiguousScan} footer={listener} onResolve={resolveAmbiguousScan} />
-  ) : (
-    listener
-  );
+  return isFocused && ambiguousScan ? (
+    <SkuChooserSheet scan={ambiguousScan} onResolve={resolveAmbiguousScan} />
+  ) : null;
 }

@@ -14,7 +14,7 @@ import {
   selectIsKeyboardCaptureEnabled,
   setKeyboardCaptureEnabled,
 } from '../../features/scanning/scannerSlice';
-import {ScanListener} from './components/ScanListener';
+import {useScanListener} from '../../features/scanning/ScanProvider';
 import {SerialScannerSection} from './components/SerialScannerSection';
 
 export function ScannerSettingsScreen() {
@@ -22,6 +22,7 @@ export function ScannerSettingsScreen() {
   const dispatch = useAppDispatch();
   const isKeyboardCaptureEnabled = useAppSelector(selectIsKeyboardCaptureEnabled);
   const [code, setCode] = useState<string | null>(null);
+  useScanListener(setCode);
 
   return (
     <Screen header={<Header title={t('catalog.scanner.title')} />}>
@@ -58,7 +59,6 @@ export function ScannerSettingsScreen() {
           />
         </RowGroup>
       </ScrollContent>
-      <ScanListener onScan={setCode} />
     </Screen>
   );
 }

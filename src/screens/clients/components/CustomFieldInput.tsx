@@ -17,7 +17,7 @@ import {MASK} from './FieldRow';
 
 type InputProps = {control: Control<ClientFormValues>; initialField: ClientField; index: number};
 
-function getKeyboardProps(field: ClientField): TextInputProps {
+function getKeyboardProps(field: ClientField): Omit<TextInputProps, 'onBlur'> {
   if (field.type === 'number') {
     // The decimal keypad has no minus sign.
     return {keyboardType: Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric'};

@@ -8,7 +8,7 @@ import {SectionLabel} from '../../../components/SectionLabel';
 import {Skeleton} from '../../../components/Skeleton';
 import {useAppDispatch, useAppSelector} from '../../../features/hooks';
 import {selectSerialDevice, setSerialDevice} from '../../../features/scanning/scannerSlice';
-import {useSerialScanner} from '../../../features/scanning/SerialScannerProvider';
+import {useSerialScannerStatus} from '../../../features/scanning/SerialScannerProvider';
 import type {PairedDevice} from '../../../services/SerialScannerService';
 import {useServices} from '../../../services/ServicesContext';
 import {useBluetoothState} from '../useBluetoothState';
@@ -41,7 +41,7 @@ export function SerialScannerSection() {
   const {t} = useTranslation();
   const {serialScanner} = useServices();
   const bluetooth = useBluetoothState();
-  const {status} = useSerialScanner();
+  const status = useSerialScannerStatus();
 
   if (bluetooth === null) {
     return <Skeleton className="h-16 rounded-card" />;

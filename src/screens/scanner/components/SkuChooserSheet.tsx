@@ -1,4 +1,3 @@
-import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {IconBox} from '../../../components/IconBox';
@@ -10,12 +9,11 @@ import type {AmbiguousScan} from '../../../features/scanning/useScanHandler';
 
 type Props = {
   scan: AmbiguousScan;
-  footer: ReactNode;
   /** Receives null when the user closes the sheet. */
   onResolve: (skuId: string | null) => void;
 };
 
-export function SkuChooserSheet({scan: {code, matches}, footer, onResolve}: Props) {
+export function SkuChooserSheet({scan: {code, matches}, onResolve}: Props) {
   const {t} = useTranslation();
 
   return (
@@ -38,7 +36,6 @@ export function SkuChooserSheet({scan: {code, matches}, footer, onResolve}: Prop
           onPress={() => onResolve(sku.id)}
         />
       )}
-      footer={footer}
       onClose={() => onResolve(null)}
     />
   );

@@ -1,7 +1,8 @@
 import {render} from '@testing-library/react-native';
+import {createRef} from 'react';
 import {TextInput} from 'react-native';
 
-import {KeyboardCapture} from './KeyboardCapture';
+import {HiddenScanField} from './HiddenScanField';
 
 const OTHER_FIELD = {};
 const getFocusedInput = jest.spyOn(TextInput.State, 'currentlyFocusedInput');
@@ -11,7 +12,7 @@ beforeEach(() => {
   jest.useFakeTimers();
   focusField.mockClear();
   getFocusedInput.mockReturnValue(OTHER_FIELD);
-  render(<KeyboardCapture onScan={jest.fn()} />);
+  render(<HiddenScanField inputRef={createRef()} onScan={jest.fn()} />);
 });
 
 test('takes the focus within 80 ms after another field loses it', () => {

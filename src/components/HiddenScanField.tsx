@@ -1,7 +1,7 @@
-import {useEffect, useRef, useState} from 'react';
+import {type RefObject, useEffect, useState} from 'react';
 import {Platform, TextInput} from 'react-native';
 
-import {KeyboardScanBuffer} from '../../../domain/KeyboardScanBuffer';
+import {KeyboardScanBuffer} from '../domain/KeyboardScanBuffer';
 
 /** No event reports that another field lost the focus while a hardware keyboard is attached. */
 const FOCUS_POLL_INTERVAL_MS = 40;
@@ -9,14 +9,16 @@ const FOCUS_POLL_INTERVAL_MS = 40;
 /** These keyboard types bypass a Chinese input method, which would compose the scanner's keys. */
 const ASCII_KEYBOARD_TYPE = Platform.OS === 'android' ? 'visible-password' : 'ascii-capable';
 
+type Props = {inputRef: RefObject<TextInput | null>; onScan: (code: string) => void};
+
 /** An invisible field that takes a keyboard-mode scanner's keys when no other field is focused. */
-export function KeyboardCapture({onScan}: {onScan: (code: string) => void}) {
-  const inputRef = useRef<TextInput>(null);
+export function HiddenScanField({inputRef, onScan}: Props) {
   const [buffer] = useState(() => new KeyboardScanBuffer());
 
   useEffect(() => {
-    // Two polls must agree, because no field has the focus while it moves between two others.
-    let wasUnfocused = true;
+    // Two polls must agree, because no field has the focus while it moves between two others, or
+    // until a field with `autoFocus` has reported it.
+    let wasUnfocused = false;
     function claimFocus() {
       const isUnfocused = !TextInput.State.currentlyFocusedInput();
       if (isUnfocused && wasUnfocused) {
@@ -27,7 +29,7 @@ export function KeyboardCapture({onScan}: {onScan: (code: string) => void}) {
     claimFocus();
     const timer = setInterval(claimFocus, FOCUS_POLL_INTERVAL_MS);
     return () => clearInterval(timer);
-  }, []);
+  }, [inputRef]);
 
   function handleSubmit(fieldText: string) {
     const code = buffer.submitText(fieldText);
@@ -40,7 +42,7 @@ export function KeyboardCapture({onScan}: {onScan: (code: string) => void}) {
   return (
     <TextInput
       ref={inputRef}
-      testID="keyboard-capture"
+      testID="hidden-scan-field"
       aria-hidden
       autoCapitalize="none"
       autoComplete="off"
