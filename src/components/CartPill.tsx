@@ -1,18 +1,17 @@
 import {clsx} from 'clsx';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {formatMoney} from '../domain/money';
-import type {LocalQuotation} from '../domain/quotation';
 import {useCart} from '../features/cart/useCart';
 import {useToastOffset} from '../features/toast/useToastOffset';
 import {useIsLargeText} from '../hooks/useIsLargeText';
-import {useIsShortLayout} from '../hooks/useIsShortLayout';
 import {useIsWideLayout} from '../hooks/useIsWideLayout';
 import {useAppNavigation} from '../navigation/useAppNavigation';
 import {Button} from './Button';
-import {Text} from './Text';
+import {CartSummaryButton} from './CartSummaryButton';
+import {DraftSheet} from './DraftSheet';
 
 const MIN_BOTTOM_MARGIN = 12;
 const PILL_HEIGHT = 70;
@@ -20,16 +19,13 @@ const PILL_HEIGHT = 70;
 /** The padding, above the bottom safe area, that keeps the end of a list clear of the pill. */
 export const CART_PILL_CLEARANCE = PILL_HEIGHT + 2 * MIN_BOTTOM_MARGIN;
 
-function FloatingPill({cart}: {cart: LocalQuotation}) {
+function FloatingPill({lineCount, onSwitch}: {lineCount: number; onSwitch: () => void}) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
   const isWide = useIsWideLayout();
-  const isShort = useIsShortLayout();
   const isLargeText = useIsLargeText();
   const bottom = Math.max(useSafeAreaInsets().bottom, MIN_BOTTOM_MARGIN);
   useToastOffset(bottom + PILL_HEIGHT);
-  const lineCount = cart.lines.length;
-  const clientName = cart.clientSnapshot?.name ?? t('quotations.noClient');
 
   const cartLabel = t('quotations.cart.pill', {lineCount});
   const buttonProps = isLargeText
@@ -39,20 +35,11 @@ function FloatingPill({cart}: {cart: LocalQuotation}) {
   return (
     <View
       className={clsx(
-        'absolute right-4 flex-row items-center gap-3 rounded-3xl border border-gray-soft bg-surface p-2 shadow-lg shadow-black/20',
-        !isShort && (isWide ? 'w-[360px]' : 'left-4'),
+        'absolute right-4 flex-row items-center gap-3 rounded-3xl border border-gray-soft bg-surface p-2 pl-5 shadow-lg shadow-black/20',
+        isWide ? 'w-[340px]' : 'left-4',
       )}
       style={{bottom, minHeight: PILL_HEIGHT}}>
-      {!isShort && (
-        <View className="flex-1 pl-3">
-          <Text variant="caption" color="textMuted" numberOfLines={1}>
-            {clientName}
-          </Text>
-          <Text variant="heading" numberOfLines={1} adjustsFontSizeToFit>
-            {formatMoney(cart.total, cart.currency)}
-          </Text>
-        </View>
-      )}
+      <CartSummaryButton onPress={onSwitch} />
       <Button
         {...buttonProps}
         aria-label={cartLabel}
@@ -62,8 +49,15 @@ function FloatingPill({cart}: {cart: LocalQuotation}) {
   );
 }
 
-/** Floats over the bottom of its parent while the cart has a line. */
+/** Floats over the bottom of its parent while there is a cart. */
 export function CartPill() {
   const cart = useCart();
-  return cart !== null && cart.lines.length > 0 ? <FloatingPill cart={cart} /> : null;
+  const [isSwitching, setIsSwitching] = useState(false);
+
+  return (
+    <>
+      {cart && <FloatingPill lineCount={cart.lines.length} onSwitch={() => setIsSwitching(true)} />}
+      {isSwitching && <DraftSheet onClose={() => setIsSwitching(false)} />}
+    </>
+  );
 }

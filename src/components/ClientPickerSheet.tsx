@@ -18,9 +18,11 @@ import {RowGroupItem} from './RowGroup';
 import {SearchField} from './SearchField';
 import {Sheet} from './Sheet';
 
+export type PickedClient = Pick<ClientSummary, 'id' | 'name'>;
+
 type PickerProps = {
   selectedClientId?: string | null;
-  onSelect: (client: Pick<ClientSummary, 'id' | 'name'>) => void;
+  onSelect: (client: PickedClient) => void;
 };
 
 function ClientPicker({selectedClientId, onSelect}: PickerProps) {

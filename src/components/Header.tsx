@@ -5,15 +5,22 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {useIsShortLayout} from '../hooks/useIsShortLayout';
+import {useIsTabletLayout} from '../hooks/useIsTabletLayout';
 import {useIsWideLayout} from '../hooks/useIsWideLayout';
 import {HEADER_MAX_FONT_SCALE} from '../theme/tokens';
 import {HeaderButton} from './HeaderButton';
 import {ScreenStatusBar} from './ScreenStatusBar';
 import {Text} from './Text';
 
+const TITLE_PROPS = {
+  color: 'onBrand',
+  numberOfLines: 1,
+  maxFontSizeMultiplier: HEADER_MAX_FONT_SCALE,
+} as const;
+
 type Props = {
   title: string;
+  subtitle?: string;
   /** `HeaderButton` elements. */
   actions?: ReactNode;
   /** A `SearchField`: below the title on a phone, beside it in the wide layout. */
@@ -21,18 +28,18 @@ type Props = {
   hasBackButton?: boolean;
 };
 
-export function Header({title, actions, search, hasBackButton = true}: Props) {
+export function Header({title, subtitle, actions, search, hasBackButton = true}: Props) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const isWide = useIsWideLayout();
-  const isShort = useIsShortLayout();
+  const isTablet = useIsTabletLayout();
 
   // The keys keep the uncontrolled search field mounted when a rotation changes the order.
   const actionSlot = (
     <View
       key="actions"
-      className={clsx('flex-row items-center', isWide && !isShort ? 'min-h-16' : 'min-h-14')}>
+      className={clsx('flex-row items-center', isTablet ? 'min-h-16' : 'min-h-14')}>
       {actions}
     </View>
   );
@@ -57,15 +64,16 @@ export function Header({title, actions, search, hasBackButton = true}: Props) {
             onPress={() => navigation.goBack()}
           />
         )}
-        <Text
-          role="heading"
-          variant="heading"
-          color="onBrand"
-          numberOfLines={1}
-          maxFontSizeMultiplier={HEADER_MAX_FONT_SCALE}
-          className={clsx('flex-1', hasBackButton ? 'px-1' : 'px-2.5')}>
-          {title}
-        </Text>
+        <View className={clsx('flex-1', hasBackButton ? 'px-1' : 'px-2.5')}>
+          <Text role="heading" variant="heading" {...TITLE_PROPS}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="caption" {...TITLE_PROPS}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
         {isWide ? [searchSlot, actionSlot] : [actionSlot, searchSlot]}
       </View>
     </View>

@@ -5,8 +5,7 @@ import {View} from 'react-native';
 import {useKeyboardState} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {useIsShortLayout} from '../hooks/useIsShortLayout';
-import {useIsWideLayout} from '../hooks/useIsWideLayout';
+import {useIsTabletLayout} from '../hooks/useIsTabletLayout';
 import {ButtonRow} from './ButtonRow';
 import {DiscardChangesDialog} from './DiscardChangesDialog';
 import {IconButton} from './IconButton';
@@ -41,11 +40,9 @@ export function Sheet({
 }: Props) {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
-  const isWide = useIsWideLayout();
-  const isShort = useIsShortLayout();
+  const isCentered = useIsTabletLayout();
   const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
   const [isConfirming, setIsConfirming] = useState(false);
-  const isCentered = isWide && !isShort;
   // Android's back button calls this while the question is open too, and then cancels it.
   const requestClose = hasChanges ? () => setIsConfirming(!isConfirming) : onClose;
 

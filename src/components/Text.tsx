@@ -13,6 +13,7 @@ const weightClasses = {
 };
 
 const variants = {
+  poster: {className: 'text-poster leading-[52px]', weight: 'bold'},
   display: {className: 'text-display leading-[34px]', weight: 'bold'},
   title: {className: 'text-title leading-[28px]', weight: 'bold'},
   heading: {className: 'text-heading leading-[24px]', weight: 'bold'},

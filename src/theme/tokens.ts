@@ -77,6 +77,7 @@ export type Tone = 'accent' | 'gray' | 'violet' | 'amber' | 'blue' | 'green' | '
 export const colorNames = [...Object.keys(lightColors), ...brandColorNames];
 
 export const fontSizes = {
+  poster: 44,
   display: 28,
   title: 22,
   heading: 19,

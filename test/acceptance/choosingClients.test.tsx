@@ -1,8 +1,8 @@
 import {screen} from '@testing-library/react-native';
 
 import {TestServer} from '../server/TestServer';
-import {fillField, pressButton} from '../steps/controls';
-import {renderCart} from '../steps/quotations';
+import {chooseOption, fillField, pressButton} from '../steps/controls';
+import {createClientInPicker, renderCart} from '../steps/quotations';
 
 async function renderClientPicker() {
   const server = new TestServer();
@@ -34,4 +34,43 @@ test('refuses a name above the length limit', async () => {
 
   expect(screen.getByText('Use 200 characters or fewer')).toBeOnTheScreen();
   expect(screen.queryByRole('button', {name: /^Create/})).not.toBeOnTheScreen();
+});
+
+describe('a second buyer', () => {
+  async function replaceCartClient() {
+    await renderCart();
+    await pressButton('Change client, Harbor Hotel');
+    await createClientInPicker('Casa Oliva');
+  }
+
+  test('can get a new quotation, while the first buyer keeps the lines', async () => {
+    await replaceCartClient();
+
+    await pressButton('Start a new quotation');
+    await screen.findByText('The cart is empty');
+    await chooseOption('2 open', /^Harbor Hotel/);
+
+    expect(await screen.findByLabelText('Total $120.00')).toBeOnTheScreen();
+  });
+
+  test('can take over the lines', async () => {
+    await replaceCartClient();
+
+    await pressButton('Move these items to them');
+
+    await screen.findByRole('button', {name: 'Change client, Casa Oliva'});
+    expect(screen.getByLabelText('Total $120.00')).toBeOnTheScreen();
+  });
+
+  test('is started in the catalog, and receives the next product', async () => {
+    await renderCart();
+    await pressButton('Add products');
+
+    await pressButton('Switch draft, Harbor Hotel, $120.00');
+    await pressButton('New quotation');
+    await createClientInPicker('Casa Oliva');
+    await pressButton('Add Hearth Teapot');
+
+    expect(await screen.findByLabelText('Switch draft, Casa Oliva, $100.00')).toBeOnTheScreen();
+  });
 });

@@ -1,6 +1,7 @@
-import {act, fireEvent, screen, userEvent, waitFor, within} from '@testing-library/react-native';
-import {Keyboard, Modal} from 'react-native';
+import {act, fireEvent, screen, waitFor, within} from '@testing-library/react-native';
+import {DeviceEventEmitter, Keyboard, Modal} from 'react-native';
 
+import {BURST_TIMEOUT_MS} from '../../src/domain/keystrokes';
 import {TestServer} from '../server/TestServer';
 import {
   connectSerialScanner,
@@ -16,10 +17,25 @@ const SAGE_MUG = '2000001010013';
 const OAT_MUG = '2000001010020';
 const MUG_QUANTITY = `Quantity of ${SAGE_MUG_NAME}`;
 
-/** `userEvent` gives every key the same timestamp, so the field takes them for a scanner's. */
-async function scanInto(field, keys) {
-  const submitEditing = !field.props.multiline;
-  await userEvent.type(field, keys, {submitEditing, skipPress: true, skipBlur: true});
+/** Types keys after existingText with no delay between them, as only a scanner does. */
+function sendKeys(field, keys, existingText = '') {
+  for (let keyCount = 1; keyCount <= keys.length; keyCount += 1) {
+    const text = existingText + keys.slice(0, keyCount);
+    act(() => {
+      fireEvent(field, 'change', {nativeEvent: {text}, timeStamp: 0});
+      fireEvent.changeText(field, text);
+    });
+  }
+}
+
+async function scanInto(field, code, existingText = '') {
+  const text = existingText + code;
+  sendKeys(field, code, existingText);
+  await act(async () =>
+    field.props.multiline
+      ? sendKeys(field, '\n', text)
+      : fireEvent(field, 'submitEditing', {nativeEvent: {text}, timeStamp: 0}),
+  );
 }
 
 async function submitSearch(text) {
@@ -64,7 +80,7 @@ describe('keyboard-mode scanner', () => {
     const app = await renderCatalog();
     fireEvent.changeText(screen.getByRole('searchbox'), 'teapot');
 
-    await scanInto(screen.getByRole('searchbox'), SAGE_MUG);
+    await scanInto(screen.getByRole('searchbox'), SAGE_MUG, 'teapot');
 
     await expectCartQuantities(app, {'MG-101-SAGE': '12'});
     expect(screen.getByRole('searchbox')).toHaveDisplayValue('teapot');
@@ -119,7 +135,7 @@ describe('keyboard-mode scanner', () => {
     const app = await renderCart();
     fireEvent.changeText(screen.getByLabelText(MUG_QUANTITY), '36');
 
-    await scanInto(screen.getByLabelText(MUG_QUANTITY), OAT_MUG);
+    await scanInto(screen.getByLabelText(MUG_QUANTITY), OAT_MUG, '36');
 
     await expectCartQuantities(app, {'MG-101-SAGE': '36', 'MG-101-OAT': '12'});
   });
@@ -133,26 +149,41 @@ describe('keyboard-mode scanner', () => {
     await expectCartQuantities(app, {'MG-101-SAGE': '12'});
   });
 
+  test('a keyboard that hides during a scan applies none of its digits', async () => {
+    await renderCart();
+    const field = screen.getByLabelText(MUG_QUANTITY);
+    jest.useFakeTimers();
+
+    sendKeys(field, '2');
+    act(() => DeviceEventEmitter.emit('keyboardDidHide'));
+    sendKeys(field, '000', '2');
+    act(() => jest.advanceTimersByTime(BURST_TIMEOUT_MS));
+    jest.useRealTimers();
+
+    expect(field).toHaveDisplayValue('2000');
+    expect(screen.queryByText(/^Rounded up/)).not.toBeOnTheScreen();
+  });
+
   test('a code keeps its first digit when that digit replaces an equal selected one', async () => {
     const app = await renderCart();
     const field = screen.getByLabelText(MUG_QUANTITY);
     fireEvent.changeText(field, '2');
 
     fireEvent(field, 'selectionChange', {nativeEvent: {selection: {start: 1}}, timeStamp: 0});
-    await scanInto(field, OAT_MUG.slice(1));
+    await scanInto(field, OAT_MUG.slice(1), '2');
 
     await expectCartQuantities(app, {'MG-101-SAGE': '12', 'MG-101-OAT': '12'});
   });
 
   test.each([
-    ['Agreed price (USD)', '9.5', OAT_MUG],
-    ['Note on this item', 'Gift boxes', `${OAT_MUG}\n`],
-  ])('a scan into "%s" leaves its text as it was', async (label, text, keys) => {
+    ['Agreed price (USD)', '9.5'],
+    ['Note on this item', 'Gift boxes'],
+  ])('a scan into "%s" leaves its text as it was', async (label, text) => {
     const app = await renderCart();
     await chooseOption(`Discount, ${SAGE_MUG_NAME}`, 'Agreed price');
     fireEvent.changeText(screen.getByLabelText(label), text);
 
-    await scanInto(screen.getByLabelText(label), keys);
+    await scanInto(screen.getByLabelText(label), OAT_MUG, text);
 
     await expectCartQuantities(app, {'MG-101-SAGE': '12', 'MG-101-OAT': '12'});
     expect(screen.getByLabelText(label)).toHaveDisplayValue(text);

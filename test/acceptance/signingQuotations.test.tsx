@@ -4,6 +4,7 @@ import {countUnsentWork} from '../../src/database/unsentWork';
 import {OTHER_SALESPERSON} from '../server/users';
 import {chooseOption, fillField, pressButton} from '../steps/controls';
 import {
+  createClientInPicker,
   drawSignature,
   renderCart,
   SAGE_MUG_NAME,
@@ -20,8 +21,7 @@ async function syncNewMugPrice(app) {
 
 /** Goes from the client picker to the preview. */
 async function signAsNewClient() {
-  await fillField('Search, or type a new name', 'Casa Oliva');
-  await pressButton(/^Create/);
+  await createClientInPicker('Casa Oliva');
   await drawSignature();
   await fillField('Signer name', 'Ana Oliva');
   await pressButton('Accept');

@@ -7,7 +7,7 @@ import {cartApi} from '../../src/features/cart/cartApi';
 import {TestServer} from '../server/TestServer';
 import {SAGE_MUG_ID} from '../support/factories';
 import {renderApp} from '../support/renderApp';
-import {pressButton} from './controls';
+import {fillField, pressButton} from './controls';
 
 export const SAGE_MUG_NAME = 'Everyday Mug, Sage';
 
@@ -28,6 +28,11 @@ export async function renderCart({
   await pressButton(/^Quote cart/);
   await screen.findByRole('button', {name: 'Review and sign'});
   return app;
+}
+
+export async function createClientInPicker(name: string) {
+  await fillField('Search, or type a new name', name);
+  await pressButton(/^Create/);
 }
 
 export async function drawSignature() {

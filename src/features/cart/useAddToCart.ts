@@ -21,7 +21,7 @@ function describeAddition(
   const [item] = addedItems;
   const [line] = lines;
   const clientText =
-    !isPresenting && clientName && t('quotations.cart.addedForClient', {client: clientName});
+    !isPresenting && clientName && t('quotations.cart.forClient', {client: clientName});
   if (addedItems.length > 1 || item === undefined || line === undefined) {
     const title = t('quotations.cart.addedMany', {itemCount: addedItems.length});
     return {title, message: clientText || ''};

@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {BottomBar} from '../../components/BottomBar';
-import {ClientPickerSheet} from '../../components/ClientPickerSheet';
+import {ClientPickerSheet, type PickedClient} from '../../components/ClientPickerSheet';
 import {EmptyState} from '../../components/EmptyState';
 import {ErrorState} from '../../components/ErrorState';
 import {LoadingState} from '../../components/LoadingState';
@@ -20,6 +20,7 @@ import {ScanReceiver} from '../scanner/ScanReceiver';
 import {AddProductButtons} from './components/AddProductButtons';
 import {CartEditor} from './components/CartEditor';
 import {CartHeader} from './components/CartHeader';
+import {ChangeClientSheet} from './components/ChangeClientSheet';
 import {ClientCard} from './components/ClientCard';
 import {useStartSigning} from './useStartSigning';
 
@@ -35,8 +36,10 @@ export function CartScreen() {
   } = useFindQuotationDetailsQuery(activeId ?? skipToken);
   const draft = details?.quotation.status === 'draft' ? details.quotation : undefined;
   const draftId = draft?.id;
+  const clientName = draft?.clientSnapshot?.name;
   const hasLines = draft !== undefined && draft.lines.length > 0;
   const [clientPicker, setClientPicker] = useState<{signsNext: boolean} | null>(null);
+  const [otherClient, setOtherClient] = useState<PickedClient | null>(null);
   const openClientPicker = useCallback(() => setClientPicker({signsNext: false}), []);
 
   // A promotion or the validity can end, and the client can be edited, without a sync.
@@ -48,8 +51,12 @@ export function CartScreen() {
     }, [draftId, runMutation]),
   );
 
-  async function selectClient(clientId: string) {
-    const result = await runMutation(cartApi.endpoints.setCartClient, clientId);
+  async function selectClient(client: PickedClient) {
+    if (hasLines && draft.clientId !== null && draft.clientId !== client.id) {
+      setOtherClient(client);
+      return;
+    }
+    const result = await runMutation(cartApi.endpoints.setCartClient, client.id);
     if (result && draft && clientPicker?.signsNext) {
       await startSigning(draft.id);
     }
@@ -67,7 +74,7 @@ export function CartScreen() {
     }
     const clientCard = (
       <ClientCard
-        clientName={draft?.clientSnapshot?.name}
+        clientName={clientName}
         quotationNumber={draft?.number}
         onChooseClient={openClientPicker}
       />
@@ -96,14 +103,28 @@ export function CartScreen() {
 
   return (
     <Screen
-      header={<CartHeader quotationId={draftId} number={draft?.number} hasLines={hasLines} />}>
+      header={
+        <CartHeader
+          quotationId={draftId}
+          number={draft?.number}
+          hasLines={hasLines}
+          clientName={clientName}
+        />
+      }>
       <ScanReceiver />
       {renderContent()}
       {clientPicker && (
         <ClientPickerSheet
           selectedClientId={draft?.clientId}
-          onSelect={client => selectClient(client.id)}
+          onSelect={selectClient}
           onClose={() => setClientPicker(null)}
+        />
+      )}
+      {otherClient && clientName !== undefined && (
+        <ChangeClientSheet
+          currentClientName={clientName}
+          client={otherClient}
+          onClose={() => setOtherClient(null)}
         />
       )}
     </Screen>

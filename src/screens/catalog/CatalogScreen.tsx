@@ -13,6 +13,7 @@ import {useProductOrdering} from '../../features/catalog/useProductOrdering';
 import {useAppSelector} from '../../features/hooks';
 import {selectIsPresenting} from '../../features/presentation/presentationSlice';
 import {useIsShortLayout} from '../../hooks/useIsShortLayout';
+import {useIsTabletLayout} from '../../hooks/useIsTabletLayout';
 import {useIsWideLayout} from '../../hooks/useIsWideLayout';
 import {ScanReceiver, type ScanReceiverHandle} from '../scanner/ScanReceiver';
 import {Breadcrumb} from './components/Breadcrumb';
@@ -28,7 +29,7 @@ import {useSearchField} from './useSearchField';
 export function CatalogScreen() {
   const isWide = useIsWideLayout();
   const isShort = useIsShortLayout();
-  const hasTreePane = isWide && !isShort;
+  const hasTreePane = useIsTabletLayout();
   const isPresenting = useAppSelector(selectIsPresenting);
   const scanReceiverRef = useRef<ScanReceiverHandle>(null);
   const {query, clearQuery, fieldProps} = useSearchField(scanReceiverRef);

@@ -19,6 +19,6 @@ export const pdf: typeof english = {
   notes: '备注',
   terms: '条款',
   signature: '签名',
-  signedAt: '签署于 {{date}} {{time}}',
+  signedAt: '签字时间：{{date}} {{time}}',
   pageNumber: '第 {{page}} 页，共 {{pages}} 页',
 };

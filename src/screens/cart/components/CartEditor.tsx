@@ -15,6 +15,7 @@ import {useAppDispatch} from '../../../features/hooks';
 import {useToast} from '../../../features/toast/useToast';
 import {useIsLargeText} from '../../../hooks/useIsLargeText';
 import {useIsNarrowLayout} from '../../../hooks/useIsNarrowLayout';
+import {useIsTabletLayout} from '../../../hooks/useIsTabletLayout';
 import {useIsWideLayout} from '../../../hooks/useIsWideLayout';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {TextSection} from '../../quotations/components/TextSection';
@@ -23,9 +24,11 @@ import {AddProductButtons} from './AddProductButtons';
 import {BlockedLinesBanner} from './BlockedLinesBanner';
 import {CartLineList} from './CartLineList';
 import {CartTotals} from './CartTotals';
+import {ClientDetails} from './ClientDetails';
 import {DetailsCard} from './DetailsCard';
 import {DetailsSheet} from './DetailsSheet';
 import {NoticeBanner} from './NoticeBanner';
+import {SuggestedProducts} from './SuggestedProducts';
 
 type Props = {draft: LocalQuotation; clientCard: ReactNode; onSign: () => void};
 
@@ -36,6 +39,7 @@ export function CartEditor({draft, clientCard, onSign}: Props) {
   const dispatch = useAppDispatch();
   const navigation = useAppNavigation();
   const isWide = useIsWideLayout();
+  const isTablet = useIsTabletLayout();
   const isNarrow = useIsNarrowLayout();
   const isLargeText = useIsLargeText();
   const editDraft = useEditDraft(draft.id);
@@ -52,6 +56,7 @@ export function CartEditor({draft, clientCard, onSign}: Props) {
     });
   }
 
+  const lastProductId = draft.lines.at(-1)?.catalogState?.productId;
   const detailsCard = <DetailsCard validUntil={draft.validUntil} onPress={openDetails} />;
   // At large text sizes the totals scroll with the lines, because they would fill half the screen.
   const totals = <CartTotals draft={draft} />;
@@ -63,6 +68,7 @@ export function CartEditor({draft, clientCard, onSign}: Props) {
       <ButtonRow>
         <AddProductButtons />
       </ButtonRow>
+      {isTablet && lastProductId !== undefined && <SuggestedProducts productId={lastProductId} />}
     </View>
   );
 
@@ -91,6 +97,7 @@ export function CartEditor({draft, clientCard, onSign}: Props) {
             contentContainerClassName="gap-3 px-4 py-3"
             keyboardShouldPersistTaps="handled">
             {clientCard}
+            {isTablet && draft.clientSnapshot && <ClientDetails client={draft.clientSnapshot} />}
             {detailsCard}
             <TextSection title={t('quotations.details.notes')} text={draft.notes} />
             <TextSection title={t('quotations.details.terms')} text={draft.terms} />

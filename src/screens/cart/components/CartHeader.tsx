@@ -90,16 +90,19 @@ function DraftMenu({quotationId, number, hasLines}: MenuProps) {
   );
 }
 
+/** Names the client too, because the client's card scrolls out of a long cart. */
 export const CartHeader = memo(function CartHeaderView({
   quotationId,
   number,
   hasLines = false,
-}: Partial<MenuProps>) {
+  clientName,
+}: Partial<MenuProps> & {clientName?: string}) {
   const {t} = useTranslation();
 
   return (
     <Header
       title={t('quotations.cart.title')}
+      subtitle={clientName}
       actions={
         <>
           <DraftSwitcher />

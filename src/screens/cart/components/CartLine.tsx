@@ -1,7 +1,8 @@
 import Big from 'big.js';
+import {clsx} from 'clsx';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Pressable, View} from 'react-native';
+import {Pressable, useWindowDimensions, View} from 'react-native';
 
 import {Chip} from '../../../components/Chip';
 import {Icon} from '../../../components/Icon';
@@ -18,6 +19,9 @@ import {useCompany} from '../../../features/company/useCompany';
 import {describeLineDiscount} from '../../quotations/components/describeLineDiscount';
 import {LineSummary} from '../../quotations/components/LineSummary';
 
+/** From this window width, at the default text size, a line's parts fit in one row. */
+const TABLE_MIN_WIDTH = 1080;
+
 type LineProps = {line: LocalLine; currency: string; editDraft: EditDraft};
 
 /** The functions must keep their identity, so that a change renders only its own line. */
@@ -29,7 +33,12 @@ type Props = LineProps & {
   onRemove: (skuIds: string[]) => void;
 };
 
-function PriceBreakHint({line, currency, editDraft}: LineProps) {
+function PriceBreakHint({
+  line,
+  currency,
+  editDraft,
+  isIndented,
+}: LineProps & {isIndented: boolean}) {
   const {t} = useTranslation();
   const priceBreak = findUsefulPriceBreak(line);
 
@@ -39,7 +48,10 @@ function PriceBreakHint({line, currency, editDraft}: LineProps) {
   return (
     <Pressable
       role="button"
-      className="-mb-3 -mt-2 min-h-11 flex-row items-center gap-1.5 self-start active:opacity-60"
+      className={clsx(
+        '-mb-3 min-h-11 flex-row items-center gap-1.5 self-start active:opacity-60',
+        isIndented && '-mt-3 ml-[84px]',
+      )}
       onPress={() => editDraft({type: 'setLineQty', skuId: line.skuId, qty: priceBreak.minQty})}>
       <Icon name="trending-down-outline" size={16} color="accent" />
       <Text variant="caption" weight="semibold" color="accent" className="shrink">
@@ -64,6 +76,8 @@ export const CartLine = memo(function CartLineView({
 }: Props) {
   const {t} = useTranslation();
   const {allowDiscountEdit} = useCompany();
+  const {width, fontScale} = useWindowDimensions();
+  const isTableRow = width / fontScale >= TABLE_MIN_WIDTH;
   const {skuId, name, catalogState} = line;
   const discountText = describeLineDiscount(line, t);
   const removeAction = {
@@ -89,31 +103,52 @@ export const CartLine = memo(function CartLineView({
     <RowGroupItem isFirst={isFirst} isLast={isLast}>
       {/* The key keeps a recycled row from inheriting another line's swipe or typed quantity. */}
       <SwipeableRow key={skuId} actions={[{...removeAction, tone: 'rose'}]}>
-        <View className="gap-2 px-3.5 py-3">
-          <Pressable
-            role="button"
-            accessibilityHint={t('quotations.discount.lineTitle')}
-            className="active:opacity-60"
-            onPress={() => onOpen(skuId)}>
-            <LineSummary line={line} currency={currency} caption={catalogState?.promotionName} />
-          </Pressable>
-          <View className="flex-row flex-wrap items-center gap-x-2">
-            {catalogState && (
-              <QuantityStepper
-                ref={registerStepper}
-                name={name}
-                value={line.qty}
-                minBatch={catalogState.minBatch}
-                onChange={changeQty}
+        <View className="px-3.5 py-3">
+          <View className={clsx('gap-2', isTableRow && 'flex-row items-center')}>
+            <Pressable
+              role="button"
+              accessibilityHint={t('quotations.discount.lineTitle')}
+              className={clsx('active:opacity-60', isTableRow && 'flex-1')}
+              onPress={() => onOpen(skuId)}>
+              <LineSummary
+                line={line}
+                currency={currency}
+                caption={catalogState?.promotionName}
+                isTableCell={isTableRow}
               />
+            </Pressable>
+            <View
+              className={clsx(
+                'flex-row flex-wrap items-center gap-x-2',
+                isTableRow && 'min-w-[280px]',
+              )}>
+              {catalogState && (
+                <QuantityStepper
+                  ref={registerStepper}
+                  name={name}
+                  value={line.qty}
+                  minBatch={catalogState.minBatch}
+                  onChange={changeQty}
+                />
+              )}
+              <Chip
+                {...chipAction}
+                aria-label={t('quotations.cart.lineAction', {action: chipAction.label, name})}
+                className="ml-auto"
+              />
+            </View>
+            {isTableRow && (
+              <Text variant="large" weight="bold" className="min-w-28 text-right">
+                {!line.blockedReason && formatMoney(line.lineTotal, currency)}
+              </Text>
             )}
-            <Chip
-              {...chipAction}
-              aria-label={t('quotations.cart.lineAction', {action: chipAction.label, name})}
-              className="ml-auto"
-            />
           </View>
-          <PriceBreakHint line={line} currency={currency} editDraft={editDraft} />
+          <PriceBreakHint
+            line={line}
+            currency={currency}
+            editDraft={editDraft}
+            isIndented={isTableRow}
+          />
         </View>
       </SwipeableRow>
     </RowGroupItem>

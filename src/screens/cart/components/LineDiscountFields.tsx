@@ -58,6 +58,7 @@ export function LineDiscountFields({value, unitPrice, currency, onChange, onSubm
           value={value.agreedUnitPrice}
           placeholder={formatAmount(unitPrice, currency)}
           inputMode="decimal"
+          autoFocus={value.agreedUnitPrice === ''}
           selectTextOnFocus
           error={agreedPriceError}
           onChangeText={agreedUnitPrice => onChange({...value, agreedUnitPrice})}

@@ -14,6 +14,7 @@ import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {ProductAttachments} from '../../library/components/ProductAttachments';
 import {useSkuSelection} from '../useSkuSelection';
 import {AddControls} from './AddControls';
+import {CartClientLabel} from './CartClientLabel';
 import {PhoneLayout} from './PhoneLayout';
 import {ProductActions} from './ProductActions';
 import {ProductHeading} from './ProductHeading';
@@ -55,7 +56,7 @@ export function ProductView({details}: {details: ProductDetails}) {
     </View>
   );
   const bottomBar = selection && !isPresenting && (
-    <BottomBar avoidsKeyboard>
+    <BottomBar avoidsKeyboard summary={<CartClientLabel />}>
       <AddControls selection={selection} />
     </BottomBar>
   );

@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
@@ -5,11 +6,14 @@ import {HorizontalScrollView} from '../../../components/HorizontalScrollView';
 import {SectionLabel} from '../../../components/SectionLabel';
 import type {ProductSummary} from '../../../database/productSummaries';
 import {useIsWideLayout} from '../../../hooks/useIsWideLayout';
+import {AddButton} from '../../catalog/components/AddButton';
 import {ProductCard} from '../../catalog/components/ProductCard';
+import {SkuPickerSheet} from '../SkuPickerSheet';
 
 export function RelatedProducts({products}: {products: ProductSummary[]}) {
   const {t} = useTranslation();
   const isWide = useIsWideLayout();
+  const [pickerProductId, setPickerProductId] = useState<string | null>(null);
 
   if (products.length === 0) {
     return null;
@@ -19,11 +23,18 @@ export function RelatedProducts({products}: {products: ProductSummary[]}) {
       <SectionLabel title={t('catalog.product.related')} className="px-4" />
       <HorizontalScrollView contentContainerClassName="gap-3 px-4">
         {products.map(product => (
-          <View key={product.id} className={isWide ? 'w-[188px]' : 'w-[150px]'}>
-            <ProductCard product={product} displayMode="grid" />
+          <View key={product.id} className={isWide ? 'w-[188px]' : 'w-[164px]'}>
+            <ProductCard
+              product={product}
+              displayMode="grid"
+              action={<AddButton product={product} onChooseSku={setPickerProductId} />}
+            />
           </View>
         ))}
       </HorizontalScrollView>
+      {pickerProductId !== null && (
+        <SkuPickerSheet productId={pickerProductId} onClose={() => setPickerProductId(null)} />
+      )}
     </View>
   );
 }

@@ -5,6 +5,8 @@ import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {Button} from '../../../components/Button';
+import {CartSummaryButton} from '../../../components/CartSummaryButton';
+import {DraftSheet} from '../../../components/DraftSheet';
 import {Text} from '../../../components/Text';
 import {useToastOffset} from '../../../features/toast/useToastOffset';
 import {useIsShortLayout} from '../../../hooks/useIsShortLayout';
@@ -16,12 +18,13 @@ const CORNER_CLASSES = [
   'bottom-0 right-0 rounded-br-card border-b-4 border-r-4',
 ];
 
-/** Draws an aiming frame over the camera view in `children`, with the instructions below it. */
+/** Draws an aiming frame over the camera view in `children`, with the cart's summary below it. */
 export function Viewfinder({onDone, children}: PropsWithChildren<{onDone: () => void}>) {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const isShort = useIsShortLayout();
   const [footerHeight, setFooterHeight] = useState(0);
+  const [isSwitching, setIsSwitching] = useState(false);
   useToastOffset(isShort ? 0 : footerHeight + insets.bottom);
 
   return (
@@ -40,13 +43,17 @@ export function Viewfinder({onDone, children}: PropsWithChildren<{onDone: () => 
         </View>
       </View>
       <View
-        className={clsx('gap-4 self-center p-4', isShort ? 'w-1/3' : 'w-full max-w-form')}
+        className={clsx('gap-4 self-center p-4', isShort ? 'w-[42%]' : 'w-full max-w-form')}
         onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>
         <Text color="gray" className="text-center">
           {t('catalog.camera.hint')}
         </Text>
-        <Button label={t('common.done')} onPress={onDone} />
+        <View className="flex-row items-center gap-3 rounded-3xl bg-surface p-2 pl-5">
+          <CartSummaryButton onPress={() => setIsSwitching(true)} />
+          <Button label={t('common.done')} className="min-w-24" onPress={onDone} />
+        </View>
       </View>
+      {isSwitching && <DraftSheet onClose={() => setIsSwitching(false)} />}
     </View>
   );
 }

@@ -10,11 +10,15 @@ import {Button} from '../../../components/Button';
 import {DiscardChangesGuard} from '../../../components/DiscardChangesGuard';
 import {FormTextField} from '../../../components/FormTextField';
 import {OfflineBanner} from '../../../components/OfflineBanner';
+import {Pane} from '../../../components/Pane';
+import {SectionLabel} from '../../../components/SectionLabel';
 import type {LocalQuotation} from '../../../domain/quotation';
 import {isSignatureDrawn, SIGNATURE_SIZE, type Stroke} from '../../../domain/signature';
 import {signingApi} from '../../../features/quotations/signingApi';
 import {useRunMutation} from '../../../features/useRunMutation';
 import {useIsLandscape} from '../../../hooks/useIsLandscape';
+import {useIsTabletLayout} from '../../../hooks/useIsTabletLayout';
+import {ReadOnlyLineList} from '../../quotations/components/ReadOnlyLineList';
 import {SignaturePad} from './SignaturePad';
 import {SigningSummary} from './SigningSummary';
 
@@ -30,7 +34,8 @@ export function SigningForm({draft}: {draft: LocalQuotation}) {
   const {t} = useTranslation();
   const runMutation = useRunMutation();
   const {height, fontScale} = useWindowDimensions();
-  const isLandscape = useIsLandscape();
+  const hasLinePane = useIsTabletLayout();
+  const isPadBesideSummary = useIsLandscape() && !hasLinePane;
   const isCompact = height / fontScale < FULL_LAYOUT_MIN_HEIGHT;
   const maxPadWidth =
     (height * MAX_PAD_HEIGHT_RATIO * SIGNATURE_SIZE.width) / SIGNATURE_SIZE.height;
@@ -58,46 +63,63 @@ export function SigningForm({draft}: {draft: LocalQuotation}) {
     </View>
   );
 
+  const linePane = (
+    <View className="w-[44%] border-r border-border">
+      <ReadOnlyLineList
+        quotation={draft}
+        header={
+          <SectionLabel
+            title={t('quotations.itemCount', {count: draft.lines.length})}
+            className="mb-2 mt-4"
+          />
+        }
+      />
+    </View>
+  );
+
   return (
-    <>
-      {!isCompact && <OfflineBanner />}
-      <KeyboardAwareScrollView bottomOffset={KEYBOARD_OFFSET} keyboardShouldPersistTaps="handled">
-        <View
-          className={clsx(
-            'w-full flex-row gap-4 self-center p-4',
-            !isLandscape && 'max-w-content',
-          )}>
-          <View className="flex-[2] gap-4">
-            <SigningSummary draft={draft} isCompact={isCompact} />
-            {!isLandscape && pad}
-            <FormTextField
-              control={control}
-              name="signerName"
-              label={t('quotations.signature.signerName')}
-              autoCapitalize="words"
-              autoCorrect={false}
-              returnKeyType="done"
-            />
+    <View className="flex-1 flex-row">
+      {hasLinePane && linePane}
+      <Pane side={hasLinePane ? 'right' : 'both'} className="flex-1">
+        {!isCompact && <OfflineBanner />}
+        <KeyboardAwareScrollView bottomOffset={KEYBOARD_OFFSET} keyboardShouldPersistTaps="handled">
+          <View
+            className={clsx(
+              'w-full flex-row gap-4 self-center p-4',
+              !isPadBesideSummary && 'max-w-content',
+            )}>
+            <View className="flex-[2] gap-4">
+              <SigningSummary draft={draft} isCompact={isCompact} hasReviewButton={!hasLinePane} />
+              {!isPadBesideSummary && pad}
+              <FormTextField
+                control={control}
+                name="signerName"
+                label={t('quotations.signature.signerName')}
+                autoCapitalize="words"
+                autoCorrect={false}
+                returnKeyType="done"
+              />
+            </View>
+            {isPadBesideSummary && <View className="flex-[3]">{pad}</View>}
           </View>
-          {isLandscape && <View className="flex-[3]">{pad}</View>}
-        </View>
-      </KeyboardAwareScrollView>
-      <BottomBar>
-        <Button
-          variant="secondary"
-          label={t('common.clear')}
-          disabled={strokes.length === 0}
-          onPress={() => setStrokes([])}
-        />
-        <Button
-          icon="checkmark"
-          label={t('quotations.signature.accept')}
-          disabled={!isSignatureDrawn(strokes)}
-          loading={formState.isSubmitting}
-          onPress={() => acceptSignature()}
-        />
-      </BottomBar>
+        </KeyboardAwareScrollView>
+        <BottomBar>
+          <Button
+            variant="secondary"
+            label={t('common.clear')}
+            disabled={strokes.length === 0}
+            onPress={() => setStrokes([])}
+          />
+          <Button
+            icon="checkmark"
+            label={t('quotations.signature.accept')}
+            disabled={!isSignatureDrawn(strokes)}
+            loading={formState.isSubmitting}
+            onPress={() => acceptSignature()}
+          />
+        </BottomBar>
+      </Pane>
       <DiscardChangesGuard hasChanges={isSignatureDrawn(strokes)} />
-    </>
+    </View>
   );
 }

@@ -11,17 +11,20 @@ import {useFormatters} from '../../../hooks/useFormatters';
 import {LabeledValue} from '../../quotations/components/LabeledValue';
 import {ReadOnlyLineList} from '../../quotations/components/ReadOnlyLineList';
 
-export function SigningSummary({draft, isCompact}: {draft: LocalQuotation; isCompact: boolean}) {
+type Props = {draft: LocalQuotation; isCompact: boolean; hasReviewButton: boolean};
+
+export function SigningSummary({draft, isCompact, hasReviewButton}: Props) {
   const {t} = useTranslation();
   const {formatDate} = useFormatters();
   const [isReviewing, setIsReviewing] = useState(false);
   const reviewLabel = t('quotations.signature.reviewItems');
+  const reviewAction = {label: reviewLabel, onPress: () => setIsReviewing(true)};
 
   return (
     <Card className="gap-1.5 p-4">
       <SectionLabel
         title={draft.clientSnapshot?.name ?? ''}
-        action={{label: reviewLabel, onPress: () => setIsReviewing(true)}}
+        action={hasReviewButton ? reviewAction : undefined}
       />
       <Text variant="display">{formatMoney(draft.total, draft.currency)}</Text>
       {!isCompact && (
