@@ -52,3 +52,13 @@
     grid-template-columns: minmax(0, 5fr) minmax(0, 3fr);
   }
 }
+
+@media (max-width: 639px) {
+  .category-columns tr {
+    padding-block: 4px;
+  }
+
+  .tree-node {
+    min-height: 32px;
+  }
+}

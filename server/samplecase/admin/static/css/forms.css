@@ -210,3 +210,15 @@ form:not(:has([value='fixedOff']:checked)) .when-fixed-off {
 form:has([value='fixedOff']:checked) .percent-sign {
   display: none;
 }
+
+@media (max-width: 639px) {
+  .field-row:not(.amount-row) {
+    grid-template-columns: minmax(0, 1fr);
+  }
+
+  /* iOS zooms in on an input whose text is smaller. */
+  .form-control,
+  .form-select {
+    font-size: 1rem;
+  }
+}

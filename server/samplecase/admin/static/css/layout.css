@@ -225,11 +225,6 @@
   min-height: 44px;
 }
 
-/* iOS zooms in on an input whose text is smaller. */
-.public-page .form-control {
-  font-size: 1rem;
-}
-
 .public-page .empty-state {
   padding: 0;
 }
@@ -259,5 +254,47 @@
 
   .columns-equal {
     grid-template-columns: repeat(2, minmax(0, 1fr));
+  }
+}
+
+@media (max-width: 639px) {
+  .page {
+    padding: 16px 16px 32px;
+  }
+
+  .page-title {
+    flex-basis: 150px;
+  }
+
+  .page-title h1 {
+    font-size: 1.375rem;
+  }
+
+  .page-header .page-actions:has(.btn + .btn) {
+    width: 100%;
+  }
+
+  .page-header .btn {
+    --bs-btn-padding-x: 12px;
+    flex-grow: 1;
+  }
+
+  .page-header .btn:not(.btn-primary) .icon {
+    display: none;
+  }
+}
+
+@media print {
+  .top-bar,
+  .sidebar,
+  .page-actions,
+  .next-link,
+  [data-back-link] {
+    display: none;
+  }
+
+  .page {
+    margin: 0;
+    padding: 0;
   }
 }

@@ -198,3 +198,32 @@
   --bs-btn-border-color: transparent;
   min-height: 36px;
 }
+
+@media (max-width: 639px) {
+  .filter-bar > .search-field,
+  .filter-bar .date-range {
+    flex-basis: 100%;
+  }
+
+  .filter-bar :is(.form-select, [type='date'], .picker) {
+    flex: 1 1 140px;
+    min-width: 0;
+    max-width: none;
+  }
+
+  .chips {
+    gap: 6px;
+  }
+
+  .chip {
+    padding-inline: 10px;
+  }
+
+  .bulk-actions {
+    margin-left: -10px;
+  }
+
+  .bulk-actions .btn {
+    flex-grow: 1;
+  }
+}

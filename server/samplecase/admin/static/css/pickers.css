@@ -113,6 +113,10 @@
   padding: 0 0 0 12px;
 }
 
+.uploader {
+  --tile-size: 114px;
+}
+
 .uploader-items {
   display: flex;
   flex-wrap: wrap;
@@ -126,8 +130,8 @@
 .media-item,
 .drop-zone {
   position: relative;
-  width: 114px;
-  height: 114px;
+  width: var(--tile-size);
+  height: var(--tile-size);
   border-radius: var(--radius-control);
 }
 
@@ -149,9 +153,14 @@
   right: 6px;
   bottom: 6px;
   display: flex;
+  max-width: calc(100% - 12px);
   border-radius: 10px;
   background: var(--surface);
   box-shadow: 0 1px 4px rgb(15 23 42 / 25%);
+}
+
+.media-actions .icon-button {
+  flex-shrink: 1;
 }
 
 .uploader:not([data-multiple]) [data-move-item],
@@ -162,7 +171,7 @@
 
 .drop-zone {
   display: flex;
-  flex: 1 0 114px;
+  flex: 1 0 var(--tile-size);
   flex-direction: column;
   align-items: center;
   justify-content: center;
@@ -196,7 +205,12 @@
   align-items: center;
   gap: 8px;
   width: auto;
+  max-width: 100%;
   height: 54px;
+}
+
+.uploader-audio audio {
+  min-width: 0;
 }
 
 .uploader-audio .media-actions {
@@ -207,5 +221,15 @@
 @media (hover: hover) {
   .uploader-image .media-item:not(:hover, :focus-within) .media-actions {
     opacity: 0;
+  }
+}
+
+@media (max-width: 639px) {
+  .picker .picker-options {
+    min-width: 0;
+  }
+
+  .uploader {
+    --tile-size: 98px;
   }
 }

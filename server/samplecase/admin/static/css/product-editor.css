@@ -157,3 +157,45 @@
   right: 0;
   background: var(--surface);
 }
+
+@media (max-width: 639px) {
+  .attribute {
+    grid-template-columns: minmax(0, 1fr) auto;
+    row-gap: 8px;
+  }
+
+  .attribute-values {
+    grid-area: 2 / 1 / auto / -1;
+  }
+
+  /* The name, the two codes and the prices each take a line. */
+  .sku-grid :is(.table, thead, tbody) {
+    display: block;
+  }
+
+  .sku-grid tr {
+    display: flex;
+    flex-wrap: wrap;
+    align-items: center;
+    padding: 4px 13px;
+  }
+
+  #sku-grid tr > * {
+    flex: 1 1 0;
+    min-width: 64px;
+    padding: 3px;
+  }
+
+  #sku-grid tr:not(.range-row) > :first-child {
+    flex-basis: 100%;
+  }
+
+  #sku-grid tr:not(.range-row) > :is(:nth-child(2), :nth-child(3)),
+  #sku-grid .range-row > :nth-child(-n + 2) {
+    flex-basis: 50%;
+  }
+
+  #sku-grid :is(.row-actions, thead td) {
+    flex: 0 0 78px;
+  }
+}

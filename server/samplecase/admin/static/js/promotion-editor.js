@@ -2,6 +2,8 @@
 import {delegateEvent} from './dom.js';
 import {requestHtml, serializeForm} from './requests.js';
 
+const PRODUCT_LIST_SELECTOR = '[data-picker=product_ids] [data-items]';
+
 const form = document.getElementById('page-form');
 let requestCount = 0;
 
@@ -18,7 +20,9 @@ async function refreshProducts(selection) {
 
   const focusedInput = card.querySelector('[role=combobox]:focus');
   const newInput = content.getElementById(focusedInput?.id);
+  const {scrollTop} = card.querySelector(PRODUCT_LIST_SELECTOR);
   card.replaceWith(content);
+  form.querySelector(PRODUCT_LIST_SELECTOR).scrollTop = scrollTop;
   // The old input has the search text that was typed during the request.
   if (newInput) {
     newInput.replaceWith(focusedInput);

@@ -9,7 +9,7 @@
   <title>{{ title }} · Samplecase</title>
   <link rel="icon" href="{{ url_for('admin.static', filename='logo.svg') }}">
   {{ bootstrap.load_css() }}
-  {% for name in ["theme", "layout", "components", "details", "lists", "forms", "pickers"] %}
+  {% for name in ["theme", "layout", "components", "details", "lists", "stacked-table", "forms", "pickers"] %}
     {{ ui.stylesheet(name) }}
   {% endfor %}
   {{ ui.script("main") }}

@@ -5,7 +5,7 @@
 {% set MAX_INDENT_DEPTH = 8 %}
 
 {% macro product_count_cell(count) %}
-  <td class="numeric">
+  <td class="numeric trailing-cell">
     <a class="count-link" href="{{ url_for('admin.products.list_products', **kwargs) }}">
       {{- ngettext("%(num)d product", "%(num)d products", count) -}}
     </a>
@@ -44,7 +44,7 @@
   <tr>
     <td><div class="tree-node">{{ ui.color_dot(tag.color) }}<strong class="tree-name">{{ tag.name }}</strong></div></td>
     {{ product_count_cell(tag_product_counts.get(tag.id, 0), tag=tag.id) }}
-    <td class="row-actions">
+    <td class="row-actions trailing-cell">
       {{ lists.edit_buttons(tag.name, url_for("admin.tags.edit_tag", tag_id=tag.id), url_for("admin.tags.delete_tag", tag_id=tag.id)) }}
     </td>
   </tr>
@@ -60,14 +60,14 @@
   <div class="columns category-columns">
     {% call ui.card(_("Categories") if nodes, is_flush=true) %}
       {% if nodes %}
-        {% call lists.table(_("Categories")) %}<tbody>{% for node in nodes %}{{ category_row(node) }}{% endfor %}</tbody>{% endcall %}
+        {% call lists.table(_("Categories"), is_stacked=true) %}<tbody>{% for node in nodes %}{{ category_row(node) }}{% endfor %}</tbody>{% endcall %}
       {% else %}
         {{ ui.empty_state("diagram-3", _("No categories yet"), _("Categories are how salespeople browse the catalog. Nest them as deep as you like.")) }}
       {% endif %}
     {% endcall %}
     {% call ui.card(_("Tags") if tags, is_flush=true) %}
       {% if tags %}
-        {% call lists.table(_("Tags")) %}<tbody>{% for tag in tags %}{{ tag_row(tag) }}{% endfor %}</tbody>{% endcall %}
+        {% call lists.table(_("Tags"), is_stacked=true) %}<tbody>{% for tag in tags %}{{ tag_row(tag) }}{% endfor %}</tbody>{% endcall %}
       {% else %}
         {{ ui.empty_state("bookmark", _("No tags yet"), _("A tag such as New or Bestseller becomes a one-tap filter in the app.")) }}
       {% endif %}

@@ -10,7 +10,7 @@
   {% endcall %}
   {% call ui.card(is_flush=true) %}
     {% if field_defs %}
-      {% call lists.table(title) %}
+      {% call lists.table(title, is_stacked=true) %}
         <thead>
           <tr><th>{{ _("Name") }}</th><th>{{ _("Type") }}</th><th>{{ _("Can be hidden") }}</th><td></td></tr>
         </thead>
@@ -19,8 +19,8 @@
             <tr>
               <td><strong>{{ field_def.label }}</strong><small>{{ field_def.options | join(" · ") | truncate(80) }}</small></td>
               <td>{{ labels.CLIENT_FIELD_TYPES[field_def.type] }}</td>
-              <td>{{ _("Yes") if field_def.hideable else _("No") }}</td>
-              <td class="row-actions">
+              <td class="secondary-cell">{{ _("Yes") if field_def.hideable else _("No") }}</td>
+              <td class="row-actions trailing-cell">
                 {{ lists.order_buttons(".move_field", field_def.label, loop.first, loop.last, key=field_def.key) }}
                 {{ lists.edit_buttons(field_def.label, url_for(".edit_field", key=field_def.key), url_for(".delete_field", key=field_def.key)) }}
               </td>

@@ -25,7 +25,7 @@
         {{ lists.bulk_action(_("Assign"), url_for(".assign_selected_clients")) }}
         {{ lists.bulk_action(_("Export"), url_for("admin.exports.export_list", list_name="clients"), is_download=true) }}
       {% endcall %}
-      {% call lists.table(title) %}
+      {% call lists.table(title, is_stacked=true) %}
         <thead>
           <tr>
             {{ lists.select_page_cell() }}
@@ -42,7 +42,7 @@
               <td>{{ lists.row_summary(ui.avatar(client.name), client.name, client.contact, url_for(".show_client", client_id=client.id)) }}</td>
               <td>{{ client.owner.name }}{% if not client.owner.active %}<small>{{ _("Deactivated") }}</small>{% endif %}</td>
               <td>{{ client_badges(client) }}</td>
-              <td class="numeric">{{ quotation_counts.get(client.id, 0) | number }}</td>
+              <td class="numeric secondary-cell">{{ quotation_counts.get(client.id, 0) | number }}</td>
             </tr>
           {% endfor %}
         </tbody>

@@ -8,12 +8,12 @@
 {% block head %}{{ ui.stylesheet("folders") }}{{ ui.stylesheet("library") }}{{ ui.script("library") }}{% endblock %}
 
 {% macro document_table(label, documents, is_selectable=false, has_folder=false) %}
-  {% call lists.table(label) %}
+  {% call lists.table(label, is_stacked=true) %}
     <thead>
       <tr>
         {{ lists.select_page_cell() if is_selectable }}
         <th>{{ _("Title") }}</th>
-        <th class="numeric secondary-cell">{{ _("Version") }}</th>
+        <th class="numeric">{{ _("Version") }}</th>
         <th class="numeric">{{ _("Last change") }}</th>
       </tr>
     </thead>
@@ -30,7 +30,7 @@
             ) }}
           </td>
           <td class="numeric secondary-cell">{{ document.version }}</td>
-          <td class="numeric">{{ document.updated_at | relative_time }}</td>
+          <td class="numeric secondary-cell">{{ document.updated_at | relative_time }}</td>
         </tr>
       {% endfor %}
     </tbody>

@@ -43,10 +43,13 @@
   </div>
 {% endmacro %}
 
-{# A table that scrolls sideways. A click on a row follows its <a class="row-link">. #}
-{% macro table(label) %}
+{#
+  A click on a row follows its <a class="row-link">. On a phone the table scrolls sideways, or with
+  is_stacked takes the layout of stacked-table.css.
+#}
+{% macro table(label, is_stacked=false) %}
   <div class="table-responsive" role="group" aria-label="{{ label }}" tabindex="0">
-    <table class="table">{{ caller() }}</table>
+    <table class="table {{ 'table-stacked' if is_stacked }}">{{ caller() }}</table>
   </div>
 {% endmacro %}
 

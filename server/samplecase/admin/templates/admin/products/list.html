@@ -23,9 +23,9 @@
     {{ lists.select_row_cell(product.id, product.name) }}
     <td>{{ lists.row_summary(ui.thumbnail(product.image_ids | first), product.name, product.code, url_for(".edit_product", product_id=product.id)) }}</td>
     <td>{{ product.category.name if product.category else "—" }}</td>
-    <td class="numeric">{{ sku_counts.get(product.id, 0) | number }}</td>
-    <td class="numeric">{{ product.min_batch | number }}</td>
-    <td class="numeric">{{ list_price | money(company.base_currency) if list_price else "—" }}</td>
+    <td class="numeric secondary-cell">{{ sku_counts.get(product.id, 0) | number }}</td>
+    <td class="numeric secondary-cell">{{ product.min_batch | number }}</td>
+    <td class="numeric trailing-cell">{{ list_price | money(company.base_currency) if list_price else "—" }}</td>
     <td>{{ status_badge(product) }}</td>
   </tr>
 {% endmacro %}
@@ -57,7 +57,7 @@
         {{ lists.bulk_action(_("Export"), url_for("admin.exports.export_list", list_name="products"), is_download=true) }}
         {{ lists.bulk_action(_("Delete"), url_for("admin.product_actions.delete_selected_products")) }}
       {% endcall %}
-      {% call lists.table(title) %}
+      {% call lists.table(title, is_stacked=true) %}
         <thead>
           <tr>
             {{ lists.select_page_cell() }}

@@ -16,7 +16,7 @@
     {% call ui.card(_("Offer"), _("Promotions do not add up: a product gets its lowest price.")) %}
       {{ forms.field(form.name, autofocus=not promotion, autocomplete="off") }}
       {{ forms.radio_group(form.type) }}
-      <div class="field-row">
+      <div class="field-row amount-row">
         {{ forms.field(form.value) }}
         <div><div class="when-fixed-off">{{ forms.field(form.currency) }}</div><p class="percent-sign">%</p></div>
       </div>

@@ -11,8 +11,8 @@
   <tr>
     <td>{{ lists.row_summary(ui.icon_box("percent" if is_percent else "cash"), promotion.name, _("%(amount)s off", amount=amount), url) }}</td>
     <td>{{ get_promotion_days(promotion) | map("day") | join(" – ") }}</td>
-    <td>{{ schedule_badge(promotion, now) }}</td>
-    <td class="numeric">{{ product_counts.get(promotion.id, 0) | number }}</td>
+    <td class="trailing-cell">{{ schedule_badge(promotion, now) }}</td>
+    <td class="numeric secondary-cell">{{ product_counts.get(promotion.id, 0) | number }}</td>
   </tr>
 {% endmacro %}
 
@@ -29,7 +29,7 @@
       {{ lists.chips({"": _("All"), "running": _("Running"), "scheduled": _("Scheduled"), "ended": _("Ended")}, page.subset_counts) }}
     {% endcall %}
     {% call lists.results(page) %}
-      {% call lists.table(title) %}
+      {% call lists.table(title, is_stacked=true) %}
         <thead>
           <tr><th>{{ _("Promotion") }}</th><th>{{ _("Dates") }}</th><th>{{ _("Status") }}</th><th class="numeric">{{ _("Products") }}</th></tr>
         </thead>

@@ -22,7 +22,7 @@
       </div>
     </td>
     <td class="numeric">{{ line.qty | number }} {{ line.unit }}</td>
-    <td class="numeric">
+    <td class="numeric unit-price-cell">
       {% if line.agreed_unit_price is none %}
         {{ line.unit_price | money(currency) }}
         {% if line.line_discount_pct %}<small>−{{ line.line_discount_pct | number }}%</small>{% endif %}
@@ -31,7 +31,7 @@
         <small><s>{{ line.unit_price | money(currency) }}</s></small>
       {% endif %}
     </td>
-    <td class="numeric fw-semibold">{{ line.line_total | money(currency) }}</td>
+    <td class="numeric fw-semibold trailing-cell">{{ line.line_total | money(currency) }}</td>
   </tr>
 {% endmacro %}
 
@@ -57,7 +57,7 @@
   <div class="columns">
     <div class="card-stack">
       {% call ui.card(is_flush=true) %}
-        {% call lists.table(_("Lines")) %}
+        {% call lists.table(_("Lines"), is_stacked=true) %}
           <thead>
             <tr>
               <th>{{ _("Product") }}</th>

@@ -29,7 +29,7 @@
 {% endmacro %}
 
 {% macro quotation_table(quotations, is_selectable=false, has_client=true) %}
-  {% call lists.table(_("Quotations")) %}
+  {% call lists.table(_("Quotations"), is_stacked=true) %}
     <thead>
       <tr>
         {{ lists.select_page_cell() if is_selectable }}
@@ -58,7 +58,7 @@
               {{ ui.badge(_("Check first"), "amber") if quotation.review_flags and quotation.status == "submitted" }}
             </div>
           </td>
-          <td class="numeric fw-semibold">{{ quotation.total | money(quotation.currency) }}</td>
+          <td class="numeric fw-semibold trailing-cell">{{ quotation.total | money(quotation.currency) }}</td>
         </tr>
       {% endfor %}
     </tbody>

@@ -9,7 +9,7 @@
     {{ ui.dialog_button(_("Invite someone"), url_for(".invite_member"), "primary", "plus-lg") }}
   {% endcall %}
   {% call lists.results(page) %}
-    {% call lists.table(title) %}
+    {% call lists.table(title, is_stacked=true) %}
       <thead>
         <tr>
           <th>{{ _("Person") }}</th>
@@ -24,9 +24,9 @@
           <tr>
             <td>{{ lists.row_summary(ui.avatar(user.name), user.name, user.email, url_for(".edit_member", user_id=user.id)) }}</td>
             <td>{{ labels.ROLES[user.role] }}<small>{{ user.owner_code }}</small></td>
-            <td>{{ last_sync(user) }}</td>
-            <td>{{ member_badge(user) }}</td>
-            <td class="numeric">{{ client_counts.get(user.id, 0) | number }}</td>
+            <td class="secondary-cell">{{ last_sync(user) }}</td>
+            <td class="trailing-cell">{{ member_badge(user) }}</td>
+            <td class="numeric secondary-cell">{{ client_counts.get(user.id, 0) | number }}</td>
           </tr>
         {% endfor %}
       </tbody>
