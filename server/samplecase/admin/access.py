@@ -11,6 +11,7 @@ from werkzeug import Response
 from samplecase.accounts.browser_sessions import find_browser_user
 from samplecase.accounts.models import Company, User
 from samplecase.accounts.schemas import Role
+from samplecase.admin.next_paths import get_requested_path
 from samplecase.database import RecordT, get_record
 from samplecase.limits import MAX_JSON_BYTES
 from samplecase.sync.clock import lock_sync_groups
@@ -64,8 +65,7 @@ def lock_on_submit(*groups: SyncGroup) -> None:
 def guard_request() -> Response | None:
     is_public = request.blueprint == "admin.sign_in" or request.endpoint == "admin.static"
     if not is_public and find_admin() is None:
-        next_path = request.full_path.removesuffix("?") if request.method == "GET" else None
-        return redirect(url_for("admin.sign_in.sign_in", next=next_path))
+        return redirect(url_for("admin.sign_in.sign_in", next=get_requested_path()))
 
     # The CSRF check reads the body, so the limits are set first.
     view = current_app.view_functions[str(request.endpoint)]

@@ -1,8 +1,10 @@
-"""Derives the back office's colors from the company's, with a text contrast of at least 4.5:1."""
+"""Derives the web pages' colors from the company's, with a text contrast of at least 4.5:1."""
 
 WHITE = "#FFFFFF"
 BLACK = "#000000"
 MIN_CONTRAST = 4.5
+# Enough white for MIN_CONTRAST on the dark surfaces, even for a black brand color.
+DARK_ACCENT_WHITE_RATIO = 0.6
 
 
 def parse_channels(color: str) -> bytes:
@@ -45,6 +47,13 @@ def derive_palette(primary_color: str, button_color: str) -> dict[str, str]:
         "--on-brand": get_foreground_color(primary_color),
         "--accent": accent,
         "--accent-soft": accent_soft,
+        "--accent-on-dark": mix_colors(primary_color, WHITE, DARK_ACCENT_WHITE_RATIO),
         "--button": button_color,
         "--on-button": get_foreground_color(button_color),
     }
+
+
+def build_brand_stylesheet(primary_color: str, button_color: str) -> str:
+    palette = derive_palette(primary_color, button_color)
+    declarations = "".join(f"{name}:{color};" for name, color in palette.items())
+    return f":root{{{declarations}}}"

@@ -11,9 +11,15 @@ from samplecase.errors import ServiceError
 from samplecase.limits import MEGABYTE
 
 
-def describe_status(status_code: int) -> tuple[str, str]:
-    """Returns the title and the advice for status_code."""
-    match status_code:
+def get_status_code(error: HTTPException | ServiceError) -> int:
+    return error.status_code if isinstance(error, ServiceError) else error.code or 500
+
+
+def describe_error(error: HTTPException | ServiceError) -> tuple[str, str]:
+    """Returns the title and the advice."""
+    if isinstance(error, CSRFError):
+        return _("This form has expired"), _("Reload the page and try again.")
+    match get_status_code(error):
         case 404 | 405:
             return _("Page not found"), _("It may have been deleted, or the address is mistyped.")
         case 413:
@@ -33,17 +39,12 @@ def render_error_page(status_code: int, title: str, advice: str) -> tuple[str, i
     return page, status_code
 
 
-def render_http_error(error: HTTPException) -> tuple[str, int]:
-    status_code = error.code or 500
-    return render_error_page(status_code, *describe_status(status_code))
+def refuse_file(advice: str) -> tuple[str, int]:
+    return render_error_page(422, _("This file cannot be used"), advice)
 
 
-def render_service_error(error: ServiceError) -> tuple[str, int]:
-    return render_error_page(error.status_code, *describe_status(error.status_code))
-
-
-def render_csrf_error(_error: Exception) -> tuple[str, int]:
-    return render_error_page(400, _("This form has expired"), _("Reload the page and try again."))
+def handle_error(error: HTTPException | ServiceError) -> tuple[str, int]:
+    return render_error_page(get_status_code(error), *describe_error(error))
 
 
 def refuse_unknown_path(path: str) -> NoReturn:
@@ -51,8 +52,7 @@ def refuse_unknown_path(path: str) -> NoReturn:
 
 
 def register_error_pages(blueprint: Blueprint) -> None:
-    blueprint.register_error_handler(HTTPException, render_http_error)
-    blueprint.register_error_handler(ServiceError, render_service_error)
-    blueprint.register_error_handler(CSRFError, render_csrf_error)
+    blueprint.register_error_handler(HTTPException, handle_error)
+    blueprint.register_error_handler(ServiceError, handle_error)
     # A blueprint's handlers see only the requests that match one of its routes.
     blueprint.add_url_rule("/<path:path>", view_func=refuse_unknown_path)

@@ -2,10 +2,10 @@
 
 from uuid import UUID
 
-from flask import Blueprint, abort, make_response, redirect, render_template, url_for
+from flask import Blueprint, abort, redirect, render_template, url_for
 from werkzeug import Response
 
-from samplecase.admin.brand_colors import WHITE, derive_palette, mix_colors
+from samplecase.admin.brand_colors import build_brand_stylesheet
 from samplecase.admin.forms.base import FilterForm
 from samplecase.database import db, get_record
 from samplecase.documents import queries
@@ -18,9 +18,6 @@ from samplecase.web_library.sessions import (
     get_library_user,
 )
 from samplecase.web_library.sign_in import is_wechat_browser
-
-# Enough white for a contrast of 4.5:1 on the dark surfaces, even for a black brand color.
-DARK_ACCENT_WHITE_RATIO = 0.6
 
 blueprint = Blueprint("pages", __name__)
 
@@ -108,12 +105,5 @@ def download_signed_file(token: str, file_name: str) -> Response:
 @blueprint.get("/brand.css")
 def send_brand_stylesheet() -> Response:
     company = get_library_user().company
-    response = make_response(
-        render_template(
-            "web_library/brand.css.jinja",
-            palette=derive_palette(company.primary_color, company.button_color),
-            dark_accent=mix_colors(company.primary_color, WHITE, DARK_ACCENT_WHITE_RATIO),
-        )
-    )
-    response.mimetype = "text/css"
-    return response
+    stylesheet = build_brand_stylesheet(company.primary_color, company.button_color)
+    return Response(stylesheet, mimetype="text/css")

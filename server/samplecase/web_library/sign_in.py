@@ -1,7 +1,6 @@
 """Sign-in by password and, inside WeChat, by the openid that a password sign-in has bound."""
 
 import logging
-import re
 import secrets
 
 from flask import Blueprint, current_app, redirect, render_template, request, session, url_for
@@ -14,6 +13,7 @@ from samplecase.accounts.rate_limits import limit_sign_ins
 from samplecase.accounts.services import InvalidCredentialsError, authenticate_user
 from samplecase.admin.forms.fields import add_error
 from samplecase.admin.forms.sign_in import SignInForm
+from samplecase.admin.next_paths import get_next_path
 from samplecase.database import db
 from samplecase.web_library import wechat
 from samplecase.web_library.sessions import (
@@ -23,6 +23,7 @@ from samplecase.web_library.sessions import (
     start_library_session,
 )
 
+HOME_ENDPOINT = "web_library.pages.show_folder"
 STATE_SESSION_KEY = "wechat_state"
 UNBOUND_OPENID_SESSION_KEY = "wechat_openid"
 
@@ -34,22 +35,15 @@ def is_wechat_browser() -> bool:
     return "MicroMessenger" in request.user_agent.string
 
 
-def get_next_path() -> str:
-    """Follows ?next= only within the library."""
-    next_path = request.args.get("next", "")
-    is_library_path = re.fullmatch(r"/library/\S*", next_path)
-    return next_path if is_library_path else url_for("web_library.pages.show_folder")
-
-
 def enter_library(user: User) -> Response:
-    response = redirect(get_next_path())
+    response = redirect(get_next_path(HOME_ENDPOINT))
     start_library_session(user, response)
     db.session.commit()
     return response
 
 
 def redirect_to_password_form() -> Response:
-    return redirect(url_for("web_library.sign_in.sign_in", next=get_next_path()))
+    return redirect(url_for("web_library.sign_in.sign_in", next=get_next_path(HOME_ENDPOINT)))
 
 
 def redirect_to_sign_in(next_path: str | None) -> Response:
@@ -94,7 +88,11 @@ def finish_wechat_authorization() -> Response:
 def sign_in() -> ResponseReturnValue:
     form = SignInForm()
     if not form.is_submitted():
-        return redirect(get_next_path()) if find_library_session() else render_password_form(form)
+        return (
+            redirect(get_next_path(HOME_ENDPOINT))
+            if find_library_session()
+            else render_password_form(form)
+        )
     if not form.validate():
         return render_password_form(form), 422
     try:

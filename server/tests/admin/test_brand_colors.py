@@ -3,6 +3,8 @@ from hypothesis import strategies as st
 
 from samplecase.admin.brand_colors import calculate_contrast, derive_palette
 
+DARK_SURFACE = "#1E293B"
+
 colors = st.binary(min_size=3, max_size=3).map(lambda channels: f"#{channels.hex()}")
 
 
@@ -15,6 +17,7 @@ def test_text_is_readable_with_any_brand_color(color):
 
     assert calculate_contrast(palette["--on-button"], palette["--button"]) >= 4.5
     assert calculate_contrast(palette["--accent"], palette["--accent-soft"]) >= 4.5
+    assert calculate_contrast(palette["--accent-on-dark"], DARK_SURFACE) >= 4.5
 
 
 def test_stylesheet_refuses_text_that_is_not_a_color(browser):

@@ -16,7 +16,7 @@ from samplecase.admin.access import (
     get_company_record,
     lock_on_submit,
 )
-from samplecase.admin.error_pages import render_error_page
+from samplecase.admin.error_pages import refuse_file
 from samplecase.admin.forms.fields import clean_form_text
 from samplecase.admin.forms.library import DocumentForm
 from samplecase.admin.responses import finish_form, render_form
@@ -49,10 +49,6 @@ def get_document_upload_rules() -> dict[str, object]:
 
 def describe_accepted_types() -> str:
     return str(_("Choose a PDF, Word, Excel, PowerPoint, JPEG, PNG, WebP, MP4 or MOV file."))
-
-
-def refuse_file(advice: str) -> tuple[str, int]:
-    return render_error_page(422, _("This file cannot be used"), advice)
 
 
 @blueprint.errorhandler(UnsupportedFileError)

@@ -8,8 +8,8 @@ from flask_babel import gettext as _
 from wtforms import Form
 
 from samplecase.admin.access import accept_large_body, get_admin, get_company_record
-from samplecase.admin.brand_colors import derive_palette
-from samplecase.admin.error_pages import render_error_page
+from samplecase.admin.brand_colors import build_brand_stylesheet
+from samplecase.admin.error_pages import refuse_file
 from samplecase.admin.forms.fields import ColorField
 from samplecase.database import db
 from samplecase.errors import LimitExceededError, UnsupportedFileError
@@ -55,7 +55,7 @@ def upload_media(kind: str) -> ResponseReturnValue:
         else:
             prepared_media = prepare_image(company_id, file.stream)
     except (LimitExceededError, UnsupportedFileError) as error:
-        return render_error_page(422, _("This file cannot be used"), describe_refusal(error, kind))
+        return refuse_file(describe_refusal(error, kind))
 
     [media] = save_media(company_id, [prepared_media])
     db.session.commit()
@@ -68,7 +68,6 @@ def send_brand_stylesheet() -> Response:
     form = BrandColorsForm(request.args)
     if not form.validate():
         abort(404)
-    palette = derive_palette(form.primary_color.data, form.button_color.data)
-    declarations = "".join(f"{name}:{color};" for name, color in palette.items())
+    stylesheet = build_brand_stylesheet(form.primary_color.data, form.button_color.data)
     headers = {"Cache-Control": "private, max-age=86400"}
-    return Response(f":root{{{declarations}}}", mimetype="text/css", headers=headers)
+    return Response(stylesheet, mimetype="text/css", headers=headers)

@@ -1,7 +1,5 @@
 """The pages that need no sign-in."""
 
-import re
-
 from flask import Blueprint, abort, flash, redirect, render_template, request, session, url_for
 from flask.typing import ResponseReturnValue
 from flask_babel import gettext as _
@@ -24,6 +22,7 @@ from samplecase.accounts.services import (
 from samplecase.admin.forms.fields import add_error
 from samplecase.admin.forms.sign_in import EmailForm, NewPasswordForm, SignInForm
 from samplecase.admin.menu import HOME_ENDPOINT
+from samplecase.admin.next_paths import get_next_path
 from samplecase.admin.responses import render_form
 from samplecase.database import db
 from samplecase.i18n import LANGUAGE_SESSION_KEY
@@ -31,17 +30,11 @@ from samplecase.i18n import LANGUAGE_SESSION_KEY
 blueprint = Blueprint("sign_in", __name__)
 
 
-def redirect_to_next_page() -> Response:
-    """Follows ?next= only within the back office."""
-    next_path = request.args.get("next", "")
-    return redirect(next_path if re.fullmatch(r"/admin/\S*", next_path) else url_for(HOME_ENDPOINT))
-
-
 def enter_back_office(admin: User) -> Response:
     admin.language = Language(session.pop(LANGUAGE_SESSION_KEY, admin.language))
     start_browser_session(admin)
     db.session.commit()
-    return redirect_to_next_page()
+    return redirect(get_next_path(HOME_ENDPOINT))
 
 
 @blueprint.route("/sign-in", methods=["GET", "POST"])
@@ -105,4 +98,4 @@ def change_language() -> Response:
         db.session.commit()
     else:
         session[LANGUAGE_SESSION_KEY] = language
-    return redirect_to_next_page()
+    return redirect(get_next_path(HOME_ENDPOINT))

@@ -16,7 +16,6 @@
 
 @media (prefers-color-scheme: dark) {
   :root {
-    --accent: #a5b4fc;
     --background: #0f172a;
     --surface: #1e293b;
     --surface-raised: #334155;
@@ -27,8 +26,9 @@
     --danger: #fda4af;
   }
 
-  /* On body, so that it overrides the brand stylesheet's value on :root. */
+  /* On body, so that they override the brand stylesheet's values on :root. */
   body {
+    --accent: var(--accent-on-dark);
     --accent-soft: var(--surface);
   }
 

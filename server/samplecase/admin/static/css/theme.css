@@ -4,6 +4,7 @@
   --on-brand: #fff;
   --accent: #4f46e5;
   --accent-soft: #e9e8fb;
+  --accent-on-dark: #a5b4fc;
   --button: #4f46e5;
   --on-button: #fff;
 

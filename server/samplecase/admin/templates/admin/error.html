@@ -2,10 +2,8 @@
 {% import "admin/macros/ui.html" as ui %}
 
 {% block content %}
-  <div class="empty-state">
-    {{ ui.icon_box("signpost-split") }}
-    <h1>{{ title }}</h1>
+  {% call ui.page_message("signpost-split", title) %}
     <p data-error-message>{{ advice }}</p>
     {{ ui.link_button(_("Go to the dashboard"), url_for("admin.dashboard.show_dashboard")) }}
-  </div>
+  {% endcall %}
 {% endblock %}

@@ -3,11 +3,9 @@
 
 {% block body %}
   <main class="public-page">
-    <div class="empty-state">
-      {{ ui.icon_box("signpost-split") }}
-      <h1>{{ title }}</h1>
+    {% call ui.page_message("signpost-split", title) %}
       <p>{{ advice }}</p>
       {{ ui.link_button(_("Go to the library"), url_for("web_library.pages.show_folder"), "primary") }}
-    </div>
+    {% endcall %}
   </main>
 {% endblock %}

@@ -105,6 +105,11 @@
   </div>
 {% endmacro %}
 
+{# A page's whole content. The body of a call is its explanation and its link. #}
+{% macro page_message(icon_name, title) %}
+  <div class="empty-state">{{ icon_box(icon_name) }}<h1>{{ title }}</h1>{{ caller() }}</div>
+{% endmacro %}
+
 {% macro banner(title, tone="amber", icon_name="exclamation-triangle") %}
   <div class="banner tone-{{ tone }}"{{ attributes(kwargs) }}>
     {{ icon(icon_name) }}
