@@ -36,6 +36,7 @@ def build_menu() -> list[MenuItem]:
     waiting_count = count_waiting_quotations()
     return [
         MenuItem(_("Dashboard"), "speedometer2", HOME_ENDPOINT),
+        MenuItem(_("Search"), "search", "admin.search.search_records"),
         MenuItem(_("Quotations"), "file-text", "admin.quotations.list_quotations", waiting_count),
         MenuItem(_("Products"), "box-seam", "admin.products.list_products"),
         MenuItem(_("Categories and tags"), "diagram-3", "admin.categories.list_categories"),

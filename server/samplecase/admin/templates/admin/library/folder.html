@@ -21,14 +21,7 @@
       {% for document in documents %}
         <tr>
           {{ lists.select_row_cell(document.id, document.title) if is_selectable }}
-          <td>
-            {{ lists.row_summary(
-              library.document_icon(document),
-              document.title,
-              library.document_summary(document, has_folder),
-              url_for("admin.documents.edit_document", document_id=document.id)
-            ) }}
-          </td>
+          <td>{{ library.document_row_summary(document, has_folder) }}</td>
           <td class="numeric secondary-cell">{{ document.version }}</td>
           <td class="numeric secondary-cell">{{ document.updated_at | relative_time }}</td>
         </tr>

@@ -1,5 +1,6 @@
-{# Parts that the back office and the web library share. #}
+{# Documents and folders, in the back office and the web library. #}
 {% import "admin/macros/ui.html" as ui %}
+{% import "admin/macros/lists.html" as lists %}
 
 {% set ICONS_AND_TONES_BY_KIND = {
   "pdf": ("file-earmark-text", "rose"),
@@ -26,6 +27,11 @@
   {{ labels_by_kind[document.kind] }} · {{ document.size | file_size }}
   {%- if has_folder and document.folder %} · {{ document.folder | replace("/", " / ") }}{% endif %}
 {%- endmacro %}
+
+{% macro document_row_summary(document, has_folder) %}
+  {% set url = url_for("admin.documents.edit_document", document_id=document.id) %}
+  {{ lists.row_summary(document_icon(document), document.title, document_summary(document, has_folder), url) }}
+{% endmacro %}
 
 {# Each card links to endpoint with its folder_id. #}
 {% macro folder_grid(summaries, endpoint) %}

@@ -6,12 +6,12 @@
 {% import "admin/macros/forms.html" as forms %}
 
 {# filters is a FilterForm. The body of a call holds its other controls. #}
-{% macro filter_bar(filters, placeholder) %}
+{% macro filter_bar(filters, placeholder, autofocus=false) %}
   <form class="filter-bar" role="search" data-filters>
     <div class="search-field">
       {{ ui.icon("search") }}
       <input class="form-control" type="search" name="q" value="{{ filters.search }}" placeholder="{{ placeholder }}"
-             aria-label="{{ _('Search') }}" autocomplete="off">
+             aria-label="{{ _('Search') }}" autocomplete="off" {{ "autofocus" if autofocus }}>
     </div>
     {{ caller() if caller }}
   </form>
