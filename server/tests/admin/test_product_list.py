@@ -119,3 +119,14 @@ def test_deleting_all_spares_a_product_added_after_the_dialog_opened(browser, co
     dialog.submit()
 
     assert later_product.deleted_at is None
+
+
+@pytest.mark.parametrize(
+    ("sort", "expected_names"),
+    [("code", ["Mug", "Bowl", "Vase"]), ("newest", ["Vase", "Mug", "Bowl"])],
+)
+def test_list_is_sorted(browser, company, sort, expected_names):
+    for name, code in [("Bowl", "B"), ("Mug", "A"), ("Vase", "C")]:
+        create_product(company, name=name, code=code)
+
+    assert browser.open(f"/admin/products?sort={sort}").get_texts(".row-link") == expected_names

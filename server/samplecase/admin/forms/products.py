@@ -1,14 +1,21 @@
 from decimal import Decimal
+from typing import Any
 
 from flask import request
 from flask_babel import gettext as _
 from flask_babel import lazy_gettext
 from sqlalchemy import ColumnElement, func, true
-from wtforms import BooleanField
+from wtforms import BooleanField, SelectField
 
 from samplecase.admin.access import get_company
 from samplecase.admin.forms.base import EditForm, FilterForm
-from samplecase.admin.forms.fields import MultilineField, NumberField, TextField, add_error
+from samplecase.admin.forms.fields import (
+    MultilineField,
+    NumberField,
+    TextField,
+    add_error,
+    build_choices,
+)
 from samplecase.admin.forms.numbers import parse_quantity
 from samplecase.admin.forms.record_fields import MediaField, PickerField
 from samplecase.admin.sku_grid.builder import build_grid, list_grid_currencies
@@ -27,6 +34,25 @@ from samplecase.limits import MAX_CODE_LENGTH, MAX_DESCRIPTION_LENGTH
 class ProductFilterForm(FilterForm):
     category = PickerField(lazy_gettext("Category"), source_name="categories", multiple=False)
     tag = PickerField(lazy_gettext("Tag"), source_name="tags", multiple=False)
+    sort = SelectField(
+        lazy_gettext("Sort order"),
+        choices=build_choices(
+            {
+                "": lazy_gettext("By name"),
+                "code": lazy_gettext("By code"),
+                "newest": lazy_gettext("Newest first"),
+            }
+        ),
+    )
+
+    def build_order(self) -> ColumnElement[Any]:
+        match self.sort.data:
+            case "code":
+                return Product.code.asc()
+            case "newest":
+                return Product.created_at.desc()
+            case _:
+                return Product.sort_name.asc()
 
     def build_conditions(self) -> list[ColumnElement[bool]]:
         company_id = get_company().id

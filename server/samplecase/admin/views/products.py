@@ -33,7 +33,7 @@ def list_products() -> str:
     query = (
         select_records(Product, company.id)
         .options(selectinload(Product.category))
-        .order_by(Product.sort_name, Product.id)
+        .order_by(filters.build_order(), Product.id)
     )
     page = load_page(query, filters)
     sku_query = select_records(Sku, company.id).where(

@@ -1,5 +1,6 @@
 {% extends "admin/layout.html" %}
 {% import "admin/macros/ui.html" as ui %}
+{% import "admin/macros/forms.html" as forms %}
 {% import "admin/macros/lists.html" as lists %}
 {% import "admin/macros/pickers.html" as pickers %}
 {% set title = _("Products") %}
@@ -47,6 +48,7 @@
     {% call lists.filter_bar(filters, _("Name, code or barcode")) %}
       {{ pickers.picker(filters.category, filters.category.label.text, is_label_hidden=true) }}
       {{ pickers.picker(filters.tag, filters.tag.label.text, is_label_hidden=true) }}
+      {{ forms.control(filters.sort, aria_label=filters.sort.label.text) }}
     {% endcall %}
     {{ lists.chips({"": _("All"), "no-photo": _("No photo"), "no-price": _("Missing a price"), "inactive": _("Inactive")}, page.subset_counts) }}
     {% call lists.results(page) %}
