@@ -1,6 +1,7 @@
 """Template filters. Each follows the administrator's language and the company's time zone."""
 
 from collections.abc import Callable
+from contextlib import suppress
 from datetime import UTC, date, datetime, timedelta
 from decimal import Decimal
 from functools import cache
@@ -13,7 +14,7 @@ from flask import get_template_attribute, url_for
 from flask_babel import gettext as _
 from markupsafe import Markup
 
-from samplecase.accounts.schemas import Language
+from samplecase.accounts.schemas import ClientFieldType, Language
 from samplecase.media.schemas import MediaSize
 
 # The app's patterns, so that a date reads the same everywhere.
@@ -53,6 +54,14 @@ def format_day(value: date | datetime) -> str:
     return str(flask_babel.format_date(value, DAY_PATTERNS[flask_babel.get_locale().language]))
 
 
+def format_client_value(value: str, field_type: ClientFieldType) -> str:
+    if field_type == ClientFieldType.DATE:
+        # The API stores any text in a date field.
+        with suppress(ValueError):
+            return format_day(date.fromisoformat(value))
+    return value
+
+
 def format_month_and_day(day: date) -> str:
     pattern = MONTH_AND_DAY_PATTERNS[flask_babel.get_locale().language]
     return str(flask_babel.format_date(day, pattern))
@@ -84,6 +93,7 @@ def build_media_url(media_id: UUID | str, size: str = MediaSize.THUMBNAIL) -> st
 
 
 TEMPLATE_FILTERS: dict[str, Callable[..., str]] = {
+    "client_value": format_client_value,
     "compact_number": format_compact_number,
     "day": format_day,
     "file_size": format_file_size,

@@ -3,7 +3,8 @@ from datetime import date
 import pytest
 from flask_babel import force_locale
 
-from samplecase.admin.formatting import format_day, format_file_size
+from samplecase.accounts.schemas import ClientFieldType
+from samplecase.admin.formatting import format_client_value, format_day, format_file_size
 
 
 @pytest.mark.parametrize(
@@ -24,3 +25,8 @@ def test_file_size_is_formatted_as_in_the_app(byte_count, expected):
 def test_day_is_formatted_as_in_the_app(language, expected):
     with force_locale(language):
         assert format_day(date(2027, 1, 7)) == expected
+
+
+@pytest.mark.parametrize(("value", "expected"), [("2027-01-07", "7 Jan 2027"), ("soon", "soon")])
+def test_date_field_is_formatted_when_it_holds_a_date(value, expected):
+    assert format_client_value(value, ClientFieldType.DATE) == expected

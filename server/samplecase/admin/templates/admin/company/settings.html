@@ -5,8 +5,12 @@
 {% set title = _("Settings") %}
 {% set is_narrow = true %}
 
+{% block head %}{{ ui.script("settings") }}{% endblock %}
+
 {% block content %}
-  {{ ui.page_header(title) }}
+  {% call ui.page_header(title) %}
+    {{ ui.link_button(_("Client fields"), url_for("admin.client_fields.list_fields")) }}
+  {% endcall %}
   {% call forms.page_form(form) %}
     {% call ui.card(_("Company"), _("Printed at the top of every quotation.")) %}
       {{ forms.field(form.name) }}
@@ -16,7 +20,10 @@
       <div class="field-row">
         <div class="field-stack">
           {{ pickers.picker(form.base_currency, _("Search currencies")) }}
-          {{ forms.field(form.time_zone) }}
+          <div>
+            {{ forms.field(form.time_zone) }}
+            <button type="button" class="text-button" hidden data-suggested-time-zone>{{ _("Use %(time_zone)s", time_zone="<span></span>" | safe) }}</button>
+          </div>
         </div>
         {{ pickers.picker(form.other_currencies, _("Search currencies")) }}
       </div>

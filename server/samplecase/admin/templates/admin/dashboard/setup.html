@@ -24,7 +24,7 @@
   {{ ui.page_header(title, subtitle=_("Your sales appear on this page once the first quotation arrives.")) }}
   {% call ui.card(_("Get ready to sell"), action=progress, is_flush=true) %}
     <ol class="setup-steps">
-      {% call step("settings", "building", _("Enter your company details"), _("Your address, currencies and terms go on every quotation.")) %}
+      {% call step("settings", "building", _("Enter your company details"), _("Your address, currencies, time zone and terms.")) %}
         {{ ui.link_button(_("Open settings"), url_for("admin.company.edit_settings")) }}
       {% endcall %}
       {% call step("products", "box-seam", _("Add your products"), _("With photos, prices and the batch that each is sold in.")) %}
