@@ -3,7 +3,7 @@
 from collections.abc import Iterator
 
 from samplecase.imports.messages import describe_failure, describe_problem, describe_unused_photo
-from samplecase.imports.parsing.columns import build_mapping
+from samplecase.imports.parsing.matched_tables import build_mapping
 from samplecase.imports.problems import Failure, FailureCode
 from samplecase.imports.schemas import Counts, Report
 from samplecase.imports.source import Source
@@ -21,18 +21,18 @@ def format_counts(counts: Counts) -> str:
 
 
 def format_summary(source: Source, report: Report) -> Iterator[str]:
-    if len(source.table.sheet_names) > 1:
-        yield f"Sheet: {source.table.sheet_name} (of {', '.join(source.table.sheet_names)})"
-    mapping = build_mapping(source.columns)
+    if len(source.sheet_names) > 1:
+        chosen_names = [table.content.sheet_name for table in source.tables]
+        yield f"Sheet: {', '.join(chosen_names)} (of {', '.join(source.sheet_names)})"
+    mapping = build_mapping(source.tables)
     if pairs := [
         f"{label}={header}"
         for label, header in mapping.items()
         if header and header.lower() != label.lower()
     ]:
         yield f"Matched columns: {'; '.join(pairs)}"
-    if labels := [
-        column.label for column in source.columns if column.samples and not column.target
-    ]:
+    columns = [column for table in source.tables for column in table.columns]
+    if labels := dict.fromkeys(item.label for item in columns if item.samples and not item.target):
         yield f"Ignored columns: {'; '.join(labels)}"
     yield f"Rows: {report.row_count} read, {report.skipped_row_count} skipped"
     yield f"Products: {format_counts(report.products)}"
@@ -45,8 +45,9 @@ def format_summary(source: Source, report: Report) -> Iterator[str]:
 
 def format_problems(report: Report) -> Iterator[str]:
     for problem in report.problems:
+        sheet = f"sheet {problem.sheet_name!r}, " if problem.sheet_name else ""
         yield (
-            f"{'Warning' if problem.is_warning else 'Skipped'}: row {problem.row_number}, "
+            f"{'Warning' if problem.is_warning else 'Skipped'}: {sheet}row {problem.row_number}, "
             f"column {problem.column_label!r}, value {problem.value!r}: {describe_problem(problem)}"
         )
     for photo in report.unused_photos:

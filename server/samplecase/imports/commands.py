@@ -62,7 +62,9 @@ def list_directory_files(path: Path | None, spreadsheet_path: Path) -> list[tupl
     type=click.Path(exists=True, path_type=Path),
     help="A directory or a ZIP archive of photos.",
 )
-@click.option("--sheet-name", help="Detected when left out.")
+@click.option(
+    "--sheet-name", "sheet_names", multiple=True, help="Repeatable. Detected when left out."
+)
 @click.option("--header-row", type=click.IntRange(min=1), help="Detected when left out.")
 @click.option("--encoding", type=click.Choice(ENCODINGS), help="Detected when left out.")
 @click.option(
@@ -77,7 +79,7 @@ def run_import_products(
     company_name: str,
     column_mapping: dict[str, str],
     image_directory: Path | None,
-    sheet_name: str | None,
+    sheet_names: tuple[str, ...],
     header_row: int | None,
     encoding: str | None,
     decimal_separator: str | None,
@@ -85,7 +87,7 @@ def run_import_products(
 ) -> None:
     """Create and update products from a CSV, XLSX, XLS or ODS file."""
     company = get_company_by_name(company_name)
-    options = ReadOptions(sheet_name, header_row, encoding, decimal_separator)
+    options = ReadOptions(sheet_names, header_row, encoding, decimal_separator)
     request = ImportRequest(
         file, options, column_mapping, list_directory_files(image_directory, file)
     )

@@ -69,8 +69,14 @@ FIXED_HEADERS = TEMPLATE_HEADERS | {
 }
 FIELDS_BY_HEADER = {header.lower(): field for field, header in FIXED_HEADERS.items()}
 
-KEY_FIELDS = {Field.PRODUCT_CODE, Field.SKU_CODE, Field.BARCODE, Field.NAME}
+# The headers under which a sheet's name and its heading rows appear as columns.
+SHEET_HEADER = "Sheet name"
+HEADING_HEADER = "Heading rows"
+
+# Best first.
+KEY_FIELDS = (Field.SKU_CODE, Field.PRODUCT_CODE, Field.BARCODE, Field.NAME)
 PRICE_FIELDS = {Field.PRICE, Field.RANGE_PRICE}
+NUMBER_FIELDS = {*PRICE_FIELDS, Field.MIN_BATCH}
 # Several columns can have one of these targets; their values are joined in column order.
 REPEATABLE_FIELDS = {Field.IMAGES, Field.TAGS, Field.RELATED_CODES, Field.SUBCATEGORY}
 

@@ -3,7 +3,7 @@
 from flask_babel import gettext as _
 from flask_babel import lazy_gettext
 
-from samplecase.imports.fields import Field, Target, parse_header
+from samplecase.imports.fields import HEADING_HEADER, SHEET_HEADER, Field, Target, parse_header
 from samplecase.imports.problems import Failure, FailureCode, Parameters, Problem, ProblemCode
 from samplecase.imports.schemas import UnusedPhoto, UnusedPhotoReason
 from samplecase.limits import MAX_IMAGE_BYTES, MAX_IMAGE_PIXELS, MEGABYTE
@@ -64,6 +64,12 @@ PROBLEM_MESSAGES = {
     ProblemCode.AMBIGUOUS_SKU: lazy_gettext(
         "This product has several SKUs. Add the SKU code, the barcode or every attribute."
     ),
+    ProblemCode.CHANGED_COLUMNS: lazy_gettext(
+        "Row %(row)s starts a table with other columns. Move that table to a sheet of its own."
+    ),
+    ProblemCode.DOZENS_AS_PIECES: lazy_gettext(
+        "A dozen is imported as 12 pieces. If the price is for a dozen, enter dozen as the unit."
+    ),
     ProblemCode.CONFLICTING_VALUE: lazy_gettext(
         "Row %(row)s has another value for this product, and that one is used."
     ),
@@ -107,6 +113,9 @@ PROBLEM_MESSAGES = {
     ProblemCode.PRODUCT_SKIPPED: lazy_gettext(
         "Correct row %(row)s, which describes the same product."
     ),
+    ProblemCode.QUANTITY_NOT_GIVEN: lazy_gettext(
+        "This sets no minimum, so the cell counts as empty."
+    ),
     ProblemCode.REPEATED_BARCODE: lazy_gettext(
         "SKU %(code)s has the same barcode, so a scan will ask which one is meant."
     ),
@@ -134,6 +143,9 @@ PROBLEM_MESSAGES = {
     ),
     ProblemCode.WRONG_CURRENCY: lazy_gettext(
         "This column is imported as %(currency)s. Correct the price, or the column's currency."
+    ),
+    ProblemCode.WRONG_UNIT: lazy_gettext(
+        "The product's unit is not %(unit)s. Convert this number, or enter %(unit)s as the unit."
     ),
 }
 
@@ -186,6 +198,10 @@ def describe_unused_photo(photo: UnusedPhoto) -> str:
             "Name it after a product code, or list it in the Images column."
         ),
         UnusedPhotoReason.UNREADABLE: _("This file cannot be read. Save it as JPEG, PNG or WebP."),
+        UnusedPhotoReason.HEIC: _(
+            "Convert this HEIC photo to JPEG. On a Mac, select the photos in Finder and choose "
+            "Quick Actions > Convert Image. On Windows, open it in Photos and choose Save as."
+        ),
         UnusedPhotoReason.TOO_LARGE: _(
             "Reduce it to %(megabytes)d MB and %(megapixels)d megapixels.",
             megabytes=MAX_IMAGE_BYTES // MEGABYTE,
@@ -193,6 +209,13 @@ def describe_unused_photo(photo: UnusedPhoto) -> str:
         ),
     }
     return str(messages[photo.reason])
+
+
+def translate_column_label(label: str) -> str:
+    """Translates the labels that are not the file's own headers."""
+    header, separator, sheet_name = label.partition(" [")
+    headers = {SHEET_HEADER: _("Sheet name"), HEADING_HEADER: _("Heading rows")}
+    return f"{headers.get(header, header)}{separator}{sheet_name}"
 
 
 def translate_header(header: str) -> str:

@@ -1,39 +1,64 @@
-"""Builds the sheet of rows to correct, which can itself be imported."""
+"""Builds the sheets of rows to correct, which can themselves be imported."""
 
 from collections import defaultdict
+from collections.abc import Iterable, Mapping
 from decimal import Decimal
+from itertools import groupby
+from operator import attrgetter
 
 from flask_babel import gettext as _
 
+from samplecase.imports.fields import Field, Target, format_header
 from samplecase.imports.messages import describe_problem
+from samplecase.imports.parsing.matched_tables import MatchedTable
 from samplecase.imports.planning.plan import Plan
 from samplecase.imports.reading.table import NumberText
-from samplecase.imports.source import Source
+from samplecase.imports.rows import Row
 from samplecase.spreadsheets import CellValue, Column, Sheet
 
+Remedies = Mapping[Row, list[str]]
 
-def list_context_row_numbers(plan: Plan, problem_row_numbers: set[int]) -> set[int]:
+
+def collect_context_rows(plan: Plan, remedies: Remedies) -> set[Row]:
     """Returns a product's first row where a problem row continues it without naming it."""
     return {
-        group.rows[0].number
+        group.rows[0]
         for group in plan.groups
         for row in group.rows
-        if row.number in problem_row_numbers and not row.name and group.rows[0].name
+        if row in remedies and not row.name and group.rows[0].name
     }
 
 
-def build_problem_sheet(source: Source, plan: Plan) -> Sheet:
-    remedies: defaultdict[int, list[str]] = defaultdict(list)
-    for problem in plan.report.problems:
-        remedies[problem.row_number].append(f"{problem.column_label}: {describe_problem(problem)}")
+def list_headers(table: MatchedTable) -> list[str]:
+    """Names the currency of each price, since the title or format that gave it is not copied."""
+    has_currency_column = any(column.target == Target(Field.CURRENCY) for column in table.columns)
+    return [
+        format_header(column.target)
+        if column.target and column.target.currency and not has_currency_column
+        else column.label
+        for column in table.columns
+    ]
 
-    def build_row(number: int) -> list[CellValue]:
-        cells = dict(enumerate(source.table.rows[number - 1]))
-        texts = [cells.get(column.index, "") for column in source.columns]
+
+def build_sheet(title: str, table: MatchedTable, rows: Iterable[Row], remedies: Remedies) -> Sheet:
+    def build_row(row: Row) -> list[CellValue]:
+        texts = [row.cells[column.index] for column in table.columns]
         values = [Decimal(text) if isinstance(text, NumberText) else text for text in texts]
-        return [*values, number, " ".join(remedies[number])]
+        return [*values, row.number, " ".join(remedies.get(row, []))]
 
-    row_numbers = set(remedies) | list_context_row_numbers(plan, set(remedies))
-    columns = [Column(column.label, width=18, is_text=True) for column in source.columns]
+    columns = [Column(header, width=18, is_text=True) for header in list_headers(table)]
     columns += [Column(_("Row"), width=8), Column(_("What to do"), width=90)]
-    return Sheet(_("Problems"), columns, map(build_row, sorted(row_numbers)))
+    return Sheet(title, columns, list(map(build_row, rows)))
+
+
+def build_problem_sheets(plan: Plan) -> list[Sheet]:
+    """The titles are numbered like a new workbook's, so that they are not read as categories."""
+    remedies = defaultdict(list)
+    for row, problem in plan.log.entries:
+        remedies[row].append(f"{problem.column_label}: {describe_problem(problem)}")
+    listed_rows = remedies.keys() | collect_context_rows(plan, remedies)
+    rows_by_table = groupby(sorted(listed_rows, key=attrgetter("position")), attrgetter("table"))
+    return [
+        build_sheet(f"Sheet{number}", table, rows, remedies)
+        for number, (table, rows) in enumerate(rows_by_table, start=1)
+    ]

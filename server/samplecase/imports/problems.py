@@ -33,7 +33,9 @@ class ProblemCode(StrEnum):
     AMBIGUOUS_NUMBER = auto()
     AMBIGUOUS_PRODUCT = auto()
     AMBIGUOUS_SKU = auto()
+    CHANGED_COLUMNS = auto()
     CONFLICTING_VALUE = auto()
+    DOZENS_AS_PIECES = auto()
     EXTRA_CELLS = auto()
     FORMULA_ERROR = auto()
     GROUPED_PRODUCT = auto()
@@ -49,6 +51,7 @@ class ProblemCode(StrEnum):
     NUMBER_TOO_LARGE = auto()
     PRICE_NOT_GIVEN = auto()
     PRODUCT_SKIPPED = auto()
+    QUANTITY_NOT_GIVEN = auto()
     REPEATED_BARCODE = auto()
     REPEATED_SKU = auto()
     REPLACED_SKU_CODE = auto()
@@ -62,6 +65,7 @@ class ProblemCode(StrEnum):
     UNKNOWN_CURRENCY = auto()
     UNKNOWN_RELATED_CODE = auto()
     WRONG_CURRENCY = auto()
+    WRONG_UNIT = auto()
 
 
 @dataclass(frozen=True)
@@ -79,6 +83,8 @@ class Problem:
     parameters: Parameters
     # A row with only warnings is imported; any other problem skips it.
     is_warning: bool
+    # Empty unless several sheets are imported.
+    sheet_name: str = ""
 
 
 class ImportFailedError(Exception):

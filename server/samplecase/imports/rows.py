@@ -7,15 +7,20 @@ from decimal import Decimal
 from samplecase.catalog.schemas import Price, RangePrice
 from samplecase.imports.fields import Field
 from samplecase.imports.parsing.columns import Column
+from samplecase.imports.parsing.matched_tables import MatchedTable
 from samplecase.imports.problems import InvalidCellError, Parameters, Problem, ProblemCode
 
 MAX_REPORTED_VALUE_LENGTH = 200
 
+# The index of the row's table, and the row's number in it.
+RowPosition = tuple[int, int]
 
-@dataclass(slots=True)
+
+@dataclass(slots=True, eq=False)
 class Row:
     """An empty value was not given. An attribute that holds a Field has that Field's name."""
 
+    table: MatchedTable
     number: int
     cells: list[str]
 
@@ -43,6 +48,15 @@ class Row:
     invalid_fields: tuple[Field, ...] = ()
 
     @property
+    def position(self) -> RowPosition:
+        return self.table.index, self.number
+
+    @property
+    def label(self) -> str:
+        """Names the row in another row's problem."""
+        return f"{self.number} ({self.table.name})" if self.table.name else str(self.number)
+
+    @property
     def describes_sku(self) -> bool:
         """False for a row that only adds to its product, such as one more image."""
         has_identity = self.sku_code or self.sku_name or self.barcode or self.combo
@@ -62,16 +76,24 @@ def shorten_value(text: str) -> str:
     return f"{text[:MAX_REPORTED_VALUE_LENGTH]}…" if is_long else str(text)
 
 
+def find_column(row: Row, source: Field | None) -> Column:
+    """Returns the first filled column of source, or of the row if no column has source."""
+    columns = [item for item in row.table.columns if item.target and item.target.field == source]
+    return max(
+        columns or row.table.columns,
+        key=lambda item: (bool(row.cells[item.index]), item.index >= 0, bool(item.target)),
+    )
+
+
 class ProblemLog:
-    def __init__(self, columns: Sequence[Column], problems: Sequence[Problem] = ()) -> None:
-        self.columns = columns
-        self.problems = list(problems)
-        self.skipped_row_numbers = {item.row_number for item in problems if not item.is_warning}
+    def __init__(self, entries: Sequence[tuple[Row, Problem]] = ()) -> None:
+        self.entries = list(entries)
+        self.skipped_rows = {row for row, problem in entries if not problem.is_warning}
 
     def skip_row(
         self, row: Row, source: Column | Field | None, code: ProblemCode, /, **parameters: str | int
     ) -> None:
-        self.skipped_row_numbers.add(row.number)
+        self.skipped_rows.add(row)
         self.add_problem(row, source, code, parameters, is_warning=False)
 
     def add_warning(
@@ -80,7 +102,7 @@ class ProblemLog:
         self.add_problem(row, source, code, parameters, is_warning=True)
 
     def exclude_skipped(self, rows: Sequence[Row]) -> list[Row]:
-        return [row for row in rows if row.number not in self.skipped_row_numbers]
+        return [row for row in rows if row not in self.skipped_rows]
 
     def add_problem(
         self,
@@ -91,14 +113,14 @@ class ProblemLog:
         *,
         is_warning: bool,
     ) -> None:
-        column = source if isinstance(source, Column) else self.find_column(row, source)
+        column = source if isinstance(source, Column) else find_column(row, source)
         value = shorten_value(row.cells[column.index])
-        self.problems.append(Problem(row.number, column.label, value, code, parameters, is_warning))
-
-    def find_column(self, row: Row, source: Field | None) -> Column:
-        """Returns the first filled column of source, or of the row if no column has source."""
-        columns = [item for item in self.columns if item.target and item.target.field == source]
-        return max(
-            columns or self.columns,
-            key=lambda item: (bool(row.cells[item.index]), bool(item.target)),
+        problem = Problem(
+            row.number, column.label, value, code, parameters, is_warning, row.table.name
         )
+        self.entries.append((row, problem))
+
+    def list_problems(self) -> list[Problem]:
+        """Returns the problems that skip a row, then the warnings, each in the file's order."""
+        entries = sorted(self.entries, key=lambda entry: (entry[1].is_warning, entry[0].position))
+        return [problem for _, problem in entries]

@@ -19,25 +19,37 @@ class Stage(StrEnum):
 class UnusedPhotoReason(StrEnum):
     UNMATCHED = auto()
     UNREADABLE = auto()
+    HEIC = auto()
     TOO_LARGE = auto()
 
 
-@dataclass(frozen=True)
+@dataclass
 class ColumnPreview:
     label: str
     samples: list[str]
     # The template header of the column's target, or "" for none.
     matched_header: str
+    # The sheets that have the column. Empty unless several sheets are imported.
+    sheet_names: list[str] = field(default_factory=list)
 
 
 @dataclass(frozen=True)
 class Preview:
     columns: list[ColumnPreview]
     row_count: int
+    # Of the first chosen sheet.
     header_row_number: int
-    sheet_name: str | None
+    chosen_sheet_names: list[str]
     sheet_names: list[str]
     encoding: str | None
+
+    def list_labels_by_sheet(self) -> list[list[str]]:
+        if len(self.chosen_sheet_names) < 2:
+            return [[column.label for column in self.columns]]
+        return [
+            [column.label for column in self.columns if name in column.sheet_names]
+            for name in self.chosen_sheet_names
+        ]
 
 
 @dataclass

@@ -80,5 +80,5 @@ def import_products(
     report_progress(Stage.SAVING, 0, 1)
     write_plan(company, plan, source.photos)
     if plan.report.products.total:
-        save_mapping(company, source.columns)
+        save_mapping(company.id, source.tables)
     return plan

@@ -7,19 +7,13 @@ from pathlib import Path
 
 from samplecase.accounts.models import Company
 from samplecase.garbage_collection import defer_garbage_collection
-from samplecase.imports.parsing.columns import (
-    Column,
-    ColumnMapping,
-    list_columns,
-    match_columns,
-    validate_columns,
-)
-from samplecase.imports.parsing.row_parser import parse_rows
+from samplecase.imports.parsing.column_matching import ColumnMapping
+from samplecase.imports.parsing.matched_tables import MatchedTable, match_tables, validate_tables
+from samplecase.imports.parsing.row_parser import parse_tables
 from samplecase.imports.photos.collection import PhotoCollection
 from samplecase.imports.photos.sources import list_embedded_photos, list_photos
-from samplecase.imports.problems import Problem
-from samplecase.imports.reading.reader import read_table
-from samplecase.imports.reading.table import ReadOptions, Table
+from samplecase.imports.reading.reader import read_spreadsheet
+from samplecase.imports.reading.table import ReadOptions, Spreadsheet
 from samplecase.imports.rows import ProblemLog, Row
 from samplecase.imports.saved_mappings import find_saved_mapping
 
@@ -36,37 +30,41 @@ class ImportRequest:
 
 @dataclass(frozen=True)
 class Source:
-    table: Table
-    columns: list[Column]
+    # Also those that are not imported.
+    sheet_names: list[str]
+    tables: list[MatchedTable]
     rows: list[Row]
-    problems: list[Problem]
+    # The problems that parsing found.
+    log: ProblemLog
     photos: PhotoCollection
 
 
-def choose_columns(company: Company, table: Table, mapping: ColumnMapping) -> list[Column]:
+def choose_columns(
+    company: Company, spreadsheet: Spreadsheet, mapping: ColumnMapping
+) -> list[MatchedTable]:
     """mapping prevails over a saved mapping, and that over the automatic matches."""
-    columns = list_columns(table)
+    tables = match_tables(spreadsheet.tables, company.base_currency)
     saved_mapping = {
         label: header
-        for label, header in find_saved_mapping(company.id, columns).items()
+        for label, header in find_saved_mapping(company.id, tables).items()
         if not header or header not in mapping.values()
     }
-    return match_columns(columns, {**saved_mapping, **mapping}, company.base_currency)
+    return [table.apply_mapping({**saved_mapping, **mapping}) for table in tables]
 
 
 @contextmanager
 def open_source(company: Company, request: ImportRequest) -> Iterator[Source]:
     with defer_garbage_collection(), ExitStack() as open_files:
-        photos = PhotoCollection(list_photos(request.photo_files, open_files), {})
+        photos = PhotoCollection(list_photos(request.photo_files, open_files))
+        log = ProblemLog()
         path, options = request.spreadsheet_path, request.read_options
         if path is None:
-            yield Source(Table([]), columns=[], rows=[], problems=[], photos=photos)
+            yield Source(sheet_names=[], tables=[], rows=[], log=log, photos=photos)
             return
 
-        table = read_table(path, options)
-        columns = choose_columns(company, table, request.column_mapping)
-        validate_columns(columns, request.column_mapping)
-        log = ProblemLog(columns)
-        rows = parse_rows(table, columns, options.decimal_separator, log)
-        photos.photos_by_row_number = list_embedded_photos(path, table, open_files)
-        yield Source(table, columns, rows, log.problems, photos)
+        spreadsheet = read_spreadsheet(path, options)
+        tables = choose_columns(company, spreadsheet, request.column_mapping)
+        validate_tables(tables, request.column_mapping)
+        rows = parse_tables(tables, options.decimal_separator, log)
+        photos.photos_by_position = list_embedded_photos(path, tables, open_files)
+        yield Source(spreadsheet.sheet_names, tables, rows, log, photos)

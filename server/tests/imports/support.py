@@ -18,14 +18,27 @@ SAMPLE_PATH = Path(__file__).parent / "products.csv"
 SAMPLE_TEXT = SAMPLE_PATH.read_text(encoding="utf-8")
 
 
+def add_sheet(workbook, name, rows):
+    worksheet = workbook.add_worksheet(name)
+    for index, row in enumerate(rows):
+        worksheet.write_row(index, 0, row)
+    return worksheet
+
+
 def build_workbook(rows, edit_workbook=None):
     output = BytesIO()
     with Workbook(output) as workbook:
-        worksheet = workbook.add_worksheet("Products")
-        for index, row in enumerate(rows):
-            worksheet.write_row(index, 0, row)
+        worksheet = add_sheet(workbook, "Products", rows)
         if edit_workbook:
             edit_workbook(workbook, worksheet)
+    return output.getvalue()
+
+
+def build_sheets(rows_by_sheet_name):
+    output = BytesIO()
+    with Workbook(output) as workbook:
+        for name, rows in rows_by_sheet_name.items():
+            add_sheet(workbook, name, rows)
     return output.getvalue()
 
 
@@ -75,6 +88,10 @@ def build_ods_workbook(rows):
     )
 
 
+def encode_content(content):
+    return content.encode() if isinstance(content, str) else content
+
+
 def list_problems(report):
     return [(problem.row_number, problem.code) for problem in report.problems]
 
@@ -87,7 +104,7 @@ class Importer:
     def write_file(self, name, content):
         path = self.directory / name
         path.parent.mkdir(parents=True, exist_ok=True)
-        path.write_bytes(content.encode() if isinstance(content, str) else content)
+        path.write_bytes(encode_content(content))
         return path
 
     def import_file(self, content, *, photos=None, mapping=None, **options):

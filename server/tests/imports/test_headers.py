@@ -1,12 +1,12 @@
 import pytest
 
-from samplecase.imports.parsing.columns import build_mapping, list_columns, match_columns
+from samplecase.imports.parsing.matched_tables import build_mapping, match_tables
 from samplecase.imports.reading.table import Table
 
 
 def match_headers(headers, values=None, rows_above=()):
     table = Table([*rows_above, headers, values or ["x"] * len(headers)], len(rows_above) + 1)
-    return list(build_mapping(match_columns(list_columns(table), {}, "USD")).values())
+    return list(build_mapping(match_tables([table], "USD")).values())
 
 
 @pytest.mark.parametrize(
@@ -30,6 +30,10 @@ def match_headers(headers, values=None, rows_above=()):
         ("500件以上", "Price USD from 500"),
         ("Price per 100", ""),
         ("Price 2", ""),
+        ("Price (USD/doz)", ""),
+        ("单价(元/箱)", ""),
+        ("单价(万元)", ""),
+        ("MOQ (ctns)", ""),
         ("Cup", ""),
     ],
 )
@@ -92,6 +96,19 @@ def test_second_language_is_the_secondary_name():
 
 def test_price_takes_the_currency_that_its_cells_show():
     assert match_headers(["Price"], ["12,50 €"]) == ["Price EUR"]
+
+
+@pytest.mark.parametrize(
+    ("title", "expected"),
+    [
+        ("All prices are in GBP", "Price GBP"),
+        ("Currency: €", "Price EUR"),
+        ("单位：元", "Price CNY"),
+        ("开元陶瓷", "Price USD"),
+    ],
+)
+def test_price_takes_the_currency_that_a_title_states(title, expected):
+    assert match_headers(["Price"], rows_above=[[title]]) == [expected]
 
 
 def test_line_numbers_are_not_product_codes():

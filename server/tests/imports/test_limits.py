@@ -3,7 +3,7 @@ import sys
 import pytest
 
 from samplecase.imports.problems import ImportFailedError
-from samplecase.imports.reading.reader import read_table
+from samplecase.imports.reading.reader import read_spreadsheet
 from samplecase.imports.reading.table import ReadOptions
 from samplecase.limits import MAX_IMPORT_BYTES
 from tests.factories import build_image_bytes
@@ -16,7 +16,7 @@ def test_workbook_with_a_distant_cell_is_refused(importer, cell):
     content = build_workbook([["Name"]], lambda _, worksheet: worksheet.write(cell, "x"))
 
     with pytest.raises(ImportFailedError, match="file_too_complex"):
-        read_table(importer.write_file("corner.xlsx", content), ReadOptions())
+        read_spreadsheet(importer.write_file("corner.xlsx", content), ReadOptions())
 
 
 def test_file_above_the_size_limit_is_refused(importer):
@@ -25,7 +25,7 @@ def test_file_above_the_size_limit_is_refused(importer):
         file.truncate(MAX_IMPORT_BYTES + 1)
 
     with pytest.raises(ImportFailedError, match=r"file_too_large.*200"):
-        read_table(path, ReadOptions())
+        read_spreadsheet(path, ReadOptions())
 
 
 @pytest.mark.parametrize(
@@ -43,7 +43,7 @@ def test_file_above_the_size_limit_is_refused(importer):
 )
 def test_file_is_refused(importer, content, expected_code):
     with pytest.raises(ImportFailedError, match=expected_code):
-        read_table(importer.write_file("products.xlsx", content), ReadOptions())
+        read_spreadsheet(importer.write_file("products.xlsx", content), ReadOptions())
 
 
 def test_sku_past_the_limit_of_a_product_is_skipped(importer):

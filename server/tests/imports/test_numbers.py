@@ -7,7 +7,13 @@ from hypothesis import strategies as st
 
 from samplecase.imports.parsing.numbers import parse_amount
 from samplecase.imports.problems import InvalidCellError
-from tests.imports.support import build_workbook, list_problems
+from tests.imports.support import (
+    build_ods_cell,
+    build_ods_workbook,
+    build_workbook,
+    build_xls_workbook,
+    list_problems,
+)
 
 
 @pytest.mark.parametrize(
@@ -39,7 +45,7 @@ def test_amount_is_read(text, currency, expected):
         ("10-12", "not_a_number"),
         ("10 12", "not_a_number"),
         ("$10$12", "not_a_number"),
-        ("$12/dozen", "not_a_number"),
+        ("5k", "not_a_number"),
         ("€5", "wrong_currency"),
         ("-1", "negative_price"),
         ("100000000", "number_too_large"),
@@ -97,3 +103,31 @@ def test_price_on_request_is_a_warning_that_keeps_the_row(importer, text):
 
     assert list_problems(report) == [(2, "price_not_given")]
     assert importer.export_cells("Price USD") == [("25.00",)]
+
+
+@pytest.mark.parametrize(
+    ("number_format", "expected"),
+    [("[$€-407]#,##0.00", "EUR"), ('"¥"#,##0.00', "CNY"), ("#,##0.00\\ _€", "USD")],
+)
+def test_price_takes_the_currency_of_its_xlsx_number_format(importer, number_format, expected):
+    def write_price(workbook, worksheet):
+        worksheet.write("B2", 9, workbook.add_format({"num_format": number_format}))
+
+    importer.import_file(build_workbook([["Name", "Price"], ["Mug"]], write_price))
+
+    assert importer.export_cells(f"Price {expected}") == [("9.00",)]
+
+
+def test_price_takes_the_currency_of_its_xls_number_format(importer):
+    importer.import_file(build_xls_workbook([["Name", "Price"], ["Mug", 9]], number_format="£0.00"))
+
+    assert importer.export_cells("Price GBP") == [("9.00",)]
+
+
+def test_price_takes_the_currency_of_its_ods_cell(importer):
+    price = build_ods_cell("9 €", 'office:value="9" office:currency="EUR"', value_type="currency")
+    rows = [build_ods_cell("Name") + build_ods_cell("Price"), build_ods_cell("Mug") + price]
+
+    importer.import_file(build_ods_workbook(rows))
+
+    assert importer.export_cells("Price EUR") == [("9.00",)]

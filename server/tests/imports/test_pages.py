@@ -3,11 +3,18 @@ from io import BytesIO
 import pytest
 
 from tests.factories import build_image_bytes, update_record
-from tests.imports.support import SAMPLE_TEXT
+from tests.imports.support import SAMPLE_TEXT, build_sheets, encode_content
+
+TWO_SHEETS = build_sheets(
+    {
+        "Mugs": [["Name", "Price"], ["Mug", 9]],
+        "Bowls": [["Prices in EUR"], ["Title", "Price"], ["Bowl", 5], ["Dish", "ask"]],
+    }
+)
 
 
 def create_job(browser, content):
-    data = None if content is None else {"file": (BytesIO(content.encode()), "prices.csv")}
+    data = None if content is None else {"file": (BytesIO(encode_content(content)), "prices.csv")}
     return browser.post("/admin/imports", data).response.location
 
 
@@ -139,3 +146,27 @@ def test_export_follows_the_filter_of_the_product_list(browser, sample_importer)
     worksheet = browser.download_workbook("/admin/products/export?all=1&q=chandelier").active
 
     assert [cell.value for cell in worksheet["A"]] == ["Product code", "0042"]
+
+
+def test_unchecked_sheet_is_not_imported(browser, importer):
+    columns_page = open_columns(browser, TWO_SHEETS).submit({"sheet_names": "Bowls"})
+
+    columns_page.submit().submit()
+
+    assert importer.export_cells("Name") == [("Bowl",)]
+
+
+def test_columns_of_different_sheets_can_match_the_same_field(browser, importer):
+    open_review(browser, TWO_SHEETS).submit()
+
+    assert importer.export_cells("Name") == [("Mug",), ("Bowl",)]
+
+
+def test_corrected_problem_rows_keep_their_category_and_currency(browser, importer):
+    workbook = browser.download_workbook(f"{open_review(browser, TWO_SHEETS).url}/problem-rows")
+    workbook.active["C2"] = 7
+    workbook.save(output := BytesIO())
+
+    importer.import_file(output.getvalue())
+
+    assert importer.export_cells("Name", "Category", "Price EUR") == [("Dish", "Bowls", "7.00")]

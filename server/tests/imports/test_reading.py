@@ -160,3 +160,11 @@ def test_ods_is_read_with_its_merged_cells(importer):
     importer.import_file(build_ods_workbook(rows))
 
     assert importer.export_cells("Name", "Price USD") == [("Mug", "9.50"), ("Bowl", "9.50")]
+
+
+def test_section_with_other_columns_is_reported(importer):
+    report = importer.import_file(
+        "Code,Name,Price USD\nA,Mug,9\nCode,Name,Price EUR,Unit\nB,Jar,5,pc"
+    )
+
+    assert list_problems(report) == [(3, "not_a_product"), (4, "changed_columns")]

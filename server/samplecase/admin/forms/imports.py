@@ -11,8 +11,10 @@ from wtforms import (
     IntegerField,
     SelectChoice,
     SelectField,
+    SelectMultipleField,
 )
-from wtforms.validators import NumberRange
+from wtforms.validators import NumberRange, ValidationError
+from wtforms.widgets import CheckboxInput
 
 from samplecase.admin.forms.base import PageForm
 from samplecase.admin.forms.fields import REQUIRED_MESSAGE, TextField, add_error
@@ -20,7 +22,7 @@ from samplecase.admin.forms.numbers import format_number_input, parse_quantity
 from samplecase.imports.fields import PRICE_FIELDS, Field, Target, format_header, parse_header
 from samplecase.imports.messages import FIELD_LABELS, PROBLEM_MESSAGES, describe_failure
 from samplecase.imports.models import ImportJob
-from samplecase.imports.parsing.columns import validate_mapping
+from samplecase.imports.parsing.column_matching import validate_mapping
 from samplecase.imports.parsing.currencies import is_currency_code
 from samplecase.imports.problems import ImportFailedError, ProblemCode
 from samplecase.imports.reading.table import ENCODINGS, ReadOptions
@@ -88,9 +90,7 @@ def build_column_values(label: str, header: str, base_currency: str) -> dict[str
 
 
 class ColumnsForm(PageForm):
-    sheet_name = SelectField(
-        lazy_gettext("Sheet"), description=lazy_gettext("One sheet is imported at a time.")
-    )
+    sheet_names = SelectMultipleField(lazy_gettext("Sheets"), option_widget=CheckboxInput())
     header_row_number = IntegerField(
         lazy_gettext("Header row"),
         [
@@ -110,21 +110,21 @@ class ColumnsForm(PageForm):
 
     def __init__(self, job: ImportJob, preview: Preview, base_currency: str) -> None:
         self.preview = preview
-        self.stored_encoding = job.read_options.encoding
+        self.stored_options = job.read_options
         self.mapping_error: str | None = None
         headers = {column.label: column.matched_header for column in preview.columns}
         headers |= job.column_mapping or {}
         super().__init__(
             data={
-                "sheet_name": preview.sheet_name or "",
+                "sheet_names": preview.chosen_sheet_names,
                 "header_row_number": preview.header_row_number,
-                "encoding": self.stored_encoding or "",
+                "encoding": job.read_options.encoding or "",
                 "decimal_separator": job.read_options.decimal_separator or "",
                 "columns": [build_column_values(*pair, base_currency) for pair in headers.items()],
             }
         )
         automatic = SelectChoice("", _("Automatic"))
-        self.sheet_name.choices = [SelectChoice(name, name) for name in preview.sheet_names or [""]]
+        self.sheet_names.choices = [SelectChoice(name, name) for name in preview.sheet_names]
         self.encoding.choices = [automatic, *(SelectChoice(*pair) for pair in ENCODINGS.items())]
         self.decimal_separator.choices = [
             automatic,
@@ -139,21 +139,35 @@ class ColumnsForm(PageForm):
         """True when another tab has had the file read with other options since this form opened."""
         return len(self.columns) != len(self.preview.columns)
 
+    def validate_sheet_names(self, field: SelectMultipleField) -> None:
+        if len(self.preview.sheet_names) > 1 and not field.data:
+            raise ValidationError(_("Choose at least one sheet."))
+
+    def has_other_sheets(self) -> bool:
+        return self.sheet_names.data not in ([], None, self.preview.chosen_sheet_names)
+
+    def choose_header_row_number(self) -> int | None:
+        """Each sheet's header row is detected until the administrator enters one for all."""
+        if self.has_other_sheets():
+            return None
+        if self.header_row_number.data == self.preview.header_row_number:
+            return self.stored_options.header_row_number
+        return self.header_row_number.data
+
     def build_read_options(self) -> ReadOptions:
-        sheet_name = self.sheet_name.data or None
         return ReadOptions(
-            sheet_name=sheet_name,
-            header_row_number=self.header_row_number.data
-            if sheet_name == self.preview.sheet_name
-            else None,
+            sheet_names=tuple(self.sheet_names.data or ()),
+            header_row_number=self.choose_header_row_number(),
             encoding=self.encoding.data or None,
             decimal_separator=self.decimal_separator.data or None,
         )
 
     def needs_new_preview(self) -> bool:
-        options = self.build_read_options()
-        is_same_row = options.header_row_number == self.preview.header_row_number
-        return not is_same_row or options.encoding != self.stored_encoding
+        return (
+            self.has_other_sheets()
+            or self.header_row_number.data != self.preview.header_row_number
+            or (self.encoding.data or None) != self.stored_options.encoding
+        )
 
     def parse_mapping(self) -> dict[str, str] | None:
         """Returns None when the form has errors to show."""
@@ -165,7 +179,8 @@ class ColumnsForm(PageForm):
             for column, target in zip(self.preview.columns, targets, strict=True)
         }
         try:
-            validate_mapping(mapping)
+            for labels in self.preview.list_labels_by_sheet():
+                validate_mapping({label: mapping[label] for label in labels})
         except ImportFailedError as error:
             self.mapping_error = describe_failure(error.failure)
             return None

@@ -33,6 +33,7 @@ for template_filter in (
     messages.describe_failure,
     messages.describe_problem,
     messages.describe_unused_photo,
+    messages.translate_column_label,
     messages.translate_header,
 ):
     blueprint.add_app_template_filter(template_filter)

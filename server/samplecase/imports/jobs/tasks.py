@@ -11,33 +11,25 @@ from sqlalchemy import Connection, update
 
 from samplecase.database import db
 from samplecase.imports.jobs import files
+from samplecase.imports.jobs.preview import build_preview
 from samplecase.imports.jobs.worker_lock import hold_worker_lock
 from samplecase.imports.models import ImportJob, ImportStatus
-from samplecase.imports.parsing.columns import build_mapping
 from samplecase.imports.planning.plan import Plan, build_plan
-from samplecase.imports.problem_rows import build_problem_sheet
+from samplecase.imports.problem_rows import build_problem_sheets
 from samplecase.imports.problems import Failure, FailureCode, ImportFailedError
-from samplecase.imports.reading.reader import read_table
-from samplecase.imports.schemas import MAX_LISTED_ITEMS, ColumnPreview, Preview, Stage
+from samplecase.imports.reading.reader import read_spreadsheet
+from samplecase.imports.schemas import MAX_LISTED_ITEMS, Stage
 from samplecase.imports.services import ProgressCallback, import_products
-from samplecase.imports.source import ImportRequest, Source, choose_columns, open_source
+from samplecase.imports.source import ImportRequest, choose_columns, open_source
 from samplecase.spreadsheets import write_workbook
 
 logger = logging.getLogger(__name__)
 
 
 def read_columns(job: ImportJob) -> None:
-    table = read_table(files.resolve_job_path(job, files.SPREADSHEET), job.read_options)
-    columns = choose_columns(job.creator.company, table, mapping={})
-    mapping = build_mapping(columns)
-    job.preview = Preview(
-        columns=[ColumnPreview(item.label, item.samples, mapping[item.label]) for item in columns],
-        row_count=table.count_data_rows(),
-        header_row_number=table.header_row_number,
-        sheet_name=table.sheet_name,
-        sheet_names=table.sheet_names,
-        encoding=table.encoding,
-    )
+    spreadsheet = read_spreadsheet(files.resolve_job_path(job, files.SPREADSHEET), job.read_options)
+    tables = choose_columns(job.creator.company, spreadsheet, mapping={})
+    job.preview = build_preview(spreadsheet, tables)
     job.status = ImportStatus.MATCHING
 
 
@@ -50,24 +42,24 @@ def build_request(job: ImportJob) -> ImportRequest:
     )
 
 
-def store_report(job: ImportJob, source: Source, plan: Plan) -> None:
+def store_report(job: ImportJob, plan: Plan) -> None:
     if plan.report.problems:
         path = files.resolve_job_path(job, files.PROBLEM_ROWS)
         with force_locale(job.creator.language), path.open("wb") as output:
-            write_workbook([build_problem_sheet(source, plan)], output)
+            write_workbook(build_problem_sheets(plan), output)
     job.report = replace(plan.report, problems=plan.report.problems[:MAX_LISTED_ITEMS])
 
 
 def review_import(job: ImportJob, report_progress: ProgressCallback) -> None:
     with open_source(job.creator.company, build_request(job)) as source:
         report_progress(Stage.COMPARING, 0, 1)
-        store_report(job, source, build_plan(job.creator.company, source))
+        store_report(job, build_plan(job.creator.company, source))
     job.status = ImportStatus.REVIEWED
 
 
 def write_import(job: ImportJob, report_progress: ProgressCallback) -> None:
     with open_source(job.creator.company, build_request(job)) as source:
-        store_report(job, source, import_products(job.creator.company, source, report_progress))
+        store_report(job, import_products(job.creator.company, source, report_progress))
     job.status = ImportStatus.DONE
 
 

@@ -1,12 +1,23 @@
 """For each kind of target, a function that parses a cell and stores its value in a row."""
 
 from collections.abc import Callable
+from decimal import Decimal
 from functools import lru_cache
 
 from samplecase.catalog.schemas import Price, RangePrice
 from samplecase.imports.fields import Field, Target
-from samplecase.imports.parsing.cells import NO_PRICE_WORDS, TEXT_PARSERS, parse_attribute_value
-from samplecase.imports.parsing.numbers import parse_amount, parse_quantity, round_amount
+from samplecase.imports.parsing.cells import (
+    NO_PRICE_WORDS,
+    NO_QUANTITY_WORDS,
+    TEXT_PARSERS,
+    parse_attribute_value,
+)
+from samplecase.imports.parsing.numbers import (
+    counts_dozens_of_pieces,
+    parse_amount,
+    parse_quantity,
+    round_amount,
+)
 from samplecase.imports.problems import ProblemCode
 from samplecase.imports.rows import Row
 
@@ -20,7 +31,7 @@ CellReader = Callable[[Row, str], ProblemCode | None]
 ParsedPrice = tuple[Price | RangePrice | None, ProblemCode | None]
 
 # A column repeats most of its values. typed keeps a NumberText apart from equal text.
-cache_cells = lru_cache(maxsize=20_000, typed=True)
+cache_cells = lru_cache(maxsize=None, typed=True)
 
 
 def create_text_reader(field: Field) -> CellReader:
@@ -36,20 +47,28 @@ def create_text_reader(field: Field) -> CellReader:
 
 
 def create_min_batch_reader(decimal_separator: str | None) -> CellReader:
-    parse_text = cache_cells(parse_quantity)
+    @cache_cells
+    def parse_min_batch(text: str, unit: str) -> tuple[Decimal | None, ProblemCode | None]:
+        is_given = text.lower() not in NO_QUANTITY_WORDS
+        quantity = parse_quantity(text, decimal_separator, unit) if is_given else None
+        if not quantity:
+            return None, ProblemCode.QUANTITY_NOT_GIVEN
+        is_assumed = not unit and counts_dozens_of_pieces(text, unit)
+        return quantity, ProblemCode.DOZENS_AS_PIECES if is_assumed else None
 
-    def read_min_batch(row: Row, text: str) -> None:
-        row.min_batch = parse_text(text, decimal_separator)
+    def read_min_batch(row: Row, text: str) -> ProblemCode | None:
+        row.min_batch, warning_code = parse_min_batch(text, row.unit)
+        return warning_code
 
     return read_min_batch
 
 
 def create_price_reader(target: Target, decimal_separator: str | None) -> CellReader:
     @cache_cells
-    def parse_price(text: str, currency: str) -> ParsedPrice:
+    def parse_price(text: str, currency: str, unit: str) -> ParsedPrice:
         if text.lower() in NO_PRICE_WORDS:
             return None, ProblemCode.PRICE_NOT_GIVEN
-        exact_amount = parse_amount(text, currency, decimal_separator)
+        exact_amount = parse_amount(text, currency, decimal_separator, unit)
         amount = round_amount(exact_amount)
         warning_code = None if amount == exact_amount else ProblemCode.ROUNDED_PRICE
         if target.min_qty is None:
@@ -57,7 +76,7 @@ def create_price_reader(target: Target, decimal_separator: str | None) -> CellRe
         return RangePrice(min_qty=target.min_qty, amount=amount, currency=currency), warning_code
 
     def read_price(row: Row, text: str) -> ProblemCode | None:
-        price, warning_code = parse_price(text, row.currency or target.currency)
+        price, warning_code = parse_price(text, row.currency or target.currency, row.unit)
         if isinstance(price, Price):
             row.prices += (price,)
         elif price:

@@ -16,6 +16,8 @@ FORMULA_ERRORS = {"#N/A", "#REF!", "#VALUE!", "#DIV/0!", "#NAME?", "#NUM!", "#NU
 PLACEHOLDERS = {"-", "--", "–", "—", "——", "/"}
 NO_VALUE_WORDS = {"n/a", "na", "none", "null", "tba", "tbc", "tbd", "无", "暂无", "待定"}
 NO_PRICE_WORDS = {*NO_VALUE_WORDS, "poa", "call", "on request", "面议", "询价"}
+NO_QUANTITY_WORDS = {*NO_VALUE_WORDS, "no", "any", "no moq", "no minimum", "不限", "无限制"}
+TOTAL_LABEL = re.compile(r"(?:(?:grand |sub)?totals?|[合总小]\s*计)\s*[:：]?", re.IGNORECASE)
 
 # "12E5" can be a real code; a spreadsheet writes a decimal part or a plus sign.
 SCIENTIFIC_NOTATION = re.compile(r"\d(?:[.,]\d+E\+?|E\+)\d+", re.IGNORECASE)
@@ -23,6 +25,8 @@ INTEGER_AS_FLOAT = re.compile(r"(\d+)[.,]0+")
 SPACED_DIGITS = re.compile(r"[\d ]+")
 LIST_SEPARATOR = re.compile(r"(?<!\\),|[;|\n，；、]")
 CATEGORY_SEPARATOR = re.compile(r"-?>|[＞›»→]")
+# "Cups/Mugs" is one name. Chinese has no spaces to tell the two apart.
+SLASH_SEPARATOR = re.compile(r"\s[/／]\s|(?<=[\u3400-\u9fff])[/／](?=[\u3400-\u9fff])")
 
 
 def validate_length(text: str, max_length: int) -> str:
@@ -84,7 +88,10 @@ def parse_names(text: str) -> tuple[str, ...]:
 
 
 def parse_category_path(text: str) -> tuple[str, ...]:
-    return tuple(filter(None, map(parse_name, CATEGORY_SEPARATOR.split(decode_entities(text)))))
+    """A slash separates levels only in a path without another separator."""
+    path = decode_entities(text)
+    separator = CATEGORY_SEPARATOR if CATEGORY_SEPARATOR.search(path) else SLASH_SEPARATOR
+    return tuple(filter(None, map(parse_name, separator.split(path))))
 
 
 def parse_category_list(text: str) -> tuple[str, ...]:

@@ -1,6 +1,7 @@
 """Currency codes, signs and names in headers and cells."""
 
 import re
+from collections.abc import Iterable
 from functools import cache
 
 from babel.numbers import is_currency
@@ -36,6 +37,10 @@ COMMON_CODES = (
 SIGNS = "|".join(map(re.escape, sorted(CURRENCIES_BY_SIGN, key=len, reverse=True)))
 # Matches lowercase text.
 CURRENCY_MARK = re.compile(rf"(?<![a-z])(?:{SIGNS}|{COMMON_CODES})(?![a-z])|[$¥€£]")
+# "Currency: EUR", "All prices are in GBP" and "单位：元", in folded text.
+CURRENCY_STATEMENT = re.compile(
+    rf"(?:currency|prices?(?: [a-z]+)? in|币种|货币|单位)\W{{0,3}}?({CURRENCY_MARK.pattern})"
+)
 
 
 @cache
@@ -53,3 +58,10 @@ def find_currency(text: str, preferred_currency: str) -> str | None:
     """Returns the currency that lowercase text names. In "$ CAD" the longer mark decides."""
     marks = CURRENCY_MARK.findall(text)
     return resolve_currency(max(marks, key=len), preferred_currency) if marks else None
+
+
+def find_stated_currency(titles: Iterable[str], preferred_currency: str) -> str | None:
+    """Returns the currency that a sheet's folded titles state, unless they state several."""
+    marks = [mark for title in titles for mark in CURRENCY_STATEMENT.findall(title)]
+    currencies = {resolve_currency(mark, preferred_currency) for mark in marks}
+    return currencies.pop() if len(currencies) == 1 else None

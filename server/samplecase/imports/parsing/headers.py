@@ -1,8 +1,7 @@
-"""Recognizes one header, and finds the row that holds the headers."""
+"""Recognizes one header."""
 
 import re
 from collections import defaultdict
-from collections.abc import Sequence
 from decimal import Decimal
 from typing import NamedTuple
 
@@ -15,9 +14,9 @@ from samplecase.imports.fields import (
 )
 from samplecase.imports.parsing import aliases
 from samplecase.imports.parsing.currencies import CURRENCY_MARK, find_currency
+from samplecase.imports.parsing.units import counts_packs
 from samplecase.imports.reading.table import fold_text
 
-HEADER_SEARCH_ROW_COUNT = 50
 MAX_ALIAS_HEADER_LENGTH = 80
 TEMPLATE_RANK = -1
 # Ranks a match of part of a header below every match of a whole header.
@@ -31,6 +30,7 @@ PRICE_QUALIFIER = re.compile(
     r"(?:/|\bper )\s*(?:pcs?|piece|unit|ea|[个件只])|\beach\b|\b20[2-4]\d\b|不?含税|未税"
     r"|\b(?:ex|excl|inc|incl)\.? (?:vat|tax|gst)"
 )
+SCALED_AMOUNT = re.compile(r"\b(?:cents|pence|thousands?)\b|[万千]元|美分|\(分\)")
 TRADE_TERM = re.compile(r"(?<![a-z])(?:fob|exw|cif)(?![a-z])")
 QUANTITY = r"(?<![\d/])(\d{1,3},\d{3}|\d{1,7})(?!\d)\s*"
 COUNT_UNIT = r"(?:pcs?|pieces|units|[个件只套])"
@@ -50,11 +50,6 @@ class Candidate(NamedTuple):
     target: Target
     # Lower is better.
     rank: int
-
-
-class HeaderRow(NamedTuple):
-    number: int
-    match_count: int
 
 
 def build_key(text: str) -> str:
@@ -138,6 +133,9 @@ def list_candidates(header: str, base_currency: str = "") -> list[Candidate]:
         return []
 
     text = REQUIRED_MARK.sub("", fold_text(header))
+    # A number of cartons, or a price in cents, would be imported as one of pieces or dollars.
+    if counts_packs(text) or SCALED_AMOUNT.search(text):
+        return []
     if price_candidate := match_price_header(text, base_currency):
         return [price_candidate]
     for key, penalty in list_keys(text):
@@ -152,20 +150,3 @@ def list_numbered_candidates(key: str) -> list[Candidate]:
     """Matches "Image 2" and the like."""
     candidates = CANDIDATES_BY_KEY.get(key.rstrip("0123456789"), [])
     return [candidate for candidate in candidates if candidate.target.field in REPEATABLE_FIELDS]
-
-
-def count_known_headers(row: Sequence[str]) -> int:
-    # A header without a letter, such as "100-499", could as well be a value.
-    headers = [cell for cell in row if any(map(str.isalpha, cell))]
-    return len({candidates[0].target for candidates in map(list_candidates, headers) if candidates})
-
-
-def find_header_row(rows: Sequence[Sequence[str]]) -> HeaderRow:
-    """Returns the first row with the most known headers, or else the first of the widest rows."""
-    sample_rows = rows[:HEADER_SEARCH_ROW_COUNT] or [[]]
-    match_counts = [count_known_headers(row) for row in sample_rows]
-    cell_counts = [sum(map(bool, row)) for row in sample_rows]
-    # A single known word can be a value or part of a title.
-    scores = match_counts if max(match_counts) > 1 else cell_counts
-    index = scores.index(max(scores))
-    return HeaderRow(index + 1, match_counts[index])

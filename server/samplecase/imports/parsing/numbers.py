@@ -5,18 +5,19 @@ from collections.abc import Iterable
 from decimal import ROUND_HALF_UP, Decimal
 
 from samplecase.imports.parsing.currencies import CURRENCY_MARK, resolve_currency
+from samplecase.imports.parsing.units import DOZEN, PIECE, find_unit, is_sales_unit, split_unit
 from samplecase.imports.problems import InvalidCellError, ProblemCode
 from samplecase.imports.reading.table import NumberText, fold_text
 from samplecase.limits import MAX_QUANTITY_DECIMALS, PRICE_LIMIT, QUANTITY_LIMIT
 from samplecase.pricing import TOTAL_PRECISION, UNIT_PRICE_PRECISION
 
 DECIMAL_SEPARATORS = (".", ",")
+PIECES_PER_DOZEN = 12
 
 # Most cells match this, which has one reading and needs no cleaning.
 PLAIN_NUMBER = re.compile(r"[0-9]{1,15}(\.[0-9]{1,2})?")
-PIECE_SUFFIX = re.compile(
-    r"(?:/|per)?\s*(?:pcs?\.?|pieces?|units?|sets?|pairs?|each|ea|[个件只套双])$"
-)
+# "100个起订" is "from 100 pieces".
+MINIMUM_SUFFIX = re.compile(r"起[订批售]?$")
 # The "-" of "12,-", which stands for no cents.
 NO_CENTS_SUFFIX = re.compile(r"(?<=\d[.,])[-–]+$")
 
@@ -35,10 +36,14 @@ def compile_number_pattern(decimal_separator: str, group_separator: str) -> re.P
 NUMBER_PATTERNS = {".": compile_number_pattern(".", ","), ",": compile_number_pattern(",", ".")}
 
 
+def split_number(text: str) -> tuple[str, str]:
+    """Returns the number's own text, without a currency, and the unit after it."""
+    return split_unit(CURRENCY_MARK.sub(" ", fold_text(text)).strip())
+
+
 def list_readings(text: str) -> dict[str, Decimal]:
     """Returns text's value under each decimal separator with which it is well formed."""
-    digits = PIECE_SUFFIX.sub("", CURRENCY_MARK.sub(" ", fold_text(text))).strip()
-    digits = NO_CENTS_SUFFIX.sub("00", digits)
+    digits = NO_CENTS_SUFFIX.sub("00", split_number(text)[0])
     readings = {}
     for separator, pattern in NUMBER_PATTERNS.items():
         if match := pattern.fullmatch(digits):
@@ -77,15 +82,27 @@ def parse_number(text: str, decimal_separator: str | None) -> Decimal:
     return readings[decimal_separator]
 
 
-def parse_amount(text: str, currency: str, decimal_separator: str | None) -> Decimal:
-    """Returns the unrounded amount. A currency sign in text must agree with currency."""
-    if not isinstance(text, NumberText) and not PLAIN_NUMBER.fullmatch(text):
+def validate_unit(word: str, row_unit: str) -> None:
+    if word and not is_sales_unit(word, row_unit):
+        if find_unit(word) is None:
+            raise InvalidCellError(ProblemCode.NOT_A_NUMBER)
+        raise InvalidCellError(ProblemCode.WRONG_UNIT, unit=word)
+
+
+def parse_amount(
+    text: str, currency: str, decimal_separator: str | None, row_unit: str = ""
+) -> Decimal:
+    """Returns the unrounded amount. A sign or unit in text must agree with currency or row_unit."""
+    if isinstance(text, NumberText) or PLAIN_NUMBER.fullmatch(text):
+        amount = Decimal(text)
+    else:
         text = fold_text(text).replace(currency.lower(), " ")
         if any(
             resolve_currency(mark, currency) != currency for mark in CURRENCY_MARK.findall(text)
         ):
             raise InvalidCellError(ProblemCode.WRONG_CURRENCY, currency=currency)
-    amount = parse_number(text, decimal_separator)
+        amount = parse_number(text, decimal_separator)
+        validate_unit(split_number(text)[1], row_unit)
     if amount.is_signed():
         raise InvalidCellError(ProblemCode.NEGATIVE_PRICE)
     if amount > PRICE_LIMIT - UNIT_PRICE_PRECISION:
@@ -100,9 +117,20 @@ def round_amount(amount: Decimal) -> Decimal:
     return short_amount if short_amount == long_amount else long_amount.normalize()
 
 
-def parse_quantity(text: str, decimal_separator: str | None) -> Decimal:
+def counts_dozens_of_pieces(text: str, row_unit: str) -> bool:
+    return find_unit(split_number(text)[1]) == DOZEN and is_sales_unit(PIECE, row_unit)
+
+
+def parse_quantity(text: str, decimal_separator: str | None, row_unit: str) -> Decimal:
+    """Returns a quantity of row_unit, which can be 0."""
+    if match := MINIMUM_SUFFIX.search(text):
+        text = text[: match.start()]
     quantity = parse_number(text, decimal_separator)
-    if quantity <= 0:
+    if counts_dozens_of_pieces(text, row_unit):
+        quantity *= PIECES_PER_DOZEN
+    else:
+        validate_unit(split_number(text)[1], row_unit)
+    if quantity < 0:
         raise InvalidCellError(ProblemCode.NOT_POSITIVE)
     if quantity >= QUANTITY_LIMIT:
         raise InvalidCellError(ProblemCode.NUMBER_TOO_LARGE, limit=QUANTITY_LIMIT)

@@ -1,23 +1,26 @@
 """Turns a table's cells into rows of typed values. It does not read the catalog."""
 
-import re
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 from statistics import median_low
 
-from samplecase.imports.fields import PRICE_FIELDS, Field
+from samplecase.imports.fields import NUMBER_FIELDS, Field
 from samplecase.imports.parsing import numbers
 from samplecase.imports.parsing.cell_readers import create_cell_reader
-from samplecase.imports.parsing.cells import FORMULA_ERRORS, PLACEHOLDERS
-from samplecase.imports.parsing.columns import Column
+from samplecase.imports.parsing.cells import FORMULA_ERRORS, PLACEHOLDERS, TOTAL_LABEL
+from samplecase.imports.parsing.header_rows import repeats_header
+from samplecase.imports.parsing.matched_tables import HEADING_INDEX, MatchedTable
 from samplecase.imports.problems import InvalidCellError, ProblemCode
-from samplecase.imports.reading.table import Table
 from samplecase.imports.rows import ProblemLog, Row
 from samplecase.limits import MAX_CODE_LENGTH
 
-NUMBER_FIELDS = {*PRICE_FIELDS, Field.MIN_BATCH}
 # Other cells of the row depend on these, so they are read first.
-LEADING_FIELDS = {Field.CURRENCY, Field.OPTION_NAME, Field.CATEGORY, Field.CATEGORY_LIST}
-TOTAL_LABEL = re.compile(r"(?:(?:grand |sub)?totals?|[合总小]\s*计)\s*[:：]?", re.IGNORECASE)
+LEADING_FIELDS = {
+    Field.CURRENCY,
+    Field.UNIT,
+    Field.OPTION_NAME,
+    Field.CATEGORY,
+    Field.CATEGORY_LIST,
+}
 
 
 def detect_decimal_separators(
@@ -39,22 +42,18 @@ def detect_decimal_separators(
 
 
 class RowParser:
-    def __init__(
-        self,
-        table: Table,
-        columns: Sequence[Column],
-        decimal_separator: str | None,
-        log: ProblemLog,
-    ) -> None:
+    def __init__(self, table: MatchedTable, decimal_separator: str | None, log: ProblemLog) -> None:
+        self.table = table
         self.log = log
-        self.header_row = table.header_row
-        self.column_count = columns[-1].index + 1
-        cell_rows = list(filter(any, table.data_rows))
+        self.header_row = table.content.header_row
+        self.headers = set(filter(None, self.header_row))
+        cell_rows = list(filter(any, table.content.data_rows))
         self.usual_cell_count = max(len(self.header_row), median_low(map(len, cell_rows)))
 
-        matches = [(column, column.target) for column in columns if column.target]
-        matches.sort(key=lambda match: match[1].field not in LEADING_FIELDS)
+        matches = [(column, column.target) for column in table.columns if column.target]
         self.fields_by_index = {column.index: target.field for column, target in matches}
+        self.cell_indexes = [index for index in self.fields_by_index if index >= 0]
+        matches.sort(key=lambda match: match[1].field not in LEADING_FIELDS)
         separators = detect_decimal_separators(
             cell_rows, [column.index for column, target in matches if target.field in NUMBER_FIELDS]
         )
@@ -64,28 +63,26 @@ class RowParser:
             separator = decimal_separator or separators.get(column.index)
             self.cell_readers.append((column, create_cell_reader(target, separator, option_names)))
 
-    def is_note(self, cells: list[str]) -> bool:
-        """Recognizes a section heading, a footnote, a total and a repeated header."""
-        fields = [field for index, field in self.fields_by_index.items() if cells[index]]
-        if len(fields) == 1 and len(self.fields_by_index) > 2:
-            return fields[0] in (Field.NAME, Field.PRODUCT_CODE)
-        is_total = bool(TOTAL_LABEL.fullmatch(next(filter(None, cells))))
-        return not fields or is_total or cells == self.header_row
+    def is_note(self, row: Row) -> bool:
+        """Recognizes a section heading, a footnote and a total."""
+        indexes = [index for index in self.cell_indexes if row.cells[index]]
+        if len(indexes) == 1 and len(self.cell_indexes) > 2:
+            return self.fields_by_index[indexes[0]] in (Field.NAME, Field.PRODUCT_CODE)
+        return not indexes or bool(TOTAL_LABEL.fullmatch(next(filter(None, row.cells))))
+
+    def is_header(self, cells: list[str]) -> bool:
+        # The set rules out nearly every row, and much sooner.
+        return not self.headers.isdisjoint(cells) and repeats_header(cells, self.header_row)
+
+    def changes_columns(self, header: Row) -> bool:
+        headers = self.table.complete_row(header.number, self.header_row)
+        return any(header.cells[index] != headers[index] for index in self.cell_indexes)
 
     def has_extra_cells(self, cells: list[str]) -> bool:
         """An unquoted delimiter inside a value shifts the cells after it."""
         return len(cells) > self.usual_cell_count or any(cells[len(self.header_row) :])
 
-    def parse_row(self, number: int, cells: list[str]) -> Row | None:
-        """Also returns a row that is skipped, because the rows below can continue its product."""
-        missing_cell_count = self.column_count - len(cells)
-        row = Row(number, cells + [""] * missing_cell_count if missing_cell_count > 0 else cells)
-        if self.is_note(row.cells):
-            self.log.skip_row(row, None, ProblemCode.NOT_A_PRODUCT)
-            return None
-        if self.has_extra_cells(cells):
-            self.log.skip_row(row, None, ProblemCode.EXTRA_CELLS)
-
+    def read_cells(self, row: Row) -> None:
         for column, read_cell in self.cell_readers:
             text = row.cells[column.index]
             if not text or text in PLACEHOLDERS:
@@ -98,7 +95,28 @@ class RowParser:
             except InvalidCellError as error:
                 row.invalid_fields += (self.fields_by_index[column.index],)
                 self.log.skip_row(row, column, error.code, **error.parameters)
-        return row
+
+    def parse_rows(self) -> Iterator[Row]:
+        """Also yields a skipped row, because the rows below can continue its product."""
+        table, log = self.table, self.log
+        uses_headings = HEADING_INDEX in self.fields_by_index
+        changed_header = None
+        for number, cells in table.content.enumerate_data_rows():
+            if uses_headings and number in table.headings.row_numbers:
+                continue
+            row = Row(table, number, table.complete_row(number, cells))
+            if self.is_header(cells):
+                changed_header = row if self.changes_columns(row) else None
+                log.skip_row(row, None, ProblemCode.NOT_A_PRODUCT)
+            elif self.is_note(row):
+                log.skip_row(row, None, ProblemCode.NOT_A_PRODUCT)
+            elif changed_header:
+                log.skip_row(row, None, ProblemCode.CHANGED_COLUMNS, row=changed_header.number)
+            else:
+                if self.has_extra_cells(cells):
+                    log.skip_row(row, None, ProblemCode.EXTRA_CELLS)
+                self.read_cells(row)
+                yield row
 
 
 def link_parents(rows: Sequence[Row]) -> None:
@@ -119,14 +137,11 @@ def link_parents(rows: Sequence[Row]) -> None:
             parent.prices, parent.range_prices = (), ()
 
 
-def parse_rows(
-    table: Table, columns: Sequence[Column], decimal_separator: str | None, log: ProblemLog
+def parse_tables(
+    tables: Sequence[MatchedTable], decimal_separator: str | None, log: ProblemLog
 ) -> list[Row]:
-    parser = RowParser(table, columns, decimal_separator, log)
     rows = [
-        row
-        for number, cells in enumerate(table.data_rows, start=table.header_row_number + 1)
-        if any(cells) and (row := parser.parse_row(number, cells))
+        row for table in tables for row in RowParser(table, decimal_separator, log).parse_rows()
     ]
     link_parents(rows)
     return rows

@@ -14,6 +14,7 @@ from flask.ctx import AppContext
 
 from samplecase.errors import LimitExceededError, UnsupportedFileError
 from samplecase.imports.photos.sources import Photo
+from samplecase.imports.rows import RowPosition
 from samplecase.imports.schemas import UnusedPhotoReason
 from samplecase.limits import MAX_IMAGE_BYTES
 from samplecase.media.images import open_image
@@ -29,19 +30,22 @@ PHOTO_ERRORS = (LimitExceededError, UnsupportedFileError, BadZipFile, zlib.error
 @dataclass
 class PhotoCollection:
     named_photos: list[Photo]
-    photos_by_row_number: dict[int, list[Photo]]
+    photos_by_position: dict[RowPosition, list[Photo]] = field(default_factory=dict)
     refusal_reasons: dict[Photo, UnusedPhotoReason] = field(default_factory=dict)
     content_hashes: dict[Photo, str] = field(default_factory=dict)
     prepared_media: dict[Photo, Media] = field(default_factory=dict)
 
     def list_photos(self) -> list[Photo]:
-        embedded_photos = [photo for row in self.photos_by_row_number.values() for photo in row]
+        embedded_photos = [photo for row in self.photos_by_position.values() for photo in row]
         return self.named_photos + embedded_photos
 
     def refuse_photo(self, photo: Photo, error: Exception) -> None:
-        is_too_large = isinstance(error, LimitExceededError)
-        reason = UnusedPhotoReason.TOO_LARGE if is_too_large else UnusedPhotoReason.UNREADABLE
-        self.refusal_reasons[photo] = reason
+        if isinstance(error, LimitExceededError):
+            self.refusal_reasons[photo] = UnusedPhotoReason.TOO_LARGE
+        elif photo.name.lower().endswith((".heic", ".heif")):
+            self.refusal_reasons[photo] = UnusedPhotoReason.HEIC
+        else:
+            self.refusal_reasons[photo] = UnusedPhotoReason.UNREADABLE
 
     def find_content_hash(self, photo: Photo) -> str | None:
         """Returns None for a photo that cannot be used."""

@@ -1,6 +1,6 @@
 """Lists the photos in loose files, ZIP archives and workbooks. An archive is never extracted."""
 
-from collections.abc import Callable, Iterable, Iterator
+from collections.abc import Callable, Iterable, Iterator, Sequence
 from contextlib import ExitStack, suppress
 from dataclasses import dataclass
 from functools import partial
@@ -8,9 +8,11 @@ from pathlib import Path, PurePosixPath
 from typing import IO
 from zipfile import BadZipFile, ZipFile, ZipInfo
 
+from samplecase.imports.parsing.matched_tables import MatchedTable
 from samplecase.imports.problems import FailureCode, ImportFailedError
 from samplecase.imports.reading.delimited_text import detect_encoding
-from samplecase.imports.reading.table import Table, clean_text
+from samplecase.imports.reading.table import clean_text
+from samplecase.imports.rows import RowPosition
 from samplecase.limits import MAX_FILE_BYTES, MAX_IMPORT_PHOTOS, MEGABYTE
 
 # Photos hardly compress, so an archive that expands further holds something else.
@@ -85,16 +87,21 @@ def list_photos(files: Iterable[tuple[str, Path]], open_files: ExitStack) -> lis
     )
 
 
-def list_embedded_photos(path: Path, table: Table, open_files: ExitStack) -> dict[int, list[Photo]]:
-    """Returns the workbook's pictures by row number, without a logo above the headers."""
-    if not table.picture_paths:
+def list_embedded_photos(
+    path: Path, tables: Sequence[MatchedTable], open_files: ExitStack
+) -> dict[RowPosition, list[Photo]]:
+    """Returns the workbook's pictures by row, without a logo above the headers."""
+    if not any(table.content.picture_paths for table in tables):
         return {}
     archive = open_files.enter_context(ZipFile(path))
     return {
-        row_number: [
-            create_member_photo(f"{table.sheet_name}!{row_number}", archive, archive.getinfo(part))
+        (table.index, number): [
+            create_member_photo(
+                f"{table.content.sheet_name}!{number}", archive, archive.getinfo(part)
+            )
             for part in parts
         ]
-        for row_number, parts in table.picture_paths.items()
-        if row_number > table.header_row_number
+        for table in tables
+        for number, parts in table.content.picture_paths.items()
+        if number > table.content.header_row_number
     }

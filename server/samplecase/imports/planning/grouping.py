@@ -3,6 +3,8 @@
 from collections import Counter
 from collections.abc import Sequence
 from dataclasses import dataclass, field
+from itertools import groupby
+from operator import attrgetter
 from uuid import UUID
 
 from samplecase.database import generate_id
@@ -118,8 +120,9 @@ def continues_product(row: Row, first_row: Row) -> bool:
 
 def group_rows(rows: Sequence[Row], index: CatalogIndex, log: ProblemLog) -> list[ProductGroup]:
     grouper = RowGrouper(rows, index, log)
-    group = None
-    for row in rows:
-        if group := grouper.find_group(row, previous_group=group):
-            group.rows.append(row)
+    for _, table_rows in groupby(rows, attrgetter("table")):
+        group = None
+        for row in table_rows:
+            if group := grouper.find_group(row, previous_group=group):
+                group.rows.append(row)
     return list(grouper.groups_by_code.values())

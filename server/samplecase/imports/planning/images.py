@@ -78,7 +78,7 @@ class ImagePlanner:
                     name = shorten_value(reference.rsplit("/", 1)[-1])
                     self.log.add_warning(row, Field.IMAGES, ProblemCode.MISSING_PHOTO, name=name)
         embedded_photos = [
-            photo for row in rows for photo in self.photos.photos_by_row_number.get(row.number, ())
+            photo for row in rows for photo in self.photos.photos_by_position.get(row.position, ())
         ]
         return [*photos_by_reference.values(), *embedded_photos]
 

@@ -32,6 +32,7 @@ class Plan:
     new_tags: list[Tag]
     used_photos: set[Photo]
     new_photos_by_media_id: dict[UUID, Photo]
+    log: ProblemLog
     report: Report
 
 
@@ -62,9 +63,9 @@ def merge_skus(
         skus = merger.merge_skus(group, product)
         is_skipped = group.rows and not log.exclude_skipped(group.rows)
         if group.is_new and not skus:
-            first_number = min(log.skipped_row_numbers & {row.number for row in group.rows})
+            skipped_row = next(row for row in group.rows if row in log.skipped_rows)
             for row in log.exclude_skipped(group.rows):
-                log.skip_row(row, None, ProblemCode.PRODUCT_SKIPPED, row=first_number)
+                log.skip_row(row, None, ProblemCode.PRODUCT_SKIPPED, row=skipped_row.label)
         elif not is_skipped:
             merged_products.append((group, replace_skus(product, skus)))
     return merged_products
@@ -85,17 +86,17 @@ def find_new_currencies(company: Company, changed_rows: Sequence[Row]) -> list[s
 
 
 def add_row_results(report: Report, source: Source, log: ProblemLog) -> None:
-    report.row_count = source.table.count_data_rows()
-    report.skipped_row_count = len(log.skipped_row_numbers)
-    report.problems = sorted(log.problems, key=lambda item: (item.is_warning, item.row_number))
-    report.problem_count = len(log.problems)
+    report.row_count = sum(table.content.count_data_rows() for table in source.tables)
+    report.skipped_row_count = len(log.skipped_rows)
+    report.problems = log.list_problems()
+    report.problem_count = len(report.problems)
     # A stored SKU that the file does not list is not counted.
     sku_row_count = sum(row.describes_sku for row in log.exclude_skipped(source.rows))
     report.skus.unchanged = max(sku_row_count - report.skus.total, 0)
 
 
 def build_plan(company: Company, source: Source) -> Plan:
-    log = ProblemLog(source.columns, source.problems)
+    log = ProblemLog(source.log.entries)
     index = CatalogIndex(company.id)
     groups = group_rows(source.rows, index, log)
     images = ImagePlanner(company.id, source.photos, groups, index, log)
@@ -136,5 +137,6 @@ def build_plan(company: Company, source: Source) -> Plan:
         merger.tags.new_tags,
         images.used_photos,
         images.new_photos_by_id,
+        log,
         report,
     )

@@ -53,7 +53,7 @@ def start_product(group: ProductGroup, log: ProblemLog) -> ProductDraft | None:
         return ProductDraft(id=group.id, code=group.code, name=name, skus=[])
     for row in log.exclude_skipped(group.rows):
         if blocking_row:
-            log.skip_row(row, None, ProblemCode.PRODUCT_SKIPPED, row=blocking_row.number)
+            log.skip_row(row, None, ProblemCode.PRODUCT_SKIPPED, row=blocking_row.label)
         else:
             log.skip_row(row, None, ProblemCode.MISSING_NAME)
     return None
@@ -89,7 +89,7 @@ class ProductMerger:
         value = getattr(rows[0], field)
         for row in rows:
             if getattr(row, field) != value:
-                self.log.add_warning(row, field, ProblemCode.CONFLICTING_VALUE, row=rows[0].number)
+                self.log.add_warning(row, field, ProblemCode.CONFLICTING_VALUE, row=rows[0].label)
         return rows[0]
 
     def resolve_related_ids(self, row: Row, product_id: UUID) -> list[UUID]:

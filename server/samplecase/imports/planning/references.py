@@ -1,12 +1,14 @@
 """Resolves category paths and tag names to ids, and plans the records that do not exist yet."""
 
 from collections import defaultdict
+from functools import reduce
 from uuid import UUID
 
 from samplecase.catalog.categories import load_category_tree
 from samplecase.catalog.models import Category, Tag
 from samplecase.catalog.tags import DEFAULT_TAG_COLOR
 from samplecase.database import db, generate_id, select_records
+from samplecase.imports.parsing.cells import parse_category_path
 from samplecase.imports.reading.table import fold_text
 
 CategoryPath = tuple[str, ...]
@@ -21,9 +23,13 @@ class CategoryResolver:
         self.ids_by_parent_and_name: dict[tuple[UUID | None, str], UUID] = {}
         self.next_sorts_by_parent: dict[UUID | None, int] = {}
         self.stored_ids_by_name: defaultdict[str, list[UUID]] = defaultdict(list)
+        self.ids_by_path: dict[CategoryPath, UUID | None] = {}
         for node in load_category_tree(company_id):
             self.register_category(node.category)
             self.stored_ids_by_name[fold_text(node.category.name)].append(node.category.id)
+            # A cell with the stored name "Cups / Mugs" is read as a path of two levels.
+            if len(path := parse_category_path(node.category.name)) > 1:
+                self.ids_by_path.setdefault(path, node.category.id)
 
     def register_category(self, category: Category) -> None:
         self.paths_by_id[category.id] = (*self.paths_by_id[category.parent_id], category.name)
@@ -51,10 +57,9 @@ class CategoryResolver:
         return category.id
 
     def resolve_path(self, path: CategoryPath) -> UUID | None:
-        category_id = None
-        for name in path:
-            category_id = self.resolve_child(category_id, name)
-        return category_id
+        if path not in self.ids_by_path:
+            self.ids_by_path[path] = reduce(self.resolve_child, path, None)
+        return self.ids_by_path[path]
 
 
 class TagResolver:

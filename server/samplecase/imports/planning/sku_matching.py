@@ -25,7 +25,7 @@ class SkuMatcher:
         self.group = group
         self.stored_skus = stored_skus
         self.unmatched_skus = {sku.code: sku for sku in stored_skus}
-        self.row_numbers_by_identity: dict[object, int] = {}
+        self.rows_by_identity: dict[object, Row] = {}
 
     @cached_property
     def listed_identifiers(self) -> set[str]:
@@ -92,10 +92,10 @@ class SkuMatcher:
             build_barcode_key(row.barcode),
             row.sku_name,
         )
-        first_row_number = self.row_numbers_by_identity.setdefault(identity, row.number)
-        if first_row_number != row.number:
+        first_row = self.rows_by_identity.setdefault(identity, row)
+        if first_row is not row:
             source = Field.SKU_CODE if code else None
-            raise SkippedRowError(source, ProblemCode.REPEATED_SKU, row=first_row_number)
+            raise SkippedRowError(source, ProblemCode.REPEATED_SKU, row=first_row.label)
         if not self.unmatched_skus:
             return None
 
@@ -106,5 +106,5 @@ class SkuMatcher:
         )
         if sku:
             del self.unmatched_skus[sku.code]
-            self.row_numbers_by_identity[sku.code] = row.number
+            self.rows_by_identity[sku.code] = row
         return sku

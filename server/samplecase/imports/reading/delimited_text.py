@@ -7,9 +7,9 @@ from pathlib import Path
 
 import chardet
 
-from samplecase.imports.parsing.headers import HEADER_SEARCH_ROW_COUNT, find_header_row
+from samplecase.imports.parsing.header_rows import HEADER_SEARCH_ROW_COUNT, find_header_row
 from samplecase.imports.problems import FailureCode, ImportFailedError
-from samplecase.imports.reading.table import ReadOptions, Table, clean_text
+from samplecase.imports.reading.table import ReadOptions, Spreadsheet, Table, clean_text
 from samplecase.limits import MAX_IMPORT_BYTES, MAX_IMPORT_ROWS
 
 DELIMITERS = ",;\t|"
@@ -59,7 +59,7 @@ def read_lines(path: Path, encoding: str) -> list[str]:
     return [line.removeprefix("\ufeff") for line in lines]
 
 
-def read_delimited_text(path: Path, options: ReadOptions) -> Table:
+def read_delimited_text(path: Path, options: ReadOptions) -> Spreadsheet:
     encoding = options.encoding or detect_encoding(path.read_bytes())
     if encoding is None:
         raise ImportFailedError(FailureCode.UNREADABLE_FILE)
@@ -77,4 +77,5 @@ def read_delimited_text(path: Path, options: ReadOptions) -> Table:
         filled_row_count += any(record)
         if filled_row_count > MAX_IMPORT_ROWS + HEADER_SEARCH_ROW_COUNT:
             raise ImportFailedError(FailureCode.TOO_MANY_ROWS, limit=MAX_IMPORT_ROWS)
-    return Table(rows, encoding=encoding)
+    header_row_number = options.header_row_number or find_header_row(rows).number
+    return Spreadsheet([Table(rows, header_row_number)], encoding=encoding)

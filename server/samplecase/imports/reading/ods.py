@@ -1,15 +1,17 @@
-"""Reads what calamine does not report of an ODS sheet: merged cells and leading zeros."""
+"""Reads what calamine does not report of an ODS workbook: merged cells and number formats."""
 
 import re
 from collections.abc import Iterable, Iterator
 from dataclasses import dataclass, field
-from itertools import product
+from itertools import groupby, product
+from operator import itemgetter
 from pathlib import Path
 from xml.etree.ElementTree import Element, iterparse
 from zipfile import ZipFile
 
-from samplecase.imports.reading.leading_zeros import PaddedCell
+from samplecase.imports.reading.number_formats import FormattedCell
 
+CONTENT_PART = "content.xml"
 OFFICE = "{urn:oasis:names:tc:opendocument:xmlns:office:1.0}"
 TABLE = "{urn:oasis:names:tc:opendocument:xmlns:table:1.0}"
 TEXT = "{urn:oasis:names:tc:opendocument:xmlns:text:1.0}"
@@ -22,22 +24,22 @@ CellRange = tuple[tuple[int, int], tuple[int, int]]
 @dataclass
 class SheetLayout:
     merged_ranges: list[CellRange] = field(default_factory=list)
-    padded_cells: list[PaddedCell] = field(default_factory=list)
+    formatted_cells: list[FormattedCell] = field(default_factory=list)
 
 
 def get_count(element: Element, attribute_name: str) -> int:
     return int(element.get(f"{TABLE}{attribute_name}", 1))
 
 
-def read_row_elements(path: Path, sheet_name: str) -> Iterator[Element]:
-    with ZipFile(path) as archive, archive.open("content.xml") as content:
-        current_sheet_name = None
+def read_row_elements(path: Path) -> Iterator[tuple[str, Element]]:
+    """Yields each row with the name of its sheet."""
+    with ZipFile(path) as archive, archive.open(CONTENT_PART) as content:
+        sheet_name = ""
         for event, element in iterparse(content, events=("start", "end")):
             if event == "start" and element.tag == f"{TABLE}table":
-                current_sheet_name = element.get(f"{TABLE}name")
+                sheet_name = element.get(f"{TABLE}name", "")
             elif event == "end" and element.tag == f"{TABLE}table-row":
-                if current_sheet_name == sheet_name:
-                    yield element
+                yield sheet_name, element
                 element.clear()
 
 
@@ -51,9 +53,16 @@ def enumerate_repeated(
         yield indexes, element
 
 
-def read_ods_layout(path: Path, sheet_name: str) -> SheetLayout:
+def find_format_code(cell: Element) -> str | None:
+    if not cell.get(f"{OFFICE}value"):
+        return None
+    displayed_text = cell.findtext(f"{TEXT}p", "")
+    is_padded = PADDED_INTEGER.fullmatch(displayed_text)
+    return "0" * len(displayed_text) if is_padded else cell.get(f"{OFFICE}currency")
+
+
+def build_layout(rows: Iterable[Element]) -> SheetLayout:
     layout = SheetLayout()
-    rows = read_row_elements(path, sheet_name)
     for row_indexes, row in enumerate_repeated(rows, "number-rows-repeated"):
         for column_indexes, cell in enumerate_repeated(row, "number-columns-repeated"):
             if (row_count := get_count(cell, "number-rows-spanned")) > 1:
@@ -61,10 +70,16 @@ def read_ods_layout(path: Path, sheet_name: str) -> SheetLayout:
                 last_cell = (row_indexes.start + row_count - 1, column_indexes.start)
                 layout.merged_ranges.append((first_cell, last_cell))
 
-            displayed_text = cell.findtext(f"{TEXT}p", "")
-            if cell.get(f"{OFFICE}value") and PADDED_INTEGER.fullmatch(displayed_text):
-                layout.padded_cells += [
-                    PaddedCell(*position, digit_count=len(displayed_text))
+            if format_code := find_format_code(cell):
+                layout.formatted_cells += [
+                    FormattedCell(*position, format_code)
                     for position in product(row_indexes, column_indexes)
                 ]
     return layout
+
+
+def read_ods_layouts(path: Path) -> dict[str, SheetLayout]:
+    return {
+        sheet_name: build_layout(row for _, row in rows)
+        for sheet_name, rows in groupby(read_row_elements(path), key=itemgetter(0))
+    }

@@ -5,7 +5,7 @@ import sys
 from pathlib import Path
 
 from samplecase.imports.problems import Failure, FailureCode, ImportFailedError
-from samplecase.imports.reading.table import ReadOptions, Table
+from samplecase.imports.reading.table import ReadOptions, Spreadsheet
 from samplecase.limits import MAX_IMPORT_BYTES, MEGABYTE
 
 TIMEOUT_SECONDS = 180
@@ -13,7 +13,7 @@ TIMEOUT_SECONDS = 180
 logger = logging.getLogger(__name__)
 
 
-def read_table(path: Path, options: ReadOptions) -> Table:
+def read_spreadsheet(path: Path, options: ReadOptions) -> Spreadsheet:
     """Reads a spreadsheet in a subprocess with a memory limit and a timeout.
 
     calamine allocates every cell between a sheet's corners and aborts its process if it cannot,
@@ -38,7 +38,7 @@ def read_table(path: Path, options: ReadOptions) -> Table:
         code = FailureCode.FILE_TOO_COMPLEX if was_aborted else FailureCode.UNREADABLE_FILE
         raise ImportFailedError(code) from error
 
-    result: Table | Failure = pickle.loads(process.stdout)
+    result: Spreadsheet | Failure = pickle.loads(process.stdout)
     if isinstance(result, Failure):
         raise ImportFailedError(result.code, **result.parameters)
     return result

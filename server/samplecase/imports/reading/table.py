@@ -1,7 +1,8 @@
-"""The text of one sheet, in the same form for every file format."""
+"""The text of a spreadsheet, in the same form for every file format."""
 
 import re
 import unicodedata
+from collections.abc import Iterator
 from dataclasses import dataclass, field
 
 # The encodings that can be chosen instead of the detected one, with their usual names.
@@ -15,6 +16,13 @@ ENCODINGS = {
     "cp1251": "Windows-1251",
     "cp1252": "Windows-1252",
 }
+# XLSX and ODS.
+ZIP_SIGNATURE = b"PK\x03\x04"
+# XLS and encrypted XLSX.
+OLE_SIGNATURE = b"\xd0\xcf\x11\xe0"
+# The number of leading rows that show what a column holds.
+SAMPLE_ROW_COUNT = 1000
+
 TERMINAL_COLOR = r"\x1b\[[0-9;]*m"
 INVISIBLE_CHARACTER = r"[\x00-\x08\x0e-\x1f\x7f\u200b\u202a-\u202e\ufeff]"
 INVISIBLE_TEXT = re.compile(f"{TERMINAL_COLOR}|{INVISIBLE_CHARACTER}")
@@ -37,9 +45,9 @@ class DateText(str):
 
 @dataclass(frozen=True)
 class ReadOptions:
-    """An option that is None is detected from the file."""
+    """An option that is empty is detected from the file."""
 
-    sheet_name: str | None = None
+    sheet_names: tuple[str, ...] = ()
     header_row_number: int | None = None
     encoding: str | None = None
     decimal_separator: str | None = None
@@ -50,12 +58,16 @@ class Table:
     # Includes empty rows, so that rows[0] is the spreadsheet's row 1.
     rows: list[list[str]]
     header_row_number: int = 1
-    # Only a workbook has sheets and pictures, and only a text file has an encoding.
-    sheet_name: str | None = None
-    sheet_names: list[str] = field(default_factory=list)
+    # Empty for a text file.
+    sheet_name: str = ""
     # Paths inside the XLSX archive, by row number.
     picture_paths: dict[int, list[str]] = field(default_factory=dict)
-    encoding: str | None = None
+    # The currency sign or code in a number's format, by row number and column index.
+    currency_marks: dict[tuple[int, int], str] = field(default_factory=dict)
+
+    @property
+    def title_rows(self) -> list[list[str]]:
+        return self.rows[: self.header_row_number - 1]
 
     @property
     def header_row(self) -> list[str]:
@@ -65,8 +77,25 @@ class Table:
     def data_rows(self) -> list[list[str]]:
         return self.rows[self.header_row_number :]
 
+    def enumerate_data_rows(self) -> Iterator[tuple[int, list[str]]]:
+        """Yields each row that is not empty, with its number."""
+        rows = enumerate(self.data_rows, start=self.header_row_number + 1)
+        return ((number, cells) for number, cells in rows if any(cells))
+
     def count_data_rows(self) -> int:
         return sum(map(any, self.data_rows))
+
+
+@dataclass
+class Spreadsheet:
+    # The chosen sheets that have rows below their header.
+    tables: list[Table] = field(default_factory=list)
+    # Every sheet that can be chosen. Only a workbook has sheets, and only a text file an encoding.
+    sheet_names: list[str] = field(default_factory=list)
+    encoding: str | None = None
+
+    def count_data_rows(self) -> int:
+        return sum(table.count_data_rows() for table in self.tables)
 
 
 def clean_text(text: str) -> str:

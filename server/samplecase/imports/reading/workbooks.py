@@ -1,35 +1,42 @@
 """Reads XLSX, XLS and ODS workbooks."""
 
-from collections.abc import Iterable
+from collections.abc import Iterable, Sequence
 from functools import lru_cache
 from math import isfinite
 from pathlib import Path
-from zipfile import ZipFile
+from xml.etree.ElementTree import ParseError
+from zipfile import BadZipFile, ZipFile
 
 from python_calamine import (
+    CalamineError,
     CalamineSheet,
     CalamineWorkbook,
     CellError,
+    PasswordError,
     SheetTypeEnum,
     SheetVisibleEnum,
 )
 
-from samplecase.imports.parsing.headers import HEADER_SEARCH_ROW_COUNT, find_header_row
+from samplecase.imports.parsing.header_rows import find_header_row
 from samplecase.imports.problems import FailureCode, ImportFailedError
-from samplecase.imports.reading.leading_zeros import (
-    find_xls_padded_cells,
-    find_xlsx_padded_cells,
-    pad_integer_cells,
+from samplecase.imports.reading.number_formats import apply_number_formats
+from samplecase.imports.reading.ods import CONTENT_PART, CellRange, read_ods_layouts
+from samplecase.imports.reading.sheet_choice import choose_tables
+from samplecase.imports.reading.table import (
+    ZIP_SIGNATURE,
+    DateText,
+    NumberText,
+    ReadOptions,
+    Spreadsheet,
+    Table,
+    clean_text,
 )
-from samplecase.imports.reading.ods import CellRange, read_ods_layout
-from samplecase.imports.reading.pictures import WORKBOOK_PART, add_picture_paths
-from samplecase.imports.reading.table import DateText, NumberText, ReadOptions, Table, clean_text
+from samplecase.imports.reading.xls import apply_xls_formats
+from samplecase.imports.reading.xlsx_formats import find_formatted_cells
+from samplecase.imports.reading.xlsx_parts import WORKBOOK_PART
+from samplecase.imports.reading.xlsx_pictures import add_picture_paths
 from samplecase.limits import MEGABYTE
 
-# XLSX and ODS.
-ZIP_SIGNATURE = b"PK\x03\x04"
-# XLS and encrypted XLSX.
-OLE_SIGNATURE = b"\xd0\xcf\x11\xe0"
 MAX_UNCOMPRESSED_BYTES = 1024 * MEGABYTE
 
 
@@ -48,12 +55,12 @@ def format_cell(value: object) -> str:
             return DateText(value)
 
 
-def read_rows(sheet: CalamineSheet, max_row_count: int | None = None) -> list[list[str]]:
-    rows = sheet.to_python(skip_empty_area=False, nrows=max_row_count, preserve_errors=True)
-    return [
+def read_table(sheet: CalamineSheet) -> Table:
+    rows = [
         [cell.value if isinstance(cell, CellError) else format_cell(cell) for cell in row]
-        for row in rows
+        for row in sheet.to_python(skip_empty_area=False, preserve_errors=True)
     ]
+    return Table(rows, sheet_name=sheet.name)
 
 
 def list_parts(path: Path) -> list[str]:
@@ -76,16 +83,6 @@ def list_sheet_names(workbook: CalamineWorkbook) -> list[str]:
     ]
 
 
-def choose_sheet(workbook: CalamineWorkbook, sheet_names: list[str]) -> str:
-    """Returns the first of the sheets with the most known headers."""
-
-    def count_known_headers(sheet_name: str) -> int:
-        sheet = workbook.get_sheet_by_name(sheet_name, load_merged_cells=False)
-        return find_header_row(read_rows(sheet, HEADER_SEARCH_ROW_COUNT)).match_count
-
-    return sheet_names[0] if len(sheet_names) == 1 else max(sheet_names, key=count_known_headers)
-
-
 def fill_merged_cells(rows: list[list[str]], ranges: Iterable[CellRange]) -> None:
     """Repeats a merged cell's value in each of its rows, in its first column only."""
     for (first_row_index, column_index), (last_row_index, _) in ranges:
@@ -95,30 +92,61 @@ def fill_merged_cells(rows: list[list[str]], ranges: Iterable[CellRange]) -> Non
                 row[column_index] = merged_rows[0][column_index]
 
 
-def read_workbook(path: Path, options: ReadOptions) -> Table:
+def read_ods_tables(path: Path, workbook: CalamineWorkbook, names: Sequence[str]) -> list[Table]:
+    tables = [
+        read_table(workbook.get_sheet_by_name(name, load_merged_cells=False)) for name in names
+    ]
+    layouts = read_ods_layouts(path)
+    for table in tables:
+        if layout := layouts.get(table.sheet_name):
+            apply_number_formats(table, layout.formatted_cells)
+            fill_merged_cells(table.rows, layout.merged_ranges)
+    return tables
+
+
+def read_excel_tables(path: Path, workbook: CalamineWorkbook, names: Sequence[str]) -> list[Table]:
+    tables, merged_ranges = [], {}
+    for name in names:
+        sheet = workbook.get_sheet_by_name(name, load_merged_cells=True)
+        tables.append(read_table(sheet))
+        merged_ranges[name] = sheet.merged_cell_ranges
+
     part_names = list_parts(path)
-    is_ods = "content.xml" in part_names
+    if WORKBOOK_PART in part_names:
+        with ZipFile(path) as archive:
+            for table in tables:
+                apply_number_formats(table, find_formatted_cells(archive, table.sheet_name))
+                add_picture_paths(archive, table)
+    elif not part_names:
+        apply_xls_formats(path, tables)
+    for table in tables:
+        fill_merged_cells(table.rows, merged_ranges[table.sheet_name])
+    return tables
+
+
+def read_sheets(path: Path, options: ReadOptions) -> Spreadsheet:
+    read_tables = read_ods_tables if CONTENT_PART in list_parts(path) else read_excel_tables
     with path.open("rb") as file, CalamineWorkbook.from_filelike(file) as workbook:
         sheet_names = list_sheet_names(workbook)
-        if not sheet_names:
-            raise ImportFailedError(FailureCode.NO_ROWS)
-        sheet_name = options.sheet_name or choose_sheet(workbook, sheet_names)
-        if sheet_name not in sheet_names:
+        requested_names = set(options.sheet_names or sheet_names)
+        if not requested_names.issubset(sheet_names):
             raise ImportFailedError(FailureCode.UNKNOWN_SHEET, names=", ".join(sheet_names))
-        sheet = workbook.get_sheet_by_name(sheet_name, load_merged_cells=not is_ods)
+        tables = read_tables(path, workbook, sorted(requested_names, key=sheet_names.index))
 
-    rows = read_rows(sheet)
-    table = Table(rows, sheet_name=sheet_name, sheet_names=sheet_names)
-    if is_ods:
-        layout = read_ods_layout(path, sheet_name)
-        pad_integer_cells(rows, layout.padded_cells)
-        fill_merged_cells(rows, layout.merged_ranges)
-        return table
+    for table in tables:
+        table.header_row_number = options.header_row_number or find_header_row(table.rows).number
+    tables = [table for table in tables if table.count_data_rows()]
+    if len(tables) > 1 and not options.sheet_names:
+        tables = choose_tables(tables)
+    return Spreadsheet(tables, sheet_names)
 
-    if WORKBOOK_PART in part_names:
-        pad_integer_cells(rows, find_xlsx_padded_cells(path, sheet_name))
-        add_picture_paths(path, table)
-    elif not part_names:
-        pad_integer_cells(rows, find_xls_padded_cells(path, sheet_name))
-    fill_merged_cells(rows, sheet.merged_cell_ranges)
-    return table
+
+def read_workbook(path: Path, options: ReadOptions) -> Spreadsheet:
+    try:
+        return read_sheets(path, options)
+    except PasswordError as error:
+        raise ImportFailedError(FailureCode.PASSWORD_PROTECTED) from error
+    except (CalamineError, BadZipFile, ParseError) as error:
+        is_too_large = "limit exceeded" in str(error)
+        code = FailureCode.FILE_TOO_COMPLEX if is_too_large else FailureCode.UNREADABLE_FILE
+        raise ImportFailedError(code) from error

@@ -107,7 +107,7 @@ async function pollProgress(container) {
 
 delegateEvent('change', '[data-file-drop]', showSelection);
 delegateEvent('submit', '[data-import-upload]', submitUpload);
-delegateEvent('change', '[data-read-option]', input => input.form.requestSubmit());
+delegateEvent('change', '[data-read-option]', option => option.closest('form').requestSubmit());
 window.addEventListener('beforeunload', event => {
   if (document.querySelector('[data-uploading]')) {
     event.preventDefault();

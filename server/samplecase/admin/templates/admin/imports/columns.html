@@ -5,22 +5,28 @@
 {% import "admin/imports/macros.html" as imports %}
 {% set title = _("Match the columns of %(name)s", name=job.file_name) %}
 
-{% macro detail_input(field, column, class_name) %}
+{% macro detail_input(field, label, class_name) %}
   <div class="{{ class_name }}">
-    {{ forms.control(field, placeholder=field.label.text, aria_label=column.label ~ ": " ~ field.label.text, autocomplete="off", **kwargs) }}
+    {{ forms.control(field, placeholder=field.label.text, aria_label=label ~ ": " ~ field.label.text, autocomplete="off", **kwargs) }}
   </div>
 {% endmacro %}
 
 {% macro column_row(column, column_form) %}
+  {% set label = column.label | translate_column_label %}
   <tr>
-    <th scope="row">{{ column.label }}</th>
+    <th scope="row">
+      {{ label }}
+      {% if column.sheet_names and column.sheet_names != job.preview.chosen_sheet_names %}
+        <small>{{ _("Only in %(names)s", names=column.sheet_names | join(", ")) }}</small>
+      {% endif %}
+    </th>
     <td><div class="column-samples">{% for sample in column.samples %}<span>{{ sample }}</span>{% else %}<small>{{ _("Empty") }}</small>{% endfor %}</div></td>
     <td>
       <div class="column-target">
-        {{ forms.control(column_form.form.field, aria_label=_("Import %(name)s as", name=column.label)) }}
-        {{ detail_input(column_form.attribute_name, column, "when-attribute") }}
-        {{ detail_input(column_form.currency, column, "when-price", list="currencies") }}
-        {{ detail_input(column_form.min_qty, column, "when-range-price", inputmode="decimal") }}
+        {{ forms.control(column_form.form.field, aria_label=_("Import %(name)s as", name=label)) }}
+        {{ detail_input(column_form.attribute_name, label, "when-attribute") }}
+        {{ detail_input(column_form.currency, label, "when-price", list="currencies") }}
+        {{ detail_input(column_form.min_qty, label, "when-range-price", inputmode="decimal") }}
       </div>
       {% for field in column_form %}{{ forms.field_message(field) }}{% endfor %}
     </td>
@@ -40,8 +46,11 @@
       {{ ui.banner(form.mapping_error or _("Nothing was saved. Check the marked fields."), "rose", "exclamation-circle", role="alert") }}
     {% endif %}
     {% call ui.card() %}
+      {% if job.preview.sheet_names | length > 1 %}
+        <div data-read-option>{{ forms.radio_group(form.sheet_names) }}</div>
+      {% endif %}
       <div class="field-row">
-        {{ forms.field(form.sheet_name if job.preview.sheet_name else form.encoding, data_read_option=true) }}
+        {{ forms.field(form.encoding, data_read_option=true) if job.preview.encoding }}
         {{ forms.field(form.header_row_number, data_read_option=true) }}
         {{ forms.field(form.decimal_separator) }}
       </div>

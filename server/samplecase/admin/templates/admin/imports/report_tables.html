@@ -21,8 +21,8 @@
   <tbody>
     {% for problem in problems %}
       <tr>
-        <td class="text-nowrap">{{ problem.row_number }}</td>
-        <td>{{ problem.column_label }}</td>
+        <td class="text-nowrap">{{ problem.row_number }}{% if problem.sheet_name %} <small>{{ problem.sheet_name }}</small>{% endif %}</td>
+        <td>{{ problem.column_label | translate_column_label }}</td>
         <td class="cell-value">{{ problem.value or "—" }}</td>
         <td class="cell-advice">{{ problem | describe_problem }}</td>
         <td>{{ ui.badge(_("Warning"), "amber") if problem.is_warning else ui.badge(_("Skipped"), "rose") }}</td>

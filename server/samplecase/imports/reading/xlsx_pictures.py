@@ -1,18 +1,16 @@
 """Finds the row of each picture in an XLSX sheet, without loading the pictures."""
 
-import posixpath
 import re
 from collections.abc import Iterator
-from pathlib import Path
 from typing import NamedTuple
-from xml.etree.ElementTree import Element, fromstring, iterparse
+from xml.etree.ElementTree import Element, iterparse
 from zipfile import ZipFile
 
 from xlsxwriter.utility import xl_cell_to_rowcol
 
 from samplecase.imports.reading.table import Table
+from samplecase.imports.reading.xlsx_parts import find_elements, find_sheet_part, read_relationships
 
-WORKBOOK_PART = "xl/workbook.xml"
 WPS_PICTURES_PART = "xl/cellimages.xml"
 EXCEL_PICTURES_PART = "xl/richData/richValueRel.xml"
 RELATIONSHIP = "{http://schemas.openxmlformats.org/officeDocument/2006/relationships}"
@@ -26,24 +24,9 @@ class Picture(NamedTuple):
     path: str | None
 
 
-def find_elements(archive: ZipFile, part: str, pattern: str) -> list[Element]:
-    return fromstring(archive.read(part)).findall(pattern) if part in archive.NameToInfo else []
-
-
 def find_attribute(parent: Element, tag: str, attribute_name: str) -> str:
     element = parent.find(f".//{{*}}{tag}")
     return "" if element is None else element.get(attribute_name, "")
-
-
-def read_relationships(archive: ZipFile, part: str) -> dict[str, str]:
-    """Returns the paths of the parts to which part refers, by relationship id."""
-    directory, name = posixpath.split(part)
-    paths = {}
-    for element in find_elements(archive, f"{directory}/_rels/{name}.rels", "*"):
-        path = posixpath.normpath(posixpath.join(directory, element.attrib["Target"])).lstrip("/")
-        if path in archive.NameToInfo:
-            paths[element.attrib["Id"]] = path
-    return paths
 
 
 def find_center_row_index(anchor: Element) -> int:
@@ -106,23 +89,14 @@ def find_excel_cell_pictures(archive: ZipFile, sheet_part: str) -> Iterator[Pict
             element.clear()
 
 
-def find_sheet_part(archive: ZipFile, sheet_name: str | None) -> str:
-    sheets = find_elements(archive, WORKBOOK_PART, "{*}sheets/*")
-    sheet = next(sheet for sheet in sheets if sheet.get("name") == sheet_name)
-    # The attribute's namespace differs between the transitional and the strict format.
-    relationship_id = next(value for name, value in sheet.items() if name.endswith("}id"))
-    return read_relationships(archive, WORKBOOK_PART)[relationship_id]
-
-
-def add_picture_paths(path: Path, table: Table) -> None:
+def add_picture_paths(archive: ZipFile, table: Table) -> None:
     """Sets table.picture_paths, and empties the cells whose content is a picture."""
-    with ZipFile(path) as archive:
-        sheet_part = find_sheet_part(archive, table.sheet_name)
-        cell_pictures = [
-            *find_wps_cell_pictures(archive, table.rows),
-            *find_excel_cell_pictures(archive, sheet_part),
-        ]
-        pictures = [*cell_pictures, *find_floating_pictures(archive, sheet_part)]
+    sheet_part = find_sheet_part(archive, table.sheet_name)
+    cell_pictures = [
+        *find_wps_cell_pictures(archive, table.rows),
+        *find_excel_cell_pictures(archive, sheet_part),
+    ]
+    pictures = [*cell_pictures, *find_floating_pictures(archive, sheet_part)]
 
     for picture in cell_pictures:
         table.rows[picture.row_index][picture.column_index] = ""
