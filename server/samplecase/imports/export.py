@@ -70,12 +70,13 @@ def build_product_sheet(company: Company, *conditions: ColumnElement[bool]) -> S
         products = load_product_drafts(company.id, *conditions)
     names = load_reference_names(company)
     targets = list_targets(company, products)
+    headers = list(map(format_header, targets))
 
     def generate_rows() -> Iterator[list[CellValue]]:
         for product in products:
             product_cells = build_product_cells(product, names)
             for sku in product.skus:
-                yield list(map((product_cells | build_sku_cells(sku)).get, targets))
+                yield list(map((product_cells | build_sku_cells(sku)).get, headers))
 
     return Sheet(SHEET_TITLE, list(map(build_column, targets)), generate_rows())
 

@@ -85,14 +85,20 @@ OPTION_HEADER = re.compile(r"(?:option|attribute) ?(\d+) (name|value)(?:\(s\))?"
 PRICE_HEADER = re.compile(r"price ([a-z]{3})(?: from (\d{1,7}(?:\.\d{1,3})?))?", re.IGNORECASE)
 
 
+def format_attribute_header(name: str) -> str:
+    return f"Attribute: {name}"
+
+
+def format_price_header(currency: str, min_qty: Decimal | None = None) -> str:
+    return f"Price {currency} from {min_qty.normalize():f}" if min_qty else f"Price {currency}"
+
+
 def format_header(target: Target) -> str:
     match target:
         case Target(Field.ATTRIBUTE):
-            return f"Attribute: {target.name}"
-        case Target(Field.PRICE):
-            return f"Price {target.currency}"
-        case Target(Field.RANGE_PRICE, min_qty=Decimal() as min_qty):
-            return f"Price {target.currency} from {min_qty.normalize():f}"
+            return format_attribute_header(target.name)
+        case Target(Field.PRICE | Field.RANGE_PRICE):
+            return format_price_header(target.currency, target.min_qty)
         case Target(Field.OPTION_NAME):
             return f"Option {target.name} name"
         case Target(Field.OPTION_VALUE):

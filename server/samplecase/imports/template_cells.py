@@ -6,9 +6,16 @@ from decimal import Decimal
 from uuid import UUID
 
 from samplecase.catalog.drafts import ProductDraft, SkuDraft
-from samplecase.imports.fields import Field, Target, build_price_target
+from samplecase.imports.fields import (
+    TEMPLATE_HEADERS,
+    Field,
+    format_attribute_header,
+    format_price_header,
+)
 
 Cell = str | Decimal
+# By template header.
+Cells = dict[str, Cell]
 
 
 @dataclass(frozen=True)
@@ -28,29 +35,31 @@ def join_names(ids: Iterable[UUID], names: Mapping[UUID, str]) -> str:
     )
 
 
-def build_product_cells(product: ProductDraft, names: ReferenceNames) -> dict[Target, Cell]:
-    return {
-        Target(Field.PRODUCT_CODE): product.code,
-        Target(Field.NAME): product.name,
-        Target(Field.SECONDARY_NAME): product.secondary_name,
-        Target(Field.CATEGORY): names.format_category(product.category_id),
-        Target(Field.DESCRIPTION): product.description,
-        Target(Field.TAGS): join_names(product.tag_ids, names.tag_names),
-        Target(Field.UNIT): product.unit,
-        Target(Field.MIN_BATCH): product.min_batch,
-        Target(Field.RELATED_CODES): join_names(product.related_ids, names.product_codes),
+def build_product_cells(product: ProductDraft, names: ReferenceNames) -> Cells:
+    cells: dict[Field, Cell] = {
+        Field.PRODUCT_CODE: product.code,
+        Field.NAME: product.name,
+        Field.SECONDARY_NAME: product.secondary_name,
+        Field.CATEGORY: names.format_category(product.category_id),
+        Field.DESCRIPTION: product.description,
+        Field.TAGS: join_names(product.tag_ids, names.tag_names),
+        Field.UNIT: product.unit,
+        Field.MIN_BATCH: product.min_batch,
+        Field.RELATED_CODES: join_names(product.related_ids, names.product_codes),
     }
+    return {TEMPLATE_HEADERS[field]: cell for field, cell in cells.items()}
 
 
-def build_sku_cells(sku: SkuDraft) -> dict[Target, Cell]:
-    return {
-        Target(Field.SKU_CODE): sku.code,
-        Target(Field.SKU_NAME): sku.name,
-        Target(Field.BARCODE): sku.barcode or "",
-        **{Target(Field.ATTRIBUTE, name): value for name, value in sku.combo.items()},
-        **{build_price_target(price.currency): price.amount for price in sku.prices},
-        **{
-            build_price_target(price.currency, price.min_qty): price.amount
-            for price in sku.range_prices
-        },
+def build_sku_cells(sku: SkuDraft) -> Cells:
+    cells: Cells = {
+        TEMPLATE_HEADERS[Field.SKU_CODE]: sku.code,
+        TEMPLATE_HEADERS[Field.SKU_NAME]: sku.name,
+        TEMPLATE_HEADERS[Field.BARCODE]: sku.barcode or "",
     }
+    for name, value in sku.combo.items():
+        cells[format_attribute_header(name)] = value
+    for price in sku.prices:
+        cells[format_price_header(price.currency)] = price.amount
+    for range_price in sku.range_prices:
+        cells[format_price_header(range_price.currency, range_price.min_qty)] = range_price.amount
+    return cells

@@ -1,15 +1,15 @@
 """Records in a report how a product differs from its stored version."""
 
-from collections.abc import Mapping
 from decimal import Decimal
 
 from samplecase.catalog.derived_fields import find_list_prices
 from samplecase.catalog.drafts import ProductDraft
-from samplecase.imports.fields import TEMPLATE_HEADERS, Field, Target, format_header
+from samplecase.imports.fields import TEMPLATE_HEADERS, Field
 from samplecase.imports.rows import shorten_value
 from samplecase.imports.schemas import MAX_LISTED_ITEMS, Change, ProductSummary, Report
 from samplecase.imports.template_cells import (
     Cell,
+    Cells,
     ReferenceNames,
     build_product_cells,
     build_sku_cells,
@@ -41,17 +41,11 @@ class Comparison:
             self.report.changes.append(change)
 
     def compare_cells(
-        self,
-        code: str,
-        product: ProductDraft,
-        stored_cells: Mapping[Target, Cell],
-        cells: Mapping[Target, Cell],
+        self, code: str, product: ProductDraft, stored_cells: Cells, cells: Cells
     ) -> None:
-        for target, cell in cells.items():
-            if cell != stored_cells.get(target):
-                self.add_change(
-                    code, product, format_header(target), stored_cells.get(target, ""), cell
-                )
+        for header, cell in cells.items():
+            if cell != stored_cells.get(header):
+                self.add_change(code, product, header, stored_cells.get(header, ""), cell)
 
     def compare_skus(self, stored_product: ProductDraft, product: ProductDraft) -> None:
         """The import keeps stored SKUs at their indexes and appends new ones."""

@@ -1,11 +1,12 @@
 """Applies a product's rows to its own fields."""
 
 from collections.abc import Mapping
+from operator import attrgetter
 from typing import Any
 from uuid import UUID
 
 from samplecase.catalog.drafts import ProductDraft
-from samplecase.imports.fields import Field
+from samplecase.imports.fields import TEMPLATE_HEADERS, Field
 from samplecase.imports.planning.catalog_index import CatalogIndex, CodeIndex
 from samplecase.imports.planning.equivalence import is_changed
 from samplecase.imports.planning.grouping import ProductGroup
@@ -25,6 +26,13 @@ PRODUCT_FIELDS = (
     Field.MIN_BATCH,
     Field.RELATED_CODES,
 )
+get_product_values = attrgetter(*map(str, PRODUCT_FIELDS))
+
+
+def exclude_repetitions(rows: list[Row]) -> list[Row]:
+    """Leaves out the rows that only repeat the product values of the first one."""
+    values = list(map(get_product_values, rows))
+    return [row for index, row in enumerate(rows) if index == 0 or values[index] != values[0]]
 
 
 def find_product_name(rows: list[Row]) -> str:
@@ -119,10 +127,8 @@ class ProductMerger:
                 return {str(field): getattr(row, field)}
 
     def list_changed_values(self, group: ProductGroup, product: ProductDraft) -> dict[str, Any]:
-        imported_rows = self.log.exclude_skipped(group.rows)
-        stored_cells = {
-            target.field: cell for target, cell in build_product_cells(product, self.names).items()
-        }
+        imported_rows = exclude_repetitions(self.log.exclude_skipped(group.rows))
+        stored_cells = build_product_cells(product, self.names)
         # A price list's Name column can hold the names of stored SKUs.
         sku_names = {sku.name for sku in product.skus} - {product.name}
         naming_rows = [row for row in imported_rows if group.is_new or row.name not in sku_names]
@@ -131,6 +137,8 @@ class ProductMerger:
             row = self.find_source_row(
                 group, naming_rows if field == Field.NAME else imported_rows, field
             )
-            if row and is_changed(field, getattr(row, field), stored_cells[field]):
+            if row and is_changed(
+                field, getattr(row, field), stored_cells[TEMPLATE_HEADERS[field]]
+            ):
                 values |= self.resolve_value(field, row, product)
         return values
