@@ -12,7 +12,8 @@ from uuid import UUID
 from samplecase.database import db, matches_any, select_records
 from samplecase.errors import UnsupportedFileError
 from samplecase.limits import MAX_AUDIO_BYTES, MAX_IMAGE_BYTES
-from samplecase.media.images import decode_image, encode_image, get_content_type
+from samplecase.media.image_decoding import decode_image
+from samplecase.media.image_encoding import ImageEncoder
 from samplecase.media.models import Media, MediaKind
 from samplecase.media.schemas import MediaSize
 from samplecase.media.storage import (
@@ -77,19 +78,19 @@ def prepare_image(company_id: UUID, stream: IO[bytes]) -> Media:
         existing_media = db.session.scalar(query)
         if existing_media and has_image_files(company_id, file.content_hash):
             return existing_media
-        image = decode_image(file.temporary_path)
+        encoder = ImageEncoder(decode_image(file.temporary_path))
 
     media = Media(
         company_id=company_id,
         kind=MediaKind.IMAGE,
         content_hash=file.content_hash,
-        content_type=get_content_type(image),
+        content_type=encoder.content_type,
     )
     byte_counts: dict[MediaSize, int] = {}
     for size, edge in IMAGE_EDGES.items():
-        image.thumbnail((edge, edge))
+        encoder.reduce_image(edge)
         with create_temporary_path() as path:
-            encode_image(image, path)
+            encoder.write_file(path)
             byte_counts[size] = path.stat().st_size
             move_into_storage(path, get_media_path(media, size))
     media.original_size = byte_counts[MediaSize.ORIGINAL]

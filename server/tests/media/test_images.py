@@ -2,8 +2,9 @@ import struct
 from io import BytesIO
 
 import pytest
-from PIL import ExifTags, Image, TiffTags
+from PIL import ExifTags, Image, ImageCms, TiffTags
 
+from samplecase.database import db
 from samplecase.errors import LimitExceededError, UnsupportedFileError
 from samplecase.media.services import prepare_image, save_media
 from samplecase.media.storage import resolve_path
@@ -80,6 +81,34 @@ def test_transparency_is_kept(api, company):
     image = download_image(api, media)
 
     assert (image.format, image.getpixel((0, 0))) == ("PNG", (0, 0, 0, 0))
+
+
+def test_transparent_pixels_do_not_darken_the_edges(api, company):
+    source = Image.new("RGBA", (1000, 10), (0, 0, 0, 0))
+    source.paste("white", (0, 0, 501, 10))
+    source.save(stream := BytesIO(), "PNG")
+    stream.seek(0)
+    [media] = save_media(company.id, [prepare_image(company.id, stream)])
+    db.session.commit()
+
+    *color, alpha = download_image(api, media, "thumbnail").getpixel((240, 2))
+
+    assert color == [255, 255, 255]
+    assert 0 < alpha < 255
+
+
+@pytest.mark.parametrize(("mode", "color"), [("RGB", "red"), ("RGBA", (255, 0, 0, 128))])
+def test_color_profile_is_kept(api, company, mode, color):
+    profile = ImageCms.ImageCmsProfile(ImageCms.createProfile("sRGB")).tobytes()
+    media = create_image(company, size=(600, 400), mode=mode, color=color, icc_profile=profile)
+
+    assert download_image(api, media, "thumbnail").info["icc_profile"] == profile
+
+
+def test_thin_image_keeps_one_pixel_of_height(api, company):
+    media = create_image(company, size=(5000, 1))
+
+    assert download_image(api, media, "thumbnail").size == (480, 1)
 
 
 def test_same_content_reuses_the_media(company):

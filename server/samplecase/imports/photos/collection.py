@@ -17,7 +17,7 @@ from samplecase.imports.photos.sources import Photo
 from samplecase.imports.rows import RowPosition
 from samplecase.imports.schemas import UnusedPhotoReason
 from samplecase.limits import MAX_IMAGE_BYTES
-from samplecase.media.images import open_image
+from samplecase.media.image_decoding import open_image
 from samplecase.media.models import Media
 from samplecase.media.services import prepare_image
 

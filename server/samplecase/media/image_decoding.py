@@ -1,4 +1,4 @@
-"""Decodes uploaded images and encodes them in the formats that every device displays."""
+"""Decodes uploaded images, within the limits."""
 
 from collections.abc import Iterator
 from contextlib import contextmanager
@@ -11,7 +11,6 @@ from samplecase.errors import LimitExceededError, UnsupportedFileError
 from samplecase.limits import MAX_IMAGE_PIXELS
 
 SUPPORTED_FORMATS = ("JPEG", "PNG", "WEBP", "GIF", "BMP", "TIFF")
-JPEG_QUALITY = 85
 ORIENTATION_TAG = ExifTags.Base.Orientation
 
 Image.MAX_IMAGE_PIXELS = MAX_IMAGE_PIXELS
@@ -55,14 +54,3 @@ def convert_color_mode(source: Image.Image) -> Image.Image:
         image = image.convert("RGB")
     image.info = {"icc_profile": icc_profile}
     return image
-
-
-def get_content_type(image: Image.Image) -> str:
-    return "image/png" if image.mode == "RGBA" else "image/jpeg"
-
-
-def encode_image(image: Image.Image, path: Path) -> None:
-    if image.mode == "RGBA":
-        image.save(path, "PNG")
-    else:
-        image.save(path, "JPEG", quality=JPEG_QUALITY, icc_profile=image.info["icc_profile"])
