@@ -2,13 +2,19 @@
 
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
-from datetime import date, datetime
+from datetime import date
 from decimal import Decimal
 from typing import IO
 
 from xlsxwriter import Workbook
+from xlsxwriter.format import Format
+from xlsxwriter.worksheet import Worksheet
+
+from samplecase.garbage_collection import defer_garbage_collection
 
 XLSX_CONTENT_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
+# Excel's limit, without the header row.
+MAX_SHEET_ROWS = 1_048_575
 
 CellValue = str | int | Decimal | date | None
 
@@ -28,33 +34,45 @@ class Sheet:
     rows: Iterable[Sequence[CellValue]]
 
 
-def write_sheet(workbook: Workbook, sheet: Sheet) -> None:
+def add_worksheet(workbook: Workbook, title: str, columns: Sequence[Column]) -> Worksheet:
     header_format = workbook.add_format({"bold": True})
     text_format = workbook.add_format({"num_format": "@"})
-    date_format = workbook.add_format({"num_format": "yyyy-mm-dd"})
-    datetime_format = workbook.add_format({"num_format": "yyyy-mm-dd hh:mm"})
-
-    worksheet = workbook.add_worksheet(sheet.title)
+    worksheet = workbook.add_worksheet(title)
     worksheet.freeze_panes(1, 0)
-    for index, column in enumerate(sheet.columns):
+    for index, column in enumerate(columns):
         worksheet.set_column(index, index, column.width, text_format if column.is_text else None)
         worksheet.write_string(0, index, column.title, header_format)
+    return worksheet
 
-    for row_index, row in enumerate(sheet.rows, start=1):
-        for index, value in enumerate(row):
-            if value is None or value == "":
-                continue
-            # worksheet.write would store "=1+1" as a formula.
-            if isinstance(value, str):
+
+def write_row(
+    worksheet: Worksheet, row_index: int, row: Sequence[CellValue], date_format: Format
+) -> None:
+    # worksheet.write would store "=1+1" as a formula.
+    for index, value in enumerate(row):
+        if isinstance(value, str):
+            if value:
                 worksheet.write_string(row_index, index, value)
-            elif isinstance(value, date):
-                cell_format = datetime_format if isinstance(value, datetime) else date_format
-                worksheet.write_datetime(row_index, index, value, cell_format)
-            else:
-                worksheet.write_number(row_index, index, value)
+        elif isinstance(value, date):
+            worksheet.write_datetime(row_index, index, value, date_format)
+        elif value is not None:
+            worksheet.write_number(row_index, index, value)
+
+
+def write_sheet(workbook: Workbook, sheet: Sheet) -> None:
+    """Rows past MAX_SHEET_ROWS continue on a further sheet."""
+    date_format = workbook.add_format({"num_format": "yyyy-mm-dd"})
+    worksheets = [add_worksheet(workbook, sheet.title, sheet.columns)]
+    for count, row in enumerate(sheet.rows):
+        sheet_index, row_index = divmod(count, MAX_SHEET_ROWS)
+        if sheet_index == len(worksheets):
+            title = f"{sheet.title} {sheet_index + 1}"
+            worksheets.append(add_worksheet(workbook, title, sheet.columns))
+        write_row(worksheets[sheet_index], row_index + 1, row, date_format)
 
 
 def write_workbook(sheets: Iterable[Sheet], output: IO[bytes]) -> None:
-    with Workbook(output, {"constant_memory": True}) as workbook:
+    # The constant_memory option would escape a repeated text in every cell, which is much slower.
+    with defer_garbage_collection(), Workbook(output) as workbook:
         for sheet in sheets:
             write_sheet(workbook, sheet)

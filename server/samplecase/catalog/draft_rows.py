@@ -4,7 +4,7 @@ Pydantic and PostgreSQL convert JSON in native code, which is several times fast
 or loading each value through SQLAlchemy.
 """
 
-from collections.abc import Iterable, Mapping, Sequence
+from collections.abc import Iterable, Iterator, Mapping, Sequence
 from concurrent.futures import ThreadPoolExecutor
 from typing import Any, NamedTuple
 from uuid import UUID
@@ -46,7 +46,7 @@ def build_json_object(
     return func.json_build_object(*(part for pair in values.items() for part in pair))
 
 
-def read_drafts(product_query: Select[Product]) -> list[ProductDraft]:
+def read_drafts(product_query: Select[Product]) -> Iterator[ProductDraft]:
     """Returns the drafts of product_query's products, oldest first."""
     sku_query = (
         select(build_json_object(Sku, SkuDraft.model_fields))
@@ -61,7 +61,7 @@ def read_drafts(product_query: Select[Product]) -> list[ProductDraft]:
     )
     query = product_query.with_only_columns(cast(product_json, Text)).order_by(Product.id)
     documents = db.session.scalars(query.execution_options(yield_per=PRODUCT_BATCH_SIZE))
-    return [ProductDraft.model_validate_json(document) for document in documents]
+    return map(ProductDraft.model_validate_json, documents)
 
 
 def encode_rows(rows: list[dict[str, Any]]) -> EncodedRows:

@@ -43,7 +43,7 @@ def save_products(company_id: UUID, drafts: Sequence[ProductDraft]) -> None:
 
 def load_product_drafts(company_id: UUID, *conditions: ColumnElement[bool]) -> list[ProductDraft]:
     """Returns the products that match conditions. Lock the catalog first to save them again."""
-    return read_drafts(select_records(Product, company_id).where(*conditions))
+    return list(read_drafts(select_records(Product, company_id).where(*conditions)))
 
 
 def delete_products(product_ids: Iterable[UUID], *, company_id: UUID) -> None:

@@ -2,16 +2,15 @@
 
 import codecs
 import csv
-from collections.abc import Iterator, Sequence
 from decimal import Decimal
 from typing import IO
 
 from sqlalchemy import ColumnElement
 
 from samplecase.accounts.models import Company
+from samplecase.catalog.draft_rows import read_drafts
 from samplecase.catalog.drafts import ProductDraft
 from samplecase.catalog.models import Product
-from samplecase.catalog.services import load_product_drafts
 from samplecase.database import db, select_records
 from samplecase.garbage_collection import defer_garbage_collection
 from samplecase.imports.fields import (
@@ -40,19 +39,30 @@ def build_column(target: Target) -> Column:
     return Column(header, width, is_text)
 
 
-def list_targets(company: Company, products: Sequence[ProductDraft]) -> list[Target]:
-    skus = [sku for product in products for sku in product.skus]
-    attribute_names = dict.fromkeys(
-        item.name for product in products for item in product.attributes
-    )
-    price_currencies = {price.currency for sku in skus for price in sku.prices}
-    ranges = {(price.currency, price.min_qty) for sku in skus for price in sku.range_prices}
-    return [
-        *map(Target, TEMPLATE_HEADERS),
-        *(Target(Field.ATTRIBUTE, name) for name in attribute_names),
-        *map(build_price_target, dict.fromkeys([*company.currencies, *sorted(price_currencies)])),
-        *(build_price_target(currency, min_qty) for currency, min_qty in sorted(ranges)),
-    ]
+class TargetCollector:
+    """Finds the columns that products need, so that their drafts need not stay in memory."""
+
+    def __init__(self) -> None:
+        self.attribute_names: dict[str, None] = {}
+        self.currencies: set[str] = set()
+        self.ranges: set[tuple[str, Decimal]] = set()
+
+    def add_product(self, product: ProductDraft) -> None:
+        skus = product.skus
+        self.attribute_names |= dict.fromkeys(item.name for item in product.attributes)
+        self.currencies |= {price.currency for sku in skus for price in sku.prices}
+        self.ranges |= {
+            (price.currency, price.min_qty) for sku in skus for price in sku.range_prices
+        }
+
+    def list_targets(self, company: Company) -> list[Target]:
+        currencies = dict.fromkeys([*company.currencies, *sorted(self.currencies)])
+        return [
+            *map(Target, TEMPLATE_HEADERS),
+            *(Target(Field.ATTRIBUTE, name) for name in self.attribute_names),
+            *map(build_price_target, currencies),
+            *(build_price_target(currency, min_qty) for currency, min_qty in sorted(self.ranges)),
+        ]
 
 
 def load_reference_names(company: Company) -> ReferenceNames:
@@ -66,19 +76,22 @@ def load_reference_names(company: Company) -> ReferenceNames:
 
 def build_product_sheet(company: Company, *conditions: ColumnElement[bool]) -> Sheet:
     """Returns one row for each SKU of the products that match conditions. Images stays empty."""
-    with defer_garbage_collection():
-        products = load_product_drafts(company.id, *conditions)
     names = load_reference_names(company)
-    targets = list_targets(company, products)
-    headers = list(map(format_header, targets))
-
-    def generate_rows() -> Iterator[list[CellValue]]:
-        for product in products:
+    collector = TargetCollector()
+    cell_pairs = []
+    with defer_garbage_collection():
+        for product in read_drafts(select_records(Product, company.id).where(*conditions)):
+            collector.add_product(product)
             product_cells = build_product_cells(product, names)
-            for sku in product.skus:
-                yield list(map((product_cells | build_sku_cells(sku)).get, headers))
+            cell_pairs += [(product_cells, build_sku_cells(sku)) for sku in product.skus]
 
-    return Sheet(SHEET_TITLE, list(map(build_column, targets)), generate_rows())
+    columns = list(map(build_column, collector.list_targets(company)))
+    headers = [column.title for column in columns]
+    rows = (
+        list(map((product_cells | sku_cells).get, headers))
+        for product_cells, sku_cells in cell_pairs
+    )
+    return Sheet(SHEET_TITLE, columns, rows)
 
 
 def build_template_sheet(company: Company) -> Sheet:

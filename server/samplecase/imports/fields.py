@@ -3,6 +3,7 @@
 import re
 from decimal import Decimal
 from enum import StrEnum, auto
+from functools import lru_cache
 from typing import NamedTuple
 
 from samplecase.imports.parsing.currencies import is_currency_code
@@ -85,10 +86,12 @@ OPTION_HEADER = re.compile(r"(?:option|attribute) ?(\d+) (name|value)(?:\(s\))?"
 PRICE_HEADER = re.compile(r"price ([a-z]{3})(?: from (\d{1,7}(?:\.\d{1,3})?))?", re.IGNORECASE)
 
 
+@lru_cache
 def format_attribute_header(name: str) -> str:
     return f"Attribute: {name}"
 
 
+@lru_cache
 def format_price_header(currency: str, min_qty: Decimal | None = None) -> str:
     return f"Price {currency} from {min_qty.normalize():f}" if min_qty else f"Price {currency}"
 
