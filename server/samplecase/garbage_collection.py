@@ -3,7 +3,7 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 
 DEFAULT_THRESHOLDS = gc.get_threshold()
-BULK_THRESHOLD = 1_000_000
+BULK_THRESHOLD = 5_000_000
 
 
 @contextmanager

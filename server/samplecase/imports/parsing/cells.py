@@ -73,7 +73,7 @@ def parse_barcode(text: str) -> str:
 
 def parse_description(text: str) -> str:
     # WooCommerce writes a line break as the two characters \n.
-    text = re.sub(r"\n?\\n", "\n", text)
+    text = text.replace("\n\\n", "\n").replace("\\n", "\n")
     return validate_length(convert_html_to_text(text), MAX_DESCRIPTION_LENGTH)
 
 

@@ -2,8 +2,8 @@
 
 from alembic import op
 
-revision = "0007"
-down_revision = "0006"
+revision = "0009"
+down_revision = "0008"
 
 # The key of the list that replaces sheet_name, by column of import_jobs.
 LIST_KEYS = {"read_options": "sheet_names", "preview": "chosen_sheet_names"}
