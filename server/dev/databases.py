@@ -14,15 +14,23 @@ def connect_to_cluster(database_url: str) -> psycopg.Connection[TupleRow]:
     return psycopg.connect(database_url, dbname="postgres", autocommit=True, connect_timeout=10)
 
 
-def create_database(database_url: str, template_name: str = "template0") -> None:
+def create_database(database_url: str) -> None:
     """Does nothing when the database exists."""
     name = get_database_name(database_url)
     with connect_to_cluster(database_url) as connection:
         if not connection.execute(
             "SELECT 1 FROM pg_database WHERE datname = %s", [name]
         ).fetchone():
-            statement = sql.SQL("CREATE DATABASE {} TEMPLATE {} ENCODING 'UTF8'")
-            connection.execute(statement.format(*map(sql.Identifier, [name, template_name])))
+            statement = sql.SQL("CREATE DATABASE {} TEMPLATE template0 ENCODING 'UTF8'")
+            connection.execute(statement.format(sql.Identifier(name)))
+
+
+def copy_database(source_url: str, target_url: str) -> None:
+    # The default strategy leaves the copy in shared buffers, for later queries to write out.
+    statement = sql.SQL("CREATE DATABASE {} TEMPLATE {} STRATEGY FILE_COPY")
+    names = [sql.Identifier(get_database_name(url)) for url in (target_url, source_url)]
+    with connect_to_cluster(target_url) as connection:
+        connection.execute(statement.format(*names))
 
 
 def drop_database(database_url: str) -> None:
