@@ -9,7 +9,7 @@ from uuid import UUID
 from sqlalchemy import func, select, update
 
 from samplecase.catalog.models import Category, Product
-from samplecase.database import db, get_record, select_records
+from samplecase.database import db, get_record, matches_any, select_records
 from samplecase.errors import InvalidValueError
 from samplecase.ordering import move_item
 from samplecase.queries import count_rows_by
@@ -66,11 +66,10 @@ def load_category_tree(company_id: UUID) -> list[CategoryNode]:
 
 def find_subtree_ids(company_id: UUID, root_ids: Iterable[UUID]) -> set[UUID]:
     """Returns root_ids and the ids of all their descendants."""
-    subtree_ids = set(root_ids)
-    for node in load_category_tree(company_id):
-        if node.category.parent_id in subtree_ids:
-            subtree_ids.add(node.category.id)
-    return subtree_ids
+    ids = select_records(Category, company_id).with_only_columns(Category.id)
+    subtree = ids.where(matches_any(Category.id, root_ids)).cte(recursive=True)
+    children = ids.join(subtree, Category.parent_id == subtree.c.id)
+    return set(db.session.scalars(select(subtree.union(children))))
 
 
 def find_path_ids(nodes: Sequence[CategoryNode], category_id: UUID | None) -> set[UUID | None]:

@@ -13,6 +13,8 @@ from samplecase.database import DeletableRecord, create_sync_index
 from samplecase.json_column import TypedJson
 from samplecase.media.models import get_media_url
 
+IS_NOT_DELETED = text("deleted_at IS NULL")
+
 
 class Category(DeletableRecord):
     __tablename__ = "categories"
@@ -36,16 +38,13 @@ class Product(DeletableRecord):
     __table_args__ = (
         create_sync_index("products"),
         Index(
-            "uq_products_code",
-            "company_id",
-            "code",
-            unique=True,
-            postgresql_where=text("deleted_at IS NULL"),
+            "uq_products_code", "company_id", "code", unique=True, postgresql_where=IS_NOT_DELETED
         ),
-        Index(None, "company_id", "sort_name"),
+        Index(None, "company_id", "sort_name", "id", postgresql_where=IS_NOT_DELETED),
+        Index(None, "category_id", "company_id", postgresql_where=IS_NOT_DELETED),
     )
 
-    category_id: Mapped[UUID | None] = mapped_column(ForeignKey("categories.id"), index=True)
+    category_id: Mapped[UUID | None] = mapped_column(ForeignKey("categories.id"))
     code: Mapped[str]
     name: Mapped[str]
     secondary_name: Mapped[str]
