@@ -1,5 +1,6 @@
 """The application factory."""
 
+import gc
 import os
 from collections.abc import Mapping
 from importlib.metadata import version
@@ -97,4 +98,6 @@ def create_app(config: Mapping[str, Any] | None = None) -> APIFlask:
 
     for blueprint in BLUEPRINTS:
         app.register_blueprint(blueprint)
+    # Otherwise each full collection pauses a request to rescan the modules' objects.
+    gc.freeze()
     return app

@@ -104,3 +104,12 @@ def get_record(model: type[RecordT], record_id: UUID, *, company_id: UUID) -> Re
     if record is None:
         raise NotFoundError(f"{model.__name__} id={record_id} not found")
     return record
+
+
+def find_missing_ids(
+    model: type[CompanyRecord], ids: Iterable[UUID], *, company_id: UUID
+) -> set[UUID]:
+    """Returns those of ids for which get_record would raise."""
+    given_id = sa.func.unnest(sa.literal(list(ids), ARRAY(sa.Uuid))).column_valued()
+    is_stored = select_records(model, company_id).where(model.id == given_id).exists()
+    return set(db.session.scalars(sa.select(given_id).where(~is_stored)))

@@ -13,7 +13,7 @@ from sqlalchemy import ColumnElement
 from samplecase.accounts.models import Company
 from samplecase.catalog.categories import load_category_tree
 from samplecase.catalog.models import Product, Tag
-from samplecase.database import db, matches_any, select_records
+from samplecase.database import db, find_missing_ids, matches_any, select_records
 from samplecase.documents.models import Document
 from samplecase.queries import contains_terms
 from samplecase.search_text import matches_terms
@@ -39,6 +39,8 @@ class OptionSource(Protocol):
 
     def load_options(self, company_id: UUID, ids: Iterable[UUID]) -> list[PickerOption]: ...
 
+    def find_missing_ids(self, company_id: UUID, ids: Iterable[UUID]) -> set[UUID]: ...
+
 
 class ProductSource:
     def search_options(
@@ -48,6 +50,9 @@ class ProductSource:
 
     def load_options(self, company_id: UUID, ids: Iterable[UUID]) -> list[PickerOption]:
         return self.query_options(company_id, matches_any(Product.id, ids), limit=None)
+
+    def find_missing_ids(self, company_id: UUID, ids: Iterable[UUID]) -> set[UUID]:
+        return find_missing_ids(Product, ids, company_id=company_id)
 
     def query_options(
         self, company_id: UUID, condition: ColumnElement[bool], limit: int | None
@@ -80,6 +85,9 @@ class InMemorySource:
     def load_options(self, company_id: UUID, ids: Iterable[UUID]) -> list[PickerOption]:
         selected_ids = set(ids)
         return [option for option in self.list_options(company_id) if option.id in selected_ids]
+
+    def find_missing_ids(self, company_id: UUID, ids: Iterable[UUID]) -> set[UUID]:
+        return set(ids).difference(option.id for option in self.list_options(company_id))
 
 
 def list_category_options(company_id: UUID) -> list[PickerOption]:

@@ -9,7 +9,13 @@ from sqlalchemy.dialects.postgresql import insert
 from samplecase.accounts.models import User
 from samplecase.clients.models import Client, ClientAssignment
 from samplecase.clients.schemas import ClientFieldValues, ClientNote
-from samplecase.database import db, generate_id, get_record, matches_any, select_records
+from samplecase.database import (
+    db,
+    find_missing_ids,
+    generate_id,
+    get_record,
+    matches_any,
+)
 from samplecase.errors import (
     ErrorCode,
     InvalidValueError,
@@ -105,8 +111,7 @@ def assign_clients(client_ids: Iterable[UUID], *, owner_id: UUID, company_id: UU
     if not owner.active:
         raise InvalidValueError(f"owner_id={owner_id} is deactivated", field="owner_id")
     ids = set(client_ids)
-    query = select_records(Client, company_id).where(matches_any(Client.id, ids))
-    if missing_ids := ids - set(db.session.scalars(query.with_only_columns(Client.id))):
+    if missing_ids := find_missing_ids(Client, ids, company_id=company_id):
         raise NotFoundError(f"Client id={min(missing_ids)} not found")
 
     statement = update(Client).where(matches_any(Client.id, ids), Client.owner_id != owner.id)

@@ -45,16 +45,20 @@ class PickerField(IdListField):
         super().__init__(label, **options)
         self.source_name = source_name
 
-    def load_selected_options(self) -> list[PickerOption]:
-        if not self.data:
+    def load_selected_options(self, limit: int) -> list[PickerOption]:
+        ids = self.data[:limit]
+        if not ids:
             return []
-        options = OPTION_SOURCES[self.source_name].load_options(get_admin().company_id, self.data)
+        options = OPTION_SOURCES[self.source_name].load_options(get_admin().company_id, ids)
         options_by_id = {option.id: option for option in options}
-        return [options_by_id[record_id] for record_id in self.data if record_id in options_by_id]
+        return [options_by_id[record_id] for record_id in ids if record_id in options_by_id]
 
     def pre_validate(self, form: BaseForm) -> None:
         # Drops a record that was deleted while the form was open.
-        self.data = [option.id for option in self.load_selected_options()]
+        if self.data:
+            source = OPTION_SOURCES[self.source_name]
+            missing_ids = source.find_missing_ids(get_admin().company_id, self.data)
+            self.data = [record_id for record_id in self.data if record_id not in missing_ids]
 
 
 class CurrencyPickerField(PickerField):

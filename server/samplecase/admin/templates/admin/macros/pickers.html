@@ -24,7 +24,8 @@
 
 {# With is_creatable, a category or tag picker offers to create the name that was typed. #}
 {% macro picker(field, placeholder, is_label_hidden=false, is_creatable=false) %}
-  {% set options = field.load_selected_options() %}
+  {% set options = field.load_selected_options(MAX_LISTED_OPTIONS) %}
+  {% set unlisted_ids = field.data[MAX_LISTED_OPTIONS:] %}
   <div class="field picker picker-{{ field.source_name }}" data-picker="{{ field.name }}" {{ "data-multiple" if field.multiple }}
        data-url="{{ url_for('admin.pickers.search_options', source_name=field.source_name, creatable=1 if is_creatable else none) }}">
     {{ field.label(class="visually-hidden" if is_label_hidden else "form-label") }}
@@ -36,10 +37,10 @@
       <ul class="picker-options" id="{{ field.id }}-options" role="listbox" aria-label="{{ _('Suggestions') }}" tabindex="-1" hidden></ul>
     </div>
     <ul class="picker-selection" data-items>
-      {%- for option in options[:MAX_LISTED_OPTIONS] %}{{ selected_option(field.name, option) }}{% endfor -%}
-      {% if options[MAX_LISTED_OPTIONS:] %}
-        {% set label = _("%(count)s more", count=(options | length - MAX_LISTED_OPTIONS) | number) %}
-        {% call selected_item(field.name, options[MAX_LISTED_OPTIONS:] | join(" ", "id"), label) %}
+      {%- for option in options %}{{ selected_option(field.name, option) }}{% endfor -%}
+      {% if unlisted_ids %}
+        {% set label = _("%(count)s more", count=unlisted_ids | length | number) %}
+        {% call selected_item(field.name, unlisted_ids | join(" "), label) %}
           <span class="option-label">{{ label }}</span>
         {% endcall %}
       {% endif -%}

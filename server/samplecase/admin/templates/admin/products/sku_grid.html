@@ -4,6 +4,16 @@
 {% set has_several_skus = grid.skus | length > 1 %}
 {% set column_count = grid.currencies | length + 4 %}
 
+{# Translated and rendered once, because the grid can have thousands of rows. #}
+{% set name_label, code_label, barcode_label = _("SKU name"), _("SKU code"), _("Barcode") %}
+{% set min_qty_label = _("From quantity") %}
+{% set price_label = _("Price %(currency)s", currency="%s") %}
+{% set range_price_label = _("Quantity price %(currency)s", currency="%s") %}
+{% set range_icon = ui.icon("arrow-return-right") %}
+{% set add_range_button = ui.icon_button("plus-lg", _("Add a quantity price"), data_add_range=true) %}
+{% set remove_range_button = ui.icon_button("x-lg", _("Remove quantity price"), data_remove_item=true) %}
+{% set remove_sku_button = ui.icon_button("trash", _("Remove SKU"), data_remove_item=true, data_grid_action="") %}
+
 {% macro cell(name, text, label, error, placeholder="", is_number=false) %}
   <td>
     <input class="form-control" name="{{ name }}" value="{{ text }}" aria-label="{{ label }}" placeholder="{{ placeholder }}" autocomplete="off"
@@ -20,37 +30,38 @@
 
 {% macro range_row(sku_id, min_qty="", amounts={}, errors={}) %}
   <tr class="range-row" data-item>
-    <td colspan="2">{{ ui.icon("arrow-return-right") }} {{ _("From quantity") }}</td>
-    {{ cell(sku_id ~ "-range-min_qty", min_qty, _("From quantity"), errors.min_qty, is_number=true) }}
+    <td colspan="2">{{ range_icon }} {{ min_qty_label }}</td>
+    {{ cell(sku_id ~ "-range-min_qty", min_qty, min_qty_label, errors.min_qty, is_number=true) }}
     {% for currency in grid.currencies %}
-      {{ cell(sku_id ~ "-range-" ~ currency, amounts[currency], _("Quantity price %(currency)s", currency=currency), errors[currency], is_number=true) }}
+      {{ cell(sku_id ~ "-range-" ~ currency, amounts[currency], range_price_label % currency, errors[currency], is_number=true) }}
     {% endfor %}
-    <td class="row-actions">{{ ui.icon_button("x-lg", _("Remove quantity price"), data_remove_item=true) }}</td>
+    <td class="row-actions">{{ remove_range_button }}</td>
   </tr>
 {% endmacro %}
 
 {% macro sku_rows(sku) %}
-  <tbody data-item data-sku-id="{{ sku.id }}">
+  {% set sku_id = sku.id | string %}
+  <tbody data-item data-sku-id="{{ sku_id }}">
     {% if sku.value_keys %}
       <tr><th scope="rowgroup" colspan="{{ column_count }}">{{ grid.get_combo(sku) | map("last") | join(" / ") }}</th></tr>
     {% endif %}
     <tr>
-      {{ cell(sku.id ~ "-name", sku.name, _("SKU name"), sku.errors.name, grid.generate_name(sku, form.name.data)) }}
-      {{ cell(sku.id ~ "-code", sku.code, _("SKU code"), sku.errors.code, grid.generate_code(sku, form.code.data)) }}
-      {{ cell(sku.id ~ "-barcode", sku.barcode, _("Barcode"), sku.errors.barcode) }}
+      {{ cell(sku_id ~ "-name", sku.name, name_label, sku.errors.name, grid.generate_name(sku, form.name.data)) }}
+      {{ cell(sku_id ~ "-code", sku.code, code_label, sku.errors.code, grid.generate_code(sku, form.code.data)) }}
+      {{ cell(sku_id ~ "-barcode", sku.barcode, barcode_label, sku.errors.barcode) }}
       {% for currency in grid.currencies %}
-        {{ cell(sku.id ~ "-" ~ currency, sku.amounts[currency], _("Price %(currency)s", currency=currency), sku.errors[currency], is_number=true) }}
+        {{ cell(sku_id ~ "-" ~ currency, sku.amounts[currency], price_label % currency, sku.errors[currency], is_number=true) }}
       {% endfor %}
       <td class="row-actions">
-        <input type="hidden" name="sku_id" value="{{ sku.id }}">
-        <input type="hidden" name="{{ sku.id }}-value_keys" value="{{ sku.value_keys | urlencode }}">
-        {{ ui.icon_button("plus-lg", _("Add a quantity price"), data_add_range=true) }}
-        {{ ui.icon_button("trash", _("Remove SKU"), data_remove_item=true, data_grid_action="") if has_several_skus }}
+        <input type="hidden" name="sku_id" value="{{ sku_id }}">
+        <input type="hidden" name="{{ sku_id }}-value_keys" value="{{ sku.value_keys | urlencode }}">
+        {{ add_range_button }}
+        {{ remove_sku_button if has_several_skus }}
       </td>
     </tr>
     {{ error_row(sku.errors) }}
     {% for row in sku.ranges %}
-      {{ range_row(sku.id, row.min_qty, row.amounts, row.errors) }}
+      {{ range_row(sku_id, row.min_qty, row.amounts, row.errors) }}
       {{ error_row(row.errors) }}
     {% endfor %}
   </tbody>
@@ -64,10 +75,10 @@
     {% call lists.table(_("SKUs")) %}
       <thead>
         <tr>
-          <th class="name-column">{{ _("SKU name") }}</th>
-          <th class="code-column">{{ _("SKU code") }}</th>
-          <th class="code-column">{{ _("Barcode") }}</th>
-          {% for currency in grid.currencies %}<th class="price-column numeric">{{ currency if grid.currencies | length > 2 else _("Price %(currency)s", currency=currency) }}</th>{% endfor %}
+          <th class="name-column">{{ name_label }}</th>
+          <th class="code-column">{{ code_label }}</th>
+          <th class="code-column">{{ barcode_label }}</th>
+          {% for currency in grid.currencies %}<th class="price-column numeric">{{ currency if grid.currencies | length > 2 else price_label % currency }}</th>{% endfor %}
           <td></td>
         </tr>
       </thead>
