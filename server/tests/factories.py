@@ -138,7 +138,7 @@ def create_product(company, **values):
 
 
 def update_product(product, **values):
-    draft = ProductDraft.model_validate(product).model_copy(update=values)
+    draft = catalog_services.load_product_draft(product).model_copy(update=values)
     catalog_services.save_products(product.company_id, [draft])
     return commit_record(product)
 

@@ -6,10 +6,12 @@ or loading each value through SQLAlchemy.
 
 from collections.abc import Iterable, Iterator, Mapping, Sequence
 from concurrent.futures import ThreadPoolExecutor
+from dataclasses import fields
+from functools import cache
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from pydantic_core import to_json
+from pydantic_core import from_json, to_json
 from sqlalchemy import (
     JSON,
     ColumnElement,
@@ -27,10 +29,12 @@ from sqlalchemy.dialects.postgresql import insert
 from samplecase.catalog.derived_fields import derive_product_fields
 from samplecase.catalog.drafts import ProductDraft, SkuDraft
 from samplecase.catalog.models import Product, Sku
+from samplecase.catalog.schemas import Price, RangePrice
 from samplecase.database import db
 
 PRODUCT_BATCH_SIZE = 500
 PRODUCT_FIELD_NAMES = [name for name in ProductDraft.model_fields if name != "skus"]
+SKU_FIELD_NAMES = [field.name for field in fields(SkuDraft)]
 
 
 class EncodedRows(NamedTuple):
@@ -46,10 +50,20 @@ def build_json_object(
     return func.json_build_object(*(part for pair in values.items() for part in pair))
 
 
+def decode_drafts(documents: Iterable[str | bytes]) -> Iterator[ProductDraft]:
+    # Equal prices share one immutable object, which is validated once.
+    create_price, create_range_price = cache(Price), cache(RangePrice)
+    for values in map(from_json, documents):
+        for sku in values["skus"]:
+            sku["prices"] = [create_price(**price) for price in sku["prices"]]
+            sku["range_prices"] = [create_range_price(**price) for price in sku["range_prices"]]
+        yield ProductDraft.model_validate(values)
+
+
 def read_drafts(product_query: Select[Product]) -> Iterator[ProductDraft]:
     """Returns the drafts of product_query's products, oldest first."""
     sku_query = (
-        select(build_json_object(Sku, SkuDraft.model_fields))
+        select(build_json_object(Sku, SKU_FIELD_NAMES))
         .where(Sku.product_id == Product.id, Sku.deleted_at.is_(None))
         .order_by(Sku.sort)
     )
@@ -61,7 +75,7 @@ def read_drafts(product_query: Select[Product]) -> Iterator[ProductDraft]:
     )
     query = product_query.with_only_columns(cast(product_json, Text)).order_by(Product.id)
     documents = db.session.scalars(query.execution_options(yield_per=PRODUCT_BATCH_SIZE))
-    return map(ProductDraft.model_validate_json, documents)
+    return decode_drafts(documents)
 
 
 def encode_rows(rows: list[dict[str, Any]]) -> EncodedRows:
@@ -98,13 +112,23 @@ def build_product_row(
 
 
 def build_sku_rows(company_id: UUID, draft: ProductDraft) -> list[dict[str, Any]]:
-    shared_columns = {
-        "company_id": company_id,
-        "product_id": draft.id,
-        "active": draft.active,
-        "deleted_at": None,
-    }
-    return [{**vars(sku), **shared_columns, "sort": index} for index, sku in enumerate(draft.skus)]
+    return [
+        {
+            "id": sku.id,
+            "company_id": company_id,
+            "product_id": draft.id,
+            "code": sku.code,
+            "name": sku.name,
+            "combo": sku.combo,
+            "barcode": sku.barcode,
+            "prices": sku.prices,
+            "range_prices": sku.range_prices,
+            "sort": index,
+            "active": draft.active,
+            "deleted_at": None,
+        }
+        for index, sku in enumerate(draft.skus)
+    ]
 
 
 def write_drafts(

@@ -4,13 +4,16 @@ from decimal import Decimal
 from uuid import UUID
 
 from pydantic import Field
+from pydantic.dataclasses import dataclass
 
 from samplecase.catalog.schemas import Price, ProductAttribute, RangePrice
 from samplecase.database import generate_id
 from samplecase.schemas import Code, Name, Quantity, Schema, Text
 
 
-class SkuDraft(Schema):
+# A large import holds 250,000 of these, and a model takes twice the memory.
+@dataclass(slots=True, kw_only=True, config=Schema.model_config)
+class SkuDraft:
     id: UUID = Field(default_factory=generate_id)
     code: Code
     name: Name
@@ -25,8 +28,6 @@ class SkuDraft(Schema):
 
 
 class ProductDraft(Schema):
-    """ProductDraft.model_validate(product) gives the draft of a stored product."""
-
     id: UUID = Field(default_factory=generate_id)
     category_id: UUID | None = None
     code: Code

@@ -46,6 +46,11 @@ def load_product_drafts(company_id: UUID, *conditions: ColumnElement[bool]) -> l
     return list(read_drafts(select_records(Product, company_id).where(*conditions)))
 
 
+def load_product_draft(product: Product) -> ProductDraft:
+    [draft] = load_product_drafts(product.company_id, Product.id == product.id)
+    return draft
+
+
 def delete_products(product_ids: Iterable[UUID], *, company_id: UUID) -> None:
     lock_sync_groups(company_id, SyncGroup.CATALOG)
     ids = list(product_ids)

@@ -1,10 +1,10 @@
 """The sheets of each kind of export. selection is a condition on that kind's model."""
 
-from collections.abc import Iterator
+from collections.abc import Iterator, Sequence
 from typing import Any
 
 from flask_babel import gettext as _
-from sqlalchemy import ColumnElement, Date, case, cast, func, select
+from sqlalchemy import ColumnElement, Date, Select, case, cast, func, select
 from sqlalchemy.orm import InstrumentedAttribute, joinedload
 
 from samplecase import labels
@@ -20,7 +20,13 @@ from samplecase.quotations.queries import NET_LINE_TOTAL
 from samplecase.quotations.schemas import QuotationStatus
 from samplecase.spreadsheets import CellValue, Column, Sheet
 
+ROW_BATCH_SIZE = 2_000
+
 ExpressionsByColumn = dict[Column, ColumnElement[Any] | InstrumentedAttribute[Any]]
+
+
+def stream_rows(query: Select[*tuple[Any, ...]]) -> Iterator[Sequence[CellValue]]:
+    yield from db.session.execute(query.execution_options(yield_per=ROW_BATCH_SIZE))
 
 
 def build_line_sheet(company: Company, selection: ColumnElement[bool]) -> Sheet:
@@ -51,7 +57,7 @@ def build_line_sheet(company: Company, selection: ColumnElement[bool]) -> Sheet:
         .where(Quotation.company_id == company.id, selection)
         .order_by(Quotation.submitted_at, Quotation.id, QuoteLine.line_index)
     )
-    return Sheet(_("Lines"), list(expressions), db.session.execute(query))
+    return Sheet(_("Lines"), list(expressions), stream_rows(query))
 
 
 def build_sku_total_sheet(company: Company, selection: ColumnElement[bool]) -> Sheet:
@@ -73,7 +79,7 @@ def build_sku_total_sheet(company: Company, selection: ColumnElement[bool]) -> S
         .group_by(Sku.id, QuoteLine.unit, Quotation.currency)
         .order_by(Sku.code, Quotation.currency)
     )
-    return Sheet(_("Totals by SKU"), list(expressions), db.session.execute(query))
+    return Sheet(_("Totals by SKU"), list(expressions), stream_rows(query))
 
 
 def build_client_sheet(company: Company, selection: ColumnElement[bool]) -> Sheet:

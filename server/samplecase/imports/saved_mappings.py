@@ -1,6 +1,7 @@
 """Remembers how the administrator matched a file's columns, for the next file like it."""
 
 from collections.abc import Sequence
+from dataclasses import asdict, dataclass
 from uuid import UUID
 
 from samplecase.database import db, select_records
@@ -10,6 +11,14 @@ from samplecase.imports.parsing.matched_tables import MatchedTable, build_mappin
 
 # The share of headers that two files have in common when one is an edition of the other.
 MIN_HEADER_SIMILARITY = 0.6
+
+
+@dataclass(frozen=True)
+class MappingChoices:
+    # Every column of the file.
+    labels: list[str]
+    # The matches that differ from the automatic ones.
+    mapping: dict[str, str]
 
 
 def find_similar_record(company_id: UUID, labels: set[str]) -> SavedColumnMapping | None:
@@ -32,12 +41,14 @@ def find_saved_mapping(company_id: UUID, tables: Sequence[MatchedTable]) -> dict
     return record.mapping if record else {}
 
 
-def save_mapping(company_id: UUID, tables: Sequence[MatchedTable]) -> None:
-    """Stores the choices that differ from the automatic matches."""
+def find_mapping_choices(tables: Sequence[MatchedTable]) -> MappingChoices:
     automatic_mapping = build_mapping([table.apply_mapping({}) for table in tables])
     mapping = dict(build_mapping(tables).items() - automatic_mapping.items())
-    labels = list(automatic_mapping)
-    if record := find_similar_record(company_id, set(labels)):
+    return MappingChoices(list(automatic_mapping), mapping)
+
+
+def save_mapping(company_id: UUID, choices: MappingChoices) -> None:
+    if record := find_similar_record(company_id, set(choices.labels)):
         db.session.delete(record)
-    if mapping:
-        db.session.add(SavedColumnMapping(company_id=company_id, labels=labels, mapping=mapping))
+    if choices.mapping:
+        db.session.add(SavedColumnMapping(company_id=company_id, **asdict(choices)))

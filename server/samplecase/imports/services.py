@@ -3,22 +3,17 @@
 from collections.abc import Callable
 from uuid import UUID
 
-from sqlalchemy import text
-
 from samplecase.accounts.models import Company
-from samplecase.catalog.services import save_products
-from samplecase.database import db
+from samplecase.imports.changes import write_changes
 from samplecase.imports.photos.collection import PhotoCollection
 from samplecase.imports.photos.sources import Photo
 from samplecase.imports.planning.plan import Plan, build_plan
-from samplecase.imports.saved_mappings import save_mapping
+from samplecase.imports.saved_mappings import find_mapping_choices, save_mapping
 from samplecase.imports.schemas import Stage
 from samplecase.imports.source import Source
 from samplecase.media.services import has_image_files, save_media
 from samplecase.sync.clock import lock_sync_groups
 from samplecase.sync.models import SyncGroup
-
-MIN_ANALYZED_PRODUCT_COUNT = 1000
 
 # Receives the stage, and its completed and total number of steps.
 ProgressCallback = Callable[[Stage, int, int], None]
@@ -46,21 +41,13 @@ def prepare_photos(
     return all(photo in photos.prepared_media for photo in pending_photos)
 
 
-def write_plan(company: Company, plan: Plan, photos: PhotoCollection) -> None:
+def save_photos(company_id: UUID, plan: Plan, photos: PhotoCollection) -> None:
     new_media = []
     for media_id, photo in plan.new_photos_by_media_id.items():
         media = photos.prepared_media[photo]
         media.id = media_id
         new_media.append(media)
-    save_media(company.id, new_media)
-    db.session.add_all([*plan.new_categories, *plan.new_tags])
-    if plan.report.new_currencies:
-        company.currencies = [*company.currencies, *plan.report.new_currencies]
-    db.session.flush()
-    save_products(company.id, plan.drafts)
-    # With stale statistics, paging the new rows to devices is several times slower.
-    if len(plan.drafts) >= MIN_ANALYZED_PRODUCT_COUNT:
-        db.session.execute(text("ANALYZE (SKIP_LOCKED) products, skus"))
+    save_media(company_id, new_media)
 
 
 def import_products(
@@ -78,7 +65,8 @@ def import_products(
         plan = build_plan(company, source)
 
     report_progress(Stage.SAVING, 0, 1)
-    write_plan(company, plan, source.photos)
+    save_photos(company.id, plan, source.photos)
+    write_changes(company, plan.changes)
     if plan.report.products.total:
-        save_mapping(company.id, source.tables)
+        save_mapping(company.id, find_mapping_choices(source.tables))
     return plan

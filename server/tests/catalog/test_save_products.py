@@ -1,7 +1,11 @@
 import pytest
 
-from samplecase.catalog.drafts import SkuDraft
-from samplecase.catalog.services import delete_products, load_product_drafts, save_products
+from samplecase.catalog.services import (
+    delete_products,
+    load_product_draft,
+    load_product_drafts,
+    save_products,
+)
 from samplecase.errors import DuplicateValueError, InvalidValueError, LimitExceededError
 from tests import factories
 from tests.api_requests import pull_tables
@@ -22,7 +26,7 @@ def test_added_sku_leaves_the_existing_id_and_follows_the_given_order(company):
     sku = factories.create_sku(company)
     new_sku = build_sku_draft()
 
-    product = update_product(sku.product, skus=[new_sku, SkuDraft.model_validate(sku)])
+    product = update_product(sku.product, skus=[new_sku, *load_product_draft(sku.product).skus])
 
     assert [item.id for item in product.skus] == [new_sku.id, sku.id]
 

@@ -9,10 +9,11 @@ from xlsxwriter import Workbook
 
 from samplecase.catalog.services import load_product_drafts
 from samplecase.database import db
-from samplecase.imports.export import build_product_sheet
+from samplecase.imports.export import build_product_sheet, write_csv
 from samplecase.imports.reading.table import ReadOptions
 from samplecase.imports.services import import_products
 from samplecase.imports.source import ImportRequest, open_source
+from samplecase.spreadsheets import write_workbook
 
 SAMPLE_PATH = Path(__file__).parent / "products.csv"
 SAMPLE_TEXT = SAMPLE_PATH.read_text(encoding="utf-8")
@@ -86,6 +87,18 @@ def build_ods_workbook(rows):
             "content.xml": content,
         }
     )
+
+
+def export_csv(company):
+    output = BytesIO()
+    write_csv(build_product_sheet(company), output)
+    return output.getvalue()
+
+
+def export_xlsx(company):
+    output = BytesIO()
+    write_workbook([build_product_sheet(company)], output)
+    return output.getvalue()
 
 
 def encode_content(content):

@@ -5,11 +5,10 @@ from hypothesis import example, given, settings
 from hypothesis import strategies as st
 from openpyxl import load_workbook
 
-from samplecase.imports.export import build_product_sheet, build_template_sheet, write_csv
-from samplecase.spreadsheets import write_workbook
+from samplecase.imports.export import build_template_sheet
 from tests import factories
 from tests.api_requests import pull_tables
-from tests.imports.support import SAMPLE_TEXT, Importer
+from tests.imports.support import SAMPLE_TEXT, Importer, export_csv, export_xlsx
 
 FRAGMENTS = [
     "a",
@@ -32,18 +31,6 @@ FRAGMENTS = [
 awkward_texts = st.lists(st.sampled_from(FRAGMENTS), max_size=6).map(
     lambda parts: "".join(parts) + "x"
 )
-
-
-def export_csv(company):
-    output = BytesIO()
-    write_csv(build_product_sheet(company), output)
-    return output.getvalue()
-
-
-def export_xlsx(company):
-    output = BytesIO()
-    write_workbook([build_product_sheet(company)], output)
-    return output.getvalue()
 
 
 def test_export_reproduces_the_imported_sample(sample_importer, company):

@@ -2,8 +2,8 @@ from io import BytesIO
 
 import pytest
 
-from tests.factories import build_image_bytes, update_record
-from tests.imports.support import SAMPLE_TEXT, build_sheets, encode_content
+from tests.factories import build_image_bytes, create_product, update_product, update_record
+from tests.imports.support import SAMPLE_TEXT, build_sheets, encode_content, export_csv
 
 TWO_SHEETS = build_sheets(
     {
@@ -41,6 +41,42 @@ def test_confirmed_review_is_imported_once(browser, importer):
 
     assert "4 products were saved" in page.text
     assert len(importer.load_products()) == 4
+
+
+def test_confirmed_review_is_written_without_reading_the_file_again(browser, company, monkeypatch):
+    page = open_review(browser, SAMPLE_TEXT)
+    monkeypatch.delattr("samplecase.imports.source.read_spreadsheet")
+
+    page.submit()
+
+    assert export_csv(company).decode("utf-8-sig").splitlines() == SAMPLE_TEXT.splitlines()
+
+
+def test_edit_made_after_the_review_is_kept(browser, company, importer):
+    product = create_product(company, code="A", name="Mug")
+    page = open_review(browser, "Code,Price\nA,12")
+    update_product(product, name="Tall mug")
+
+    page.submit()
+
+    assert importer.export_cells("Name", "Price USD") == [("Tall mug", "12.00")]
+
+
+def test_product_created_after_the_review_is_updated(browser, company, importer):
+    page = open_review(browser, "Code,Name,Price\nA,Mug,12")
+    create_product(company, code="A")
+
+    page.submit()
+
+    assert importer.export_cells("Product code", "Price USD") == [("A", "12.00")]
+
+
+def test_confirmed_matches_are_remembered(browser, importer):
+    open_columns(browser, "Bez,Price\nMug,9").submit({"columns-0-field": "name"}).submit()
+
+    importer.import_file("Bez,Price\nBowl,5")
+
+    assert importer.export_cells("Name") == [("Mug",), ("Bowl",)]
 
 
 def test_problem_names_its_row_column_value_and_remedy(browser):

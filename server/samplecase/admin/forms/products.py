@@ -1,3 +1,4 @@
+from dataclasses import replace
 from decimal import Decimal
 from typing import Any
 
@@ -26,6 +27,7 @@ from samplecase.admin.sku_grid.validation import parse_attributes, parse_skus
 from samplecase.catalog.drafts import ProductDraft
 from samplecase.catalog.models import Product
 from samplecase.catalog.queries import is_in_categories, matches_product_search
+from samplecase.catalog.services import load_product_draft
 from samplecase.database import generate_id
 from samplecase.errors import DuplicateValueError
 from samplecase.limits import MAX_CODE_LENGTH, MAX_DESCRIPTION_LENGTH
@@ -91,7 +93,7 @@ class ProductForm(EditForm):
     attachment_ids = PickerField(lazy_gettext("Attachments"), source_name="documents")
 
     def __init__(self, product: Product | None) -> None:
-        draft = ProductDraft.model_validate(product) if product else None
+        draft = load_product_draft(product) if product else None
         super().__init__(dict(draft) if draft else {"active": True, "min_batch": Decimal(1)})
         self.product_id = draft.id if draft else None
 
@@ -104,7 +106,7 @@ class ProductForm(EditForm):
 
     def copy_product(self, source: Product) -> None:
         """Fills a new product's form from source, without the codes and barcodes."""
-        draft = ProductDraft.model_validate(source)
+        draft = load_product_draft(source)
         self.process(data=dict(draft, code="", version=self.stored_version))
         self.grid = build_grid(draft, self.grid.currencies)
         for sku in self.grid.skus:
@@ -120,7 +122,7 @@ class ProductForm(EditForm):
 
         if self.product_id is None:
             # After Back, the page that created one product has that product's SKU ids.
-            skus = [sku.model_copy(update={"id": generate_id()}) for sku in skus]
+            skus = [replace(sku, id=generate_id()) for sku in skus]
         derived_values = {
             "id": self.product_id or generate_id(),
             "category_id": self.category_id.first_id,

@@ -97,7 +97,7 @@ def upload_photo_file(job_id: UUID) -> Response:
     if not job.is_editable:
         abort(409)
     file = request.files["file"]
-    files.store_photo_file(job, clean_form_text(file.filename), file.stream)
+    services.attach_photo_file(job, clean_form_text(file.filename), file.stream)
     return Response(status=204)
 
 

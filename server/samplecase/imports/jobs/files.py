@@ -11,6 +11,7 @@ from samplecase.media.storage import move_into_storage, receive_file, resolve_pa
 
 SPREADSHEET = "uploads/spreadsheet"
 PHOTO_DIRECTORY = "uploads/photos"
+REVIEW = "uploads/review.jsonl"
 PROBLEM_ROWS = "problem-rows.xlsx"
 NAME_SUFFIX = ".name"
 

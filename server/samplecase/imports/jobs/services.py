@@ -7,6 +7,7 @@ from uuid import UUID
 from samplecase.accounts.models import User
 from samplecase.database import db, select_records
 from samplecase.imports.jobs import files
+from samplecase.imports.jobs.stored_review import delete_review
 from samplecase.imports.jobs.tasks import run_import_step
 from samplecase.imports.jobs.worker_lock import has_worker
 from samplecase.imports.models import ImportJob, ImportStatus
@@ -41,15 +42,21 @@ def attach_spreadsheet(job: ImportJob, file_name: str, stream: IO[bytes]) -> Non
     job.file_name = file_name
 
 
+def attach_photo_file(job: ImportJob, file_name: str, stream: IO[bytes]) -> None:
+    delete_review(job)
+    files.store_photo_file(job, file_name, stream)
+
+
 def enqueue_step(job: ImportJob, status: ImportStatus) -> None:
     job.status = status
-    job.stage = job.failure = job.report = None
+    job.stage = job.failure = None
     job.queued_at = datetime.now(UTC)
     enqueue_after_commit(run_import_step, job.id)
 
 
 def start_check(job: ImportJob) -> None:
     """Starts the review, or reads the columns first if they are not confirmed."""
+    job.report = None
     needs_columns = job.file_name and job.column_mapping is None
     enqueue_step(job, ImportStatus.READING if needs_columns else ImportStatus.REVIEWING)
 

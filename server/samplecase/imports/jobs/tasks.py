@@ -12,12 +12,20 @@ from sqlalchemy import Connection, update
 from samplecase.database import db
 from samplecase.imports.jobs import files
 from samplecase.imports.jobs.preview import build_preview
+from samplecase.imports.jobs.stored_review import (
+    StoredReview,
+    delete_review,
+    select_catalog_version,
+    store_review,
+    write_stored_review,
+)
 from samplecase.imports.jobs.worker_lock import hold_worker_lock
 from samplecase.imports.models import ImportJob, ImportStatus
 from samplecase.imports.planning.plan import Plan, build_plan
 from samplecase.imports.problem_rows import build_problem_sheets
 from samplecase.imports.problems import Failure, FailureCode, ImportFailedError
 from samplecase.imports.reading.reader import read_spreadsheet
+from samplecase.imports.saved_mappings import find_mapping_choices
 from samplecase.imports.schemas import MAX_LISTED_ITEMS, Stage
 from samplecase.imports.services import ProgressCallback, import_products
 from samplecase.imports.source import ImportRequest, choose_columns, open_source
@@ -51,15 +59,23 @@ def store_report(job: ImportJob, plan: Plan) -> None:
 
 
 def review_import(job: ImportJob, report_progress: ProgressCallback) -> None:
+    delete_review(job)
+    catalog_version = db.session.scalars(select_catalog_version(job.company_id)).one()
     with open_source(job.creator.company, build_request(job)) as source:
         report_progress(Stage.COMPARING, 0, 1)
-        store_report(job, build_plan(job.creator.company, source))
+        plan = build_plan(job.creator.company, source)
+        store_report(job, plan)
+        # The changes are not final until each photo has been decoded.
+        if plan.report.products.total and not plan.used_photos:
+            choices = find_mapping_choices(source.tables)
+            store_review(job, StoredReview(catalog_version, plan.changes, choices))
     job.status = ImportStatus.REVIEWED
 
 
 def write_import(job: ImportJob, report_progress: ProgressCallback) -> None:
-    with open_source(job.creator.company, build_request(job)) as source:
-        store_report(job, import_products(job.creator.company, source, report_progress))
+    if not write_stored_review(job):
+        with open_source(job.creator.company, build_request(job)) as source:
+            store_report(job, import_products(job.creator.company, source, report_progress))
     job.status = ImportStatus.DONE
 
 

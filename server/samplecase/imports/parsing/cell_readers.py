@@ -24,18 +24,19 @@ from samplecase.imports.rows import Row
 # Shopify's option value for a product without variants.
 NO_OPTION_VALUE = "Default Title"
 CATEGORY_FIELDS = {Field.CATEGORY, Field.CATEGORY_LIST, Field.SUBCATEGORY}
+UNIQUE_FIELDS = {Field.SKU_CODE, Field.SKU_NAME, Field.BARCODE}
 
 # Returns the code of a warning, if any. Raises InvalidCellError.
 CellReader = Callable[[Row, str], ProblemCode | None]
 # The price, if the cell gives one, and the code of a warning, if any.
 ParsedPrice = tuple[Price | RangePrice | None, ProblemCode | None]
 
-# A column repeats most of its values. typed keeps a NumberText apart from equal text.
+# Most columns repeat their values. typed keeps a NumberText apart from equal text.
 cache_cells = lru_cache(maxsize=None, typed=True)
 
 
 def create_text_reader(field: Field) -> CellReader:
-    parse_text = cache_cells(TEXT_PARSERS[field])
+    parse_text = TEXT_PARSERS[field] if field in UNIQUE_FIELDS else cache_cells(TEXT_PARSERS[field])
     attribute_name = (Field.CATEGORY if field in CATEGORY_FIELDS else field).value
 
     def read_text(row: Row, text: str) -> None:

@@ -1,6 +1,7 @@
 """Keeps a product's attributes in line with its SKUs' combinations."""
 
 from collections.abc import Mapping, Sequence
+from dataclasses import replace
 
 from samplecase.catalog.drafts import SkuDraft
 from samplecase.catalog.schemas import ProductAttribute
@@ -49,7 +50,7 @@ def distinguish_skus(skus: list[SkuDraft]) -> list[SkuDraft]:
     def add_attribute(sku: SkuDraft) -> SkuDraft:
         combo = dict(sku.combo)
         combo.setdefault(DISTINGUISHING_ATTRIBUTE, sku.name if has_distinct_names else sku.code)
-        return sku.model_copy(update={"combo": combo})
+        return replace(sku, combo=combo)
 
     return list(map(add_attribute, skus))
 

@@ -6,9 +6,10 @@ from uuid import UUID
 
 from samplecase.accounts.models import Company
 from samplecase.catalog.drafts import ProductDraft, SkuDraft
-from samplecase.catalog.models import Category, Product, Tag
+from samplecase.catalog.models import Product
 from samplecase.catalog.services import load_product_drafts
 from samplecase.database import matches_any
+from samplecase.imports.changes import CatalogChanges
 from samplecase.imports.photos.sources import Photo
 from samplecase.imports.planning.attributes import build_attributes
 from samplecase.imports.planning.catalog_index import CatalogIndex
@@ -26,10 +27,7 @@ from samplecase.imports.source import Source
 @dataclass(frozen=True)
 class Plan:
     groups: list[ProductGroup]
-    # New and changed products only.
-    drafts: list[ProductDraft]
-    new_categories: list[Category]
-    new_tags: list[Tag]
+    changes: CatalogChanges
     used_photos: set[Photo]
     new_photos_by_media_id: dict[UUID, Photo]
     log: ProblemLog
@@ -126,17 +124,11 @@ def build_plan(company: Company, source: Source) -> Plan:
     report = comparison.report
     add_row_results(report, source, log)
     report.new_category_count = len(merger.categories.new_categories)
-    report.new_tag_count = len(merger.tags.new_tags)
+    report.new_tag_count = len(merger.tags.new_names)
     report.new_currencies = find_new_currencies(company, changed_rows)
     report.matched_photo_count = len(images.used_photos)
     report.unused_photos = images.list_unused_photos()
-    return Plan(
-        groups,
-        drafts,
-        merger.categories.new_categories,
-        merger.tags.new_tags,
-        images.used_photos,
-        images.new_photos_by_id,
-        log,
-        report,
+    changes = CatalogChanges(
+        drafts, merger.categories.new_categories, merger.tags.new_names, report.new_currencies
     )
+    return Plan(groups, changes, images.used_photos, images.new_photos_by_id, log, report)

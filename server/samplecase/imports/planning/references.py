@@ -6,8 +6,8 @@ from uuid import UUID
 
 from samplecase.catalog.categories import load_category_tree
 from samplecase.catalog.models import Category, Tag
-from samplecase.catalog.tags import DEFAULT_TAG_COLOR
 from samplecase.database import db, generate_id, select_records
+from samplecase.imports.changes import NewCategory
 from samplecase.imports.parsing.cells import parse_category_path
 from samplecase.imports.reading.table import fold_text
 
@@ -16,9 +16,7 @@ CategoryPath = tuple[str, ...]
 
 class CategoryResolver:
     def __init__(self, company_id: UUID) -> None:
-        self.company_id = company_id
-        # Not in the session. A parent precedes its children.
-        self.new_categories: list[Category] = []
+        self.new_categories: list[NewCategory] = []
         self.paths_by_id: dict[UUID | None, CategoryPath] = {None: ()}
         self.ids_by_parent_and_name: dict[tuple[UUID | None, str], UUID] = {}
         self.next_sorts_by_parent: dict[UUID | None, int] = {}
@@ -31,7 +29,7 @@ class CategoryResolver:
             if len(path := parse_category_path(node.category.name)) > 1:
                 self.ids_by_path.setdefault(path, node.category.id)
 
-    def register_category(self, category: Category) -> None:
+    def register_category(self, category: Category | NewCategory) -> None:
         self.paths_by_id[category.id] = (*self.paths_by_id[category.parent_id], category.name)
         key = (category.parent_id, fold_text(category.name))
         self.ids_by_parent_and_name.setdefault(key, category.id)
@@ -45,13 +43,8 @@ class CategoryResolver:
         if parent_id is None and len(self.stored_ids_by_name[folded_name]) == 1:
             return self.stored_ids_by_name[folded_name][0]
 
-        category = Category(
-            id=generate_id(),
-            company_id=self.company_id,
-            parent_id=parent_id,
-            name=name,
-            sort=self.next_sorts_by_parent.get(parent_id, 0),
-        )
+        sort = self.next_sorts_by_parent.get(parent_id, 0)
+        category = NewCategory(generate_id(), parent_id, name, sort)
         self.new_categories.append(category)
         self.register_category(category)
         return category.id
@@ -64,9 +57,7 @@ class CategoryResolver:
 
 class TagResolver:
     def __init__(self, company_id: UUID) -> None:
-        self.company_id = company_id
-        # Not in the session.
-        self.new_tags: list[Tag] = []
+        self.new_names: dict[UUID, str] = {}
         tags = db.session.scalars(select_records(Tag, company_id)).all()
         self.names_by_id = {tag.id: tag.name for tag in tags}
         self.ids_by_name = {fold_text(tag.name): tag.id for tag in tags}
@@ -74,10 +65,6 @@ class TagResolver:
     def resolve_name(self, name: str) -> UUID:
         folded_name = fold_text(name)
         if folded_name not in self.ids_by_name:
-            tag = Tag(
-                id=generate_id(), company_id=self.company_id, name=name, color=DEFAULT_TAG_COLOR
-            )
-            self.new_tags.append(tag)
-            self.names_by_id[tag.id] = name
-            self.ids_by_name[folded_name] = tag.id
+            tag_id = self.ids_by_name[folded_name] = generate_id()
+            self.names_by_id[tag_id] = self.new_names[tag_id] = name
         return self.ids_by_name[folded_name]

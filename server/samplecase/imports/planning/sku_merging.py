@@ -1,7 +1,8 @@
 """Applies a product's rows to its SKUs."""
 
 from collections.abc import Sequence
-from typing import TypeVar
+from dataclasses import replace
+from typing import Any, TypeVar
 
 from samplecase.catalog.drafts import ProductDraft, SkuDraft
 from samplecase.catalog.schemas import Price, RangePrice
@@ -24,9 +25,9 @@ def get_price_key(price: Price | RangePrice) -> object:
 
 
 def merge_prices(stored_prices: list[PriceT], given_prices: Sequence[PriceT]) -> list[PriceT]:
-    changed_prices = [price for price in given_prices if price not in stored_prices]
-    if not changed_prices:
+    if list(given_prices) == stored_prices:
         return stored_prices
+    changed_prices = [price for price in given_prices if price not in stored_prices]
     return list({get_price_key(price): price for price in stored_prices + changed_prices}.values())
 
 
@@ -41,7 +42,7 @@ def merge_barcode(stored_barcode: str | None, given_barcode: str) -> str | None:
 
 def update_sku(sku: SkuDraft, row: Row, code: str, product: ProductDraft) -> SkuDraft:
     """Returns sku itself when the row changes nothing."""
-    values = {
+    values: dict[str, Any] = {
         "code": code or sku.code,
         "name": row.sku_name if is_changed(Field.SKU_NAME, row.sku_name, sku.name) else sku.name,
         "combo": merge_combo(sku.combo, row.combo, product.attributes),
@@ -49,7 +50,8 @@ def update_sku(sku: SkuDraft, row: Row, code: str, product: ProductDraft) -> Sku
         "prices": merge_prices(sku.prices, row.prices),
         "range_prices": merge_prices(sku.range_prices, row.range_prices),
     }
-    return sku if values.items() <= vars(sku).items() else sku.model_copy(update=values)
+    changes = {name: value for name, value in values.items() if value != getattr(sku, name)}
+    return replace(sku, **changes) if changes else sku
 
 
 def build_sku_name(row: Row, product_name: str) -> str:
