@@ -2,10 +2,11 @@ import {sql} from 'kysely';
 
 import {createTables} from './migrations/001-createTables';
 import {addDocumentSearchText} from './migrations/002-addDocumentSearchText';
+import {tuneLargeCatalogs} from './migrations/003-tuneLargeCatalogs';
 import type {Database} from './schema';
 
 /** The statements of each schema version, from version 1. Never edit a released migration. */
-export const MIGRATIONS = [createTables, addDocumentSearchText];
+export const MIGRATIONS = [createTables, addDocumentSearchText, tuneLargeCatalogs];
 
 /** Applies each missing migration in its own transaction. */
 export async function migrateDatabase(db: Database, migrations = MIGRATIONS): Promise<void> {

@@ -142,6 +142,33 @@ describe('a repeated search', () => {
     expect(await searchProductRowIds(device.db, search)).toHaveLength(initialRowIds.length + 1);
   });
 
+  test('matches the text that a sync has changed between two keystrokes', async () => {
+    const server = new TestServer();
+    const device = await createSyncedDevice(server);
+    await searchProductRowIds(device.db, {...search, query: 'beak'});
+
+    server.updateRow('products', server.seed.mug.id, {searchText: 'beaker'});
+    await device.sync();
+
+    expect(await searchProductRowIds(device.db, {...search, query: 'beake'})).toHaveLength(1);
+  });
+
+  test('includes the products of a category that a sync has moved', async () => {
+    const server = new TestServer();
+    const parent = server.saveRow('categories', buildCategory());
+    const child = server.saveRow('categories', buildCategory());
+    server.addProduct({categoryId: child.id});
+    const device = await createSyncedDevice(server);
+    await searchProductRowIds(device.db, {...search, categoryId: parent.id});
+
+    server.updateRow('categories', child.id, {parentId: parent.id});
+    await device.sync();
+
+    expect(await searchProductRowIds(device.db, {...search, categoryId: parent.id})).toHaveLength(
+      1,
+    );
+  });
+
   test('moves a product when its promotion starts', async () => {
     const server = new TestServer();
     const period = {startAt: '2098-01-01T00:00:00Z', endAt: '2099-01-01T00:00:00Z'};

@@ -1,15 +1,13 @@
 import {type RawBuilder, sql} from 'kysely';
 
 import {parseSearchTerms} from '../domain/searchText';
-import {type JsonText, parseJson} from './columns';
+import {DatabaseCache} from './DatabaseCache';
+import {type ProductOrdering, selectActivePromotions, selectSortedRowIds} from './productOrdering';
+import {readRowIds, readRowTexts} from './readColumns';
 import type {Database} from './schema';
-import {type ProductOrdering, querySortedProducts} from './sortedProducts';
+import {SearchTexts} from './SearchTexts';
 
-/** SQLite refuses a GLOB pattern above 50,000 bytes. */
-const MAX_TERM_LENGTH = 1_000;
-
-export type ProductFilter = {
-  query?: string;
+type ProductScope = {
   /** Includes the category's descendants. */
   categoryId?: string | null;
   /** A product must have all of them. */
@@ -17,25 +15,21 @@ export type ProductFilter = {
   requiresImage?: boolean;
 };
 
+export type ProductFilter = ProductScope & {query?: string};
+
 export type ProductSearch = ProductFilter & ProductOrdering;
 
-/** GLOB scans about twice as fast as instr(). Brackets make its wildcards literal. */
-function buildTermCondition(term: string): RawBuilder<unknown> {
-  const pattern = term.slice(0, MAX_TERM_LENGTH).replace(/[*?[]/g, '[$&]');
-  return sql`searchText GLOB ${`*${pattern}*`}`;
-}
+// Each step is reused until its inputs change, so a keystroke reads no product.
+const sortedRowIdCache = new DatabaseCache<number[]>();
+const scopedRowIdCache = new DatabaseCache<number[]>();
+const textCache = new DatabaseCache<SearchTexts>();
 
-function buildCondition({
-  query = '',
+function listScopeConditions({
   categoryId,
   tagIds = [],
   requiresImage,
-}: ProductFilter): RawBuilder<unknown> {
-  const conditions = [
-    sql`true`,
-    ...parseSearchTerms(query).map(buildTermCondition),
-    ...tagIds.map(tagId => sql`instr(tagIds, ${JSON.stringify(tagId)})`),
-  ];
+}: ProductScope): RawBuilder<unknown>[] {
+  const conditions = tagIds.map(tagId => sql`instr(tagIds, ${JSON.stringify(tagId)})`);
   if (categoryId) {
     conditions.push(sql`categoryId IN (
       WITH RECURSIVE subtree(id) AS (
@@ -46,26 +40,75 @@ function buildCondition({
     )`);
   }
   if (requiresImage) {
-    conditions.push(sql`hasImage`);
+    conditions.push(sql`imageUrls != '[]'`);
   }
-  return sql.join(conditions, sql` AND `);
+  return conditions;
 }
 
-/**
- * Returns the rowid of every matching product, in order. The rowids cross the native boundary as
- * one JSON value instead of one row each.
- */
-export async function searchProductRowIds(db: Database, search: ProductSearch): Promise<number[]> {
-  const query = sql<{rowIds: JsonText<number[]>}>`
-    SELECT json_group_array(productRowId) AS rowIds
-    FROM (SELECT productRowId FROM sortedProducts WHERE ${buildCondition(search)} ORDER BY rowid)
-  `;
-  const [{rowIds}] = await querySortedProducts(db, search, query);
-  return parseJson(rowIds);
+async function filterByScope(
+  db: Database,
+  rowIds: number[],
+  scope: ProductScope,
+): Promise<number[]> {
+  const conditions = listScopeConditions(scope);
+  if (conditions.length === 0) {
+    return rowIds;
+  }
+  const query = sql`SELECT rowid AS rowId FROM products WHERE ${sql.join(conditions, sql` AND `)}`;
+  const scopedRowIds = new Set(await readRowIds(db, query));
+  return rowIds.filter(rowId => scopedRowIds.has(rowId));
+}
+
+async function readSearchTexts(db: Database): Promise<SearchTexts> {
+  const query = sql`SELECT rowid AS rowId, searchText AS text FROM products`;
+  const {rowIds, lines} = await readRowTexts(db, query);
+  return new SearchTexts(rowIds, lines);
+}
+
+/** Returns values that change whenever the result of a search can have changed. */
+async function readVersions(
+  db: Database,
+  activePromotions: RawBuilder<unknown>,
+): Promise<Record<string, string | null>> {
+  const {rows} = await sql<Record<string, string | null>>`
+    SELECT
+      (SELECT cursor FROM syncCursors WHERE tableName = 'products') AS products,
+      (SELECT cursor FROM syncCursors WHERE tableName = 'categories') AS categories,
+      (SELECT cursor FROM syncCursors WHERE tableName = 'promotions') AS promotions,
+      (SELECT group_concat(id) FROM ${activePromotions}) AS activePromotionIds
+  `.execute(db);
+  return rows[0];
+}
+
+/** Returns the rowid of every matching product, in order. Do not modify the array. */
+export function searchProductRowIds(db: Database, search: ProductSearch): Promise<number[]> {
+  const {query = '', sortOrder, currency, categoryId, tagIds, requiresImage} = search;
+  const scope = {categoryId, tagIds, requiresImage};
+  // Holding the connection keeps a pull from committing between the reads.
+  return db.connection().execute(async connection => {
+    const activePromotions = selectActivePromotions();
+    const versions = await readVersions(connection, activePromotions);
+    const sortInputs = [versions, sortOrder, currency];
+    const sortedRowIds = await sortedRowIdCache.getValue(db, sortInputs, () =>
+      readRowIds(connection, selectSortedRowIds(search, activePromotions)),
+    );
+    const scopedRowIds = await scopedRowIdCache.getValue(db, [sortInputs, scope], () =>
+      filterByScope(connection, sortedRowIds, scope),
+    );
+    const terms = parseSearchTerms(query);
+    if (terms.length === 0) {
+      return scopedRowIds;
+    }
+    const texts = await textCache.getValue(db, versions.products, () =>
+      readSearchTexts(connection),
+    );
+    return texts.filterRows(scopedRowIds, terms);
+  });
 }
 
 export async function hasMatchingProduct(db: Database, query: string): Promise<boolean> {
-  const condition = buildCondition({query});
+  const conditions = parseSearchTerms(query).map(term => sql`instr(searchText, ${term})`);
+  const condition = sql.join([sql`true`, ...conditions], sql` AND `);
   const {rows} = await sql`SELECT 1 FROM products WHERE ${condition} LIMIT 1`.execute(db);
   return rows.length > 0;
 }

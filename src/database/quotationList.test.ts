@@ -1,7 +1,7 @@
 import {TestServer} from '../../test/server/TestServer';
 import {buildQuotation} from '../../test/support/factories';
 import {createSyncedDevice} from '../../test/support/TestDevice';
-import {countQuotations, listQuotations} from './quotationList';
+import {countQuotations, getQuotationTotals, listQuotations} from './quotationList';
 
 async function createDatabase() {
   const server = new TestServer();
@@ -9,7 +9,10 @@ async function createDatabase() {
   const addQuotation = (name: string, values) =>
     server.saveRow(
       'quotations',
-      buildQuotation({clientSnapshot: {name, contact: '', fields: []}, ...values}),
+      buildQuotation({
+        clientSnapshot: {name, contact: 'Purchasing\nFloor 2', fields: []},
+        ...values,
+      }),
     );
   addQuotation('Café Öresund', {
     number: 'LW-20260301-002',
@@ -56,4 +59,15 @@ test('finds a quotation that changed after the previous search', async () => {
     .execute();
 
   expect(await listQuotations(db, {search: 'zoe'})).toMatchObject([{clientName: 'Café Öresund'}]);
+});
+
+test('totals all quotations and the drafts among them', async () => {
+  const db = await createDatabase();
+  await db
+    .updateTable('quotations')
+    .set({status: 'draft'})
+    .where('status', '=', 'shipped')
+    .execute();
+
+  expect(await getQuotationTotals(db)).toEqual({totalCount: 2, draftCount: 1});
 });

@@ -2,7 +2,7 @@ import {sql} from 'kysely';
 
 import type {LocalQuotation, QuotationStatus} from '../domain/quotation';
 import {QUOTATION_STATUSES} from '../domain/quotationStatus';
-import {buildSearchCondition} from './quotationSearch';
+import {withSearchCondition} from './quotationSearch';
 import type {Database} from './schema';
 
 export type QuotationSummary = Pick<
@@ -20,6 +20,8 @@ export type QuotationFilter = {
 
 export type QuotationCounts = Record<QuotationStatus, number>;
 
+export type QuotationTotals = {totalCount: number; draftCount: number};
+
 /** SQLite returns all rows for a negative limit. */
 const NO_LIMIT = -1;
 
@@ -28,31 +30,44 @@ export async function listQuotations(
   db: Database,
   {clientId, statuses, search = '', limit = NO_LIMIT}: QuotationFilter,
 ): Promise<QuotationSummary[]> {
-  let query = db
-    .selectFrom('quotations')
-    .select(['id', 'number', 'status', 'ownerId', 'ownerName', 'currency', 'total', 'createdAt'])
-    .select(['submitError', sql<string | null>`clientSnapshot ->> 'name'`.as('clientName')])
-    .where(await buildSearchCondition(db, search));
-  if (clientId !== undefined) {
-    query = query.where('clientId', '=', clientId);
-  }
-  if (statuses !== undefined) {
-    query = query.where('status', 'in', statuses);
-  }
-  const rows = await query.orderBy('createdAt', 'desc').limit(limit).execute();
+  const rows = await withSearchCondition(db, search, (connection, condition) => {
+    let query = connection
+      .selectFrom('quotations')
+      .select(['id', 'number', 'status', 'ownerId', 'ownerName', 'currency', 'total', 'createdAt'])
+      .select(['submitError', sql<string | null>`clientSnapshot ->> 'name'`.as('clientName')])
+      .where(condition);
+    if (clientId !== undefined) {
+      query = query.where('clientId', '=', clientId);
+    }
+    if (statuses !== undefined) {
+      query = query.where('status', 'in', statuses);
+    }
+    return query.orderBy('createdAt', 'desc').limit(limit).execute();
+  });
   return rows.map(({submitError, ...row}) => ({...row, isRefused: submitError !== null}));
 }
 
 export async function countQuotations(db: Database, search: string): Promise<QuotationCounts> {
-  const rows = await db
-    .selectFrom('quotations')
-    .select(['status', db.fn.countAll<number>().as('rowCount')])
-    .where(await buildSearchCondition(db, search))
-    .groupBy('status')
-    .execute();
+  const rows = await withSearchCondition(db, search, (connection, condition) =>
+    connection
+      .selectFrom('quotations')
+      .select(['status', db.fn.countAll<number>().as('rowCount')])
+      .where(condition)
+      .groupBy('status')
+      .execute(),
+  );
   const entries = QUOTATION_STATUSES.map(status => [
     status,
     rows.find(row => row.status === status)?.rowCount ?? 0,
   ]);
   return Object.fromEntries(entries);
+}
+
+/** Unlike `countQuotations`, this visits only the drafts: SQLite counts a whole table by page. */
+export async function getQuotationTotals(db: Database): Promise<QuotationTotals> {
+  const {rows} = await sql<QuotationTotals>`
+    SELECT (SELECT count(*) FROM quotations) AS totalCount,
+      (SELECT count(*) FROM quotations WHERE status = 'draft') AS draftCount
+  `.execute(db);
+  return rows[0];
 }

@@ -1,53 +1,49 @@
 import {type RawBuilder, sql} from 'kysely';
 
 import {normalizeSearchText, parseSearchTerms} from '../domain/searchText';
+import {DatabaseCache} from './DatabaseCache';
+import {readRowTexts} from './readColumns';
 import type {Database} from './schema';
+import {SearchTexts} from './SearchTexts';
 import {selectValues} from './selectValues';
 
-type SearchEntry = {id: string; searchText: string};
+/** The index `quotations_search` stores this expression, so a search does not read the table. */
+export const QUOTATION_TEXT = `replace(concat_ws(' ', number, originalNumber, ownerName,
+  clientSnapshot ->> 'name', clientSnapshot ->> 'contact'), char(10), ' ')`;
 
-/** Each database's entries, with the value of `total_changes()` at which they were read. */
-const entryCaches = new WeakMap<Database, {changeCount: number; entries: SearchEntry[]}>();
+const textCache = new DatabaseCache<SearchTexts>();
 
-async function readSearchEntries(db: Database): Promise<SearchEntry[]> {
-  const searchableText = sql<string>`concat_ws(' ', number, originalNumber, ownerName,
-    clientSnapshot ->> 'name', clientSnapshot ->> 'contact', clients.searchText)`;
-  const rows = await db
-    .selectFrom('quotations')
-    .leftJoin('clients', 'clients.id', 'quotations.clientId')
-    .select(['quotations.id', searchableText.as('text')])
-    .execute();
-  return rows.map(({id, text}) => ({id, searchText: normalizeSearchText(text)}));
+/** Normalizes in JavaScript, because SQLite folds neither diacritics nor non-ASCII case. */
+async function readSearchTexts(db: Database): Promise<SearchTexts> {
+  const query = sql`
+    SELECT quotations.rowid AS rowId,
+      concat_ws(' ', ${sql.raw(QUOTATION_TEXT)}, clients.searchText) AS text
+    FROM quotations LEFT JOIN clients ON clients.id = clientId
+    ORDER BY clientId
+  `;
+  const {rowIds, lines} = await readRowTexts(db, query);
+  return new SearchTexts(rowIds, normalizeSearchText(lines));
 }
 
-/** Reuses the entries until the next write to db, so a keystroke does not read every quotation. */
-function getSearchEntries(db: Database): Promise<SearchEntry[]> {
-  return db.connection().execute(async connection => {
-    const {changeCount} = await connection
-      .selectNoFrom(sql<number>`total_changes()`.as('changeCount'))
-      .executeTakeFirstOrThrow();
-    const cache = entryCaches.get(db);
-    if (cache?.changeCount === changeCount) {
-      return cache.entries;
-    }
-    const entries = await readSearchEntries(connection);
-    entryCaches.set(db, {changeCount, entries});
-    return entries;
-  });
-}
-
-/** Matches in JavaScript, because SQLite folds neither diacritics nor the case of non-ASCII text. */
-export async function buildSearchCondition(
+/**
+ * Calls `runQuery` with the condition that selects the quotations matching `search`. The connection
+ * is held meanwhile, because saving a quotation changes its rowid.
+ */
+export function withSearchCondition<Result>(
   db: Database,
   search: string,
-): Promise<RawBuilder<boolean>> {
+  runQuery: (connection: Database, condition: RawBuilder<boolean>) => Promise<Result>,
+): Promise<Result> {
   const terms = parseSearchTerms(search);
   if (terms.length === 0) {
-    return sql`true`;
+    return runQuery(db, sql`true`);
   }
-  const entries = await getSearchEntries(db);
-  const matchingIds = entries
-    .filter(({searchText}) => terms.every(term => searchText.includes(term)))
-    .map(entry => entry.id);
-  return sql`id IN ${selectValues(matchingIds)}`;
+  return db.connection().execute(async connection => {
+    // The texts are reused until the next write to db.
+    const {rows: version} = await sql`SELECT total_changes()`.execute(connection);
+    const texts = await textCache.getValue(db, version, () => readSearchTexts(connection));
+    const rowIds = texts.filterRows(texts.rowIds, terms);
+    // The unary plus makes SQLite scan an index, instead of looking up each wide row.
+    return runQuery(connection, sql`+rowid IN ${selectValues(rowIds)}`);
+  });
 }

@@ -63,7 +63,7 @@ export type MissingMediaFilesTable = {
 };
 
 /** The scan that filled `missingMediaFiles`. A trigger deletes it when a file leaves the cache. */
-type MediaScanTable = {catalogVersion: string; mediaCount: number};
+type MediaScanTable = {catalogVersion: string; mediaCount: number; byteCount: number};
 
 export type SyncCursorsTable = {
   tableName: SyncTableName;
@@ -80,6 +80,8 @@ export type Tables = {
   /** Maintained by triggers on `promotions`. */
   productPromotions: {productId: string; promotionId: string};
   products: Columns<Product>;
+  /** Triggers count the deleted products, and the changes to a name, photo or attachment. */
+  productFileChanges: {changeCount: number};
   skus: Columns<Sku>;
   media: Columns<Media>;
   documents: Columns<LocalDocument>;

@@ -8,7 +8,7 @@ import type {
   ClientPushResult,
   User,
 } from '../../src/api/types';
-import {normalizeSearchText} from '../../src/domain/searchText';
+import {listDistinctWords} from '../../src/domain/searchText';
 import {buildClient, buildClientNote} from '../support/factories';
 import type {ServerData} from './ServerData';
 
@@ -27,7 +27,9 @@ function saveClient(data: ServerData, client: Client, notes: ClientNote[]) {
   return data.saveRow('clients', {
     ...client,
     notes: [...client.notes, ...newNotes],
-    searchText: normalizeSearchText([client.name, client.contact, ...visibleValues].join(' ')),
+    searchText: listDistinctWords([client.name, client.contact, ...visibleValues].join(' ')).join(
+      ' ',
+    ),
   });
 }
 

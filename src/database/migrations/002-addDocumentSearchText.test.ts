@@ -1,18 +1,13 @@
-import {Kysely} from 'kysely';
-
-import {MemorySqlite} from '../../../test/services/MemorySqlite';
 import {buildLocalDocument} from '../../../test/support/factories';
-import {createDialect} from '../dialect';
+import {openDatabaseAtVersion} from '../../../test/support/openDatabaseAtVersion';
 import {listDocuments} from '../documents';
 import {migrateDatabase, MIGRATIONS} from '../migrate';
-import type {Database, Tables} from '../schema';
+import type {Database} from '../schema';
 
 let db: Database;
 
 beforeEach(async () => {
-  const connection = await new MemorySqlite().openDatabase('test.sqlite');
-  db = new Kysely<Tables>({dialect: createDialect(connection)});
-  await migrateDatabase(db, MIGRATIONS.slice(0, 1));
+  db = await openDatabaseAtVersion(1);
 });
 
 test('keeps a document of version 1 with its local copy', async () => {

@@ -1,6 +1,6 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
-import type {ProductSortOrder} from '../../database/sortedProducts';
+import type {ProductSortOrder} from '../../database/productOrdering';
 
 export const DISPLAY_MODES = ['grid', 'list', 'large'] as const;
 export type DisplayMode = (typeof DISPLAY_MODES)[number];

@@ -1,4 +1,4 @@
-import type {ProductOrdering} from '../../database/sortedProducts';
+import type {ProductOrdering} from '../../database/productOrdering';
 import {useCartCurrency} from '../cart/useCart';
 import {useAppSelector} from '../hooks';
 import {selectCatalogPreferences} from './catalogSlice';

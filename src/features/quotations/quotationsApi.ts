@@ -1,9 +1,11 @@
 import {
   countQuotations,
+  getQuotationTotals,
   listQuotations,
   type QuotationCounts,
   type QuotationFilter,
   type QuotationSummary,
+  type QuotationTotals,
 } from '../../database/quotationList';
 import {findQuotationDetails, type QuotationDetails} from '../../database/quotations';
 import {localApi, withAccount} from '../localApi';
@@ -18,6 +20,10 @@ export const quotationsApi = localApi.injectEndpoints({
       queryFn: withAccount(({db}, filter) => listQuotations(db, filter)),
       providesTags: ['quotations', 'clients'],
     }),
+    getQuotationTotals: build.query<QuotationTotals, void>({
+      queryFn: withAccount(({db}) => getQuotationTotals(db)),
+      providesTags: ['quotations'],
+    }),
     countQuotations: build.query<QuotationCounts, {search: string} | void>({
       queryFn: withAccount(({db}, filter) => countQuotations(db, filter?.search ?? '')),
       providesTags: ['quotations', 'clients'],
@@ -25,5 +31,9 @@ export const quotationsApi = localApi.injectEndpoints({
   }),
 });
 
-export const {useFindQuotationDetailsQuery, useListQuotationsQuery, useCountQuotationsQuery} =
-  quotationsApi;
+export const {
+  useFindQuotationDetailsQuery,
+  useGetQuotationTotalsQuery,
+  useListQuotationsQuery,
+  useCountQuotationsQuery,
+} = quotationsApi;

@@ -3,13 +3,13 @@ import {useTranslation} from 'react-i18next';
 
 import {Chip} from '../../../components/Chip';
 import {DraftSheet} from '../../../components/DraftSheet';
-import {useCountQuotationsQuery} from '../../../features/quotations/quotationsApi';
+import {useGetQuotationTotalsQuery} from '../../../features/quotations/quotationsApi';
 
 export function DraftSwitcher() {
   const {t} = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const {draftCount} = useCountQuotationsQuery(undefined, {
-    selectFromResult: ({data}) => ({draftCount: data?.draft ?? 0}),
+  const {draftCount} = useGetQuotationTotalsQuery(undefined, {
+    selectFromResult: ({data}) => ({draftCount: data?.draftCount ?? 0}),
   });
 
   return draftCount === 0 ? null : (

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {Chip} from '../../../components/Chip';
 import {HeaderButton} from '../../../components/HeaderButton';
 import {OptionSheet} from '../../../components/OptionSheet';
-import {PRODUCT_SORT_ORDERS} from '../../../database/sortedProducts';
+import {PRODUCT_SORT_ORDERS} from '../../../database/productOrdering';
 import {
   DISPLAY_MODES,
   selectCatalogPreferences,

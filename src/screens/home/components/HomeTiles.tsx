@@ -9,7 +9,7 @@ import {useCountProductsQuery} from '../../../features/catalog/catalogApi';
 import {useCountActiveClientsQuery} from '../../../features/clients/clientsApi';
 import {useAppSelector} from '../../../features/hooks';
 import {useListDocumentsQuery} from '../../../features/library/libraryApi';
-import {useCountQuotationsQuery} from '../../../features/quotations/quotationsApi';
+import {useGetQuotationTotalsQuery} from '../../../features/quotations/quotationsApi';
 import {useCurrentUser} from '../../../features/session/useCurrentUser';
 import {useGetUnsentCountsQuery} from '../../../features/sync/syncApi';
 import {
@@ -70,16 +70,17 @@ function QuotationsTile() {
   const navigation = useAppNavigation();
   const isAdmin = useCurrentUser().role === 'admin';
   // Each change in the cart repeats both queries. Their fetching state must not render the tile.
-  const {counts, isError} = useCountQuotationsQuery(undefined, {
+  const {counts, isError} = useGetQuotationTotalsQuery(undefined, {
     selectFromResult: result => ({counts: result.data, isError: result.isError}),
   });
   const {unsentCount} = useGetUnsentCountsQuery(undefined, {
     selectFromResult: ({data}) => ({unsentCount: data?.quotations ?? 0}),
   });
-  const totalCount = Object.values<number>(counts ?? {}).reduce((sum, count) => sum + count, 0);
-  const subtitle = counts?.draft
-    ? t('home.draftCount', {count: counts.draft})
-    : t('home.quotationCount', {count: totalCount});
+  const {totalCount = 0, draftCount = 0} = counts ?? {};
+  const subtitle =
+    draftCount > 0
+      ? t('home.draftCount', {count: draftCount})
+      : t('home.quotationCount', {count: totalCount});
 
   return (
     <Tile
