@@ -194,6 +194,14 @@ test('ignores a field that a newer server adds', async () => {
   expect(await findProduct(id)).toBeDefined();
 });
 
+test('reports JSON that is not a page as an invalid response', async () => {
+  jest.spyOn(server.faults, 'handleRequest').mockResolvedValue(Response.json({status: 'ok'}));
+
+  await device.sync();
+
+  expect(device.syncStatus.error).toBe('invalid_response');
+});
+
 test.each(['captivePortal', 'proxyLogin', 'truncateResponse'] as const)(
   'reports %s as an invalid response and keeps the session',
   async faultName => {

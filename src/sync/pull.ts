@@ -1,24 +1,12 @@
-import {sql} from 'kysely';
-
-import {RequestError} from '../api/RequestError';
-import type {SyncResponse, SyncTableName, User} from '../api/types';
-import {parseJson, type JsonText} from '../database/columns';
+import type {User} from '../api/types';
+import {createDeferredIndexes, dropDeferredIndexes} from '../database/deferredIndexes';
 import type {Database, SyncCursorsTable} from '../database/schema';
 import {getLastSyncAt} from '../database/syncCursors';
 import {removeServerRows, upsertServerRows} from './serverRows';
+import {selectStagedRows, stagePage, type PageSummary, type TableSummary} from './stagedPage';
 import type {SyncStatus, TableProgress} from './status';
 import type {SyncContext} from './SyncContext';
 import {SYNC_TABLE_NAMES, SYNC_TABLES} from './tables';
-
-type TableSummary = Omit<SyncResponse['tables'][SyncTableName], 'rows'> & {
-  tableName: SyncTableName;
-  rowCount: number;
-};
-
-/** A response without its rows. */
-type PageSummary = {user: User; tables: TableSummary[]};
-
-const STAGED_PAGE = sql`(SELECT page FROM stagedPage)`;
 
 function countChanges(table: TableSummary): number {
   return table.rowCount + table.removedIds.length;
@@ -35,38 +23,6 @@ function addProgress(previous: TableProgress | undefined, table: TableSummary): 
   };
 }
 
-/** Parses the response once. The other statements read the result as `STAGED_PAGE`. */
-async function stagePage(db: Database, pageJson: string): Promise<void> {
-  await sql`
-    REPLACE INTO stagedPage (rowid, page)
-    SELECT 1, iif(json_valid(body), jsonb(body), NULL) FROM (SELECT ${pageJson} AS body)
-  `.execute(db);
-}
-
-async function summarizePage(db: Database): Promise<PageSummary> {
-  const {rows} = await sql<{summary: JsonText<PageSummary>}>`
-    SELECT json_object(
-      'user', page -> '$.user',
-      'tables', (
-        SELECT jsonb_group_array(jsonb_set(
-          jsonb_remove(value, '$.rows'),
-          '$.tableName', key,
-          '$.rowCount', json_array_length(value, '$.rows')
-        ))
-        FROM jsonb_each(page, '$.tables')
-        WHERE key IN (${sql.join(SYNC_TABLE_NAMES)})
-      )
-    ) AS summary
-    FROM stagedPage
-  `.execute(db);
-
-  const summary = parseJson(rows[0].summary);
-  if (summary.tables.length !== SYNC_TABLE_NAMES.length) {
-    throw new RequestError('invalid_response');
-  }
-  return summary;
-}
-
 /** Returns the table's new cursor, which the caller saves in the same transaction. */
 async function saveTablePage(
   db: Database,
@@ -79,7 +35,7 @@ async function saveTablePage(
     await removeServerRows(db, tableName, removedIds);
   }
   if (rowCount > 0) {
-    await upsertServerRows(db, tableName, {json: STAGED_PAGE, path: `$.tables.${tableName}.rows`});
+    await upsertServerRows(db, tableName, selectStagedRows(tableName));
   }
   if (cursor !== previous?.cursor) {
     await SYNC_TABLES[tableName].afterChange?.(db, {user, isFirstPull: previousSyncAt === null});
@@ -88,40 +44,49 @@ async function saveTablePage(
   return {tableName, cursor, lastSyncAt};
 }
 
-/** Requests the next page and commits its rows together with its cursors. */
-async function pullPage(
+async function stageNextPage(
   {db, api, signal}: SyncContext,
+  cursors: SyncCursorsTable[],
   includeCounts: boolean,
 ): Promise<PageSummary> {
-  const cursors = await db.selectFrom('syncCursors').selectAll().execute();
   const since = JSON.stringify(Object.fromEntries(cursors.map(row => [row.tableName, row.cursor])));
   const pageJson = await api.sendRequest(
     client => client.GET('/sync', {params: {query: {since, includeCounts}}, parseAs: 'text'}),
     signal,
   );
+  return stagePage(db, pageJson);
+}
 
-  await stagePage(db, pageJson);
-  const summary = await summarizePage(db);
-  await db.transaction().execute(async transaction => {
-    const newCursors = [];
-    for (const table of summary.tables) {
-      const previous = cursors.find(row => row.tableName === table.tableName);
-      newCursors.push(await saveTablePage(transaction, summary.user, table, previous));
+/** Commits the rows of the staged page together with its cursors, and returns those cursors. */
+function commitPage(
+  db: Database,
+  {user, tables}: PageSummary,
+  previousCursors: SyncCursorsTable[],
+): Promise<SyncCursorsTable[]> {
+  return db.transaction().execute(async transaction => {
+    const cursors = [];
+    for (const table of tables) {
+      const previous = previousCursors.find(row => row.tableName === table.tableName);
+      cursors.push(await saveTablePage(transaction, user, table, previous));
     }
-    await transaction.replaceInto('syncCursors').values(newCursors).execute();
+    await transaction.replaceInto('syncCursors').values(cursors).execute();
+    return cursors;
   });
-  return summary;
 }
 
 /** Pulls pages until no table has more. An interrupted pull resumes at its last committed page. */
 export async function pullTables(context: SyncContext): Promise<void> {
   const {db, listener} = context;
   const received: SyncStatus['received'] = {};
+  let cursors = await db.selectFrom('syncCursors').selectAll().execute();
   let hasMore = true;
 
-  await sql`CREATE TEMP TABLE IF NOT EXISTS stagedPage (page BLOB)`.execute(db);
+  if (cursors.length === 0) {
+    await dropDeferredIndexes(db);
+  }
   for (let pageIndex = 0; hasMore; pageIndex++) {
-    const {user, tables} = await pullPage(context, pageIndex === 0);
+    const {user, tables} = await stageNextPage(context, cursors, pageIndex === 0);
+    cursors = await commitPage(db, {user, tables}, cursors);
     for (const table of tables) {
       received[table.tableName] = addProgress(received[table.tableName], table);
     }
@@ -132,6 +97,7 @@ export async function pullTables(context: SyncContext): Promise<void> {
     );
     hasMore = tables.some(table => table.hasMore);
   }
+  await createDeferredIndexes(db);
   listener.onStatusChange({lastSyncAt: await getLastSyncAt(db)});
   listener.onPullComplete(SYNC_TABLE_NAMES.filter(name => received[name]?.receivedCount));
 }

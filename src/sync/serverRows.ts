@@ -5,8 +5,8 @@ import type {Database} from '../database/schema';
 import {selectValues} from '../database/selectValues';
 import {SYNC_TABLES} from './tables';
 
-/** An array inside JSON text or JSONB. SQLite reads it, so JavaScript never parses a page of rows. */
-type JsonArray = {json: string | RawBuilder<unknown>; path: string};
+/** A FROM clause whose `value` column holds each row as JSONB. */
+export type RowSource = RawBuilder<unknown>;
 
 function getWritableCondition(tableName: SyncTableName): RawBuilder<boolean> {
   return SYNC_TABLES[tableName].writableCondition ?? sql`true`;
@@ -16,21 +16,20 @@ function getWritableCondition(tableName: SyncTableName): RawBuilder<boolean> {
 export async function upsertServerRows(
   db: Database,
   tableName: SyncTableName,
-  rows: JsonArray,
+  rows: RowSource,
 ): Promise<void> {
   const {columns, clearedColumns = []} = SYNC_TABLES[tableName];
-  const names = columns.map(column => sql.id(column));
-  const values = columns.map(column => sql`value ->> ${sql.lit(`$.${column}`)}`);
+  const names = ['id', ...columns];
+  const values = names.map(name => `value ->> '$.${name}'`);
   const assignments = [
-    ...names.map(name => sql`${name} = excluded.${name}`),
-    ...clearedColumns.map(column => sql`${sql.id(column)} = NULL`),
+    ...columns.map(name => `${name} = excluded.${name}`),
+    ...clearedColumns.map(name => `${name} = NULL`),
   ];
   // Without "WHERE true", SQLite parses ON CONFLICT as a join constraint.
   await sql`
-    INSERT INTO ${sql.table(tableName)} (id, ${sql.join(names)})
-    SELECT value ->> '$.id', ${sql.join(values)}
-    FROM jsonb_each(${rows.json}, ${rows.path}) WHERE true
-    ON CONFLICT (id) DO UPDATE SET ${sql.join(assignments)}
+    INSERT INTO ${sql.table(tableName)} (${sql.raw(names.join())})
+    SELECT ${sql.raw(values.join())} FROM ${rows} WHERE true
+    ON CONFLICT (id) DO UPDATE SET ${sql.raw(assignments.join())}
     WHERE ${getWritableCondition(tableName)}
   `.execute(db);
 }
@@ -40,7 +39,7 @@ export function upsertServerRow<Name extends SyncTableName>(
   tableName: Name,
   row: SyncResponse['tables'][Name]['rows'][number],
 ): Promise<void> {
-  return upsertServerRows(db, tableName, {json: JSON.stringify([row]), path: '$'});
+  return upsertServerRows(db, tableName, sql`jsonb_each(${JSON.stringify([row])})`);
 }
 
 export async function removeServerRows(
