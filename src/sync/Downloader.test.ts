@@ -1,7 +1,8 @@
 import {TestServer} from '../../test/server/TestServer';
 import {countRows, queueQuotation} from '../../test/support/deviceRecords';
-import {buildQuoteLine} from '../../test/support/factories';
+import {buildProduct, buildQuoteLine} from '../../test/support/factories';
 import {createSyncedDevice, type TestDevice} from '../../test/support/TestDevice';
+import {BATCH_ROW_COUNT} from '../database/forEachBatch';
 import {findMediaFile} from '../database/mediaFiles';
 import {selectOfflineReadiness} from '../features/sync/syncSlice';
 import {allowCellularDownloads, clearCache, requestSync} from '../features/sync/syncThunks';
@@ -50,6 +51,30 @@ test('downloads all thumbnails before any large image', async () => {
   expect(listRequestedSizes()).toEqual([...Array(5).fill('thumbnail'), ...Array(5).fill('large')]);
 });
 
+test('downloads the cover of the last product before the second photo of the first', async () => {
+  const [firstCoverUrl, secondPhotoUrl] = addPhotos(2);
+  for (let index = 0; index < BATCH_ROW_COUNT; index++) {
+    server.saveRow('products', buildProduct());
+  }
+  const [lastCoverUrl] = addPhotos(1);
+
+  await device.sync();
+
+  const paths = server.listRequests('GET /media').map(({url}) => new URL(url).pathname);
+  expect(paths.slice(0, 3)).toEqual([firstCoverUrl, lastCoverUrl, secondPhotoUrl]);
+});
+
+test('counts a downloaded thumbnail in imageFraction while its large size is missing', async () => {
+  addPhotos(1);
+  server.faults.holdNextResponse('GET /media').release();
+  server.faults.failNext('internalError', 'GET /media');
+
+  await device.sync();
+
+  // The 15 files are of equal size.
+  expect(device.syncStatus).toMatchObject({images: {completedCount: 7}, imageFraction: 14 / 15});
+});
+
 test('downloads more files than one batch holds', async () => {
   const photoCount = DOWNLOAD_BATCH_SIZE / 2 + 1;
   addPhotos(photoCount);
@@ -75,6 +100,31 @@ test('does not scan the photos of an unchanged catalog after a restart', async (
   await device.waitForSync();
 
   expect(device.syncStatus.error).toBeNull();
+});
+
+test('does not scan the photos after a price change', async () => {
+  device.services.sqlite.failStatements(/json_each\(imageUrls\)/);
+  server.updateRow('products', server.seed.mug.id, {listPrices: {USD: '1.00'}});
+
+  await device.sync();
+
+  expect(device.syncStatus.error).toBeNull();
+});
+
+test.each([
+  ['a new product', (imageUrls: string[]) => server.addProduct({imageUrls})],
+  [
+    'an existing product',
+    (imageUrls: string[]) => server.updateRow('products', server.seed.mug.id, {imageUrls}),
+  ],
+])('downloads a photo of an earlier sync when %s refers to it', async (_title, referToPhotos) => {
+  const url = server.addMedia();
+  await device.sync();
+
+  referToPhotos([url]);
+  await device.sync();
+
+  expect(listRequestedSizes()).toEqual(['thumbnail', 'large']);
 });
 
 test.each(['dropRequest', 'captivePortal'] as const)(
@@ -206,7 +256,7 @@ test('reports a disk that fills up during a download', async () => {
 
 test('is not ready when a downloaded file could not be recorded', async () => {
   addPhotos(1);
-  device.services.sqlite.failStatements(/into "mediaFiles"/);
+  device.services.sqlite.failStatements(/INTO mediaFiles/);
 
   await device.sync();
 

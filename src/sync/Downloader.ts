@@ -9,7 +9,7 @@ import {
   type FailureReason,
   type SyncFailure,
 } from './failures';
-import {getCatalogVersion} from './requiredFiles';
+import {getCatalogVersion} from './mediaScan';
 import type {SyncContext} from './SyncContext';
 
 const WORKER_COUNT = 4;

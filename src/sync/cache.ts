@@ -3,14 +3,8 @@ import {sql} from 'kysely';
 import {isPartialDownload} from '../api/resumableDownload';
 import type {Document} from '../api/types';
 import {clearLocalCopy} from '../database/documents';
-import {selectValues} from '../database/selectValues';
 import type {FileService} from '../services/FileService';
-import {
-  countRequiredMedia,
-  getCatalogVersion,
-  listUnreferencedMediaFiles,
-  queueMissingMediaFiles,
-} from './requiredFiles';
+import {scanMediaFiles} from './mediaScan';
 import type {AccountResources} from './SyncContext';
 
 /** Downloads leave this much free, so that quotations can still be signed and saved. */
@@ -65,32 +59,13 @@ export async function getStorageUsage(account: AccountResources): Promise<Storag
   return {imageByteCount, documentByteCount, recordByteCount, freeByteCount};
 }
 
-async function removeUnreferencedMediaFiles({db, services}: AccountResources): Promise<void> {
-  // The rows go first: after an interruption, a row without its file would never be repaired.
-  const paths = (await listUnreferencedMediaFiles(db)).map(mediaFile => mediaFile.path);
-  await db.deleteFrom('mediaFiles').where('path', 'in', selectValues(paths)).execute();
-  for (const path of paths) {
-    await services.files.remove(path);
-  }
-}
-
-/** Scanning reads every product, so its result is kept until the catalog or the cache changes. */
 async function reconcileMediaFiles(account: AccountResources): Promise<void> {
   const {db, services} = account;
   // A device backup contains the database but not the downloads.
   if (!(await services.files.exists(getMediaDirectory(account)))) {
     await db.deleteFrom('mediaFiles').execute();
   }
-  const catalogVersion = await getCatalogVersion(db);
-  const lastScan = await db.selectFrom('mediaScan').select('catalogVersion').executeTakeFirst();
-  if (lastScan?.catalogVersion === catalogVersion) {
-    return;
-  }
-  await db.deleteFrom('mediaScan').execute();
-  await removeUnreferencedMediaFiles(account);
-  await queueMissingMediaFiles(db);
-  const mediaCount = await countRequiredMedia(db);
-  await db.insertInto('mediaScan').values({catalogVersion, mediaCount}).execute();
+  await scanMediaFiles(account);
 }
 
 async function reconcileDocumentFiles(account: AccountResources): Promise<void> {

@@ -1,21 +1,28 @@
 import {sql} from 'kysely';
 
 import {downloadFile} from '../api/transfers';
+import type {Document} from '../api/types';
 import {MEDIA_URL_PREFIX} from '../database/mediaFiles';
-import type {MediaFilesTable, MissingMediaFilesTable} from '../database/schema';
+import type {Database, MediaFilesTable, MissingMediaFilesTable} from '../database/schema';
 import {getMediaDirectory} from './cache';
-import {downloadDocument} from './documentFiles';
+import {downloadDocument, type DocumentVersion} from './documentFiles';
 import type {SyncFailure} from './failures';
-import {listAttachments, type Attachment} from './requiredFiles';
 import type {SyncContext} from './SyncContext';
 
 export type Download = {
   /** How the Sync screen names it. The sizes of one image share an `id`. */
   item: Omit<SyncFailure, 'reason'>;
-  group: 'images' | 'attachments';
   byteCount: number;
   /** Returns the row to insert for a media file. An attachment records itself. */
   run: (signal: AbortSignal) => Promise<MediaFilesTable | null>;
+};
+
+/** A media record is missing until all of its sizes are on the device. */
+export type MediaTotals = {
+  totalCount: number;
+  totalByteCount: number;
+  missingCount: number;
+  missingByteCount: number;
 };
 
 export type DownloadPlan = {
@@ -24,8 +31,11 @@ export type DownloadPlan = {
   attachmentDownloads: Download[];
   /** The size of all the missing files. */
   byteCount: number;
-  totalCounts: Record<Download['group'], number>;
+  mediaTotals: MediaTotals;
+  attachmentCount: number;
 };
+
+type Attachment = DocumentVersion & Pick<Document, 'title'> & {localVersion: number | null};
 
 /** A large catalog lacks 120,000 files at first, too many to handle in one JavaScript task. */
 export const DOWNLOAD_BATCH_SIZE = 500;
@@ -47,7 +57,6 @@ function planMediaDownload(context: SyncContext, file: MissingMediaFilesTable): 
       photoNumber === null
         ? {kind: 'branding', id: mediaId, name}
         : {kind: 'image', id: mediaId, name, photoNumber},
-    group: 'images',
     byteCount,
     async run(signal) {
       const url = `${MEDIA_URL_PREFIX}${mediaId}?size=${size}`;
@@ -62,7 +71,6 @@ function planMediaDownload(context: SyncContext, file: MissingMediaFilesTable): 
 function planAttachmentDownload(context: SyncContext, attachment: Attachment): Download {
   return {
     item: {kind: 'attachment', id: attachment.id, name: attachment.title},
-    group: 'attachments',
     byteCount: attachment.size,
     async run(signal) {
       await downloadDocument(context, attachment, {signal});
@@ -87,20 +95,45 @@ function createMediaReader(context: SyncContext): DownloadPlan['readMediaDownloa
   };
 }
 
+function readMediaTotals(db: Database): Promise<MediaTotals> {
+  return db
+    .selectFrom('mediaScan')
+    .select([
+      'mediaCount as totalCount',
+      'byteCount as totalByteCount',
+      sql<number>`(SELECT count(DISTINCT mediaId) FROM missingMediaFiles)`.as('missingCount'),
+      sql<number>`(SELECT total(byteCount) FROM missingMediaFiles)`.as('missingByteCount'),
+    ])
+    .executeTakeFirstOrThrow();
+}
+
+/** Lists the documents that are attached to a product, smallest first. */
+function listAttachments(db: Database): Promise<Attachment[]> {
+  // The condition selects the partial index `products_attachments`.
+  const attachmentIds = sql<string>`(
+    SELECT value FROM products, json_each(attachmentIds) WHERE attachmentIds != '[]'
+  )`;
+  return db
+    .selectFrom('documents')
+    .select(['id', 'title', 'url', 'version', 'fileType', 'size', 'localVersion'])
+    .where('id', 'in', attachmentIds)
+    .orderBy('size')
+    .execute();
+}
+
 /** Finds the missing files without a file check for each. Call `reconcileCachedFiles` first. */
 export async function createDownloadPlan(context: SyncContext): Promise<DownloadPlan> {
-  const {db} = context;
-  const {mediaCount, mediaByteCount} = await db
-    .selectFrom('mediaScan')
-    .select('mediaCount')
-    .select(sql<number>`(SELECT total(byteCount) FROM missingMediaFiles)`.as('mediaByteCount'))
-    .executeTakeFirstOrThrow();
-  const attachments = await listAttachments(db);
+  const mediaTotals = await readMediaTotals(context.db);
+  const attachments = await listAttachments(context.db);
   const missingAttachments = attachments.filter(row => row.localVersion !== row.version);
   return {
     readMediaDownloads: createMediaReader(context),
     attachmentDownloads: missingAttachments.map(row => planAttachmentDownload(context, row)),
-    byteCount: missingAttachments.reduce((sum, row) => sum + row.size, mediaByteCount),
-    totalCounts: {images: mediaCount, attachments: attachments.length},
+    byteCount: missingAttachments.reduce(
+      (sum, row) => sum + row.size,
+      mediaTotals.missingByteCount,
+    ),
+    mediaTotals,
+    attachmentCount: attachments.length,
   };
 }

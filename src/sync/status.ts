@@ -23,6 +23,8 @@ export type SyncStatus = {
   isDownloading: boolean;
   /** Product photos and branding files. One is complete when all of its sizes are. */
   images: FileProgress;
+  /** The share of their bytes that is on the device, from 0 to 1. */
+  imageFraction: number;
   /** The documents that are attached to products. */
   attachments: FileProgress;
   downloadBlock: DownloadBlock | null;
@@ -38,6 +40,7 @@ export const INITIAL_SYNC_STATUS: SyncStatus = {
   pushFailures: [],
   isDownloading: false,
   images: {completedCount: 0, totalCount: 0},
+  imageFraction: 0,
   attachments: {completedCount: 0, totalCount: 0},
   downloadBlock: null,
   downloadFailures: [],
