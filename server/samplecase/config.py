@@ -70,6 +70,9 @@ def load_config(variables: Mapping[str, str]) -> dict[str, Any]:
         "SQLALCHEMY_DATABASE_URI": database_url,
         "SQLALCHEMY_ENGINE_OPTIONS": {
             "pool_pre_ping": True,
+            # A connection beyond this number is closed after each use, which costs more than most
+            # requests. Eight workers' pools still fit in PostgreSQL's default of 100 connections.
+            "pool_size": 10,
             # The thread count bounds the connections. With a lower limit, slow uploads, which
             # each hold one, would make other requests time out.
             "max_overflow": -1,

@@ -9,11 +9,15 @@ from samplecase.media.storage import build_relative_path
 from samplecase.quotations.models import Quotation
 
 
-def get_pdf_path(quotation: Quotation) -> str:
+def build_pdf_path(company_id: UUID, pdf_hash: str) -> str:
     """Returns the path relative to MEDIA_DIRECTORY."""
+    return build_relative_path(company_id, "quotation", pdf_hash)
+
+
+def get_pdf_path(quotation: Quotation) -> str:
     if quotation.pdf_hash is None:
         raise NotFoundError(f"quotation_id={quotation.id} has no PDF yet")
-    return build_relative_path(quotation.company_id, "quotation", quotation.pdf_hash)
+    return build_pdf_path(quotation.company_id, quotation.pdf_hash)
 
 
 def get_pdf_file_name(quotation: Quotation) -> str:

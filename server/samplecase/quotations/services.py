@@ -5,20 +5,13 @@ from uuid import UUID
 from samplecase.accounts.models import User
 from samplecase.accounts.schemas import Role
 from samplecase.database import get_record
-from samplecase.errors import (
-    NotFoundError,
-    ServiceError,
-    UnsupportedFileError,
-)
+from samplecase.errors import NotFoundError, ServiceError, UnsupportedFileError
 from samplecase.limits import MAX_QUOTATION_PDF_BYTES
 from samplecase.media.storage import move_into_storage, receive_file
 from samplecase.quotations.emails import queue_client_copy
-from samplecase.quotations.files import get_pdf_path
+from samplecase.quotations.files import build_pdf_path
 from samplecase.quotations.models import Quotation
-from samplecase.quotations.schemas import (
-    QuotationStatus,
-    StatusChange,
-)
+from samplecase.quotations.schemas import QuotationStatus, StatusChange
 from samplecase.sync.clock import lock_sync_groups
 from samplecase.sync.models import SyncGroup
 
@@ -56,13 +49,17 @@ def attach_pdf(
     ) as file:
         if not file.read_header().startswith(b"%PDF-"):
             raise UnsupportedFileError("the request body must be a PDF file")
+        if quotation.pdf_hash:
+            return quotation
+        # Before the lock, so that the company's submissions do not wait for the disk.
+        move_into_storage(file.temporary_path, build_pdf_path(sender.company_id, file.content_hash))
 
-        lock_sync_groups(sender.company_id, SyncGroup.QUOTATIONS)
-        if quotation.pdf_hash is None:
-            quotation.pdf_hash = file.content_hash
-            move_into_storage(file.temporary_path, get_pdf_path(quotation))
-            if quotation.copy_recipient_email:
-                queue_client_copy(quotation, quotation.copy_recipient_email)
+    lock_sync_groups(sender.company_id, SyncGroup.QUOTATIONS)
+    # The lock reloads the quotation, which a concurrent upload may have changed.
+    if quotation.pdf_hash is None:
+        quotation.pdf_hash = file.content_hash
+        if quotation.copy_recipient_email:
+            queue_client_copy(quotation, quotation.copy_recipient_email)
     return quotation
 
 

@@ -122,27 +122,35 @@ def build_quotation(submission: QuotationSubmission, sender: User) -> Quotation:
     )
 
 
+def find_stored_quotation(quotation_id: UUID, sender_id: UUID) -> Quotation | None:
+    quotation = db.session.get(Quotation, quotation_id)
+    if quotation and quotation.owner_id != sender_id:
+        raise InvalidValueError(f"id={quotation_id} is not available", field="id")
+    return quotation
+
+
+def validate_number(quotation: Quotation) -> None:
+    query = select_records(Quotation, quotation.company_id).with_only_columns(Quotation.id)
+    if db.session.scalar(query.where(Quotation.number == quotation.number)):
+        raise NumberTakenError(
+            f"number={quotation.number!r} belongs to another quotation", number=quotation.number
+        )
+
+
 def submit_quotation(submission: QuotationSubmission, sender: User) -> Quotation:
     """Stores submission once. A repeated or concurrent call with its id returns the stored row."""
-    lock_sync_groups(sender.company_id, SyncGroup.QUOTATIONS)
-    if stored_quotation := db.session.get(Quotation, submission.id):
-        if stored_quotation.owner_id != sender.id:
-            raise InvalidValueError(f"id={submission.id} is not available", field="id")
+    if stored_quotation := find_stored_quotation(submission.id, sender.id):
         return stored_quotation
-
     validate_discounts(submission, allow_discount_edit=sender.company.allow_discount_edit)
     validate_arithmetic(submission)
     quotation = build_quotation(submission, sender)
 
+    # The company's other submissions wait for this lock, so the slow work comes before it.
+    lock_sync_groups(quotation.company_id, SyncGroup.QUOTATIONS)
+    if concurrent_quotation := find_stored_quotation(quotation.id, quotation.owner_id):
+        return concurrent_quotation
     # Checked last, so that the app does not renumber a quotation that is refused anyway.
-    number_query = select_records(Quotation, sender.company_id).where(
-        Quotation.number == submission.number
-    )
-    if db.session.scalar(number_query):
-        raise NumberTakenError(
-            f"number={submission.number!r} belongs to another quotation", number=submission.number
-        )
-
+    validate_number(quotation)
     db.session.add(quotation)
     db.session.flush()
     queue_submission_emails(quotation)

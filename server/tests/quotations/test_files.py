@@ -1,3 +1,4 @@
+from functools import partial
 from io import BytesIO
 
 from samplecase.limits import MAX_JSON_BYTES
@@ -28,6 +29,16 @@ def test_second_upload_does_not_replace_the_signed_pdf(api, quotation):
     pdf_url = put_pdf(api, quotation.id, b"%PDF-1.7 another document").json["pdfUrl"]
 
     assert api.get(pdf_url).data == PDF_BYTES
+
+
+def test_concurrent_uploads_email_only_the_pdf_that_is_kept(api, salesperson, sent_emails):
+    quotation = factories.create_quotation(salesperson, copy_recipient_email="marta@example.com")
+    contents = [PDF_BYTES + bytes([index]) for index in range(4)]
+
+    run_concurrently([partial(put_pdf, api, quotation.id, content) for content in contents])
+
+    attachments = [attachment.data for email in sent_emails for attachment in email.attachments]
+    assert attachments == [api.get(f"/quotations/{quotation.id}/pdf").data]
 
 
 def test_pdf_can_exceed_the_json_limit(api, quotation):

@@ -65,6 +65,14 @@ def test_concurrent_submissions_store_one_quotation(api, salesperson):
     assert count_quotations() == 1
 
 
+def test_one_of_concurrent_submissions_gets_their_number(api, salesperson):
+    submissions = [build_submission(salesperson, number="LW-1") for _ in range(3)]
+
+    responses = run_concurrently([partial(post_quotation, api, body) for body in submissions])
+
+    assert sorted(response.status_code for response in responses) == [200, 409, 409]
+
+
 def test_repeated_submission_succeeds_after_discounts_are_turned_off(api, company, salesperson):
     submission = build_submission(salesperson, order_discount_pct="5")
     post_quotation(api, submission)
