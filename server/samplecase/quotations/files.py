@@ -1,5 +1,7 @@
 """The stored PDF and signature of a quotation. The caller has authorized the request."""
 
+from uuid import UUID
+
 from flask import Response
 from werkzeug.utils import secure_filename
 

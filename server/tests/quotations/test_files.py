@@ -3,7 +3,7 @@ from io import BytesIO
 
 from samplecase.limits import MAX_JSON_BYTES
 from tests import factories
-from tests.api_requests import put_pdf
+from tests.api_requests import put_pdf, run_concurrently
 from tests.factories import PDF_BYTES
 
 
