@@ -53,7 +53,7 @@ test('two buyers who are served offline at once each get their own quotation', a
   await test.step('restart the app, and agree a price with the first buyer', async () => {
     await device.restartApp();
     await device.pressButton(/^Juniper Café/);
-    await device.pressButton('Discount, Everyday Mug, Sage');
+    await device.pressButton('Discount, Everyday Mug Sage');
     await page.getByRole('radio', {name: 'Agreed price'}).click();
     await page.getByLabel('Agreed price (USD)').fill('9.25');
     await device.pressButton('Apply');
