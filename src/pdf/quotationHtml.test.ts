@@ -22,7 +22,7 @@ function fillWithMarkup(...fieldNames: string[]) {
 test('escapes every text that a user enters', () => {
   const html = renderHtml(
     {
-      ...fillWithMarkup('number', 'notes', 'terms', 'signerName'),
+      ...fillWithMarkup('number', 'notes', 'terms', 'signerName', 'ownerName'),
       signedAt: '2027-03-15T12:00:00Z',
       clientSnapshot: {
         ...fillWithMarkup('name', 'contact'),
@@ -39,6 +39,16 @@ test('escapes every text that a user enters', () => {
 
   expect(html).not.toContain('<script');
   expect(html.match(/<\/style/g)).toHaveLength(1);
+});
+
+test('names the salesperson', () => {
+  expect(renderHtml({ownerName: 'Robin Tan'})).toMatch(/Salesperson.*Robin Tan/s);
+});
+
+test('numbers the lines from 1', () => {
+  const html = renderHtml({lines: buildQuoteLines(3)});
+
+  expect(html.match(/(?<=line-number muted">)\d+/g)).toEqual(['1', '2', '3']);
 });
 
 test('marks a draft', () => {

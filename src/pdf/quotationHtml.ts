@@ -63,16 +63,23 @@ function renderSummary({quotation, t, formatDate}: TemplateContext): SafeHtml {
       <h2>${t('pdf.preparedFor')}</h2>
       <p class="client-name">${client.name}</p>
       <p>${client.contact}</p>
-      ${client.fields.map(
-        ({label, value}) => html`<p><span class="muted">${label}</span> ${value}</p>`,
-      )}
+      <dl>
+        ${client.fields.map(
+          ({label, value}) =>
+            html`<dt>${label}</dt>
+              <dd>${value}</dd>`,
+        )}
+      </dl>
     `;
   return html`
     <div class="summary">
       <section class="fill">${clientDetails}</section>
-      ${renderSection(t('pdf.date'), formatDate(quotation.signedAt ?? quotation.updatedAt))}
-      ${renderSection(t('pdf.validUntil'), formatDate(quotation.validUntil))}
-      ${renderSection(t('pdf.currency'), quotation.currency)}
+      <div class="facts">
+        ${renderSection(t('pdf.date'), formatDate(quotation.signedAt ?? quotation.updatedAt))}
+        ${renderSection(t('pdf.validUntil'), formatDate(quotation.validUntil))}
+        ${renderSection(t('pdf.salesperson'), quotation.ownerName)}
+        ${renderSection(t('pdf.currency'), quotation.currency)}
+      </div>
     </div>
   `;
 }
@@ -87,9 +94,10 @@ function formatLineDiscount(line: LocalLine, {quotation, t}: TemplateContext): s
   return price ? `${percent} (${price})` : percent;
 }
 
-function renderItem(line: LocalLine, photoIndex: number | undefined): SafeHtml {
+function renderItem(line: LocalLine, lineNumber: number, photoIndex: number | undefined): SafeHtml {
   return html`
     <div class="item">
+      <span class="line-number muted">${lineNumber}</span>
       <div class="photo ${photoIndex !== undefined && `photo-${photoIndex}`}"></div>
       <div class="fill">
         <p><strong>${line.productName}</strong> ${line.secondaryName}</p>
@@ -123,10 +131,10 @@ function renderLines(context: TemplateContext): SafeHtml {
     [...photoDataUris.keys()].map((imageUrl, index) => [imageUrl, index]),
   );
   const rows = quotation.lines.map(
-    line => html`
+    (line, index) => html`
       <tbody>
         <tr>
-          <td>${renderItem(line, photoIndexes.get(line.imageUrl))}</td>
+          <td>${renderItem(line, index + 1, photoIndexes.get(line.imageUrl))}</td>
           <td>${formatQuantity(line.qty)} <span class="unit">${line.unit}</span></td>
           ${renderPriceCells(line, hasDiscountColumn, context)}
         </tr>

@@ -10,7 +10,7 @@ type StyleOptions = {
   photoDataUris: readonly string[];
 };
 
-const NO_PHOTO_RULES = '.photo { display: none; } td.line-note { padding-left: 0; }';
+const NO_PHOTO_RULES = '.photo { display: none; } td.line-note { padding-left: 23pt; }';
 
 function renderPageNumberContent(pageNumberText: string): string {
   return pageNumberText
@@ -60,6 +60,7 @@ export function renderQuotationStyles({
       text-transform: uppercase;
       color: ${colors.textMuted};
     }
+    h2:lang(zh), th:lang(zh) { font-size: 8.5pt; }
     h2 { margin-bottom: 1pt; break-after: avoid; }
     .muted { color: ${colors.textMuted}; }
     .multiline { white-space: pre-wrap; }
@@ -87,6 +88,9 @@ export function renderQuotationStyles({
 
     .summary { display: flex; gap: 24pt; margin: 20pt 0 18pt; }
     .client-name { font-size: 11.5pt; font-weight: 700; }
+    dl { display: grid; grid-template-columns: fit-content(35%) minmax(0, 1fr); gap: 0 10pt; margin-top: 4pt; }
+    dt { color: ${colors.textMuted}; }
+    .facts { display: grid; grid-template-columns: repeat(2, 92pt); gap: 10pt 8pt; align-content: start; text-align: right; }
 
     table { width: 100%; border-collapse: collapse; }
     tbody { break-inside: avoid; border-bottom: 0.75pt solid ${colors.border}; }
@@ -94,6 +98,7 @@ export function renderQuotationStyles({
     th:first-child, td:first-child { width: 100%; max-width: 0; padding-left: 0; text-align: left; }
     th { border-bottom: 0.75pt solid ${colors.border}; }
     .item { display: flex; align-items: center; gap: 9pt; white-space: normal; }
+    .line-number { flex: none; min-width: 14pt; font-size: 8pt; }
     .photo {
       flex: none;
       align-self: flex-start;
@@ -103,7 +108,7 @@ export function renderQuotationStyles({
       background: ${colors.surfaceRaised} center / cover no-repeat;
     }
     .unit { display: inline-block; width: max-content; max-width: 50pt; white-space: normal; }
-    td.line-note { padding: 0 0 7pt 49pt; color: ${colors.gray}; }
+    td.line-note { padding: 0 0 7pt 72pt; color: ${colors.gray}; }
     ${photoRules.length > 0 ? photoRules.join('\n') : NO_PHOTO_RULES}
 
     footer { break-inside: avoid; }

@@ -4,6 +4,7 @@ export const pdf = {
   preparedFor: 'Prepared for',
   date: 'Date',
   validUntil: 'Valid until',
+  salesperson: 'Salesperson',
   currency: 'Currency',
   item: 'Item',
   qty: 'Qty',

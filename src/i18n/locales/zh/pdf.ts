@@ -6,6 +6,7 @@ export const pdf: typeof english = {
   preparedFor: '客户',
   date: '日期',
   validUntil: '有效期至',
+  salesperson: '业务员',
   currency: '币种',
   item: '产品',
   qty: '数量',
