@@ -16,9 +16,8 @@ export function HiddenScanField({inputRef, onScan}: Props) {
   const [buffer] = useState(() => new KeyboardScanBuffer());
 
   useEffect(() => {
-    // Two polls must agree, because no field has the focus while it moves between two others, or
-    // until a field with `autoFocus` has reported it.
-    let wasUnfocused = false;
+    // Two polls must agree, because no field has the focus while it moves between two others.
+    let wasUnfocused = true;
     function claimFocus() {
       const isUnfocused = !TextInput.State.currentlyFocusedInput();
       if (isUnfocused && wasUnfocused) {
@@ -42,7 +41,7 @@ export function HiddenScanField({inputRef, onScan}: Props) {
   return (
     <TextInput
       ref={inputRef}
-      testID="hidden-scan-field"
+      testID="keyboard-capture"
       aria-hidden
       autoCapitalize="none"
       autoComplete="off"

@@ -2,10 +2,10 @@ import {clsx} from 'clsx';
 import {useState, type PropsWithChildren, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {useKeyboardState} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useIsTabletLayout} from '../hooks/useIsTabletLayout';
+import {useKeyboardHeight} from '../hooks/useKeyboardHeight';
 import {ButtonRow} from './ButtonRow';
 import {DiscardChangesDialog} from './DiscardChangesDialog';
 import {IconButton} from './IconButton';
@@ -41,7 +41,7 @@ export function Sheet({
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const isCentered = useIsTabletLayout();
-  const isKeyboardVisible = useKeyboardState(keyboard => keyboard.isVisible);
+  const keyboardHeight = useKeyboardHeight();
   const [isConfirming, setIsConfirming] = useState(false);
   // Android's back button calls this while the question is open too, and then cancels it.
   const requestClose = hasChanges ? () => setIsConfirming(!isConfirming) : onClose;
@@ -60,7 +60,7 @@ export function Sheet({
           'shrink overflow-hidden rounded-t-3xl bg-surface',
           isCentered && 'rounded-b-3xl',
         )}
-        style={!isCentered && !isKeyboardVisible && {paddingBottom: insets.bottom}}>
+        style={!isCentered && {paddingBottom: Math.max(0, insets.bottom - keyboardHeight)}}>
         <View className="flex-row items-center py-2 pl-4 pr-1.5">
           <Text role="heading" variant="heading" numberOfLines={2} className="flex-1">
             {title}

@@ -1,10 +1,10 @@
 import {useContext, useEffect, useId} from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
-import {useKeyboardState} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {ToastStateContext, type Toast} from '../features/toast/ToastContext';
 import {useToast} from '../features/toast/useToast';
+import {useKeyboardHeight} from '../hooks/useKeyboardHeight';
 import {useTheme} from '../theme/useTheme';
 import {Button} from './Button';
 import {FadeIn} from './FadeIn';
@@ -61,7 +61,7 @@ function ToastCard({toast: {title, message, type = 'success', action}}: {toast: 
 export function ToastHost({position}: {position: 'top' | 'bottom'}) {
   const hostId = useId();
   const insets = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState(keyboard => (keyboard.isVisible ? keyboard.height : 0));
+  const keyboardHeight = useKeyboardHeight();
   const {registerHost} = useToast();
   const {toast, activeHostId, bottomBarHeight} = useContext(ToastStateContext);
 

@@ -36,6 +36,17 @@ test('refuses a name above the length limit', async () => {
   expect(screen.queryByRole('button', {name: /^Create/})).not.toBeOnTheScreen();
 });
 
+test('the cart shows a client that was edited from its menu', async () => {
+  await renderCart();
+  await pressButton('More');
+  await pressButton('Edit client');
+
+  await fillField('Client name', 'Harbor Hotel Group');
+  await pressButton('Save client');
+
+  expect(await screen.findByLabelText('Change client, Harbor Hotel Group')).toBeOnTheScreen();
+});
+
 describe('a second buyer', () => {
   async function replaceCartClient() {
     await renderCart();

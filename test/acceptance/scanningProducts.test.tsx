@@ -1,5 +1,5 @@
 import {act, fireEvent, screen, waitFor, within} from '@testing-library/react-native';
-import {DeviceEventEmitter, Keyboard, Modal} from 'react-native';
+import {DeviceEventEmitter, Keyboard, Modal, Vibration} from 'react-native';
 
 import {BURST_TIMEOUT_MS} from '../../src/domain/keystrokes';
 import {TestServer} from '../server/TestServer';
@@ -45,7 +45,7 @@ async function submitSearch(text) {
 }
 
 function getHiddenField(container = screen.root) {
-  return within(container).getByTestId('hidden-scan-field', {includeHiddenElements: true});
+  return within(container).getByTestId('keyboard-capture', {includeHiddenElements: true});
 }
 
 describe('keyboard-mode scanner', () => {
@@ -57,12 +57,14 @@ describe('keyboard-mode scanner', () => {
     await expectCartQuantities(app, {'MG-101-SAGE': '12'});
   });
 
-  test('an unknown code is reported', async () => {
+  test('an unknown code is reported, with a vibration', async () => {
     await renderCatalog();
+    const vibrate = jest.spyOn(Vibration, 'vibrate');
 
     await scanInto(screen.getByRole('searchbox'), '4006381333931');
 
     expect(await screen.findByText('No product for code 4006381333931')).toBeOnTheScreen();
+    expect(vibrate).toHaveBeenCalledTimes(1);
   });
 
   test('Enter after a search with results keeps the search', async () => {

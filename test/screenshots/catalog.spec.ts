@@ -38,7 +38,7 @@ test('catalog and product', async ({device, page, recorder}) => {
   await setQuantity(device, 'Everyday Mug', '156');
   await recorder.captureProfiles('product');
   await recorder.captureModal('USD', 'product-currency');
-  await page.getByRole('button', {name: 'Harbor Round Mug'}).scrollIntoViewIfNeeded();
+  await page.getByRole('button', {name: /^Harbor Round Mug/}).scrollIntoViewIfNeeded();
   await recorder.capturePhone('product-scrolled');
   await device.pressButton('View full screen');
   await recorder.captureProfiles('product-photos');

@@ -20,7 +20,9 @@ test('from the cart to a queued quotation', async ({device, page, recorder}) => 
   await page.getByLabel('Note on this item').focus();
   await recorder.captureAboveKeyboard('cart-line-keyboard');
   await device.pressButton('Close');
-  await recorder.captureModal(/^Change client/, 'cart-client');
+  await device.pressButton(/^Change client/);
+  await recorder.capturePhone('cart-client');
+  await recorder.captureModal(/^Maison Verte/, 'cart-change-client');
   await recorder.captureModal(/^Currency/, 'cart-currency');
   await recorder.captureModal(/^Order discount/, 'cart-order-discount');
   await recorder.captureModal(/^Notes and terms/, 'cart-terms');
@@ -68,7 +70,10 @@ test('changes in the back office during a sale', async ({device, page, recorder,
   await fillCart(device);
   await device.pressButton('Review and sign');
   await device.drawSignature();
-  await acceptSignature(device);
+  await page.route('**/print', route => route.abort());
+  await device.pressButton('Accept');
+  await device.getByText('Try again').waitFor();
+  await recorder.capturePhone('preview-print-failed');
 
   updateServer(`
     UPDATE companies SET allow_discount_edit = false;

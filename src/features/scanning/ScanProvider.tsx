@@ -3,8 +3,8 @@ import {
   type PropsWithChildren,
   type RefObject,
   useContext,
-  useEffect,
   useEffectEvent,
+  useLayoutEffect,
   useMemo,
 } from 'react';
 import type {TextInput} from 'react-native';
@@ -50,7 +50,7 @@ export function useScanListener(onScan: ScanListener, isEnabled = true): void {
   const {registerListener} = useScanRouting();
   const handleScan = useEffectEvent(onScan);
 
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (isEnabled) {
       return registerListener(code => handleScan(code));
     }

@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {Vibration} from 'react-native';
 
 import type {SkuDetails} from '../../domain/draftPricing';
 import {useAddToCart} from '../cart/useAddToCart';
@@ -35,21 +36,22 @@ export function useScanHandler(): ScanHandler {
     const {data: lookup} = await dispatch(
       scanApi.endpoints.lookUpScan.initiate(scan, {track: false}),
     );
+    if (lookup?.isSearch) {
+      return false;
+    }
+    if (lookup?.matches.length === 1) {
+      await addToCart(lookup.matches.map(({sku}) => ({skuId: sku.id})));
+      return true;
+    }
+    // A scanner beeps for every code that it reads, and its user is looking at the samples.
+    Vibration.vibrate();
     if (lookup === undefined) {
       const title = t('catalog.scanner.lookupFailed', {code});
       showToast({type: 'error', title, message: t('catalog.scanner.lookupFailedHint')});
-      return true;
-    }
-    if (lookup.isSearch) {
-      return false;
-    }
-    const {matches} = lookup;
-    if (matches.length === 0) {
+    } else if (lookup.matches.length === 0) {
       showToast({type: 'error', title: t('catalog.scanner.unknownCode', {code})});
-    } else if (matches.length === 1) {
-      await addToCart(matches.map(({sku}) => ({skuId: sku.id})));
     } else {
-      setAmbiguousScans(scans => [...scans, {code, matches}]);
+      setAmbiguousScans(scans => [...scans, {code, matches: lookup.matches}]);
     }
     return true;
   }

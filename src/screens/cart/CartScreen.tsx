@@ -108,6 +108,7 @@ export function CartScreen() {
           quotationId={draftId}
           number={draft?.number}
           hasLines={hasLines}
+          editableClientId={details?.isEditable ? draft?.clientId : null}
           clientName={clientName}
         />
       }>

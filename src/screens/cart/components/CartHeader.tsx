@@ -13,12 +13,17 @@ import {useRunMutation} from '../../../features/useRunMutation';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {DraftSwitcher} from './DraftSwitcher';
 
-type MenuProps = {quotationId: string; number: string; hasLines: boolean};
+type MenuProps = {
+  quotationId: string;
+  number: string;
+  hasLines: boolean;
+  editableClientId?: string | null;
+};
 
-function DraftMenu({quotationId, number, hasLines}: MenuProps) {
+function DraftMenu({quotationId, number, hasLines, editableClientId}: MenuProps) {
   const {t} = useTranslation();
   const {showToast} = useToast();
-  const {startDraft, duplicateQuotation} = useDraftActions();
+  const {duplicateQuotation} = useDraftActions();
   const navigation = useAppNavigation();
   const runMutation = useRunMutation();
   const [openModal, setOpenModal] = useState<'menu' | 'deleteDialog' | null>(null);
@@ -26,7 +31,8 @@ function DraftMenu({quotationId, number, hasLines}: MenuProps) {
   const actions = {
     preview: () => navigation.navigate('QuotationPreview', {quotationId}),
     duplicate: () => duplicateQuotation(quotationId),
-    start: () => startDraft(),
+    editClient: () =>
+      editableClientId && navigation.navigate('ClientForm', {clientId: editableClientId}),
     delete: () => setOpenModal('deleteDialog'),
   };
   const lineOptions: Option<keyof typeof actions>[] = [
@@ -43,9 +49,14 @@ function DraftMenu({quotationId, number, hasLines}: MenuProps) {
       description: t('quotations.duplicateHint'),
     },
   ];
+  const clientOption = {
+    value: 'editClient',
+    icon: 'person-outline',
+    label: t('clients.detail.edit'),
+  } as const;
   const options: Option<keyof typeof actions>[] = [
     ...(hasLines ? lineOptions : []),
-    {value: 'start', icon: 'add', label: t('quotations.newQuotation')},
+    ...(editableClientId ? [clientOption] : []),
     {
       value: 'delete',
       icon: 'trash-outline',
@@ -95,6 +106,7 @@ export const CartHeader = memo(function CartHeaderView({
   quotationId,
   number,
   hasLines = false,
+  editableClientId,
   clientName,
 }: Partial<MenuProps> & {clientName?: string}) {
   const {t} = useTranslation();
@@ -107,7 +119,12 @@ export const CartHeader = memo(function CartHeaderView({
         <>
           <DraftSwitcher />
           {quotationId && number ? (
-            <DraftMenu quotationId={quotationId} number={number} hasLines={hasLines} />
+            <DraftMenu
+              quotationId={quotationId}
+              number={number}
+              hasLines={hasLines}
+              editableClientId={editableClientId}
+            />
           ) : (
             <View className="w-2.5" />
           )}

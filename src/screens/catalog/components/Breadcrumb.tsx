@@ -8,7 +8,6 @@ import {Icon} from '../../../components/Icon';
 import {Sheet} from '../../../components/Sheet';
 import {Text} from '../../../components/Text';
 import type {CategoryNode} from '../../../domain/categoryTree';
-import {formatDecimal} from '../../../domain/decimal';
 import {CategoryTree} from './CategoryTree';
 
 type Props = {
@@ -60,10 +59,7 @@ export function Breadcrumb({tree, path, productCount, onSelect}: Props) {
       </HorizontalScrollView>
       {productCount !== undefined && (
         <Text aria-live="polite" variant="caption" color="textMuted" className="shrink-0">
-          {t('catalog.productCount', {
-            count: productCount,
-            formattedCount: formatDecimal(productCount, 0),
-          })}
+          {t('catalog.productCount', {count: productCount})}
         </Text>
       )}
       {isTreeOpen && (

@@ -78,17 +78,17 @@ export function PriceTable({selection}: {selection: SkuSelection}) {
   return (
     <View className="gap-2">
       {(hasRanges || canChooseCurrency) && (
-        <SectionLabel
-          title={t(hasRanges ? 'catalog.price.tiersTitle' : 'catalog.price.currencyTitle')}
-          action={canChooseCurrency ? currencyAction : undefined}
-        />
-      )}
-      {hasRanges && (
-        <View className="flex-row flex-wrap gap-2.5">
-          {tiers.map(tier => (
-            <TierCell key={tier.minQty} tier={tier} selection={selection} />
-          ))}
-        </View>
+        <>
+          <SectionLabel
+            title={t(hasRanges ? 'catalog.price.tiersTitle' : 'catalog.price.title')}
+            action={canChooseCurrency ? currencyAction : undefined}
+          />
+          <View className="flex-row flex-wrap gap-2.5">
+            {tiers.map(tier => (
+              <TierCell key={tier.minQty} tier={tier} selection={selection} />
+            ))}
+          </View>
+        </>
       )}
       {tiers.length === 0 && <Banner rounded message={t('catalog.price.missingHint')} />}
       {cartQty !== '0' && (

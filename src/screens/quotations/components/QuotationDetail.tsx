@@ -82,19 +82,23 @@ export function QuotationDetail({details}: {details: QuotationDetails}) {
   const isOwn = useCurrentUser().id === quotation.ownerId;
 
   const header = (
-    <View className="gap-3 pb-3 pt-4">
+    <View className="gap-3 pb-2 pt-4">
       <QuotationOverview quotation={quotation} />
       {quotation.status === 'signed' && <SignedActions quotationId={quotation.id} />}
+      <SectionLabel title={t('quotations.itemCount', {count: quotation.lines.length})} />
+    </View>
+  );
+  const history = (
+    <View className="gap-2">
       <SectionLabel title={t('quotations.detail.history')} />
       <StatusHistory quotation={quotation} />
-      <SectionLabel title={t('quotations.itemCount', {count: quotation.lines.length})} />
     </View>
   );
 
   return (
     <>
       <QuotationBanner details={details} />
-      <ReadOnlyLineList quotation={quotation} header={header} />
+      <ReadOnlyLineList quotation={quotation} header={header} footer={history} />
       <BottomBar>
         <Button
           variant={isOwn ? 'secondary' : 'primary'}

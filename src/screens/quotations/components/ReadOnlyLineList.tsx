@@ -14,10 +14,10 @@ import {TextSection} from './TextSection';
 
 const COLUMN_CLASS_NAME = 'w-full max-w-content self-center px-4';
 
-type Props = {quotation: LocalQuotation; header?: ReactNode};
+type Props = {quotation: LocalQuotation; header?: ReactNode; footer?: ReactNode};
 
-/** Scrolls `header`, a card of the lines and totals, and the notes and terms. */
-export function ReadOnlyLineList({quotation, header}: Props) {
+/** Scrolls `header`, a card of the lines and totals, the notes and terms, and `footer`. */
+export function ReadOnlyLineList({quotation, header, footer}: Props) {
   const {t} = useTranslation();
 
   function renderLine({item: line, index}: {item: LocalLine; index: number}) {
@@ -50,6 +50,7 @@ export function ReadOnlyLineList({quotation, header}: Props) {
           </RowGroupItem>
           <TextSection title={t('quotations.details.notes')} text={quotation.notes} />
           <TextSection title={t('quotations.details.terms')} text={quotation.terms} />
+          {footer}
         </View>
       }
     />

@@ -47,6 +47,7 @@ function SubmitSheet({quotation, onQueued, onClose}: Props & {onClose: () => voi
           onPress={() => confirmSubmission()}
         />
       }
+      hasChanges={formState.dirtyFields.email}
       onClose={onClose}>
       <Text color="textMuted">{t('quotations.submit.finalHint')}</Text>
       <RowGroup>

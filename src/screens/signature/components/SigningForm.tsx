@@ -35,8 +35,9 @@ export function SigningForm({draft}: {draft: LocalQuotation}) {
   const runMutation = useRunMutation();
   const {height, fontScale} = useWindowDimensions();
   const hasLinePane = useIsTabletLayout();
-  const isPadBesideSummary = useIsLandscape() && !hasLinePane;
-  const isCompact = height / fontScale < FULL_LAYOUT_MIN_HEIGHT;
+  const isLandscape = useIsLandscape();
+  const isPadBesideSummary = isLandscape && !hasLinePane;
+  const isCompact = isLandscape || height / fontScale < FULL_LAYOUT_MIN_HEIGHT;
   const maxPadWidth =
     (height * MAX_PAD_HEIGHT_RATIO * SIGNATURE_SIZE.width) / SIGNATURE_SIZE.height;
   const [strokes, setStrokes] = useState<Stroke[]>([]);
@@ -64,7 +65,7 @@ export function SigningForm({draft}: {draft: LocalQuotation}) {
   );
 
   const linePane = (
-    <View className="w-[44%] border-r border-border">
+    <View className="flex-1 border-r border-border">
       <ReadOnlyLineList
         quotation={draft}
         header={
@@ -80,7 +81,9 @@ export function SigningForm({draft}: {draft: LocalQuotation}) {
   return (
     <View className="flex-1 flex-row">
       {hasLinePane && linePane}
-      <Pane side={hasLinePane ? 'right' : 'both'} className="flex-1">
+      <Pane
+        side={hasLinePane ? 'right' : 'both'}
+        className={hasLinePane ? 'w-[56%] max-w-[560px]' : 'flex-1'}>
         {!isCompact && <OfflineBanner />}
         <KeyboardAwareScrollView bottomOffset={KEYBOARD_OFFSET} keyboardShouldPersistTaps="handled">
           <View
