@@ -99,3 +99,20 @@ test('an administrator', async ({device, recorder}) => {
   await device.pressButton(/^Harbour House Hotel.*Submitted/);
   await recorder.capturePhone('quotation-admin');
 });
+
+test('a wordmark as the logo', async ({device, page, recorder}) => {
+  await signInAndDownload(device);
+  await page.evaluate(async () => {
+    const canvas = new OffscreenCanvas(400, 100);
+    const context = canvas.getContext('2d')!;
+    context.font = 'bold 76px serif';
+    context.fillText('Kilnworth', 16, 76, 368);
+    const {files} = window.device.services;
+    const logo = [...document.images].find(image => image.height === 32)!;
+    const logoPath = files.listPaths().find(path => files.getUri(path) === logo.src)!;
+    await files.writeBlob(logoPath, await canvas.convertToBlob());
+  });
+  await device.restartApp();
+  await device.getByText('Synced just now').waitFor();
+  await recorder.captureProfiles('home-wordmark');
+});

@@ -7,7 +7,7 @@ import {ScreenStatusBar} from '../../components/ScreenStatusBar';
 import {SessionExpiredBanner} from '../../components/SessionExpiredBanner';
 import {useIsLandscape} from '../../hooks/useIsLandscape';
 import {useIsLargeText} from '../../hooks/useIsLargeText';
-import {useIsShortLayout} from '../../hooks/useIsShortLayout';
+import {useIsTabletLayout} from '../../hooks/useIsTabletLayout';
 import {useIsWideLayout} from '../../hooks/useIsWideLayout';
 import {HomeHeader} from './components/HomeHeader';
 import {HomeTiles} from './components/HomeTiles';
@@ -16,10 +16,10 @@ import {RecentQuotations} from './components/RecentQuotations';
 function HomeSections() {
   const isWide = useIsWideLayout();
   const isLandscape = useIsLandscape();
-  const isShort = useIsShortLayout();
+  const isTablet = useIsTabletLayout();
   const isLargeText = useIsLargeText();
   const narrowColumnCount = isLargeText ? 1 : 2;
-  const isSideBySide = isWide && isLandscape && !isShort && !isLargeText;
+  const isSideBySide = isTablet && isLandscape && !isLargeText;
 
   if (isSideBySide) {
     return (

@@ -1,9 +1,8 @@
 import {clsx} from 'clsx';
 import {useTranslation} from 'react-i18next';
-import {Image, View} from 'react-native';
+import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {Avatar} from '../../../components/Avatar';
 import {HeaderButton} from '../../../components/HeaderButton';
 import {Text} from '../../../components/Text';
 import {joinDetails} from '../../../domain/joinDetails';
@@ -19,6 +18,7 @@ import {useIsShortLayout} from '../../../hooks/useIsShortLayout';
 import {useIsWideLayout} from '../../../hooks/useIsWideLayout';
 import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {Backdrop} from './Backdrop';
+import {CompanyBrand} from './CompanyBrand';
 
 function ConnectionStatus({className}: {className?: string}) {
   const {t} = useTranslation();
@@ -50,7 +50,6 @@ export function HomeHeader() {
   const isShort = useIsShortLayout();
   const company = useCompany();
   const [firstName] = useCurrentUser().name.split(' ');
-  const logoUri = useMediaUri(company.logoUrl, 'large');
   const backgroundUri = useMediaUri(company.bgImageUrl, 'large');
   // Large text would extend past the gradient, onto the picture.
   const hasBackdrop = !useIsLargeText() && backgroundUri !== null;
@@ -67,20 +66,7 @@ export function HomeHeader() {
           isShort ? 'gap-2 pb-9 pt-3' : ['pb-12', isWide ? 'gap-28 pt-4' : 'gap-7 pt-1.5'],
         )}>
         <View className="flex-row items-center gap-3">
-          {logoUri === null ? (
-            <Avatar name={company.name} />
-          ) : (
-            <View className="rounded-input bg-white p-1">
-              <Image source={{uri: logoUri}} resizeMode="contain" className="h-8 w-8" />
-            </View>
-          )}
-          <Text
-            variant="heading"
-            color="onBrand"
-            numberOfLines={2}
-            className={hasBackdrop ? 'w-[45%]' : 'flex-1'}>
-            {company.name}
-          </Text>
+          <CompanyBrand className={hasBackdrop ? 'w-3/5' : 'flex-1'} />
           <HeaderButton
             icon="settings-outline"
             label={t('settings.title')}

@@ -185,7 +185,7 @@ const COLUMN_CLASS_NAMES = {1: 'w-full', 2: 'w-2/5', 3: 'w-[30%]'};
 
 export function HomeTiles({columnCount}: {columnCount: keyof typeof COLUMN_CLASS_NAMES}) {
   return (
-    <View className="-m-1.5 flex-row flex-wrap">
+    <View className="-m-1.5 grow flex-row flex-wrap content-stretch">
       {TILE_COMPONENTS.map((TileComponent, index) => (
         <View key={index} className={clsx('grow p-1.5', COLUMN_CLASS_NAMES[columnCount])}>
           <TileComponent />
