@@ -9,6 +9,7 @@ import {LoadingState} from '../../components/LoadingState';
 import {Screen} from '../../components/Screen';
 import {SearchField} from '../../components/SearchField';
 import {useListClientsQuery} from '../../features/clients/clientsApi';
+import {useIsNarrowLayout} from '../../hooks/useIsNarrowLayout';
 import {useIsWideLayout} from '../../hooks/useIsWideLayout';
 import {useLanguage} from '../../hooks/useLanguage';
 import type {ScreenProps} from '../../navigation/types';
@@ -56,14 +57,16 @@ function ClientListContent({query, selectedClientId}: {query: string; selectedCl
 
 export function ClientListScreen({navigation, route}: ScreenProps<'Clients'>) {
   const {t} = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const [query, setQuery] = useState('');
+  const placeholder = isNarrow ? t('clients.shortSearch') : t('clients.search');
 
   return (
     <Screen
       header={
         <Header
           title={t('clients.title')}
-          search={<SearchField placeholder={t('clients.search')} onChangeText={setQuery} />}
+          search={<SearchField placeholder={placeholder} onChangeText={setQuery} />}
           actions={
             <HeaderButton
               icon="add"

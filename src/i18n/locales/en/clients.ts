@@ -1,6 +1,7 @@
 export const clients = {
   title: 'Clients',
   search: 'Name, contact or phone',
+  shortSearch: 'Search clients',
   newClient: 'New client',
   addClient: 'Add a client',
   important: 'Important',

@@ -3,6 +3,7 @@ import type {clients as english} from '../en/clients';
 export const clients: typeof english = {
   title: '客户',
   search: '名称、拼音、联系人或电话',
+  shortSearch: '搜索客户',
   newClient: '新建客户',
   addClient: '新建客户',
   important: '重要',
