@@ -22,12 +22,11 @@ export class FakeShare implements ShareService {
     this.sharedFiles.push(this.emitFile(request));
   }
 
-  async openInSystemViewer(path: string, contentType: string): Promise<'opened' | 'noViewer'> {
+  async openInSystemViewer(request: ShareRequest): Promise<'opened' | 'noViewer'> {
     if (!this.hasSystemViewer) {
       return 'noViewer';
     }
-    const fileName = path.slice(path.lastIndexOf('/') + 1);
-    this.viewedFiles.push(this.emitFile({path, fileName, contentType}));
+    this.viewedFiles.push(this.emitFile(request));
     return 'opened';
   }
 

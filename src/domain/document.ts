@@ -14,7 +14,8 @@ export type DocumentKind =
 
 type DocumentChange = 'new' | 'updated';
 
-export type LocalCopy = {path: string; fileType: string; contentType: string};
+/** `fileName` is what another app shows for the copy. */
+export type LocalCopy = {path: string; fileName: string; fileType: string; contentType: string};
 
 const OFFICE_TYPE_PREFIX = 'application/vnd.openxmlformats-officedocument';
 
@@ -40,13 +41,14 @@ export function getDocumentKind(fileType: string): DocumentKind {
 }
 
 /** The copy's type comes from its path, because a newer version can have another `fileType`. */
-export function getLocalCopy({localPath, contentType}: LocalDocument): LocalCopy | null {
+export function getLocalCopy({localPath, title, contentType}: LocalDocument): LocalCopy | null {
   if (localPath === null) {
     return null;
   }
   const fileType = localPath.slice(localPath.lastIndexOf('.') + 1);
   return {
     path: localPath,
+    fileName: `${title}.${fileType}`,
     fileType,
     contentType: FILE_FORMATS[fileType]?.contentType ?? contentType,
   };

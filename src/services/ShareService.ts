@@ -12,5 +12,5 @@ export interface ShareService {
   /** Opens the share sheet. Also resolves when the user cancels; delivery is not observable. */
   shareFile(request: ShareRequest): Promise<void>;
   /** Opens a file in the system's viewer. Used for Office files when `views.OfficeView` is null. */
-  openInSystemViewer(path: string, contentType: string): Promise<'opened' | 'noViewer'>;
+  openInSystemViewer(request: ShareRequest): Promise<'opened' | 'noViewer'>;
 }

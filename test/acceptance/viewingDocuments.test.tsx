@@ -180,7 +180,7 @@ describe('Office file', () => {
 
     await waitFor(() =>
       expect(app.services.share.viewedFiles).toMatchObject([
-        {contentType: 'application/vnd.ms-excel'},
+        {fileName: 'Cartons.xls', contentType: 'application/vnd.ms-excel'},
       ]),
     );
   });

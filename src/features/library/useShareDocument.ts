@@ -4,14 +4,12 @@ import type {LocalCopy} from '../../domain/document';
 import {useServices} from '../../services/ServicesContext';
 import {useToast} from '../toast/useToast';
 
-export function useShareDocument(): (title: string, copy: LocalCopy) => void {
+export function useShareDocument(): (copy: LocalCopy) => void {
   const {t} = useTranslation();
   const {showToast} = useToast();
   const {share} = useServices();
 
-  return (title, {path, fileType, contentType}) => {
-    share
-      .shareFile({path, fileName: `${title}.${fileType}`, contentType})
-      .catch(() => showToast({type: 'error', title: t('common.shareFailed')}));
+  return copy => {
+    share.shareFile(copy).catch(() => showToast({type: 'error', title: t('common.shareFailed')}));
   };
 }

@@ -56,9 +56,18 @@ test('resolves when the user cancels the sheet', async () => {
   await expect(share.shareFile(request)).resolves.toBeUndefined();
 });
 
+test('passes the system viewer a copy with the requested name', async () => {
+  await share.openInSystemViewer(request);
+
+  expect(BlobUtil.android.actionViewIntent).toHaveBeenLastCalledWith(
+    '/caches/shared/LW-001.pdf',
+    'application/pdf',
+  );
+});
+
 test('reports that no app can open a file', async () => {
   const error = Object.assign(new Error('No app installed'), {code: 'ENOAPP'});
   jest.mocked(BlobUtil.android.actionViewIntent).mockRejectedValueOnce(error);
 
-  expect(await share.openInSystemViewer('library/1.doc', 'application/msword')).toBe('noViewer');
+  expect(await share.openInSystemViewer(request)).toBe('noViewer');
 });

@@ -2,27 +2,26 @@ import BlobUtil from 'react-native-blob-util';
 import RNFS from 'react-native-fs';
 import Share from 'react-native-share';
 
-import type {ShareService} from '../ShareService';
+import type {ShareRequest, ShareService} from '../ShareService';
 import {getAbsolutePath, getFileUri, removeIfExists} from './fileSystem';
 
 // A file name has at most 255 bytes, and a character takes up to 4.
 const MAX_BASE_NAME_LENGTH = 60;
 
 export const share: ShareService = {
-  async shareFile({path, fileName, contentType, message}) {
-    // The library's Android file provider covers only the cache directory. The copy stays for the
-    // system to remove, because the receiving app can read it after the sheet closes.
-    const copyDirectory = `${RNFS.CachesDirectoryPath}/shared`;
-    const copyPath = `${copyDirectory}/${sanitizeFileName(fileName)}`;
-    await RNFS.mkdir(copyDirectory);
-    await removeIfExists(copyPath);
-    await RNFS.copyFile(getAbsolutePath(path), copyPath);
-    await Share.open({url: getFileUri(copyPath), type: contentType, message, failOnCancel: false});
+  async shareFile(request) {
+    const url = getFileUri(await createNamedCopy(request));
+    await Share.open({
+      url,
+      type: request.contentType,
+      message: request.message,
+      failOnCancel: false,
+    });
   },
 
-  async openInSystemViewer(path, contentType) {
+  async openInSystemViewer(request) {
     try {
-      await BlobUtil.android.actionViewIntent(getAbsolutePath(path), contentType);
+      await BlobUtil.android.actionViewIntent(await createNamedCopy(request), request.contentType);
       return 'opened';
     } catch (error) {
       if (error instanceof Error && 'code' in error && error.code === 'ENOAPP') {
@@ -32,6 +31,20 @@ export const share: ShareService = {
     }
   },
 };
+
+/**
+ * Returns the absolute path of a copy in the cache directory, the only one that react-native-share's
+ * Android file provider covers. The copy stays for the system to remove, because the other app can
+ * read it at any later time.
+ */
+async function createNamedCopy({path, fileName}: ShareRequest): Promise<string> {
+  const copyDirectory = `${RNFS.CachesDirectoryPath}/shared`;
+  const copyPath = `${copyDirectory}/${sanitizeFileName(fileName)}`;
+  await RNFS.mkdir(copyDirectory);
+  await removeIfExists(copyPath);
+  await RNFS.copyFile(getAbsolutePath(path), copyPath);
+  return copyPath;
+}
 
 function sanitizeFileName(fileName: string): string {
   const safeName = fileName.replace(/[/\\:*?"<>|]/g, '-').replace(/\s+/g, ' ');

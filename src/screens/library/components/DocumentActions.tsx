@@ -22,7 +22,7 @@ export function DocumentActions({document, color}: {document: LocalDocument; col
           size={24}
           color={color}
           label={t('common.share')}
-          onPress={() => shareDocument(document.title, copy)}
+          onPress={() => shareDocument(copy)}
         />
       )}
       <IconButton

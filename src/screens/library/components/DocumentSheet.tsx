@@ -90,7 +90,7 @@ export function DocumentSheet({document, onClose}: Props) {
             variant="secondary"
             icon="share-outline"
             label={t('common.share')}
-            onPress={() => shareDocument(document.title, copy)}
+            onPress={() => shareDocument(copy)}
           />
           <RemoveCopyButton documentId={document.id} onPress={() => setIsConfirming(true)} />
         </>

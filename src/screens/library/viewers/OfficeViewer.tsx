@@ -1,4 +1,4 @@
-import {useCallback, useEffect, useState} from 'react';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 
 import {EmptyState} from '../../../components/EmptyState';
@@ -11,22 +11,24 @@ import {getFileAppearance} from '../components/DocumentIcon';
 type Props = {copy: LocalCopy; onRetry: () => void};
 
 /** Hands the file to another app. This screen is what the user returns to. */
-function SystemViewerLauncher({copy: {path, fileType, contentType}, onRetry}: Props) {
+function SystemViewerLauncher({copy, onRetry}: Props) {
   const {t} = useTranslation();
   const {share} = useServices();
   const navigation = useAppNavigation();
   const [result, setResult] = useState<'opened' | 'noViewer' | 'failed'>();
+  const {fileType} = copy;
 
-  const openFile = useCallback(() => {
-    share.openInSystemViewer(path, contentType).then(setResult, () => setResult('failed'));
-  }, [share, path, contentType]);
+  function openFile() {
+    share.openInSystemViewer(copy).then(setResult, () => setResult('failed'));
+  }
 
-  useEffect(() => {
-    // A download can finish while another screen covers this one.
+  // A download can finish while another screen covers this one.
+  const openIfFocused = useEffectEvent(() => {
     if (navigation.isFocused()) {
       openFile();
     }
-  }, [navigation, openFile]);
+  });
+  useEffect(() => openIfFocused(), []);
 
   if (result === 'failed') {
     return <ErrorState message={t('library.viewer.failed')} onRetry={onRetry} />;
