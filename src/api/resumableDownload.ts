@@ -69,8 +69,7 @@ async function downloadNextRange(
       },
       {Range: `bytes=${start}-${end - 1}`},
     );
-    await files.append(rangePath, partialPath);
-    await files.remove(rangePath);
+    await files.append(rangePath, partialPath).finally(() => files.remove(rangePath));
   }
   // After a failed write, or a cache that was cleared meanwhile, the bytes are at wrong offsets.
   if ((await files.getByteCount(partialPath)) !== end) {

@@ -193,6 +193,16 @@ test('continues an interrupted download when the connection returns', async () =
   expect(await waitForDownload('Lookbook')).toBeOnTheScreen();
 });
 
+test('says that the open document’s download is paused while offline', async () => {
+  const {app, server} = await openLibrary(LOOKBOOK);
+  server.faults.holdNextResponse('GET /media');
+  await pressButton(/^Lookbook/);
+
+  await app.goOffline();
+
+  expect(await screen.findByText('Download paused')).toBeOnTheScreen();
+});
+
 test('cancelling a download deletes the part that has arrived', async () => {
   const {app, server} = await openLibrary({title: 'Lookbook', size: 4_100_000});
   server.faults.holdNextResponse('GET /media').release();

@@ -4,10 +4,10 @@ import type {Document} from '../../api/types';
 import {hasCurrentCopy, type LocalDocument} from '../../domain/document';
 import {type FailureReason, isConnectionFailure} from '../../sync/failures';
 
+type FailedDownload = {status: 'failed'; reason: FailureReason; document: Document};
+
 export type DocumentDownload =
-  | {status: 'queued'}
-  | {status: 'running'; receivedByteCount: number}
-  | {status: 'failed'; reason: FailureReason; document: Document};
+  {status: 'queued'} | {status: 'running'; receivedByteCount: number} | FailedDownload;
 
 type LibraryState = {
   downloadsById: Partial<Record<string, DocumentDownload>>;
@@ -25,6 +25,11 @@ const initialState: LibraryState = {
 
 function isInProgress(download: DocumentDownload | undefined): boolean {
   return download?.status === 'queued' || download?.status === 'running';
+}
+
+/** An interrupted download continues after the next successful sync. */
+export function isInterrupted(download: DocumentDownload | undefined): download is FailedDownload {
+  return download?.status === 'failed' && isConnectionFailure(download.reason);
 }
 
 /** A failure is obsolete once a sync has downloaded the document as a product's attachment. */
@@ -71,11 +76,9 @@ export const librarySlice = createSlice({
     selectIsInProgress: (state, documentId: string) =>
       isInProgress(state.downloadsById[documentId]),
     selectInterruptedDocuments: state =>
-      Object.values(state.downloadsById).flatMap(download =>
-        download?.status === 'failed' && isConnectionFailure(download.reason)
-          ? download.document
-          : [],
-      ),
+      Object.values(state.downloadsById)
+        .filter(isInterrupted)
+        .map(download => download.document),
     selectInProgressCount: (state, documents: LocalDocument[]) =>
       documents.filter(document => isInProgress(findDownload(state, document))).length,
     selectFailedCount: (state, documents: LocalDocument[]) =>

@@ -5,12 +5,13 @@ import {useFormatters} from '../../hooks/useFormatters';
 import {useAppDispatch, useAppSelector} from '../hooks';
 import {describeFailureReason} from '../sync/describeFailureReason';
 import {cancelDownloads, requestDownloads} from './downloadThunks';
-import {selectDownload} from './librarySlice';
+import {isInterrupted, selectDownload} from './librarySlice';
 
 type DownloadControls = {
   /** Null unless the download is queued or running. `fraction` is from 0 to 1. */
   progress: {fraction: number; label: string} | null;
   failureMessage: string | null;
+  isInterrupted: boolean;
   startDownload: () => void;
   cancelDownload: () => void;
 };
@@ -42,6 +43,7 @@ export function useDownload(document: LocalDocument): DownloadControls {
     progress: getProgress(),
     failureMessage:
       download?.status === 'failed' ? describeFailureReason(download.reason, t) : null,
+    isInterrupted: isInterrupted(download),
     startDownload: () => dispatch(requestDownloads([document])),
     cancelDownload: () => dispatch(cancelDownloads([document])),
   };

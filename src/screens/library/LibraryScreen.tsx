@@ -11,18 +11,18 @@ import {SessionExpiredBanner} from '../../components/SessionExpiredBanner';
 import {getFolderName, ROOT_FOLDER} from '../../domain/libraryListing';
 import {useAppDispatch} from '../../features/hooks';
 import {requestNotificationPermissionOnce} from '../../features/library/notificationThunks';
-import {useIsWideLayout} from '../../hooks/useIsWideLayout';
+import {useIsTabletLayout} from '../../hooks/useIsTabletLayout';
 import type {ScreenProps} from '../../navigation/types';
 import {CellularConsentDialog} from './components/CellularConsentDialog';
 import {DocumentPane} from './components/DocumentPane';
 import {FolderBreadcrumb} from './components/FolderBreadcrumb';
 import {FolderContents} from './components/FolderContents';
 
-/** A phone pushes a screen for each folder and document. The wide layout opens both in place. */
+/** A phone pushes a screen for each folder and document. A tablet opens both in place. */
 export function LibraryScreen({navigation, route}: ScreenProps<'Library'>) {
   const {t} = useTranslation();
   const dispatch = useAppDispatch();
-  const isWide = useIsWideLayout();
+  const isTablet = useIsTabletLayout();
   const [query, setQuery] = useState('');
   const {folder = ROOT_FOLDER, selectedDocumentId} = route.params;
   const isRoot = folder === ROOT_FOLDER;
@@ -32,7 +32,7 @@ export function LibraryScreen({navigation, route}: ScreenProps<'Library'>) {
   }, [dispatch]);
 
   function openFolder(path: string) {
-    if (isWide) {
+    if (isTablet) {
       navigation.setParams({folder: path});
     } else {
       navigation.push('Library', {folder: path});
@@ -41,7 +41,7 @@ export function LibraryScreen({navigation, route}: ScreenProps<'Library'>) {
 
   function openDocument(documentId: string) {
     Keyboard.dismiss();
-    if (isWide) {
+    if (isTablet) {
       navigation.setParams({selectedDocumentId: documentId});
     } else {
       navigation.navigate('Document', {documentId});
@@ -52,27 +52,28 @@ export function LibraryScreen({navigation, route}: ScreenProps<'Library'>) {
     <Screen
       header={
         <Header
-          title={isRoot || isWide ? t('library.title') : getFolderName(folder)}
+          title={isRoot || isTablet ? t('library.title') : getFolderName(folder)}
           search={<SearchField placeholder={t('library.search')} onChangeText={setQuery} />}
         />
       }>
       <OfflineBanner message={t('library.offline')} />
       <SessionExpiredBanner />
       <View className="flex-1 flex-row">
-        <View className={isWide ? 'w-2/5 min-w-[360px] max-w-md border-r border-border' : 'flex-1'}>
-          {isWide && !isRoot && query === '' && (
+        <View
+          className={isTablet ? 'w-2/5 min-w-[360px] max-w-md border-r border-border' : 'flex-1'}>
+          {isTablet && !isRoot && query === '' && (
             <FolderBreadcrumb folder={folder} onOpenFolder={openFolder} />
           )}
           <FolderContents
             key={folder}
             folder={folder}
             query={query}
-            selectedDocumentId={isWide ? selectedDocumentId : undefined}
+            selectedDocumentId={isTablet ? selectedDocumentId : undefined}
             onOpenFolder={openFolder}
             onOpenDocument={openDocument}
           />
         </View>
-        {isWide && (
+        {isTablet && (
           <Pane side="right" className="flex-1">
             <DocumentPane documentId={selectedDocumentId} />
           </Pane>

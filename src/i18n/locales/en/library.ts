@@ -72,6 +72,8 @@ export const library = {
     missing: 'Not downloaded',
     missingHint: 'Download it ({{size}}) to open it here, with or without a connection.',
     offlineHint: 'You’re offline. Connect to download this document.',
+    paused: 'Download paused',
+    pausedHint: 'It continues when you’re back online.',
     cellularTitle: 'Use mobile data?',
     cellularMessage: 'This download is {{size}}, and you’re not on Wi-Fi.',
   },

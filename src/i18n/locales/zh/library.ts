@@ -74,6 +74,8 @@ export const library: typeof english = {
     missing: '未下载',
     missingHint: '下载（{{size}}）后即可打开，没有网络也能查看。',
     offlineHint: '当前离线，联网后才能下载这份资料。',
+    paused: '下载已暂停',
+    pausedHint: '联网后会自动继续下载。',
     cellularTitle: '使用移动数据下载？',
     cellularMessage: '本次下载共 {{size}}，当前未连接 Wi-Fi。',
   },

@@ -10,7 +10,7 @@ import {useAppNavigation} from '../../../navigation/useAppNavigation';
 import {DocumentViewer} from '../viewers/DocumentViewer';
 import {DocumentActions} from './DocumentActions';
 
-/** The second pane of the wide layout. */
+/** The second pane on a tablet. */
 export function DocumentPane({documentId}: {documentId: string | undefined}) {
   const {t} = useTranslation();
   const navigation = useAppNavigation();
@@ -33,8 +33,10 @@ export function DocumentPane({documentId}: {documentId: string | undefined}) {
   }
   return (
     <View key={document.id} className="flex-1">
-      <View className="border-b border-border bg-surface" style={edgeToEdgeStyle}>
-        <View className="min-h-14 flex-row items-center pl-4 pr-1.5">
+      <View
+        className="min-h-14 justify-center border-b border-border bg-surface"
+        style={edgeToEdgeStyle}>
+        <View className="flex-row items-center pl-4 pr-1.5">
           <Text role="heading" variant="large" weight="bold" numberOfLines={1} className="flex-1">
             {document.title}
           </Text>

@@ -11,7 +11,7 @@ export function FolderBreadcrumb({folder, onOpenFolder}: Props) {
   const {t} = useTranslation();
 
   return (
-    <View className="flex-row flex-wrap items-center border-b border-border px-4">
+    <View className="min-h-14 flex-row flex-wrap content-center items-center border-b border-border px-4">
       {listAncestorPaths(folder).map(path => (
         <BreadcrumbLink
           key={path}

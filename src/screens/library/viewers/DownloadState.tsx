@@ -14,15 +14,18 @@ export function DownloadState({document}: {document: LocalDocument}) {
   const {t} = useTranslation();
   const {formatFileSize} = useFormatters();
   const isOnline = useIsOnline();
-  const {progress, failureMessage, startDownload, cancelDownload} = useDownload(document);
+  const {progress, failureMessage, isInterrupted, startDownload, cancelDownload} =
+    useDownload(document);
 
   if (!isOnline) {
     return (
       <EmptyState
         icon="cloud-offline-outline"
         tone="gray"
-        title={t('library.download.missing')}
-        message={t('library.download.offlineHint')}
+        title={isInterrupted ? t('library.download.paused') : t('library.download.missing')}
+        message={
+          isInterrupted ? t('library.download.pausedHint') : t('library.download.offlineHint')
+        }
       />
     );
   }
