@@ -19,6 +19,11 @@ export type ProductFilter = ProductScope & {query?: string};
 
 export type ProductSearch = ProductFilter & ProductOrdering;
 
+type Versions = Record<
+  'products' | 'categories' | 'promotions' | 'activePromotionIds',
+  string | null
+>;
+
 // Each step is reused until its inputs change, so a keystroke reads no product.
 const sortedRowIdCache = new DatabaseCache<number[]>();
 const scopedRowIdCache = new DatabaseCache<number[]>();
@@ -69,8 +74,8 @@ async function readSearchTexts(db: Database): Promise<SearchTexts> {
 async function readVersions(
   db: Database,
   activePromotions: RawBuilder<unknown>,
-): Promise<Record<string, string | null>> {
-  const {rows} = await sql<Record<string, string | null>>`
+): Promise<Versions> {
+  const {rows} = await sql<Versions>`
     SELECT
       (SELECT cursor FROM syncCursors WHERE tableName = 'products') AS products,
       (SELECT cursor FROM syncCursors WHERE tableName = 'categories') AS categories,
@@ -106,9 +111,12 @@ export function searchProductRowIds(db: Database, search: ProductSearch): Promis
   });
 }
 
-export async function hasMatchingProduct(db: Database, query: string): Promise<boolean> {
-  const conditions = parseSearchTerms(query).map(term => sql`instr(searchText, ${term})`);
-  const condition = sql.join([sql`true`, ...conditions], sql` AND `);
-  const {rows} = await sql`SELECT 1 FROM products WHERE ${condition} LIMIT 1`.execute(db);
-  return rows.length > 0;
+export function hasMatchingProduct(db: Database, query: string): Promise<boolean> {
+  return db.connection().execute(async connection => {
+    const versions = await readVersions(connection, selectActivePromotions());
+    const texts = await textCache.getValue(db, versions.products, () =>
+      readSearchTexts(connection),
+    );
+    return texts.filterRows(texts.rowIds, parseSearchTerms(query)).length > 0;
+  });
 }

@@ -1,6 +1,6 @@
 import type {Client} from '../api/types';
 import {getFieldValue} from './clientFields';
-import {listDistinctWords, normalizeSearchText, parseSearchTerms} from './searchText';
+import {buildSearchText, normalizeSearchText, parseSearchTerms} from './searchText';
 
 export const MAX_CLIENT_NAME_LENGTH = 200;
 export const MAX_CLIENT_TEXT_LENGTH = 10_000;
@@ -58,7 +58,7 @@ export function applyClientEdit(client: ClientValues, edit: ClientEdit): ClientV
     active,
     custom: Object.fromEntries(entries),
     hiddenKeys,
-    searchText: listDistinctWords(searchableTexts.join(' ')).join(' '),
+    searchText: buildSearchText(searchableTexts),
   };
 }
 

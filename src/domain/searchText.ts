@@ -9,8 +9,13 @@ export function normalizeSearchText(text: string): string {
     .toLowerCase();
 }
 
-export function listDistinctWords(text: string): string[] {
+function listDistinctWords(text: string): string[] {
   return [...new Set(normalizeSearchText(text).match(/\S+/g))];
+}
+
+/** Returns the distinct words of values, on one line. */
+export function buildSearchText(values: string[]): string {
+  return listDistinctWords(values.join(' ')).join(' ');
 }
 
 /** A row matches query when its searchText contains every term. */

@@ -3,7 +3,7 @@ import {v7 as createUuid} from 'uuid';
 
 import type {Fetch} from '../../dev/standIns/FakeNetwork';
 import type {Client, Company, Document, Product, Quotation, Sku} from '../../src/api/types';
-import {listDistinctWords} from '../../src/domain/searchText';
+import {buildSearchText} from '../../src/domain/searchText';
 import {
   buildClient,
   buildDocument,
@@ -90,7 +90,7 @@ export class TestServer extends ServerData {
       ...product.tagIds.map(tagId => this.getRow('tags', tagId).name),
       ...skus.flatMap(sku => [sku.code, sku.name]),
     ];
-    const searchText = listDistinctWords(searchedValues.join(' ')).join(' ');
+    const searchText = buildSearchText(searchedValues);
     return {
       ...this.saveRow('products', {...product, searchText, listPrices: findListPrices(skus)}),
       skus,

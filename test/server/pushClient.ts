@@ -8,7 +8,7 @@ import type {
   ClientPushResult,
   User,
 } from '../../src/api/types';
-import {listDistinctWords} from '../../src/domain/searchText';
+import {buildSearchText} from '../../src/domain/searchText';
 import {buildClient, buildClientNote} from '../support/factories';
 import type {ServerData} from './ServerData';
 
@@ -27,9 +27,7 @@ function saveClient(data: ServerData, client: Client, notes: ClientNote[]) {
   return data.saveRow('clients', {
     ...client,
     notes: [...client.notes, ...newNotes],
-    searchText: listDistinctWords([client.name, client.contact, ...visibleValues].join(' ')).join(
-      ' ',
-    ),
+    searchText: buildSearchText([client.name, client.contact, ...visibleValues]),
   });
 }
 
