@@ -1,12 +1,9 @@
 import {useFocusEffect} from '@react-navigation/native';
 import {skipToken} from '@reduxjs/toolkit/query';
 import {useCallback, useState} from 'react';
-import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 
-import {BottomBar} from '../../components/BottomBar';
 import {ClientPickerSheet, type PickedClient} from '../../components/ClientPickerSheet';
-import {EmptyState} from '../../components/EmptyState';
+import {CurrencySheet} from '../../components/CurrencySheet';
 import {ErrorState} from '../../components/ErrorState';
 import {LoadingState} from '../../components/LoadingState';
 import {Screen} from '../../components/Screen';
@@ -17,15 +14,14 @@ import {useFindQuotationDetailsQuery} from '../../features/quotations/quotations
 import {useRunMutation} from '../../features/useRunMutation';
 import {QuotationDetail} from '../quotations/components/QuotationDetail';
 import {ScanReceiver} from '../scanner/ScanReceiver';
-import {AddProductButtons} from './components/AddProductButtons';
 import {CartEditor} from './components/CartEditor';
 import {CartHeader} from './components/CartHeader';
 import {ChangeClientSheet} from './components/ChangeClientSheet';
 import {ClientCard} from './components/ClientCard';
+import {EmptyCart} from './components/EmptyCart';
 import {useStartSigning} from './useStartSigning';
 
 export function CartScreen() {
-  const {t} = useTranslation();
   const runMutation = useRunMutation();
   const startSigning = useStartSigning();
   const activeId = useAppSelector(selectActiveQuotationId);
@@ -40,6 +36,8 @@ export function CartScreen() {
   const hasLines = draft !== undefined && draft.lines.length > 0;
   const [clientPicker, setClientPicker] = useState<{signsNext: boolean} | null>(null);
   const [otherClient, setOtherClient] = useState<PickedClient | null>(null);
+  const [isChoosingCurrency, setIsChoosingCurrency] = useState(false);
+  const openCurrencySheet = useCallback(() => setIsChoosingCurrency(true), []);
   const openClientPicker = useCallback(() => setClientPicker({signsNext: false}), []);
 
   // A promotion or the validity can end, and the client can be edited, without a sync.
@@ -77,6 +75,7 @@ export function CartScreen() {
         clientName={clientName}
         quotationNumber={draft?.number}
         onChooseClient={openClientPicker}
+        onChooseCurrency={openCurrencySheet}
       />
     );
     if (hasLines) {
@@ -86,19 +85,7 @@ export function CartScreen() {
         <CartEditor key={draft.id} draft={draft} clientCard={clientCard} onSign={handleSign} />
       );
     }
-    return (
-      <>
-        <View className="w-full max-w-content self-center px-4 pt-3">{clientCard}</View>
-        <EmptyState
-          icon="cart-outline"
-          title={t('quotations.cart.emptyTitle')}
-          message={t('quotations.cart.emptyMessage')}
-        />
-        <BottomBar>
-          <AddProductButtons isPrimary />
-        </BottomBar>
-      </>
-    );
+    return <EmptyCart clientCard={clientCard} />;
   }
 
   return (
@@ -114,6 +101,7 @@ export function CartScreen() {
       }>
       <ScanReceiver />
       {renderContent()}
+      {isChoosingCurrency && <CurrencySheet onClose={() => setIsChoosingCurrency(false)} />}
       {clientPicker && (
         <ClientPickerSheet
           selectedClientId={draft?.clientId}

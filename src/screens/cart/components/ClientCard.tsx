@@ -1,42 +1,30 @@
-import {memo, useState} from 'react';
+import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 
 import {Avatar} from '../../../components/Avatar';
 import {Card} from '../../../components/Card';
 import {Chip} from '../../../components/Chip';
-import {CurrencySheet} from '../../../components/CurrencySheet';
 import {IconBox} from '../../../components/IconBox';
 import {Row} from '../../../components/Row';
 import {useCartCurrency} from '../../../features/cart/useCart';
 import {useIsNarrowLayout} from '../../../hooks/useIsNarrowLayout';
 
-type Props = {clientName?: string; quotationNumber?: string; onChooseClient: () => void};
-
-function CurrencyChip() {
-  const {t} = useTranslation();
-  const currency = useCartCurrency();
-  const [isOpen, setIsOpen] = useState(false);
-
-  return (
-    <>
-      <Chip
-        label={currency}
-        aria-label={t('quotations.cart.changeCurrency', {currency})}
-        trailingIcon="chevron-down"
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && <CurrencySheet onClose={() => setIsOpen(false)} />}
-    </>
-  );
-}
+type Props = {
+  clientName?: string;
+  quotationNumber?: string;
+  onChooseClient: () => void;
+  onChooseCurrency: () => void;
+};
 
 export const ClientCard = memo(function ClientCardView({
   clientName,
   quotationNumber,
   onChooseClient,
+  onChooseCurrency,
 }: Props) {
   const {t} = useTranslation();
+  const currency = useCartCurrency();
   const isNarrow = useIsNarrowLayout();
   const icon = clientName ? <Avatar name={clientName} /> : <IconBox icon="person-add-outline" />;
   const chooseLabel = t('quotations.cart.chooseClient');
@@ -56,7 +44,12 @@ export const ClientCard = memo(function ClientCardView({
           onPress={onChooseClient}
         />
       </View>
-      <CurrencyChip />
+      <Chip
+        label={currency}
+        aria-label={t('quotations.cart.changeCurrency', {currency})}
+        trailingIcon="chevron-down"
+        onPress={onChooseCurrency}
+      />
     </Card>
   );
 });
