@@ -1,6 +1,7 @@
 """What a column can be imported as, and its header in the template."""
 
 import re
+from collections.abc import Collection
 from decimal import Decimal
 from enum import StrEnum, auto
 from functools import lru_cache
@@ -122,6 +123,10 @@ def parse_header(header: str) -> Target | None:
     if (match := PRICE_HEADER.fullmatch(header)) and is_currency_code(match[1].upper()):
         return build_price_target(match[1].upper(), Decimal(match[2] or 0))
     return None
+
+
+def is_template(headers: Collection[str]) -> bool:
+    return set(headers).issuperset(TEMPLATE_HEADERS.values()) and all(map(parse_header, headers))
 
 
 def build_price_target(currency: str, min_qty: Decimal | None = None) -> Target:

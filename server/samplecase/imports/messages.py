@@ -197,6 +197,12 @@ def describe_unused_photo(photo: UnusedPhoto) -> str:
         UnusedPhotoReason.UNMATCHED: _(
             "Name it after a product code, or list it in the Images column."
         ),
+        UnusedPhotoReason.NO_PRODUCT_ROW: _(
+            "No product is imported from this picture's row. Correct the row, or move the picture."
+        ),
+        UnusedPhotoReason.NOT_TAKEN: _(
+            "Its product's row is skipped, or gives other photos. Correct that row."
+        ),
         UnusedPhotoReason.UNREADABLE: _("This file cannot be read. Save it as JPEG, PNG or WebP."),
         UnusedPhotoReason.HEIC: _(
             "Convert this HEIC photo to JPEG. On a Mac, select the photos in Finder and choose "

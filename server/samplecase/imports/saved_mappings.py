@@ -5,7 +5,7 @@ from dataclasses import asdict, dataclass
 from uuid import UUID
 
 from samplecase.database import db, select_records
-from samplecase.imports.fields import TEMPLATE_HEADERS, parse_header
+from samplecase.imports.fields import is_template
 from samplecase.imports.models import SavedColumnMapping
 from samplecase.imports.parsing.matched_tables import MatchedTable, build_mapping
 
@@ -30,13 +30,9 @@ def find_similar_record(company_id: UUID, labels: set[str]) -> SavedColumnMappin
     return record if record and calculate_similarity(record) >= MIN_HEADER_SIMILARITY else None
 
 
-def is_template(labels: set[str]) -> bool:
-    """An export must import unchanged, whatever was once chosen for a file like it."""
-    return labels.issuperset(TEMPLATE_HEADERS.values()) and all(map(parse_header, labels))
-
-
 def find_saved_mapping(company_id: UUID, tables: Sequence[MatchedTable]) -> dict[str, str]:
     labels = set(build_mapping(tables))
+    # An export must import unchanged, whatever was once chosen for a file like it.
     record = None if is_template(labels) else find_similar_record(company_id, labels)
     return record.mapping if record else {}
 

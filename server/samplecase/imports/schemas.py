@@ -18,6 +18,9 @@ class Stage(StrEnum):
 
 class UnusedPhotoReason(StrEnum):
     UNMATCHED = auto()
+    NO_PRODUCT_ROW = auto()
+    # Named after a product that is skipped, or whose rows give other photos.
+    NOT_TAKEN = auto()
     UNREADABLE = auto()
     HEIC = auto()
     TOO_LARGE = auto()

@@ -37,12 +37,51 @@ def list_unused_photos(report):
         "MG-101/1.png",
         "MG-101 Everyday Mug.png",
         "MG-101_side.png",
+        "MG-101-back.png",
+        "MG101b.png",
+        "MG-101主图.png",
+        "MG-101 - Copy.png",
+        "MG-101.jpg.png",
+        "Sage mug MG-101.png",
+        "MG-101 Everyday Mug/IMG_2041.png",
+        "Everyday Mug.png",
     ],
 )
 def test_photo_is_matched_by_its_name(sample_importer, name):
     sample_importer.import_file(None, photos={name: RED})
 
     assert list_photos(sample_importer, "MG-101") == [RED]
+
+
+@pytest.mark.parametrize("name", ["MG-101-XL.png", "MG-10-1.png", "MG-1011.png", "Photo 0042.png"])
+def test_photo_with_a_similar_name_is_not_matched(sample_importer, name):
+    report = sample_importer.import_file(None, photos={name: RED})
+
+    assert list_unused_photos(report) == [(name, "unmatched")]
+
+
+def test_name_of_several_products_matches_no_photo(importer):
+    report = importer.import_file("Code,Name\nA,Mug\nB,Mug", photos={"Mug.png": RED})
+
+    assert list_unused_photos(report) == [("Mug.png", "unmatched")]
+
+
+def test_front_view_precedes_the_other_views(importer):
+    importer.import_file("Code,Name\nA1,Mug", photos={"A1-back.png": GREEN, "A1-front.png": RED})
+
+    assert list_photos(importer, "A1") == [RED, GREEN]
+
+
+def test_heic_photo_is_listed_as_such(sample_importer):
+    report = sample_importer.import_file(None, photos={"MG-101.HEIC": b"\0\0\0\x18ftypheic"})
+
+    assert list_unused_photos(report) == [("MG-101.HEIC", "heic")]
+
+
+def test_photo_of_a_skipped_row_is_not_listed_as_misnamed(importer):
+    report = importer.import_file("Code,Name,Price\nA,Mug,ask", photos={"A.png": RED})
+
+    assert list_unused_photos(report) == [("A.png", "not_taken")]
 
 
 def test_photos_follow_their_numbers(importer):

@@ -168,3 +168,18 @@ def test_section_with_other_columns_is_reported(importer):
     )
 
     assert list_problems(report) == [(3, "not_a_product"), (4, "changed_columns")]
+
+
+@pytest.mark.parametrize("mark", ['"', "同上"])
+def test_ditto_mark_repeats_the_cell_above(importer, mark):
+    rows = [["Code", "Name", "Color", "Price"], ["A", "Mug", "Sage", 9], [mark, mark, "Oat", mark]]
+
+    importer.import_file(build_workbook(rows))
+
+    assert importer.export_cells("SKU code", "Price USD") == [("A-Sage", "9.00"), ("A-Oat", "9.00")]
+
+
+def test_header_in_a_second_language_is_not_a_product(importer):
+    report = importer.import_file("Code,Name,Price\n货号,品名,单价\nA,Mug,9")
+
+    assert list_problems(report) == [(2, "not_a_product")]

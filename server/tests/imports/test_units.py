@@ -14,6 +14,8 @@ def import_row(importer, *, unit, min_batch="", price="9"):
         ("1000PCS", "个", "1000"),
         ("24 pcs/ctn", "each", "24"),
         ("100个起订", "", "100"),
+        ("min. 100", "", "100"),
+        ("Pack of 6", "pc", "6"),
         ("1 dozen", "pc", "12"),
         ("2 doz.", "Dozen", "2"),
         ("5 ctns", "carton", "5"),

@@ -35,7 +35,8 @@ FIELD_ALIASES = {
     Field.CATEGORY: (
         "category, category path, main category, product category, product type, type, "
         "product group, item group, 分类, 类别, 商品分类, 产品分类, 商品类别, 产品类别, 一级分类, "
-        "大类, 品类, 类目, 存货分类, 分類, department, group, collection, series, 系列"
+        "大类, 品类, 类目, 存货分类, 分類, "
+        "department, product line, group, collection, series, 系列"
     ),
     Field.SUBCATEGORY: "subcategory, subgroup, 二级分类, 三级分类, 子分类, 中类, 小类",
     Field.DESCRIPTION: (
@@ -46,13 +47,13 @@ FIELD_ALIASES = {
     ),
     Field.TAGS: "tags, tag, labels, keywords, 标签, 商品标签",
     Field.UNIT: (
-        "unit, uom, unit of measure, sales unit, 单位, 基本单位, 计量单位, 销售单位, "
+        "unit, uom, u/m, unit of measure, sales unit, 单位, 基本单位, 计量单位, 销售单位, "
         "主计量单位, 單位"
     ),
     Field.MIN_BATCH: (
         "minimum batch, min batch, order multiple, case pack, 最小批量, 最小销售批量, 起批量, "
         "moq, minimum order quantity, minimum order, min order qty, min order, min qty, "
-        "起订量, 最小起订量, 起订数量"
+        "起订量, 最小起订量, 起订数量, 起订, 起批, 最低起订量"
     ),
     Field.RELATED_CODES: (
         "related codes, related products, upsells, cross sells, 关联产品, 相关产品, 关联产品编码"
@@ -92,6 +93,7 @@ PRICE_ALIASES = (
 ATTRIBUTE_ALIASES = (
     "color, colour, size, material, finish, capacity, flavor, flavour, scent, variant, spec, "
     "specification, 颜色, 尺寸, 尺码, 规格, 规格型号, 规格名称, 产品规格, 商品规格, 产品尺寸, "
+    "colorway, colourway, fragrance, dimensions, "
     "variation name, variation, 材质, 容量, 口味, 款式, 顏色, 規格"
 )
 

@@ -14,8 +14,10 @@ from samplecase.limits import MAX_CODE_LENGTH, MAX_DESCRIPTION_LENGTH, MAX_NAME_
 FORMULA_ERRORS = {"#N/A", "#REF!", "#VALUE!", "#DIV/0!", "#NAME?", "#NUM!", "#NULL!", "#SPILL!"}
 # People type these for "none".
 PLACEHOLDERS = {"-", "--", "–", "—", "——", "/"}
+# These repeat the cell above.
+DITTO_MARKS = {'"', "”", "〃", "ditto", "Ditto", "DITTO", "同上"}
 NO_VALUE_WORDS = {"n/a", "na", "none", "null", "tba", "tbc", "tbd", "无", "暂无", "待定"}
-NO_PRICE_WORDS = {*NO_VALUE_WORDS, "poa", "call", "on request", "面议", "询价"}
+NO_PRICE_WORDS = {*NO_VALUE_WORDS, "poa", "call", "on request", "面议", "电议", "询价"}
 NO_QUANTITY_WORDS = {*NO_VALUE_WORDS, "no", "any", "no moq", "no minimum", "不限", "无限制"}
 TOTAL_LABEL = re.compile(r"(?:(?:grand |sub)?totals?|[合总小]\s*计)\s*[:：]?", re.IGNORECASE)
 

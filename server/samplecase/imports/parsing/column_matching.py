@@ -89,7 +89,10 @@ def match_layout_columns(
 def match_columns(
     columns: Sequence[Column], mapping: ColumnMapping, base_currency: str
 ) -> list[Column]:
-    """Applies mapping, then gives each remaining target to the column that matches it best."""
+    """Applies mapping, then gives each remaining target to the column that matches it best.
+
+    Where nothing else identifies a row, its description is its name.
+    """
     targets = {
         column.index: parse_header(mapping[column.label])
         for column in columns
@@ -105,6 +108,13 @@ def match_columns(
     for *_, column_index, target in matches:
         if target.field in REPEATABLE_FIELDS or target not in targets.values():
             targets.setdefault(column_index, target)
+    if not any(target and target.field in KEY_FIELDS for target in targets.values()):
+        targets |= {
+            column.index: Target(Field.NAME)
+            for column in columns
+            if targets.get(column.index) == Target(Field.DESCRIPTION)
+            and column.label not in mapping
+        }
     targets |= match_layout_columns(columns, targets)
     return [replace(column, target=targets.get(column.index)) for column in columns]
 

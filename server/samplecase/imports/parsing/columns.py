@@ -1,6 +1,6 @@
 """Lists a table's columns with their headers and first values."""
 
-from collections.abc import Iterable
+from collections.abc import Container, Iterable
 from dataclasses import dataclass
 from itertools import islice
 
@@ -54,9 +54,13 @@ def qualifies_price(group_name: str, header: str) -> bool:
     return is_cost_header(group_name) or is_price_header(f"{group_name} {header}")
 
 
-def list_columns(table: Table) -> list[Column]:
+def list_columns(table: Table, heading_row_numbers: Container[int]) -> list[Column]:
     """Returns the columns that have a header or a value, without targets."""
-    sample_rows = dict(islice(table.enumerate_data_rows(), SAMPLE_ROW_COUNT))
+    sample_rows = {
+        number: row
+        for number, row in islice(table.enumerate_data_rows(), SAMPLE_ROW_COUNT)
+        if number not in heading_row_numbers
+    }
     headers = read_headers(table, max(map(len, sample_rows.values())))
     columns = []
     for index, header in enumerate(headers):

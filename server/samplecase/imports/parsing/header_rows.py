@@ -19,6 +19,10 @@ def count_known_headers(row: Sequence[str]) -> int:
     return len({candidates[0].target for candidates in map(list_candidates, headers) if candidates})
 
 
+def is_header_row(row: Sequence[str]) -> bool:
+    return count_known_headers(row) > max(2, sum(map(bool, row)) / 2)
+
+
 def repeats_header(row: Sequence[str], header_row: Sequence[str]) -> bool:
     """Also true for the header of another section, in which some columns differ."""
     return sum(cell == header != "" for cell, header in zip(row, header_row, strict=False)) > 1

@@ -25,6 +25,9 @@ PARTIAL_MATCH_PENALTY = 1000
 PUNCTUATION = re.compile(r"[^\w#]|_")
 BRACKETED_TEXT = re.compile(r"\(.*?\)|\[.*?]|【.*?】")
 CHINESE_TEXT = re.compile(r"[\u3400-\u9fff]+")
+GENERIC_WORD = re.compile(
+    r"^\s*(?:(?:our|product|item) |产品|商品)|(?:(?<=barcode)|(?<=ean)|(?<=upc)) ?(?:no\b|number|#)"
+)
 REQUIRED_MARK = re.compile(r"\((?:必填|选填|required|optional)\)")
 PRICE_QUALIFIER = re.compile(
     r"(?:/|\bper )\s*(?:pcs?|piece|unit|ea|[个件只])|\beach\b|\b20[2-4]\d\b|不?含税|未税"
@@ -74,12 +77,19 @@ ATTRIBUTE_KEYS = set(rank_aliases(aliases.ATTRIBUTE_ALIASES))
 
 
 def list_keys(text: str) -> list[tuple[str, int]]:
-    """Returns (key, penalty) for the text, then without brackets, then for each of its scripts."""
+    """Returns (key, penalty) for the text, then without brackets, then for each of its scripts.
+
+    Last come those without a generic word: "ref" for "Product ref", and "upc" for "UPC #".
+    """
     unbracketed_text = BRACKETED_TEXT.sub("", text)
     parts = [unbracketed_text]
     if chinese_phrases := CHINESE_TEXT.findall(unbracketed_text):
         parts += ["".join(chinese_phrases), CHINESE_TEXT.sub("", unbracketed_text)]
-    return [(build_key(text), 0), *((build_key(part), PARTIAL_MATCH_PENALTY) for part in parts)]
+    return [
+        (build_key(text), 0),
+        *((build_key(part), PARTIAL_MATCH_PENALTY) for part in parts),
+        *((build_key(GENERIC_WORD.sub("", part)), 2 * PARTIAL_MATCH_PENALTY) for part in parts),
+    ]
 
 
 def is_cost_header(header: str) -> bool:

@@ -67,7 +67,7 @@ def match_table(table: Table, index: int, name: str, base_currency: str) -> Matc
     ]
     titles = [fold_text(" ".join(row)) for row in table.title_rows]
     currency = find_stated_currency(titles, base_currency) or base_currency
-    columns = match_columns(columns + list_columns(table), {}, currency)
+    columns = match_columns(columns + list_columns(table, headings.row_numbers), {}, currency)
     return MatchedTable(table, index, name, headings, currency, columns)
 
 

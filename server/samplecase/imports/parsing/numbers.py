@@ -16,8 +16,9 @@ PIECES_PER_DOZEN = 12
 
 # Most cells match this, which has one reading and needs no cleaning.
 PLAIN_NUMBER = re.compile(r"[0-9]{1,15}(\.[0-9]{1,2})?")
-# "100个起订" is "from 100 pieces".
-MINIMUM_SUFFIX = re.compile(r"起[订批售]?$")
+# The words around the quantity in "min. 100", "100+", "x4" and "100个起订".
+MINIMUM_WORDS = re.compile(r"^(?:min(?:imum|\.)?|[≥x×]|>=)\s*|\s*(?:\+|起[订批售]?)$")
+PACK_SIZE = re.compile(r"(?:pack|box|case)(?:e?s)? of (\d+)")
 # The "-" of "12,-", which stands for no cents.
 NO_CENTS_SUFFIX = re.compile(r"(?<=\d[.,])[-–]+$")
 
@@ -123,8 +124,10 @@ def counts_dozens_of_pieces(text: str, row_unit: str) -> bool:
 
 def parse_quantity(text: str, decimal_separator: str | None, row_unit: str) -> Decimal:
     """Returns a quantity of row_unit, which can be 0."""
-    if match := MINIMUM_SUFFIX.search(text):
-        text = text[: match.start()]
+    if not isinstance(text, NumberText):
+        text = MINIMUM_WORDS.sub("", fold_text(text))
+    if match := PACK_SIZE.fullmatch(text):
+        text = f"{match[1]} {PIECE}"
     quantity = parse_number(text, decimal_separator)
     if counts_dozens_of_pieces(text, row_unit):
         quantity *= PIECES_PER_DOZEN

@@ -1,15 +1,17 @@
 """Turns a table's cells into rows of typed values. It does not read the catalog."""
 
 from collections.abc import Iterator, Sequence
+from itertools import chain, repeat
 from statistics import median_low
 
-from samplecase.imports.fields import NUMBER_FIELDS, Field
+from samplecase.imports.fields import NUMBER_FIELDS, Field, is_template
 from samplecase.imports.parsing import numbers
 from samplecase.imports.parsing.cell_readers import create_cell_reader
-from samplecase.imports.parsing.cells import FORMULA_ERRORS, PLACEHOLDERS, TOTAL_LABEL
-from samplecase.imports.parsing.header_rows import repeats_header
+from samplecase.imports.parsing.cells import DITTO_MARKS, FORMULA_ERRORS, PLACEHOLDERS, TOTAL_LABEL
+from samplecase.imports.parsing.header_rows import is_header_row, repeats_header
 from samplecase.imports.parsing.matched_tables import HEADING_INDEX, MatchedTable
 from samplecase.imports.problems import InvalidCellError, ProblemCode
+from samplecase.imports.reading.table import Table
 from samplecase.imports.rows import ProblemLog, Row
 from samplecase.limits import MAX_CODE_LENGTH
 
@@ -41,6 +43,18 @@ def detect_decimal_separators(
     }
 
 
+def resolve_ditto_marks(table: Table) -> Iterator[tuple[int, list[str]]]:
+    """Yields the numbered data rows. In an export, every cell is a value, even an inch sign."""
+    marks = set() if is_template(table.header_row) else DITTO_MARKS
+    previous_cells: list[str] = []
+    for number, cells in table.enumerate_data_rows():
+        if not marks.isdisjoint(cells):
+            cell_pairs = zip(cells, chain(previous_cells, repeat("")), strict=False)
+            cells = [previous if cell in marks else cell for cell, previous in cell_pairs]
+        previous_cells = cells
+        yield number, cells
+
+
 class RowParser:
     def __init__(self, table: MatchedTable, decimal_separator: str | None, log: ProblemLog) -> None:
         self.table = table
@@ -64,7 +78,9 @@ class RowParser:
             self.cell_readers.append((column, create_cell_reader(target, separator, option_names)))
 
     def is_note(self, row: Row) -> bool:
-        """Recognizes a section heading, a footnote and a total."""
+        """Recognizes a section heading, a footnote, a total and the header in a second language."""
+        if row.number == self.table.content.header_row_number + 1 and is_header_row(row.cells):
+            return True
         indexes = [index for index in self.cell_indexes if row.cells[index]]
         if len(indexes) == 1 and len(self.cell_indexes) > 2:
             return self.fields_by_index[indexes[0]] in (Field.NAME, Field.PRODUCT_CODE)
@@ -101,7 +117,7 @@ class RowParser:
         table, log = self.table, self.log
         uses_headings = HEADING_INDEX in self.fields_by_index
         changed_header = None
-        for number, cells in table.content.enumerate_data_rows():
+        for number, cells in resolve_ditto_marks(table.content):
             if uses_headings and number in table.headings.row_numbers:
                 continue
             row = Row(table, number, table.complete_row(number, cells))

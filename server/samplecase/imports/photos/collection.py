@@ -21,7 +21,7 @@ from samplecase.media.image_decoding import open_image
 from samplecase.media.models import Media
 from samplecase.media.services import prepare_image
 
-# Pillow releases the GIL. Each thread holds one decoded image.
+# Pillow and libvips release the GIL. Each thread holds one decoded image.
 THREAD_COUNT = 4
 # zipfile raises RuntimeError for an encrypted member and for an unknown compression method.
 PHOTO_ERRORS = (LimitExceededError, UnsupportedFileError, BadZipFile, zlib.error, RuntimeError)

@@ -31,7 +31,10 @@ class Photo:
 
 def is_system_file(name: str) -> bool:
     parts = PurePosixPath(name.lower()).parts
-    return any(part.startswith(".") or part in SYSTEM_FILE_NAMES for part in parts)
+    # An iPhone writes an AAE file beside each edited photo.
+    return any(
+        part.startswith(".") or part.endswith(".aae") or part in SYSTEM_FILE_NAMES for part in parts
+    )
 
 
 def decode_member_names(members: list[ZipInfo]) -> list[str]:

@@ -6,10 +6,16 @@ from uuid import UUID
 from samplecase.database import db, generate_id, select_records
 from samplecase.imports.fields import Field
 from samplecase.imports.photos.collection import PhotoCollection
-from samplecase.imports.photos.names import CodeMatch, FileNameIndex, match_photos_by_code
+from samplecase.imports.photos.names import (
+    CodeMatch,
+    FileNameIndex,
+    index_unique_values,
+    match_photos_by_code,
+)
 from samplecase.imports.photos.sources import Photo
 from samplecase.imports.planning.catalog_index import CatalogIndex
 from samplecase.imports.planning.grouping import ProductGroup
+from samplecase.imports.planning.product_merging import find_product_name
 from samplecase.imports.problems import ProblemCode
 from samplecase.imports.reading.table import fold_text
 from samplecase.imports.rows import ProblemLog, Row, shorten_value
@@ -18,9 +24,12 @@ from samplecase.media.models import Media, MediaKind
 
 
 def index_product_codes(groups: Sequence[ProductGroup], index: CatalogIndex) -> dict[str, str]:
-    """Returns the product code for each barcode, SKU code and product code. Later ones prevail."""
+    """Returns the product code for each name, barcode and code. Later ones prevail."""
+    names = [(product.name, code) for code, product in index.products.values_by_code.items()]
+    names += [(find_product_name(group.rows), group.code) for group in groups]
     stored_skus = index.skus.values_by_code.values()
     return {
+        **index_unique_values((fold_text(name), code) for name, code in names),
         **{sku.barcode: sku.product.code for sku in stored_skus if sku.barcode},
         **{row.barcode: group.code for group in groups for row in group.rows},
         **{sku.code: sku.product.code for sku in stored_skus},
@@ -102,13 +111,19 @@ class ImagePlanner:
         return list(dict.fromkeys(image_ids if is_complete else stored_ids + image_ids))
 
     def list_unused_photos(self) -> list[UnusedPhoto]:
+        embedded_photos = set(self.photos.list_photos()) - set(self.photos.named_photos)
+        matched_photos = {match.photo for item in self.matches_by_code.values() for match in item}
+
+        def find_reason(photo: Photo) -> UnusedPhotoReason:
+            if not self.photos.find_content_hash(photo):
+                return self.photos.refusal_reasons[photo]
+            if photo in embedded_photos:
+                return UnusedPhotoReason.NO_PRODUCT_ROW
+            is_matched = photo in matched_photos
+            return UnusedPhotoReason.NOT_TAKEN if is_matched else UnusedPhotoReason.UNMATCHED
+
         return [
-            UnusedPhoto(
-                photo.name,
-                UnusedPhotoReason.UNMATCHED
-                if self.photos.find_content_hash(photo)
-                else self.photos.refusal_reasons[photo],
-            )
+            UnusedPhoto(photo.name, find_reason(photo))
             for photo in self.photos.list_photos()
             if photo not in self.used_photos
         ]

@@ -163,6 +163,20 @@
   --tone-soft: var(--danger-soft);
 }
 
+.sheet-choices .radio-group {
+  display: flex;
+  flex-wrap: wrap;
+}
+
+.sheet-choices .radio-group label {
+  flex: 0 1 auto;
+}
+
+.column-table th small {
+  display: block;
+  font-weight: 400;
+}
+
 .column-table table {
   table-layout: fixed;
 }

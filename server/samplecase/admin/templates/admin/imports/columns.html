@@ -47,7 +47,7 @@
     {% endif %}
     {% call ui.card() %}
       {% if job.preview.sheet_names | length > 1 %}
-        <div data-read-option>{{ forms.radio_group(form.sheet_names) }}</div>
+        <div class="sheet-choices" data-read-option>{{ forms.radio_group(form.sheet_names) }}</div>
       {% endif %}
       <div class="field-row">
         {{ forms.field(form.encoding, data_read_option=true) if job.preview.encoding }}
