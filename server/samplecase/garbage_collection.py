@@ -11,9 +11,13 @@ def defer_garbage_collection() -> Iterator[None]:
     """Makes cycle collection rare while a bulk operation builds objects that all stay alive.
 
     At the default threshold, rescanning them takes a quarter of a large import's Python time.
+    As a decorator, it lets the function's objects be freed before the next collection.
     """
-    gc.set_threshold(BULK_THRESHOLD)
+    is_outermost = gc.get_threshold() == DEFAULT_THRESHOLDS
+    if is_outermost:
+        gc.set_threshold(BULK_THRESHOLD)
     try:
         yield
     finally:
-        gc.set_threshold(*DEFAULT_THRESHOLDS)
+        if is_outermost:
+            gc.set_threshold(*DEFAULT_THRESHOLDS)

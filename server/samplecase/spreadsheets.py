@@ -10,8 +10,6 @@ from xlsxwriter import Workbook
 from xlsxwriter.format import Format
 from xlsxwriter.worksheet import Worksheet
 
-from samplecase.garbage_collection import defer_garbage_collection
-
 XLSX_CONTENT_TYPE = "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet"
 # Excel's limit, without the header row.
 MAX_SHEET_ROWS = 1_048_575
@@ -73,6 +71,6 @@ def write_sheet(workbook: Workbook, sheet: Sheet) -> None:
 
 def write_workbook(sheets: Iterable[Sheet], output: IO[bytes]) -> None:
     # The constant_memory option would escape a repeated text in every cell, which is much slower.
-    with defer_garbage_collection(), Workbook(output) as workbook:
+    with Workbook(output) as workbook:
         for sheet in sheets:
             write_sheet(workbook, sheet)

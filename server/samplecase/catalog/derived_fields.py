@@ -17,23 +17,23 @@ class DerivedFields(TypedDict):
     search_text: str
     sort_name: str
     list_prices: dict[str, str]
+    # The currencies in which every SKU can be quoted.
     priced_currencies: list[str]
 
 
-def find_list_prices(product: ProductDraft) -> dict[str, str]:
-    amounts: defaultdict[str, list[Decimal]] = defaultdict(list)
+def collect_base_prices(product: ProductDraft) -> dict[str, list[Decimal]]:
+    """Returns by currency the SKUs' prices for one minimum batch."""
+    amounts = defaultdict(list)
     for sku in product.skus:
         for currency in sku.collect_currencies():
             amount = find_base_price(sku, product.min_batch, currency)
             if amount is not None:
                 amounts[currency].append(amount)
-    return {currency: format_decimal(min(values)) for currency, values in amounts.items()}
+    return amounts
 
 
-def find_priced_currencies(product: ProductDraft) -> list[str]:
-    """Returns the currencies in which every SKU has a price."""
-    currency_sets = [{price.currency for price in sku.prices} for sku in product.skus]
-    return sorted(set.intersection(*currency_sets)) if currency_sets else []
+def find_list_prices(base_prices: Mapping[str, list[Decimal]]) -> dict[str, str]:
+    return {currency: format_decimal(min(amounts)) for currency, amounts in base_prices.items()}
 
 
 def derive_product_fields(product: ProductDraft, tag_names: Mapping[UUID, str]) -> DerivedFields:
@@ -46,9 +46,14 @@ def derive_product_fields(product: ProductDraft, tag_names: Mapping[UUID, str]) 
         *(sku.code for sku in product.skus),
         *(sku.name for sku in product.skus),
     ]
+    base_prices = collect_base_prices(product)
     return DerivedFields(
         search_text=build_search_text(searched_values),
         sort_name=build_sort_name(product.name)[:MAX_SORT_NAME_LENGTH],
-        list_prices=find_list_prices(product),
-        priced_currencies=find_priced_currencies(product),
+        list_prices=find_list_prices(base_prices),
+        priced_currencies=sorted(
+            currency
+            for currency, amounts in base_prices.items()
+            if len(amounts) == len(product.skus)
+        ),
     )

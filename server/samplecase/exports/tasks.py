@@ -7,12 +7,14 @@ from flask_babel import force_locale
 from samplecase.database import db, matches_any
 from samplecase.exports.models import MODELS_BY_KIND, ExportJob, ExportStatus
 from samplecase.exports.sheets import build_sheets
+from samplecase.garbage_collection import defer_garbage_collection
 from samplecase.media.storage import create_temporary_path, move_into_storage
 from samplecase.spreadsheets import write_workbook
 
 logger = logging.getLogger(__name__)
 
 
+@defer_garbage_collection()
 def store_workbook(job: ExportJob) -> None:
     selection = matches_any(MODELS_BY_KIND[job.kind].id, job.record_ids)
     with force_locale(job.creator.language), create_temporary_path() as path:

@@ -6,6 +6,7 @@ from flask.cli import with_appcontext
 
 from samplecase.accounts.services import get_company_by_name
 from samplecase.database import db
+from samplecase.garbage_collection import defer_garbage_collection
 from samplecase.imports.command_output import format_failure, format_problems, format_summary
 from samplecase.imports.export import build_product_sheet, write_csv
 from samplecase.imports.fields import TEMPLATE_HEADERS, format_header, parse_header
@@ -74,6 +75,7 @@ def list_directory_files(path: Path | None, spreadsheet_path: Path) -> list[tupl
 )
 @click.option("--dry-run", "is_dry_run", is_flag=True, help="Report without writing.")
 @with_appcontext
+@defer_garbage_collection()
 def run_import_products(
     file: Path,
     company_name: str,
@@ -115,6 +117,7 @@ def run_import_products(
 @click.argument("file", type=click.Path(dir_okay=False, path_type=Path))
 @click.option("--company-name", required=True)
 @with_appcontext
+@defer_garbage_collection()
 def run_export_products(file: Path, company_name: str) -> None:
     """Write every product to an XLSX or CSV file that import-products reads."""
     extension = file.suffix.lower()

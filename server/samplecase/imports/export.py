@@ -12,7 +12,6 @@ from samplecase.catalog.draft_rows import read_drafts
 from samplecase.catalog.drafts import ProductDraft
 from samplecase.catalog.models import Product
 from samplecase.database import db, select_records
-from samplecase.garbage_collection import defer_garbage_collection
 from samplecase.imports.fields import (
     TEMPLATE_HEADERS,
     Field,
@@ -79,11 +78,10 @@ def build_product_sheet(company: Company, *conditions: ColumnElement[bool]) -> S
     names = load_reference_names(company)
     collector = TargetCollector()
     cell_pairs = []
-    with defer_garbage_collection():
-        for product in read_drafts(select_records(Product, company.id).where(*conditions)):
-            collector.add_product(product)
-            product_cells = build_product_cells(product, names)
-            cell_pairs += [(product_cells, build_sku_cells(sku)) for sku in product.skus]
+    for product in read_drafts(select_records(Product, company.id).where(*conditions)):
+        collector.add_product(product)
+        product_cells = build_product_cells(product, names)
+        cell_pairs += [(product_cells, build_sku_cells(sku)) for sku in product.skus]
 
     columns = list(map(build_column, collector.list_targets(company)))
     headers = [column.title for column in columns]

@@ -42,6 +42,7 @@ class Row:
     prices: tuple[Price, ...] = ()
     range_prices: tuple[RangePrice, ...] = ()
 
+    has_price_on_request: bool = False
     currency: str = ""
     parent: str = ""
     row_id: str = ""

@@ -6,7 +6,6 @@ from dataclasses import dataclass, field
 from pathlib import Path
 
 from samplecase.accounts.models import Company
-from samplecase.garbage_collection import defer_garbage_collection
 from samplecase.imports.parsing.column_matching import ColumnMapping
 from samplecase.imports.parsing.matched_tables import MatchedTable, match_tables, validate_tables
 from samplecase.imports.parsing.row_parser import parse_tables
@@ -54,7 +53,7 @@ def choose_columns(
 
 @contextmanager
 def open_source(company: Company, request: ImportRequest) -> Iterator[Source]:
-    with defer_garbage_collection(), ExitStack() as open_files:
+    with ExitStack() as open_files:
         photos = PhotoCollection(list_photos(request.photo_files, open_files))
         log = ProblemLog()
         path, options = request.spreadsheet_path, request.read_options

@@ -107,3 +107,15 @@ def test_product_of_another_company_cannot_be_deleted(company):
     delete_products([sku.product_id], company_id=company.id)
 
     assert (sku.deleted_at, sku.product.deleted_at) == (None, None)
+
+
+@pytest.mark.parametrize(("min_batch", "expected"), [("1000", ["USD"]), ("500", [])])
+def test_range_price_counts_as_a_price_if_the_minimum_batch_reaches_it(
+    company, min_batch, expected
+):
+    range_price = {"min_qty": "1000", "amount": "0.58", "currency": "USD"}
+    sku = build_sku_draft(prices=[], range_prices=[range_price])
+
+    product = factories.create_product(company, min_batch=min_batch, skus=[sku])
+
+    assert product.priced_currencies == expected

@@ -15,11 +15,12 @@ def list_categories(importer):
     [
         ("Table / Mugs", "Table > Mugs"),
         ("餐厨/茶具", "餐厨 > 茶具"),
+        ("Table:Mugs", "Table > Mugs"),
         ("Cups/Mugs", "Cups/Mugs"),
         ("Table > Cups / Mugs", "Table > Cups / Mugs"),
     ],
 )
-def test_slash_separates_levels_unless_it_is_part_of_a_name(importer, cell, expected):
+def test_path_is_split_unless_its_separator_is_part_of_a_name(importer, cell, expected):
     importer.import_file(f"Name,Category\nMug,{cell}")
 
     assert list_categories(importer) == [expected]

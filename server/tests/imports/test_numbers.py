@@ -131,3 +131,7 @@ def test_price_takes_the_currency_of_its_ods_cell(importer):
     importer.import_file(build_ods_workbook(rows))
 
     assert importer.export_cells("Price EUR") == [("9.00",)]
+
+
+def test_only_price_on_request_gives_one_warning(importer):
+    assert list_problems(importer.import_file("Name,Price\nLamp,POA")) == [(2, "price_not_given")]

@@ -13,7 +13,6 @@ from sqlalchemy import Select, select
 
 from samplecase.catalog.draft_rows import decode_drafts
 from samplecase.database import db
-from samplecase.garbage_collection import defer_garbage_collection
 from samplecase.imports.changes import CatalogChanges, write_changes
 from samplecase.imports.jobs import files
 from samplecase.imports.models import ImportJob
@@ -55,7 +54,7 @@ def write_stored_review(job: ImportJob) -> bool:
     path = files.resolve_job_path(job, files.REVIEW)
     if not path.exists():
         return False
-    with defer_garbage_collection(), path.open("rb") as file:
+    with path.open("rb") as file:
         review = TypeAdapter(StoredReview).validate_json(file.readline())
         query = select_catalog_version(job.company_id).filter_by(changed_at=review.catalog_version)
         if not db.session.scalar(query.with_for_update()):

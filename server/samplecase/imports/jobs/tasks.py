@@ -10,6 +10,7 @@ from flask_babel import force_locale
 from sqlalchemy import Connection, update
 
 from samplecase.database import db
+from samplecase.garbage_collection import defer_garbage_collection
 from samplecase.imports.jobs import files
 from samplecase.imports.jobs.preview import build_preview
 from samplecase.imports.jobs.stored_review import (
@@ -79,6 +80,7 @@ def write_import(job: ImportJob, report_progress: ProgressCallback) -> None:
     job.status = ImportStatus.DONE
 
 
+@defer_garbage_collection()
 def run_step(job: ImportJob, report_progress: ProgressCallback) -> None:
     """Commits the step's result and the job's new status in one transaction."""
     match job.status:

@@ -82,6 +82,8 @@ def create_price_reader(target: Target, decimal_separator: str | None) -> CellRe
             row.prices += (price,)
         elif price:
             row.range_prices += (price,)
+        else:
+            row.has_price_on_request = True
         return warning_code
 
     return read_price

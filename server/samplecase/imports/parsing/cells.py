@@ -27,8 +27,10 @@ INTEGER_AS_FLOAT = re.compile(r"(\d+)[.,]0+")
 SPACED_DIGITS = re.compile(r"[\d ]+")
 LIST_SEPARATOR = re.compile(r"(?<!\\),|[;|\n，；、]")
 CATEGORY_SEPARATOR = re.compile(r"-?>|[＞›»→]")
-# "Cups/Mugs" is one name. Chinese has no spaces to tell the two apart.
-SLASH_SEPARATOR = re.compile(r"\s[/／]\s|(?<=[\u3400-\u9fff])[/／](?=[\u3400-\u9fff])")
+# "Cups/Mugs" is one name. Chinese has no spaces to tell the two apart. QuickBooks writes "A:B".
+WEAK_CATEGORY_SEPARATOR = re.compile(
+    r"\s[/／]\s|(?<=[A-Za-z]):(?=[A-Z])|(?<=[\u3400-\u9fff])[/／](?=[\u3400-\u9fff])"
+)
 
 
 def validate_length(text: str, max_length: int) -> str:
@@ -90,9 +92,9 @@ def parse_names(text: str) -> tuple[str, ...]:
 
 
 def parse_category_path(text: str) -> tuple[str, ...]:
-    """A slash separates levels only in a path without another separator."""
+    """A slash or a colon separates levels only in a path without another separator."""
     path = decode_entities(text)
-    separator = CATEGORY_SEPARATOR if CATEGORY_SEPARATOR.search(path) else SLASH_SEPARATOR
+    separator = CATEGORY_SEPARATOR if CATEGORY_SEPARATOR.search(path) else WEAK_CATEGORY_SEPARATOR
     return tuple(filter(None, map(parse_name, separator.split(path))))
 
 

@@ -2,7 +2,7 @@
 
 from decimal import Decimal
 
-from samplecase.catalog.derived_fields import find_list_prices
+from samplecase.catalog.derived_fields import collect_base_prices, find_list_prices
 from samplecase.catalog.drafts import ProductDraft
 from samplecase.imports.fields import TEMPLATE_HEADERS, Field
 from samplecase.imports.rows import shorten_value
@@ -67,7 +67,7 @@ class Comparison:
                 name=product.name,
                 category=self.names.format_category(product.category_id),
                 sku_count=len(product.skus),
-                list_prices=find_list_prices(product),
+                list_prices=find_list_prices(collect_base_prices(product)),
             )
             summaries.append(summary)
 

@@ -82,7 +82,7 @@ class SkuMerger:
         )
         if row.sku_code and not code:
             self.log.add_warning(row, Field.SKU_CODE, ProblemCode.REPLACED_SKU_CODE, code=sku.code)
-        if not row.prices and not row.range_prices:
+        if not (row.prices or row.range_prices or row.has_price_on_request):
             self.log.add_warning(row, Field.PRICE, ProblemCode.MISSING_PRICE)
         return sku
 

@@ -272,6 +272,10 @@
   overflow-wrap: anywhere;
 }
 
+.cell-file-name {
+  width: 40%;
+}
+
 .cell-advice {
   min-width: 260px;
 }

@@ -70,7 +70,7 @@
 {% macro photo_rows(photos) %}
   {{ header_row(_("File"), _("What to do")) }}
   <tbody>
-    {% for photo in photos %}<tr><td class="cell-value">{{ photo.name }}</td><td class="cell-advice">{{ photo | describe_unused_photo }}</td></tr>{% endfor %}
+    {% for photo in photos %}<tr><td class="cell-value cell-file-name">{{ photo.name }}</td><td class="cell-advice">{{ photo | describe_unused_photo }}</td></tr>{% endfor %}
   </tbody>
 {% endmacro %}
 
