@@ -127,7 +127,7 @@ def read_page(
     table: SyncTable, user: User, after_key: ChangeKey, *, row_limit: int, byte_limit: int
 ) -> ChangePage:
     """table must have a change after after_key."""
-    limits = {"row_limit": row_limit, "byte_limit": byte_limit}
+    limits = {"row_limit": min(row_limit, table.max_rows), "byte_limit": byte_limit}
     parameters = {**build_parameters(user, after_key), **limits}
     if table.is_serialized_in_sql:
         row = db.session.connection().execute(build_page_query(table), parameters).one()

@@ -30,6 +30,8 @@ MAX_RESPONSE_ROWS = 2_000
 # About the size of 2,000 SKUs. A response exceeds it by its last row, and by the columns that
 # SyncTable.variable_size leaves out.
 TARGET_RESPONSE_BYTES = 1_000_000
+# Even the shortest quotation takes over 1 KB, so sizing more of them for a page is wasted work.
+MAX_QUOTATION_ROWS = 500
 UUID_JSON_BYTES = 39
 
 COMPANY_ID = bindparam("company_id", type_=Uuid)
@@ -46,6 +48,7 @@ class SyncTable:
     is_removed: ColumnElement[bool] = false()  # noqa: RUF009
     # False for a small table whose schema reads properties of the model; see row_json.py.
     is_serialized_in_sql: bool = True
+    max_rows: int = MAX_RESPONSE_ROWS
     # Estimates the bytes of a row's columns that can be long.
     variable_size: ColumnElement[int] | None = None
     # A cursor that was issued for another role is discarded, so the table is sent again.
@@ -77,12 +80,7 @@ def list_sync_tables(role: Role) -> list[SyncTable]:
                 func.octet_length(Product.description) + func.octet_length(Product.search_text)
             ),
         ),
-        SyncTable(
-            "skus",
-            Sku,
-            SkuSchema,
-            is_removed=Sku.deleted_at.is_not(None) | ~Sku.active,
-        ),
+        SyncTable("skus", Sku, SkuSchema, is_removed=Sku.deleted_at.is_not(None) | ~Sku.active),
         SyncTable(
             "media",
             Media,
@@ -112,6 +110,7 @@ def list_sync_tables(role: Role) -> list[SyncTable]:
             Quotation,
             QuotationSchema,
             is_visible=true() if role == Role.ADMIN else Quotation.owner_id == USER_ID,
+            max_rows=MAX_QUOTATION_ROWS,
             variable_size=(
                 func.pg_column_size(Quotation.lines_json)
                 + func.octet_length(Quotation.notes)

@@ -1,5 +1,6 @@
 import gzip
 import json
+from dataclasses import replace
 from unittest.mock import patch
 
 import pytest
@@ -132,6 +133,17 @@ def test_quotation_page_ends_with_the_row_that_passes_one_megabyte(api, company,
 
     assert get_row_ids(first_tables["quotations"]) == [str(row.id) for row in quotations[:2]]
     assert get_row_ids(second_tables["quotations"]) == [str(quotations[2].id)]
+
+
+def test_page_ends_at_the_row_limit_of_its_table(api, company, salesperson):
+    for name in ("Bestseller", "New"):
+        factories.create_tag(company, name=name)
+    tables = [replace(table, max_rows=1) for table in list_sync_tables(salesperson.role)]
+
+    with patch("samplecase.sync.services.list_sync_tables", return_value=tables):
+        page = pull_tables(api)["tags"]
+
+    assert (len(page["rows"]), page["remainingCount"]) == (1, 1)
 
 
 def test_row_above_one_megabyte_is_still_pulled(api, quotation):
