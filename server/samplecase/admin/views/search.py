@@ -27,7 +27,11 @@ def load_matches(query: Select[RecordT]) -> Sequence[RecordT]:
 def find_matches(search: str) -> dict[str, Sequence[object]]:
     company_id = get_company().id
     clients = select_records(Client, company_id).order_by(Client.name)
-    products = select_records(Product, company_id).order_by(Product.sort_name)
+    # The exact code comes first. This order also keeps PostgreSQL from walking the sort_name
+    # index, which takes twice as long as a scan when few products match.
+    products = select_records(Product, company_id).order_by(
+        Product.code != search, Product.sort_name
+    )
     quotations = select_quotations(company_id)
     documents = select_documents_by_title(company_id)
     return {
