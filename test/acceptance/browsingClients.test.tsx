@@ -76,7 +76,9 @@ test('starts a quotation for the client', async () => {
   await pressButton('New quotation');
 
   expect(await screen.findByRole('heading', {name: 'Quote cart'})).toBeOnTheScreen();
-  expect(await screen.findByText('Harbor Hotel')).toBeOnTheScreen();
+  expect(
+    await screen.findByRole('button', {name: 'Change client, Harbor Hotel'}),
+  ).toBeOnTheScreen();
 });
 
 test('says so when the open client is reassigned', async () => {
