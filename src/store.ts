@@ -62,7 +62,7 @@ function createRootReducer(storage: KeyValueStorage) {
 
   return combineReducers({
     session: persistSlice('session', sessionSlice.reducer, ['user', 'region', 'isExpired']),
-    sync: persistSlice('sync', syncSlice.reducer, ['images', 'attachments']),
+    sync: persistSlice('sync', syncSlice.reducer, ['images', 'imageFraction', 'attachments']),
     settings: persistSlice('settings', settingsSlice.reducer),
     scanner: persistSlice('scanner', scannerSlice.reducer),
     cart: persistSlice('cart', resetOnSignOut(cartSlice.reducer), [

@@ -144,6 +144,19 @@ test('downloads more than 100 MB on mobile data only after consent', async () =>
   await waitFor(() => expect(app.server.listRequests(`GET /media/${mediaId}`)).not.toEqual([]));
 });
 
+test('the images’ bar follows their bytes, not their count', async () => {
+  const app = await renderSync();
+  const {files} = app.services;
+  const storedByteCount = await files.getByteCount(`${app.account.directory}/media`);
+  const sizes = {thumbnailSize: storedByteCount, largeSize: 2 * storedByteCount};
+  app.server.updateRow('media', addProductWithPhoto(app.server), sizes);
+  files.freeByteCount = 0;
+
+  await app.sync();
+
+  expect(screen.getByRole('progressbar', {name: 'Images'})).toHaveAccessibilityValue({now: 25});
+});
+
 test('says when the images do not fit on the device', async () => {
   const app = await renderSync();
   addProductWithPhoto(app.server);

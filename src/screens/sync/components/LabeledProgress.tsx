@@ -5,9 +5,17 @@ import {ProgressBar} from '../../../components/ProgressBar';
 import {Text} from '../../../components/Text';
 import type {FileProgress} from '../../../sync/status';
 
-export function LabeledProgress({label, progress}: {label: string; progress: FileProgress}) {
+type Props = {
+  label: string;
+  progress: FileProgress;
+  /** The bar's length, from 0 to 1. By default it follows the counts. */
+  fraction?: number;
+};
+
+export function LabeledProgress({label, progress, fraction}: Props) {
   const {t} = useTranslation();
   const {completedCount, totalCount} = progress;
+  const countFraction = totalCount > 0 ? completedCount / totalCount : 0;
 
   return (
     <View className="gap-1.5">
@@ -21,7 +29,7 @@ export function LabeledProgress({label, progress}: {label: string; progress: Fil
           </Text>
         )}
       </View>
-      <ProgressBar label={label} progress={totalCount > 0 ? completedCount / totalCount : 0} />
+      <ProgressBar label={label} progress={fraction ?? countFraction} />
     </View>
   );
 }

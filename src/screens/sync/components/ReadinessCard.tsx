@@ -14,7 +14,7 @@ const ALMOST_READY_IMAGE_RATIO = 0.5;
 export function ReadinessCard() {
   const {t} = useTranslation();
   const {formatDateTime} = useFormatters();
-  const {lastSyncAt, images, attachments} = useAppSelector(selectSyncStatus);
+  const {lastSyncAt, images, imageFraction, attachments} = useAppSelector(selectSyncStatus);
   const isReady = useAppSelector(selectOfflineReadiness) === 'ready';
   const hasMostImages = images.completedCount >= images.totalCount * ALMOST_READY_IMAGE_RATIO;
   const incompleteTitle = hasMostImages ? t('sync.almostReady') : t('sync.notReady');
@@ -38,7 +38,9 @@ export function ReadinessCard() {
           )}
         </View>
       </View>
-      {images.totalCount > 0 && <LabeledProgress label={t('sync.images')} progress={images} />}
+      {images.totalCount > 0 && (
+        <LabeledProgress label={t('sync.images')} progress={images} fraction={imageFraction} />
+      )}
       {attachments.totalCount > 0 && (
         <LabeledProgress label={t('sync.attachments')} progress={attachments} />
       )}
