@@ -33,6 +33,8 @@ def init_jobs(app: Flask) -> None:
         task_always_eager=app.config["REDIS_URL"] is None,
         task_eager_propagates=True,
         task_ignore_result=True,
+        # The worker imports these, since no route or page does.
+        include=["samplecase.cleanup.tasks"],
         beat_schedule={
             "send-due-emails": {"task": "samplecase.mail.tasks.send_due_emails", "schedule": 60},
             "delete-unused-files": {

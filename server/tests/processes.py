@@ -31,6 +31,16 @@ def get_system_variables():
     }
 
 
+def run_script(script, arguments, environment):
+    """Runs script in a new interpreter, which lacks the modules that the tests have imported."""
+    return subprocess.run(
+        [sys.executable, "-c", script, *arguments],
+        env=get_system_variables() | environment,
+        capture_output=True,
+        text=True,
+    )
+
+
 @contextmanager
 def run_module(arguments, environment, **options):
     """Runs `python -m arguments` with only the settings in environment, and stops it on exit."""

@@ -1,23 +1,16 @@
 """Runs the command in its own process, where only the modules that it imports are loaded."""
 
-import subprocess
-import sys
 from pathlib import Path
 
 import pytest
 
-from tests.processes import get_system_variables
+from tests.processes import run_script
 
 PRODUCTS_PATH = Path(__file__).parent / "imports" / "products.csv"
 
 
 def run_executable(arguments, environment):
-    return subprocess.run(
-        [sys.executable, "-c", "from samplecase.cli import cli; cli()", *arguments],
-        env=get_system_variables() | environment,
-        capture_output=True,
-        text=True,
-    )
+    return run_script("from samplecase.cli import cli; cli()", arguments, environment)
 
 
 def test_help_lists_the_commands_before_the_environment_is_set():

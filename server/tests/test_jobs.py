@@ -4,6 +4,7 @@ from sqlalchemy import select
 
 from samplecase.database import db
 from samplecase.jobs import enqueue_after_commit
+from tests.processes import run_script
 
 
 def test_job_is_enqueued_once_by_the_commit():
@@ -46,7 +47,12 @@ def test_savepoint_rollback_keeps_an_earlier_job():
     task.delay.assert_called_once()
 
 
-def test_every_scheduled_task_exists(app):
-    celery = app.extensions["celery"]
+def test_worker_has_every_scheduled_task(app, environment):
+    schedule = app.extensions["celery"].conf.beat_schedule
+    script = (
+        "from samplecase.worker import celery; celery.loader.init_worker(); print(*celery.tasks)"
+    )
 
-    assert {entry["task"] for entry in celery.conf.beat_schedule.values()} <= set(celery.tasks)
+    task_names = run_script(script, [], environment).stdout.split()
+
+    assert {entry["task"] for entry in schedule.values()} <= set(task_names)
