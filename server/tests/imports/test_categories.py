@@ -74,6 +74,12 @@ def test_heading_above_a_repeated_header_is_a_category(importer):
     assert list_categories(importer) == ["Mugs", "Bowls"]
 
 
+def test_title_repeated_on_each_page_is_not_a_category(importer):
+    importer.import_file(f"Acme Ltd\n{HEADER}\nA,Mug,9\nAcme Ltd\n{HEADER}\nB,Bowl,5")
+
+    assert list_categories(importer) == ["", ""]
+
+
 @pytest.mark.parametrize("text", ["* while stocks last", "Note: hand wash", "MG-105"])
 def test_remark_between_products_is_not_a_heading(importer, text):
     report = importer.import_file(f"{HEADER}\nMugs\nA,Mug,9\n{text}\nB,Cup,8")

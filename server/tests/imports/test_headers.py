@@ -60,8 +60,9 @@ def test_cost_column_is_not_matched(header):
     assert match_headers([header]) == [""]
 
 
-def test_currency_column_under_a_cost_heading_is_not_matched():
-    headers = match_headers(["Code", "USD", "USD"], rows_above=[["", "Cost", "Selling"]])
+@pytest.mark.parametrize("heading", ["Cost", "Price per dozen"])
+def test_currency_column_under_a_cost_or_pack_heading_is_not_matched(heading):
+    headers = match_headers(["Code", "USD", "USD"], rows_above=[["", heading, "Selling"]])
 
     assert headers == ["Product code", "", "Price USD"]
 

@@ -183,3 +183,17 @@ def test_header_in_a_second_language_is_not_a_product(importer):
     report = importer.import_file("Code,Name,Price\n货号,品名,单价\nA,Mug,9")
 
     assert list_problems(report) == [(2, "not_a_product")]
+
+
+def test_header_with_a_second_line_of_details_is_one_header(importer):
+    rows = ["Quotation", "Code,Name,Size,,Price", "Code,Name,L,W,Price", "A,Tray,30,20,9"]
+
+    importer.import_file("\n".join(rows))
+
+    assert importer.export_cells("Name", "Category", "Price USD") == [("Tray", "", "9.00")]
+
+
+def test_values_that_equal_their_headers_are_not_a_header(importer):
+    report = importer.import_file("Code,Name,Unit,Tag,Price\nA,Mug,pc,,9\nB,Label,Unit,Tag,1")
+
+    assert report.problems == []

@@ -65,6 +65,12 @@ def test_sheet_without_further_products_is_left_out(importer, sheet_name, rows):
     assert importer.export_cells("Category", "Price USD") == [("", "9.00")]
 
 
+def test_only_sheet_with_products_is_chosen_whatever_its_name(importer):
+    importer.import_file(build_sheets({"Notes": [["Terms"], ["Net 30"]], "Cost and price": MUGS}))
+
+    assert list(importer.load_products()) == ["A"]
+
+
 def test_only_the_named_sheets_are_imported(importer):
     importer.import_file(build_sheets({"Mugs": MUGS, "Bowls": BOWLS}), sheet_names=("Bowls",))
 

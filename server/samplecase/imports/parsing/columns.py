@@ -8,6 +8,7 @@ from xlsxwriter.utility import xl_col_to_name
 
 from samplecase.imports.fields import PRICE_FIELDS, Target
 from samplecase.imports.parsing.headers import is_cost_header, list_candidates
+from samplecase.imports.parsing.units import counts_packs
 from samplecase.imports.reading.table import SAMPLE_ROW_COUNT, Table, fold_text
 
 SAMPLE_COUNT = 3
@@ -51,7 +52,8 @@ def qualifies_price(group_name: str, header: str) -> bool:
     """True for "Cost" above "USD" and "Price EUR" above "500+", but not for "Buyer: Lin"."""
     if not group_name or ":" in fold_text(group_name) or not is_price_header(header):
         return False
-    return is_cost_header(group_name) or is_price_header(f"{group_name} {header}")
+    prevents_match = is_cost_header(group_name) or counts_packs(fold_text(group_name))
+    return prevents_match or is_price_header(f"{group_name} {header}")
 
 
 def list_columns(table: Table, heading_row_numbers: Container[int]) -> list[Column]:

@@ -24,8 +24,9 @@ def is_header_row(row: Sequence[str]) -> bool:
 
 
 def repeats_header(row: Sequence[str], header_row: Sequence[str]) -> bool:
-    """Also true for the header of another section, in which some columns differ."""
-    return sum(cell == header != "" for cell, header in zip(row, header_row, strict=False)) > 1
+    """Also true for the header of another section, in which later columns differ."""
+    matches = [cell == header for cell, header in zip(row, header_row, strict=False) if header]
+    return sum(matches) > 1 and matches[0]
 
 
 def find_first_section_header(rows: Sequence[Sequence[str]], header_index: int) -> int:

@@ -2,7 +2,7 @@
 
 import re
 from dataclasses import dataclass, field
-from itertools import groupby
+from itertools import groupby, pairwise
 
 from samplecase.imports.parsing.cells import TOTAL_LABEL
 from samplecase.imports.parsing.header_rows import repeats_header
@@ -39,7 +39,10 @@ def read_heading(cells: list[str]) -> str:
 def find_heading_above_header(table: Table) -> str:
     """Where each section repeats the header, the first section's heading is above it."""
     heading = read_heading(next(filter(any, reversed(table.title_rows)), []))
-    has_sections = heading and any(repeats_header(row, table.header_row) for row in table.data_rows)
+    has_sections = heading and any(
+        read_heading(row) not in ("", heading) and repeats_header(next_row, table.header_row)
+        for row, next_row in pairwise(filter(any, table.data_rows))
+    )
     return heading if has_sections else ""
 
 
@@ -49,7 +52,10 @@ def find_headings(table: Table) -> Headings:
     Consecutive headings form a path, and a shorter run replaces the end of that path.
     """
     headings = Headings()
-    starts_with_heading = read_heading(next(filter(any, table.data_rows)))
+    rows = (
+        row for row in table.data_rows if any(row) and not repeats_header(row, table.header_row)
+    )
+    starts_with_heading = read_heading(next(rows, []))
     path = [] if starts_with_heading else [find_heading_above_header(table)]
     # With two columns, a lone cell is a product without its price.
     if path == [""] or sum(map(bool, table.header_row)) < 3:

@@ -116,13 +116,17 @@ class RowParser:
         """Also yields a skipped row, because the rows below can continue its product."""
         table, log = self.table, self.log
         uses_headings = HEADING_INDEX in self.fields_by_index
-        changed_header = None
+        changed_header, header_number = None, table.content.header_row_number
         for number, cells in resolve_ditto_marks(table.content):
             if uses_headings and number in table.headings.row_numbers:
                 continue
             row = Row(table, number, table.complete_row(number, cells))
             if self.is_header(cells):
-                changed_header = row if self.changes_columns(row) else None
+                # The row below a header is its second line, such as L, W and H below Size.
+                if number != header_number + 1 and self.changes_columns(row):
+                    changed_header = row
+                else:
+                    changed_header, header_number = None, number
                 log.skip_row(row, None, ProblemCode.NOT_A_PRODUCT)
             elif self.is_note(row):
                 log.skip_row(row, None, ProblemCode.NOT_A_PRODUCT)

@@ -17,6 +17,15 @@ EXCLUDED_SHEET_NAME = re.compile(
 )
 
 
+def has_excluded_name(table: Table) -> bool:
+    return bool(EXCLUDED_SHEET_NAME.search(table.sheet_name))
+
+
+def score_table(table: Table) -> float:
+    """A sheet named "Costs and prices" is still chosen if the others hold only notes."""
+    return count_known_headers(table.header_row) * (0.6 if has_excluded_name(table) else 1)
+
+
 def list_column_keys(table: Table) -> list[str]:
     """Returns each column's field, or its folded header where that is unknown."""
     return [
@@ -43,11 +52,13 @@ def collect_row_keys(table: Table) -> set[str]:
 
 def choose_tables(tables: Sequence[Table]) -> list[Table]:
     """Returns the table with the most known headers, and those like it that list other products."""
-    current_tables = [item for item in tables if not EXCLUDED_SHEET_NAME.search(item.sheet_name)]
-    main_table = max(
-        current_tables or tables, key=lambda table: count_known_headers(table.header_row)
-    )
-    similar_tables = [table for table in current_tables if has_similar_columns(table, main_table)]
+    main_table = max(tables, key=score_table)
+    similar_tables = [
+        table
+        for table in tables
+        if table is main_table
+        or (has_similar_columns(table, main_table) and not has_excluded_name(table))
+    ]
     if len(similar_tables) < 2:
         return [main_table]
 
