@@ -1,9 +1,8 @@
 import {readFile} from 'node:fs/promises';
 
-import AxeBuilder from '@axe-core/playwright';
-
 import {DEMO_ADMIN, expect, test} from './support/backOfficeFixtures';
 import {BACK_OFFICE_VIEWS, openView} from './support/backOfficeViews';
+import {expectAccessiblePage} from './support/expectAccessiblePage';
 
 test.beforeEach(({backOffice}) => backOffice.signIn(DEMO_ADMIN));
 
@@ -12,11 +11,7 @@ test('no page or dialog has an accessibility violation', async ({backOffice}) =>
   for (const [name, view] of Object.entries(BACK_OFFICE_VIEWS)) {
     await openView(backOffice, view);
 
-    const {violations} = await new AxeBuilder({page: backOffice.page})
-      .options({resultTypes: ['violations']})
-      .analyze();
-
-    expect.soft(violations, name).toEqual([]);
+    await expectAccessiblePage(backOffice.page, name);
   }
 });
 

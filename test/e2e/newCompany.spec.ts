@@ -1,4 +1,5 @@
 import {expect, test} from './support/backOfficeFixtures';
+import {createCompany} from './support/createCompany';
 import {createDatabaseName, deleteServerData, queryRows} from './support/database';
 import {runServerCommand} from './support/processes';
 
@@ -9,14 +10,7 @@ test.use({
   async database({}, runTest) {
     const name = createDatabaseName();
     await runServerCommand(name, ['python', '-m', 'dev', 'prepare', '--no-seed']);
-    await runServerCommand(name, [
-      'samplecase',
-      'create-company',
-      '--name=Northwind',
-      '--base-currency=USD',
-      `--admin-email=${ADMIN.email}`,
-      `--password=${ADMIN.password}`,
-    ]);
+    await createCompany(name, ADMIN);
     await runTest({name, queryRows: sql => queryRows(name, sql)});
     await deleteServerData(name);
   },

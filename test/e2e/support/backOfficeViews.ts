@@ -1,6 +1,6 @@
 import type {BackOfficePage} from './BackOfficePage';
 
-type View = {
+export type View = {
   path: string;
   /** The name of the list row to open. */
   row?: string;
@@ -12,6 +12,7 @@ type View = {
 export const BACK_OFFICE_VIEWS: Record<string, View> = {
   'sign-in': {path: 'sign-in'},
   dashboard: {path: ''},
+  search: {path: 'search?q=ho'},
   quotations: {path: 'quotations'},
   quotation: {path: 'quotations', row: 'Harbour House Hotel'},
   rejection: {path: 'quotations', row: 'Harbour House Hotel', dialog: 'rejected'},
