@@ -115,6 +115,14 @@ def test_price_is_read_as_people_type_it(editor, sku, text, expected_amount):
     assert sku.prices[0].amount == Decimal(expected_amount)
 
 
+def test_refreshed_sku_table_keeps_the_errors_of_a_refused_save(editor, sku):
+    refused_editor = editor.submit({f"{sku.id}-USD": "ask"})
+
+    table = refused_editor.submit({"name": "Renamed"}, url=f"{editor.url}/skus")
+
+    assert table.get_texts("td.field-error") == ["Enter a number, such as 12 or 9.50."]
+
+
 def test_minimum_batch_of_zero_is_refused(editor):
     assert editor.submit({"min_batch": "0"}).get_errors() == {
         "min_batch": "Enter a number above 0."

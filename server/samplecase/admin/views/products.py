@@ -15,6 +15,7 @@ from samplecase.admin.sku_grid.combinations import (
     count_missing_combinations,
     update_combinations,
 )
+from samplecase.admin.sku_grid.validation import parse_skus
 from samplecase.catalog.models import Product, Sku
 from samplecase.catalog.services import save_products
 from samplecase.database import db, matches_any, select_records
@@ -84,4 +85,6 @@ def preview_skus(product_id: UUID | None = None) -> str:
         case "copy-prices":
             for sku in form.grid.skus[1:]:
                 copy_prices(form.grid.skus[0], sku)
+    if "was_refused" in request.form:
+        parse_skus(form.grid, product_name=form.name.data, product_code=form.code.data)
     return render_template("admin/products/sku_grid.html", form=form)

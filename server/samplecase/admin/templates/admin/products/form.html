@@ -15,6 +15,8 @@
     {% endif %}
   {% endcall %}
   {% call forms.page_form(form) %}
+    {# Makes a refreshed SKU table keep its errors. #}
+    {% if form.is_submitted() %}<input type="hidden" name="was_refused">{% endif %}
     <div class="columns">
       <div class="card-stack">
         {% call ui.card() %}
