@@ -59,3 +59,12 @@ def test_library_session_does_not_open_the_back_office(admin):
 
     assert page.url == "/library/"
     assert page.browser.open("/admin/").url.startswith("/admin/sign-in")
+
+
+def test_password_reset_leads_back_to_the_library(salesperson):
+    browser = Browser()
+    reset_url = browser.open("/library/").html.select_one(".password-link")["href"]
+
+    page = browser.open(reset_url).submit({"email": salesperson.email})
+
+    assert page.html.select_one(".btn")["href"] == "/library/sign-in"

@@ -63,12 +63,17 @@ def sign_out() -> Response:
 @blueprint.route("/forgot-password", methods=["GET", "POST"])
 @limit_password_resets
 def send_password_link() -> ResponseReturnValue:
+    """With ?site=library, the pages link back to the web library's sign-in."""
+    is_library = request.args.get("site") == "library"
+    sign_in_url = url_for("web_library.sign_in.sign_in" if is_library else ".sign_in")
     form = EmailForm()
     if form.validate_on_submit():
         request_password_reset(form.email.data)
         db.session.commit()
-        return render_template("admin/sign_in/link_sent.html", email=form.email.data)
-    return render_form("admin/sign_in/forgot_password.html", form=form)
+        return render_template(
+            "admin/sign_in/link_sent.html", email=form.email.data, link_url=sign_in_url
+        )
+    return render_form("admin/sign_in/forgot_password.html", form=form, sign_in_url=sign_in_url)
 
 
 @blueprint.route("/password/<token>", methods=["GET", "POST"])

@@ -16,7 +16,7 @@
       {{ forms.field(form.email, autocomplete="username") }}
       {{ forms.field(form.password, autocomplete="current-password") }}
       <button class="btn btn-primary">{{ _("Sign in") }}</button>
-      <a class="password-link" href="{{ url_for('admin.sign_in.send_password_link') }}">{{ _("Forgot password?") }}</a>
+      <a class="password-link" href="{{ url_for('admin.sign_in.send_password_link', site='library') }}">{{ _("Forgot password?") }}</a>
     </form>
   </main>
 {% endblock %}

@@ -9,6 +9,6 @@
     {{ forms.csrf_field() }}
     {{ forms.field(form.email, autocomplete="username", autofocus=true) }}
     <button class="btn btn-primary">{{ _("Send link") }}</button>
-    <a class="text-center" href="{{ url_for('.sign_in') }}">{{ _("Back to sign-in") }}</a>
+    <a class="text-center" href="{{ sign_in_url }}">{{ _("Back to sign-in") }}</a>
   </form>
 {% endblock %}

@@ -3,4 +3,3 @@
 {% set title = _("Check your email") %}
 {% set advice = _("If %(email)s has an account, a link to set a new password is on its way.", email=email) %}
 {% set link_label = _("Back to sign-in") %}
-{% set link_url = url_for(".sign_in") %}
