@@ -80,3 +80,13 @@ test('a form whose save cannot reach the server can be saved again', async ({bac
 
   await expect(page.getByLabel('Address')).toHaveValue('1 Mill Lane');
 });
+
+test('a promotion lists the products of a category as soon as it is chosen', async ({
+  backOffice,
+}) => {
+  await backOffice.open('promotions/new');
+
+  await backOffice.pickOption('Add from a category', 'Mugs', 'Mugs');
+
+  await expect(backOffice.page.getByRole('button', {name: 'Remove Everyday Mug'})).toBeVisible();
+});
