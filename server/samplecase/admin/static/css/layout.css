@@ -285,14 +285,6 @@
 }
 
 @media print {
-  .top-bar,
-  .sidebar,
-  .page-actions,
-  .next-link,
-  [data-back-link] {
-    display: none;
-  }
-
   .page {
     margin: 0;
     padding: 0;

@@ -1,4 +1,4 @@
-import {delegateEvent} from './dom.js';
+import {delegateEvent, showNotice} from './dom.js';
 import {requestHtml} from './requests.js';
 
 // null on the pages that need no sign-in.
@@ -13,12 +13,13 @@ export async function openDialog(url) {
   }
 }
 
-function confirmEscape(event) {
-  if (dialog.querySelector('[data-changed]') && !confirm(dialog.dataset.discardQuestion)) {
+function refuseEscapeWhenChanged(event) {
+  if (dialog.querySelector('[data-changed]')) {
     event.preventDefault();
+    showNotice(dialog.dataset.unsavedMessage, 'error');
   }
 }
 
 delegateEvent('click', '[data-dialog-url]', button => openDialog(button.dataset.dialogUrl));
 delegateEvent('click', '[data-close-dialog]', () => dialog.close());
-dialog?.addEventListener('cancel', confirmEscape);
+dialog?.addEventListener('cancel', refuseEscapeWhenChanged);

@@ -1,4 +1,4 @@
-import {delegateEvent, dispatchInput, showNotice} from './dom.js';
+import {delegateEvent, dispatchInput} from './dom.js';
 import {requestHtml} from './requests.js';
 
 const queuedFilesByUploader = new Map();

@@ -17,7 +17,7 @@
 {% endblock %}
 
 {% block body_end %}
-  <div class="notices" role="status">
+  <div class="notices d-print-none" role="status">
     {% for message in get_flashed_messages() %}<p class="notice">{{ message }}</p>{% endfor %}
   </div>
   {{ bootstrap.load_js() }}

@@ -12,12 +12,12 @@
 {% block body %}
   {% set admin = get_admin() %}
   <a class="skip-link visually-hidden-focusable" href="#content">{{ _("Skip to content") }}</a>
-  <header class="top-bar d-lg-none">
+  <header class="top-bar d-lg-none d-print-none">
     <button type="button" class="icon-button" aria-label="{{ _('Menu') }}" aria-controls="sidebar"
             data-bs-toggle="offcanvas" data-bs-target="#sidebar">{{ ui.icon("list") }}</button>
     <strong class="text-truncate">{{ admin.company.name }}</strong>
   </header>
-  <div class="sidebar offcanvas-lg offcanvas-start" id="sidebar" tabindex="-1">
+  <div class="sidebar offcanvas-lg offcanvas-start d-print-none" id="sidebar" tabindex="-1">
     <nav aria-label="{{ _('Menu') }}">
       <a class="sidebar-brand" href="{{ url_for('admin.dashboard.show_dashboard') }}">
         <img alt="" src="{{ admin.company.logo_id | media_url if admin.company.logo_id else url_for('admin.static', filename='logo.svg') }}">
@@ -43,5 +43,5 @@
   <main class="page" id="content">
     <div class="page-content {{ 'page-narrow' if is_narrow }}">{% block content %}{% endblock %}</div>
   </main>
-  <dialog class="dialog" id="dialog" aria-labelledby="dialog-title" data-discard-question="{{ _('Discard changes?') }}"></dialog>
+  <dialog class="dialog" id="dialog" aria-labelledby="dialog-title" data-unsaved-message="{{ _('To discard what you typed, press Cancel.') }}"></dialog>
 {% endblock %}

@@ -64,13 +64,13 @@
 {% macro page_header(title, back_url=none, subtitle=none, status=none) %}
   <div class="page-header">
     {% if back_url %}
-      <a class="icon-button" href="{{ back_url }}" data-back-link aria-label="{{ _('Back') }}">{{ icon("arrow-left") }}</a>
+      <a class="icon-button d-print-none" href="{{ back_url }}" data-back-link aria-label="{{ _('Back') }}">{{ icon("arrow-left") }}</a>
     {% endif %}
     <div class="page-title">
       <h1>{{ title }}</h1>{{ status or "" }}
       {% if subtitle %}<p>{{ subtitle }}</p>{% endif %}
     </div>
-    {% if caller %}<div class="page-actions" id="page-actions" data-filtered>{{ caller() }}</div>{% endif %}
+    {% if caller %}<div class="page-actions d-print-none" id="page-actions" data-filtered>{{ caller() }}</div>{% endif %}
   </div>
 {% endmacro %}
 

@@ -104,7 +104,7 @@
 
     <div class="card-stack">
       {% if next_quotation %}
-        <a class="card next-link" rel="next" href="{{ url_for('.show_quotation', quotation_id=next_quotation.id) }}">
+        <a class="card next-link d-print-none" rel="next" href="{{ url_for('.show_quotation', quotation_id=next_quotation.id) }}">
           <span>
             <small>{{ _("Next to review") if next_quotation.status == "submitted" else _("Next to ship") }}</small>
             {{ next_quotation.client_snapshot.name }}
