@@ -30,6 +30,11 @@ export class FakeShare implements ShareService {
     return 'opened';
   }
 
+  async removeCopies(): Promise<void> {
+    this.sharedFiles = [];
+    this.viewedFiles = [];
+  }
+
   onShare(listener: (sharedFile: SharedFile) => void): Unsubscribe {
     return this.shareEmitter.subscribe(listener);
   }

@@ -13,4 +13,6 @@ export interface ShareService {
   shareFile(request: ShareRequest): Promise<void>;
   /** Opens a file in the system's viewer. Used for Office files when `views.OfficeView` is null. */
   openInSystemViewer(request: ShareRequest): Promise<'opened' | 'noViewer'>;
+  /** Deletes the copies that were made for other apps. */
+  removeCopies(): Promise<void>;
 }

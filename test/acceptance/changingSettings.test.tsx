@@ -86,6 +86,18 @@ test('Clear cache removes the images and keeps an unsent quotation', async () =>
   expect(await app.services.files.exists(pdfPath)).toBe(true);
 });
 
+test('Clear cache removes the copies of shared files', async () => {
+  const {services} = await renderApp();
+  const removeCopies = jest.spyOn(services.share, 'removeCopies');
+  await pressButton('Settings');
+
+  await pressButton('Clear cache');
+  await pressButton('Clear');
+
+  await screen.findByText('Cache cleared');
+  expect(removeCopies).toHaveBeenCalledTimes(1);
+});
+
 test('says how much is unsent before signing out', async () => {
   const app = await renderApp();
   await app.goOffline();

@@ -20,5 +20,8 @@ export function allowCellularDownloads(): AppThunk {
 
 /** Deletes downloaded images and documents, but no record, signature or signed PDF. */
 export function clearCache(): AppThunk<Promise<void>> {
-  return (_dispatch, _getState, extra) => requireAccount(extra).syncEngine.clearCache();
+  return async (_dispatch, _getState, extra) => {
+    await extra.services.share.removeCopies();
+    await requireAccount(extra).syncEngine.clearCache();
+  };
 }

@@ -34,6 +34,14 @@ test('replaces the copy from an earlier share', async () => {
   expect(storedFiles.get('/caches/shared/LW-001.pdf')).toBe('signed');
 });
 
+test('removeCopies deletes the copy and keeps its source', async () => {
+  await share.shareFile(request);
+
+  await share.removeCopies();
+
+  expect([...storedFiles.keys()]).toEqual(['/documents/pdf/1.pdf']);
+});
+
 test.each([
   ['reserved characters', '../Cup 1/2": red?.png', '..-Cup 1-2-- red-.png'],
   ['a line break', 'Mug\nSage.png', 'Mug Sage.png'],

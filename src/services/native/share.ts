@@ -7,6 +7,7 @@ import {getAbsolutePath, getFileUri, removeIfExists} from './fileSystem';
 
 // A file name has at most 255 bytes, and a character takes up to 4.
 const MAX_BASE_NAME_LENGTH = 60;
+const COPY_DIRECTORY = `${RNFS.CachesDirectoryPath}/shared`;
 
 export const share: ShareService = {
   async shareFile(request) {
@@ -30,17 +31,18 @@ export const share: ShareService = {
       throw error;
     }
   },
+
+  removeCopies: () => removeIfExists(COPY_DIRECTORY),
 };
 
 /**
  * Returns the absolute path of a copy in the cache directory, the only one that react-native-share's
- * Android file provider covers. The copy stays for the system to remove, because the other app can
- * read it at any later time.
+ * Android file provider covers. The copy outlives the call, because the other app can read it at any
+ * later time.
  */
 async function createNamedCopy({path, fileName}: ShareRequest): Promise<string> {
-  const copyDirectory = `${RNFS.CachesDirectoryPath}/shared`;
-  const copyPath = `${copyDirectory}/${sanitizeFileName(fileName)}`;
-  await RNFS.mkdir(copyDirectory);
+  const copyPath = `${COPY_DIRECTORY}/${sanitizeFileName(fileName)}`;
+  await RNFS.mkdir(COPY_DIRECTORY);
   await removeIfExists(copyPath);
   await RNFS.copyFile(getAbsolutePath(path), copyPath);
   return copyPath;
