@@ -3,6 +3,7 @@ import {Pressable, View} from 'react-native';
 
 import type {Tone} from '../theme/tokens';
 import {useTheme} from '../theme/useTheme';
+import {useContentWidthStyle} from './ColumnCountContext';
 import {Icon, type IconName} from './Icon';
 import {useEdgeToEdgeStyle} from './SideInsetsContext';
 import {Text} from './Text';
@@ -25,6 +26,7 @@ export function Banner({
 }: Props) {
   const {colors} = useTheme();
   const edgeToEdgeStyle = useEdgeToEdgeStyle();
+  const contentWidthStyle = useContentWidthStyle();
 
   return (
     <View
@@ -33,8 +35,9 @@ export function Banner({
       <View
         className={clsx(
           'w-full flex-row items-center gap-2 self-center',
-          rounded ? 'px-3' : 'max-w-content px-4',
-        )}>
+          rounded ? 'px-3' : 'px-4',
+        )}
+        style={!rounded && contentWidthStyle}>
         <Icon name={icon} size={18} color={tone} />
         <Text
           role="alert"

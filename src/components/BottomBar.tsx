@@ -5,6 +5,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {useToastOffset} from '../features/toast/useToastOffset';
 import {ButtonRow} from './ButtonRow';
+import {useContentWidthStyle} from './ColumnCountContext';
 import {useEdgeToEdgeStyle} from './SideInsetsContext';
 
 const MIN_BOTTOM_PADDING = 12;
@@ -20,6 +21,7 @@ type Props = PropsWithChildren<{
 export function BottomBar({summary, avoidsKeyboard = false, children}: Props) {
   const insets = useSafeAreaInsets();
   const edgeToEdgeStyle = useEdgeToEdgeStyle();
+  const contentWidthStyle = useContentWidthStyle();
   const [height, setHeight] = useState(0);
   const paddingBottom = Math.max(insets.bottom, MIN_BOTTOM_PADDING);
   useToastOffset(height);
@@ -32,7 +34,7 @@ export function BottomBar({summary, avoidsKeyboard = false, children}: Props) {
         className="border-t border-border bg-surface pt-3"
         style={[edgeToEdgeStyle, {paddingBottom}]}
         onLayout={event => setHeight(event.nativeEvent.layout.height)}>
-        <View className="w-full max-w-content gap-3 self-center px-4">
+        <View className="w-full gap-3 self-center px-4" style={contentWidthStyle}>
           {summary}
           <ButtonRow>{children}</ButtonRow>
         </View>

@@ -93,7 +93,7 @@ export const HEADER_MAX_FONT_SCALE = 1.25;
 
 export const radii = {card: 20, button: 16, input: 12};
 
-export const maxWidths = {form: 440, content: 680};
+export const maxWidths = {form: 440, content: 680, columns: 1024};
 
 export const WIDE_LAYOUT_MIN_WIDTH = 768;
 

@@ -68,7 +68,7 @@ test('sync', async ({device, page, recorder}) => {
 
   await device.pressButton('Sync now');
   await device.getByText(/^Ready for offline use/).waitFor();
-  await recorder.capturePhone('sync');
+  await recorder.captureProfiles('sync');
   await device.setConnection('offline');
   await recorder.capturePhone('sync-offline');
 });

@@ -22,13 +22,13 @@ export function ClientFormScreen({navigation, route}: ScreenProps<'ClientForm'>)
 
   if (clientId === undefined) {
     return (
-      <Screen isSingleColumn header={<Header title={t('clients.newClient')} />}>
+      <Screen maxColumnCount={1} header={<Header title={t('clients.newClient')} />}>
         <ClientForm initialName={initialName} onSave={showNewClient} />
       </Screen>
     );
   }
   return (
-    <Screen isSingleColumn header={<Header title={t('clients.detail.edit')} />}>
+    <Screen maxColumnCount={1} header={<Header title={t('clients.detail.edit')} />}>
       <ClientLoader clientId={clientId}>
         {client => <ClientForm client={client} onSave={() => navigation.goBack()} />}
       </ClientLoader>

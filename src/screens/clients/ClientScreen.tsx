@@ -15,7 +15,9 @@ export function ClientScreen({navigation, route}: ScreenProps<'Client'>) {
   const actions = currentData && <ClientActions client={currentData} variant="header" />;
 
   return (
-    <Screen isSingleColumn header={<Header title={t('clients.detail.title')} actions={actions} />}>
+    <Screen
+      maxColumnCount={2}
+      header={<Header title={t('clients.detail.title')} actions={actions} />}>
       <ClientLoader clientId={clientId}>
         {client => <ClientDetail client={client} onDelete={() => navigation.goBack()} />}
       </ClientLoader>

@@ -58,7 +58,7 @@ export function HomeScreen() {
           style={{marginLeft: insets.left, marginRight: insets.right, marginBottom: insets.bottom}}>
           <View
             className={clsx(
-              '-mt-6 w-full max-w-5xl gap-3 self-center pb-4',
+              '-mt-6 w-full max-w-columns gap-3 self-center pb-4',
               isWide ? 'px-8' : 'px-4',
             )}>
             <SessionExpiredBanner rounded />

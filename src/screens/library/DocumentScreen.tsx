@@ -58,7 +58,7 @@ export function DocumentScreen({navigation, route}: ScreenProps<'Document'>) {
 
   return (
     <Screen
-      isSingleColumn
+      maxColumnCount={1}
       header={
         isFullHeight ? (
           <FloatingHeader onBack={() => navigation.goBack()} />

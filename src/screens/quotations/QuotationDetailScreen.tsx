@@ -10,7 +10,7 @@ export function QuotationDetailScreen({route}: ScreenProps<'QuotationDetail'>) {
   const {t} = useTranslation();
 
   return (
-    <Screen isSingleColumn header={<Header title={t('quotations.detail.title')} />}>
+    <Screen maxColumnCount={1} header={<Header title={t('quotations.detail.title')} />}>
       <QuotationLoader quotationId={route.params.quotationId}>
         {details => <QuotationDetail details={details} />}
       </QuotationLoader>

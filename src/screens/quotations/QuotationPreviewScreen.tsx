@@ -40,7 +40,7 @@ export function QuotationPreviewScreen({route, navigation}: ScreenProps<'Quotati
   );
 
   return (
-    <Screen isSingleColumn header={header}>
+    <Screen maxColumnCount={1} header={header}>
       {details && <QuotationBanner details={details} />}
       <QuotationLoader quotationId={quotationId}>
         {({quotation}) => (

@@ -34,9 +34,18 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
   const scanner = useAppSelector(selectSerialDevice);
 
   return (
-    <Screen isSingleColumn header={<Header title={t('settings.title')} />}>
+    <Screen maxColumnCount={2} header={<Header title={t('settings.title')} />}>
       <SessionExpiredBanner />
-      <ScrollContent>
+      <ScrollContent
+        secondColumn={
+          <>
+            <StorageSection />
+            <SignOutButton />
+            <Text variant="small" color="textMuted" className="text-center">
+              {t('settings.version', {version: config.appVersion})}
+            </Text>
+          </>
+        }>
         <Card className="flex-row items-center gap-3.5 p-4">
           {!isLargeText && <Avatar name={user.name} size="large" />}
           <View className="flex-1">
@@ -60,11 +69,6 @@ export function SettingsScreen({navigation}: ScreenProps<'Settings'>) {
           />
           <NotificationRow />
         </RowGroup>
-        <StorageSection />
-        <SignOutButton />
-        <Text variant="small" color="textMuted" className="text-center">
-          {t('settings.version', {version: config.appVersion})}
-        </Text>
       </ScrollContent>
     </Screen>
   );

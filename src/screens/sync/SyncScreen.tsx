@@ -5,10 +5,8 @@ import {BottomBar} from '../../components/BottomBar';
 import {Button} from '../../components/Button';
 import {Header} from '../../components/Header';
 import {OfflineBanner} from '../../components/OfflineBanner';
-import {RowGroup} from '../../components/RowGroup';
 import {Screen} from '../../components/Screen';
 import {ScrollContent} from '../../components/ScrollContent';
-import {SectionLabel} from '../../components/SectionLabel';
 import {SessionExpiredBanner} from '../../components/SessionExpiredBanner';
 import {useAppDispatch, useAppSelector} from '../../features/hooks';
 import {selectIsSessionExpired} from '../../features/session/sessionSlice';
@@ -18,20 +16,8 @@ import {requestSync} from '../../features/sync/syncThunks';
 import {DownloadBlockCard} from './components/DownloadBlockCard';
 import {FailureSection} from './components/FailureSection';
 import {ReadinessCard} from './components/ReadinessCard';
-import {ReceivedTableRow} from './components/TableRows';
+import {ReceivedSection} from './components/ReceivedSection';
 import {UploadSection} from './components/UploadSection';
-
-const DISPLAYED_TABLE_NAMES = [
-  'categories',
-  'products',
-  'skus',
-  'promotions',
-  'tags',
-  'documents',
-  'clients',
-  'quotations',
-  'company',
-] as const;
 
 export function SyncScreen() {
   const {t} = useTranslation();
@@ -42,6 +28,7 @@ export function SyncScreen() {
   const canSync = isOnline && !isExpired;
   const isUnreachable = error === 'network';
   const isRunning = phase !== 'idle';
+  const hasPulled = isRunning || Object.keys(received).length > 0;
   const isOnlyDownloading = canSync && error === null && !isRunning && isDownloading;
 
   function startSync() {
@@ -56,7 +43,7 @@ export function SyncScreen() {
   }
 
   return (
-    <Screen isSingleColumn header={<Header title={t('sync.title')} />}>
+    <Screen maxColumnCount={2} header={<Header title={t('sync.title')} />}>
       <OfflineBanner message={t('sync.offline')} />
       <SessionExpiredBanner />
       {canSync && error !== null && (
@@ -65,27 +52,14 @@ export function SyncScreen() {
           action={isUnreachable ? {label: t('common.tryAgain'), onPress: startSync} : undefined}
         />
       )}
-      <ScrollContent>
+      <ScrollContent
+        secondColumn={
+          hasPulled && <ReceivedSection onCheckAgain={isOnlyDownloading ? startSync : undefined} />
+        }>
         <ReadinessCard />
         {isOnline && downloadBlock && <DownloadBlockCard block={downloadBlock} />}
         <FailureSection canRetry={canSync && !isRunning} onRetry={startSync} />
         <UploadSection />
-        {(isRunning || Object.keys(received).length > 0) && (
-          <>
-            {/* Images can take hours, during which the records can still be synced. */}
-            <SectionLabel
-              title={t('sync.downloads')}
-              action={
-                isOnlyDownloading ? {label: t('sync.checkAgain'), onPress: startSync} : undefined
-              }
-            />
-            <RowGroup>
-              {DISPLAYED_TABLE_NAMES.map(tableName => (
-                <ReceivedTableRow key={tableName} tableName={tableName} />
-              ))}
-            </RowGroup>
-          </>
-        )}
       </ScrollContent>
       <BottomBar>
         <Button

@@ -84,7 +84,14 @@ export function ClientDetail({client, showsActions = false, onDelete}: Props) {
           action={{label: t('common.retry'), onPress: () => updateClient(client.id, {})}}
         />
       )}
-      <ScrollContent>
+      <ScrollContent
+        secondColumn={
+          <>
+            <NoteSection client={client} />
+            <QuotationSection clientId={client.id} />
+            {client.active && <DeleteClientButton client={client} onDelete={onDelete} />}
+          </>
+        }>
         <View className="flex-row items-center gap-3">
           <Avatar name={client.name} size="large" />
           <View className="flex-1">
@@ -108,9 +115,6 @@ export function ClientDetail({client, showsActions = false, onDelete}: Props) {
           {showsActions && <ClientActions client={client} variant="surface" />}
         </View>
         <FieldSection client={client} />
-        <NoteSection client={client} />
-        <QuotationSection clientId={client.id} />
-        {client.active && <DeleteClientButton client={client} onDelete={onDelete} />}
       </ScrollContent>
       <ClientBottomBar client={client} />
     </>

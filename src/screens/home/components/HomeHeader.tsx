@@ -61,7 +61,7 @@ export function HomeHeader() {
       {hasBackdrop && <Backdrop uri={backgroundUri} />}
       <View
         className={clsx(
-          'w-full max-w-5xl self-center',
+          'w-full max-w-columns self-center',
           isWide ? 'px-8' : 'px-4',
           isShort ? 'gap-2 pb-9 pt-3' : ['pb-12', isWide ? 'gap-28 pt-4' : 'gap-7 pt-1.5'],
         )}>
