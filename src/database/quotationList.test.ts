@@ -1,4 +1,5 @@
 import {TestServer} from '../../test/server/TestServer';
+import {createClient, queueQuotation} from '../../test/support/deviceRecords';
 import {buildQuotation} from '../../test/support/factories';
 import {createSyncedDevice} from '../../test/support/TestDevice';
 import {countQuotations, getQuotationTotals, listQuotations} from './quotationList';
@@ -10,7 +11,7 @@ async function createDatabase() {
     server.saveRow(
       'quotations',
       buildQuotation({
-        clientSnapshot: {name, contact: 'Purchasing\nFloor 2', fields: []},
+        clientSnapshot: {name, contact: '', fields: []},
         ...values,
       }),
     );
@@ -59,6 +60,17 @@ test('finds a quotation that changed after the previous search', async () => {
     .execute();
 
   expect(await listQuotations(db, {search: 'zoe'})).toMatchObject([{clientName: 'Café Öresund'}]);
+});
+
+test('finds a quotation whose client has a line break in its name', async () => {
+  const device = await createSyncedDevice(new TestServer());
+  const name = 'Harbour\r\nKitchen';
+  const {id} = await queueQuotation(device, {
+    clientId: await createClient(device, {name}),
+    clientSnapshot: {name, contact: '', fields: []},
+  });
+
+  expect(await listQuotations(device.db, {search: 'kitchen harbour'})).toMatchObject([{id}]);
 });
 
 test('totals all quotations and the drafts among them', async () => {
