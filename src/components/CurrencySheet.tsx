@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 
-import {useCartCurrency} from '../features/cart/useCart';
+import {useCart, useCartCurrency} from '../features/cart/useCart';
 import {useSetCartCurrency} from '../features/cart/useSetCartCurrency';
 import {useCompany} from '../features/company/useCompany';
 import {OptionSheet} from './OptionSheet';
@@ -11,11 +11,18 @@ export function CurrencySheet({onClose}: {onClose: () => void}) {
   const {currencies} = useCompany();
   const currency = useCartCurrency();
   const setCartCurrency = useSetCartCurrency();
+  const hasAgreedPrice = useCart()?.lines.some(line => line.agreedUnitPrice !== null);
+  const options = currencies.map(code => ({
+    value: code,
+    label: code,
+    description:
+      hasAgreedPrice && code !== currency ? t('quotations.cart.clearsAgreedPrices') : undefined,
+  }));
 
   return (
     <OptionSheet
       title={t('catalog.price.currency')}
-      options={currencies.map(code => ({value: code, label: code}))}
+      options={options}
       value={currency}
       onSelect={setCartCurrency}
       onClose={onClose}

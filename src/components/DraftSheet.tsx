@@ -5,6 +5,7 @@ import type {QuotationSummary} from '../database/quotationList';
 import {formatMoney} from '../domain/money';
 import {cartApi} from '../features/cart/cartApi';
 import {activateDraft, selectActiveQuotationId} from '../features/cart/cartSlice';
+import {useCart} from '../features/cart/useCart';
 import {useAppDispatch, useAppSelector} from '../features/hooks';
 import {useListQuotationsQuery} from '../features/quotations/quotationsApi';
 import {useRunMutation} from '../features/useRunMutation';
@@ -23,6 +24,7 @@ export function DraftSheet({onClose}: {onClose: () => void}) {
   const dispatch = useAppDispatch();
   const runMutation = useRunMutation();
   const activeQuotationId = useAppSelector(selectActiveQuotationId);
+  const needsClient = useCart()?.clientId === null;
   const {data: drafts = [], isError, refetch} = useListQuotationsQuery({statuses: ['draft']});
   const [isChoosingClient, setIsChoosingClient] = useState(false);
   const title = t('quotations.drafts.title');
@@ -81,7 +83,18 @@ export function DraftSheet({onClose}: {onClose: () => void}) {
       items={drafts}
       getKey={draft => draft.id}
       renderRow={renderRow}
-      footer={<Button icon="add" label={t('quotations.newQuotation')} onPress={startDraft} />}
+      footer={
+        <>
+          {needsClient && (
+            <Button
+              variant="secondary"
+              label={t('quotations.cart.chooseClient')}
+              onPress={() => setIsChoosingClient(true)}
+            />
+          )}
+          <Button icon="add" label={t('quotations.newQuotation')} onPress={startDraft} />
+        </>
+      }
       onClose={onClose}
     />
   );

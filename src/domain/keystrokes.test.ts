@@ -44,6 +44,7 @@ test('keeps a code whole across a delay of 250 ms', () => {
 
 test.each([
   ['typed at 100 ms a key', buildKeystrokes('1200', {intervalMs: 100}), 100],
+  ['three digits long, at any rate', buildKeystrokes('150', {intervalMs: 0}), 0],
   ['followed by a pause before Enter', buildKeystrokes('1200'), 500],
   ['pasted', [{text: '1200', timestamp: 0}], 0],
 ])('finds no scan in text that was %s', (_name, keystrokes, enterDelayMs) => {

@@ -1,14 +1,16 @@
 /** Longer than a delay in a Bluetooth link, and shorter than a move from typing to scanning. */
 export const BURST_TIMEOUT_MS = 300;
 
-/** Nobody types a whole code and Enter at this rate. */
+/** The slowest rate, over a code and its Enter, that counts as a scanner's. */
 const MAX_MEAN_INTERVAL_MS = 75;
-const MIN_KEYSTROKE_COUNT = 3;
+
+/** A fast typist can reach that rate with a number of up to 3 digits. */
+const MIN_KEYSTROKE_COUNT = 4;
 
 /** A field's whole text after a key. */
 export type Keystroke = {text: string; timestamp: number};
 
-export type EmbeddedScan = {code: string; textWithoutCode: string};
+type EmbeddedScan = {code: string; textWithoutCode: string};
 
 /** Returns the current burst: the keystrokes since the last pause or deletion. */
 export function appendKeystroke<Entry extends Keystroke>(

@@ -10,7 +10,7 @@ import {shrinkPhoto} from './shrinkPhoto';
 
 const CONCURRENT_READ_COUNT = 8;
 
-export type PdfContext = {
+type PdfContext = {
   db: Database;
   company: Company;
   services: Pick<Services, 'files' | 'pdfRenderer'>;

@@ -47,6 +47,17 @@ test('the cart shows a client that was edited from its menu', async () => {
   expect(await screen.findByLabelText('Change client, Harbor Hotel Group')).toBeOnTheScreen();
 });
 
+test('a cart without a client gets one from the catalog', async () => {
+  await renderCart({client: null});
+  await pressButton('Add products');
+
+  await pressButton('Switch draft, No client yet, $120.00');
+  await pressButton('Choose client');
+  await createClientInPicker('Casa Oliva');
+
+  expect(await screen.findByLabelText('Switch draft, Casa Oliva, $120.00')).toBeOnTheScreen();
+});
+
 describe('a second buyer', () => {
   async function replaceCartClient() {
     await renderCart();

@@ -17,6 +17,12 @@ async function applyDiscount(buttonName: string | RegExp, percent: string) {
   await waitFor(() => expect(screen.queryByText('Apply')).not.toBeOnTheScreen());
 }
 
+async function applyAgreedPrice(price: string) {
+  await chooseOption(MUG_DISCOUNT, 'Agreed price');
+  await fillField('Agreed price (USD)', price);
+  await pressButton('Apply');
+}
+
 describe('discounts', () => {
   test('a line discount applies to the range price of the typed quantity', async () => {
     const server = new TestServer();
@@ -43,22 +49,29 @@ describe('discounts', () => {
 
   test('an agreed price above the unit price is refused', async () => {
     await renderCart();
-    await chooseOption(MUG_DISCOUNT, 'Agreed price');
 
-    await fillField('Agreed price (USD)', '10.01');
-    await pressButton('Apply');
+    await applyAgreedPrice('10.01');
 
     expect(screen.getByText('Enter at most $10.00, with up to 4 decimals.')).toBeOnTheScreen();
   });
 
   test('an agreed price replaces the unit price', async () => {
     await renderCart();
-    await chooseOption(MUG_DISCOUNT, 'Agreed price');
 
-    await fillField('Agreed price (USD)', '9,25');
-    await pressButton('Apply');
+    await applyAgreedPrice('9,25');
 
     expect(await screen.findByLabelText('Total $111.00')).toBeOnTheScreen();
+  });
+
+  test('another currency says that it would clear an agreed price', async () => {
+    await renderCart();
+    await applyAgreedPrice('9.25');
+
+    await pressButton('Currency, USD');
+
+    await waitFor(() =>
+      expect(screen.getByRole('radio', {name: /^CNY/})).toHaveTextContent(/Clears the agreed/),
+    );
   });
 
   test('turning discounts off locks the fields and resets an open draft, with a notice', async () => {

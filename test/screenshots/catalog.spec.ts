@@ -14,6 +14,7 @@ test('catalog and product', async ({device, page, recorder}) => {
   await recorder.capturePhone('catalog-added');
   await dismissToast(device, 'Added');
   await recorder.captureProfiles('catalog');
+  await recorder.captureModal(/^Switch draft/, 'catalog-drafts');
   await recorder.captureModal(/^Category/, 'catalog-categories');
   await recorder.captureModal('Sort by', 'catalog-sort');
   await recorder.captureModal('View as', 'catalog-display-modes');

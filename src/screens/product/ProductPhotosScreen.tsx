@@ -5,6 +5,7 @@ import {DarkScreen} from '../../components/DarkScreen';
 import {useFindProductDetailsQuery} from '../../features/catalog/catalogApi';
 import {useIsShortLayout} from '../../hooks/useIsShortLayout';
 import type {ScreenProps} from '../../navigation/types';
+import {ScanReceiver} from '../scanner/ScanReceiver';
 import {ImagePager} from './components/ImagePager';
 import {Thumbnails} from './components/Thumbnails';
 
@@ -22,6 +23,7 @@ export function ProductPhotosScreen({route: {params}}: ScreenProps<'ProductPhoto
           <Thumbnails {...pagerProps} />
         </View>
       )}
+      <ScanReceiver />
     </DarkScreen>
   );
 }

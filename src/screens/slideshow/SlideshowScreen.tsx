@@ -10,6 +10,7 @@ import {useProductOrdering} from '../../features/catalog/useProductOrdering';
 import {useCompany} from '../../features/company/useCompany';
 import type {ScreenProps} from '../../navigation/types';
 import {useServices} from '../../services/ServicesContext';
+import {ScanReceiver} from '../scanner/ScanReceiver';
 import {SlideshowPlayer} from './components/SlideshowPlayer';
 
 export function SlideshowScreen({route}: ScreenProps<'Slideshow'>) {
@@ -42,5 +43,10 @@ export function SlideshowScreen({route}: ScreenProps<'Slideshow'>) {
     return <SlideshowPlayer results={results} />;
   }
 
-  return <DarkScreen title={company.name}>{renderContent()}</DarkScreen>;
+  return (
+    <DarkScreen title={company.name}>
+      {renderContent()}
+      <ScanReceiver />
+    </DarkScreen>
+  );
 }

@@ -48,6 +48,7 @@ export const quotations = {
     chooseClient: 'Choose client',
     changeClient: 'Change client, {{client}}',
     changeCurrency: 'Currency, {{currency}}',
+    clearsAgreedPrices: 'Clears the agreed prices in the cart',
     discount: 'Discount',
     lineAction: '{{action}}, {{name}}',
     priceBreak: 'Add {{qty}} more for {{price}} each',

@@ -50,6 +50,7 @@ export const quotations: typeof english = {
     chooseClient: '选择客户',
     changeClient: '更换客户，{{client}}',
     changeCurrency: '币种，{{currency}}',
+    clearsAgreedPrices: '将清除报价车中的协议价',
     discount: '优惠',
     lineAction: '{{action}}，{{name}}',
     priceBreak: '再加 {{qty}}，单价降至 {{price}}',

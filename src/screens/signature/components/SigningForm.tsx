@@ -4,6 +4,7 @@ import {useForm} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useWindowDimensions, View} from 'react-native';
 import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {BottomBar} from '../../../components/BottomBar';
 import {Button} from '../../../components/Button';
@@ -34,6 +35,7 @@ export function SigningForm({draft}: {draft: LocalQuotation}) {
   const {t} = useTranslation();
   const runMutation = useRunMutation();
   const {height, fontScale} = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   const hasLinePane = useIsTabletLayout();
   const isLandscape = useIsLandscape();
   const isPadBesideSummary = isLandscape && !hasLinePane;
@@ -68,6 +70,7 @@ export function SigningForm({draft}: {draft: LocalQuotation}) {
     <View className="flex-1 border-r border-border">
       <ReadOnlyLineList
         quotation={draft}
+        footer={<View style={{height: insets.bottom}} />}
         header={
           <SectionLabel
             title={t('quotations.itemCount', {count: draft.lines.length})}

@@ -43,7 +43,7 @@ function ProductFacts({product}: {product: Product}) {
           variant="heading"
           weight="regular"
           color="gray"
-          numberOfLines={isLandscape ? 6 : 2}>
+          numberOfLines={isLandscape ? 6 : 3}>
           {product.description}
         </CaptionText>
       )}
