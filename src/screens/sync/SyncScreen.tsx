@@ -43,7 +43,7 @@ export function SyncScreen() {
   }
 
   return (
-    <Screen maxColumnCount={2} header={<Header title={t('sync.title')} />}>
+    <Screen maxColumnCount={hasPulled ? 2 : 1} header={<Header title={t('sync.title')} />}>
       <OfflineBanner message={t('sync.offline')} />
       <SessionExpiredBanner />
       {canSync && error !== null && (
