@@ -30,7 +30,7 @@ from samplecase.catalog.derived_fields import derive_product_fields
 from samplecase.catalog.drafts import ProductDraft, SkuDraft
 from samplecase.catalog.models import Product, Sku
 from samplecase.catalog.schemas import Price, RangePrice
-from samplecase.database import db
+from samplecase.database import Base, db
 
 PRODUCT_BATCH_SIZE = 500
 PRODUCT_FIELD_NAMES = [name for name in ProductDraft.model_fields if name != "skus"]
@@ -38,6 +38,7 @@ SKU_FIELD_NAMES = [field.name for field in fields(SkuDraft)]
 
 
 class EncodedRows(NamedTuple):
+    table_name: str
     # Empty when there are no rows.
     column_names: list[str]
     document: str
@@ -50,7 +51,7 @@ def build_json_object(
     return func.json_build_object(*(part for pair in values.items() for part in pair))
 
 
-def decode_drafts(documents: Iterable[str | bytes]) -> Iterator[ProductDraft]:
+def decode_drafts(documents: Iterable[str]) -> Iterator[ProductDraft]:
     # Equal prices share one immutable object, which is validated once.
     create_price, create_range_price = cache(Price), cache(RangePrice)
     for values in map(from_json, documents):
@@ -78,22 +79,23 @@ def read_drafts(product_query: Select[Product]) -> Iterator[ProductDraft]:
     return decode_drafts(documents)
 
 
-def encode_rows(rows: list[dict[str, Any]]) -> EncodedRows:
-    return EncodedRows(list(rows[0]) if rows else [], to_json(rows).decode())
+def encode_rows(model: type[Product] | type[Sku], rows: list[dict[str, Any]]) -> EncodedRows:
+    return EncodedRows(model.__tablename__, list(rows[0]) if rows else [], to_json(rows).decode())
 
 
-def upsert_changed_rows(model: type[Product] | type[Sku], rows: EncodedRows) -> None:
+def upsert_changed_rows(rows: EncodedRows) -> None:
     """Leaves an identical row untouched, so that devices do not pull it again."""
     names = rows.column_names
     if not names:
         return
+    table = Base.metadata.tables[rows.table_name]
     document = cast(literal(rows.document, Text), JSON)
-    row_type = literal_column(f"NULL::{model.__tablename__}", Text)
+    row_type = literal_column(f"NULL::{table.name}", Text)
     records = func.json_populate_recordset(row_type, document).table_valued(*names)
-    statement = insert(model).from_select(names, select(records))
+    statement = insert(table).from_select(names, select(records))
 
     new_values = {name: statement.excluded[name] for name in names if name != "id"}
-    stored_values = [getattr(model, name) for name in new_values]
+    stored_values = [table.c[name] for name in new_values]
     is_changed = tuple_(*stored_values).is_distinct_from(tuple_(*new_values.values()))
     db.session.connection().execute(
         statement.on_conflict_do_update(index_elements=["id"], set_=new_values, where=is_changed)
@@ -131,18 +133,18 @@ def build_sku_rows(company_id: UUID, draft: ProductDraft) -> list[dict[str, Any]
     ]
 
 
-def write_drafts(
+def encode_drafts(
     company_id: UUID, drafts: Sequence[ProductDraft], tag_names: Mapping[UUID, str]
-) -> None:
+) -> Iterator[EncodedRows]:
+    """Yields batches of rows for upsert_changed_rows, each product before its SKUs."""
+
     def encode_batch(start: int) -> tuple[EncodedRows, EncodedRows]:
         batch = drafts[start : start + PRODUCT_BATCH_SIZE]
         product_rows = [build_product_row(company_id, draft, tag_names) for draft in batch]
         sku_rows = [row for draft in batch for row in build_sku_rows(company_id, draft)]
-        return encode_rows(product_rows), encode_rows(sku_rows)
+        return encode_rows(Product, product_rows), encode_rows(Sku, sku_rows)
 
-    # The thread encodes the next batch while this one waits for PostgreSQL.
+    # The thread encodes the next batch while the caller waits for PostgreSQL.
     with ThreadPoolExecutor(max_workers=1) as executor:
-        starts = range(0, len(drafts), PRODUCT_BATCH_SIZE)
-        for product_rows, sku_rows in executor.map(encode_batch, starts):
-            upsert_changed_rows(Product, product_rows)
-            upsert_changed_rows(Sku, sku_rows)
+        for batch_rows in executor.map(encode_batch, range(0, len(drafts), PRODUCT_BATCH_SIZE)):
+            yield from batch_rows

@@ -1,11 +1,11 @@
-"""Product writes. Every change goes through save_products, which derives its fields."""
+"""Product writes. A product's derived fields are computed whenever its draft is encoded."""
 
 from collections.abc import Iterable, Sequence
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, func, select, update
 
-from samplecase.catalog.draft_rows import read_drafts, write_drafts
+from samplecase.catalog.draft_rows import encode_drafts, read_drafts, upsert_changed_rows
 from samplecase.catalog.drafts import ProductDraft
 from samplecase.catalog.models import Product, Sku, Tag
 from samplecase.catalog.validation import validate_drafts
@@ -29,14 +29,17 @@ def delete_absent_skus(company_id: UUID, drafts: Sequence[ProductDraft]) -> None
     mark_deleted(Sku, company_id, matches_any(Sku.id, absent_ids))
 
 
+def load_tag_names(company_id: UUID) -> dict[UUID, str]:
+    return {tag.id: tag.name for tag in db.session.scalars(select_records(Tag, company_id))}
+
+
 def save_products(company_id: UUID, drafts: Sequence[ProductDraft]) -> None:
     """Creates or replaces products and their SKUs by id."""
     lock_sync_groups(company_id, SyncGroup.CATALOG)
     validate_drafts(company_id, drafts)
-    tag_names = {tag.id: tag.name for tag in db.session.scalars(select_records(Tag, company_id))}
-
     delete_absent_skus(company_id, drafts)
-    write_drafts(company_id, drafts, tag_names)
+    for rows in encode_drafts(company_id, drafts, load_tag_names(company_id)):
+        upsert_changed_rows(rows)
     # The upserts bypass the session, whose loaded products and SKUs are now stale.
     db.session.expire_all()
 

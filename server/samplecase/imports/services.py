@@ -3,8 +3,12 @@
 from collections.abc import Callable
 from uuid import UUID
 
+from sqlalchemy import text
+
 from samplecase.accounts.models import Company
-from samplecase.imports.changes import write_changes
+from samplecase.catalog.services import save_products
+from samplecase.database import db
+from samplecase.imports.new_references import save_references
 from samplecase.imports.photos.collection import PhotoCollection
 from samplecase.imports.photos.sources import Photo
 from samplecase.imports.planning.plan import Plan, build_plan
@@ -14,6 +18,10 @@ from samplecase.imports.source import Source
 from samplecase.media.services import has_image_files, save_media
 from samplecase.sync.clock import lock_sync_groups
 from samplecase.sync.models import SyncGroup
+
+MIN_ANALYZED_PRODUCT_COUNT = 1000
+# Analyzing every column takes eight times as long, and is left to autovacuum.
+PAGED_COLUMNS = "(company_id, updated_at, id, deleted_at, active)"
 
 # Receives the stage, and its completed and total number of steps.
 ProgressCallback = Callable[[Stage, int, int], None]
@@ -50,6 +58,14 @@ def save_photos(company_id: UUID, plan: Plan, photos: PhotoCollection) -> None:
     save_media(company_id, new_media)
 
 
+def update_statistics(saved_product_count: int) -> None:
+    """With stale statistics, paging the new rows to devices is several times slower."""
+    if saved_product_count >= MIN_ANALYZED_PRODUCT_COUNT:
+        db.session.execute(
+            text(f"ANALYZE (SKIP_LOCKED) products {PAGED_COLUMNS}, skus {PAGED_COLUMNS}")
+        )
+
+
 def import_products(
     company: Company, source: Source, report_progress: ProgressCallback = lambda *_: None
 ) -> Plan:
@@ -66,7 +82,9 @@ def import_products(
 
     report_progress(Stage.SAVING, 0, 1)
     save_photos(company.id, plan, source.photos)
-    write_changes(company, plan.changes)
+    save_references(company, plan.new_references)
+    save_products(company.id, plan.drafts)
+    update_statistics(len(plan.drafts))
     if plan.report.products.total:
         save_mapping(company.id, find_mapping_choices(source.tables))
     return plan

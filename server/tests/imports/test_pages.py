@@ -2,6 +2,7 @@ from io import BytesIO
 
 import pytest
 
+from tests.api_requests import pull_tables
 from tests.factories import build_image_bytes, create_product, update_product, update_record
 from tests.imports.support import SAMPLE_TEXT, build_sheets, encode_content, export_csv
 
@@ -50,6 +51,15 @@ def test_confirmed_review_is_written_without_reading_the_file_again(browser, com
     page.submit()
 
     assert export_csv(company).decode("utf-8-sig").splitlines() == SAMPLE_TEXT.splitlines()
+
+
+def test_confirmed_review_reaches_devices_with_its_new_tags_searchable(browser, api):
+    first_tables = pull_tables(api)
+
+    open_review(browser, "Name,Tags,Price\nMug,Hotel,9").submit()
+
+    [product] = pull_tables(api, first_tables)["products"]["rows"]
+    assert product["searchText"] == "mug hotel"
 
 
 def test_edit_made_after_the_review_is_kept(browser, company, importer):

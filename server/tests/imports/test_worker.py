@@ -56,7 +56,7 @@ def test_error_while_saving_leaves_the_catalog_and_fails_the_job(job, api, monke
         raise OSError("the disk is full")
 
     expected = pull_tables(api)
-    monkeypatch.setattr("samplecase.imports.changes.save_products", fail_saving)
+    monkeypatch.setattr("samplecase.imports.services.save_products", fail_saving)
 
     run_import_step(job.id)
 

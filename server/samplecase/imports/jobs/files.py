@@ -9,9 +9,9 @@ from samplecase.imports.models import ImportJob
 from samplecase.limits import MAX_FILE_BYTES, MAX_IMPORT_BYTES
 from samplecase.media.storage import move_into_storage, receive_file, resolve_path
 
-SPREADSHEET = "uploads/spreadsheet"
-PHOTO_DIRECTORY = "uploads/photos"
-REVIEW = "uploads/review.jsonl"
+UPLOAD_DIRECTORY = "uploads"
+SPREADSHEET = f"{UPLOAD_DIRECTORY}/spreadsheet"
+PHOTO_DIRECTORY = f"{UPLOAD_DIRECTORY}/photos"
 PROBLEM_ROWS = "problem-rows.xlsx"
 NAME_SUFFIX = ".name"
 
@@ -45,7 +45,7 @@ def list_photo_files(job: ImportJob) -> list[tuple[str, Path]]:
 
 
 def delete_uploads(job: ImportJob) -> None:
-    shutil.rmtree(resolve_job_path(job, "uploads"), ignore_errors=True)
+    shutil.rmtree(resolve_job_path(job, UPLOAD_DIRECTORY), ignore_errors=True)
 
 
 def delete_job_files(job: ImportJob) -> None:

@@ -14,7 +14,6 @@ from samplecase.garbage_collection import defer_garbage_collection
 from samplecase.imports.jobs import files
 from samplecase.imports.jobs.preview import build_preview
 from samplecase.imports.jobs.stored_review import (
-    StoredReview,
     delete_review,
     select_catalog_version,
     store_review,
@@ -26,7 +25,6 @@ from samplecase.imports.planning.plan import Plan, build_plan
 from samplecase.imports.problem_rows import build_problem_sheets
 from samplecase.imports.problems import Failure, FailureCode, ImportFailedError
 from samplecase.imports.reading.reader import read_spreadsheet
-from samplecase.imports.saved_mappings import find_mapping_choices
 from samplecase.imports.schemas import MAX_LISTED_ITEMS, Stage
 from samplecase.imports.services import ProgressCallback, import_products
 from samplecase.imports.source import ImportRequest, choose_columns, open_source
@@ -68,13 +66,14 @@ def review_import(job: ImportJob, report_progress: ProgressCallback) -> None:
         store_report(job, plan)
         # The changes are not final until each photo has been decoded.
         if plan.report.products.total and not plan.used_photos:
-            choices = find_mapping_choices(source.tables)
-            store_review(job, StoredReview(catalog_version, plan.changes, choices))
+            store_review(job, source, plan, catalog_version)
     job.status = ImportStatus.REVIEWED
 
 
 def write_import(job: ImportJob, report_progress: ProgressCallback) -> None:
+    report_progress(Stage.SAVING, 0, 1)
     if not write_stored_review(job):
+        report_progress(Stage.READING, 0, 1)
         with open_source(job.creator.company, build_request(job)) as source:
             store_report(job, import_products(job.creator.company, source, report_progress))
     job.status = ImportStatus.DONE

@@ -9,7 +9,7 @@ from samplecase.catalog.drafts import ProductDraft, SkuDraft
 from samplecase.catalog.models import Product
 from samplecase.catalog.services import load_product_drafts
 from samplecase.database import matches_any
-from samplecase.imports.changes import CatalogChanges
+from samplecase.imports.new_references import NewReferences
 from samplecase.imports.photos.sources import Photo
 from samplecase.imports.planning.attributes import build_attributes
 from samplecase.imports.planning.catalog_index import CatalogIndex
@@ -27,7 +27,9 @@ from samplecase.imports.source import Source
 @dataclass(frozen=True)
 class Plan:
     groups: list[ProductGroup]
-    changes: CatalogChanges
+    # New and changed products only.
+    drafts: list[ProductDraft]
+    new_references: NewReferences
     used_photos: set[Photo]
     new_photos_by_media_id: dict[UUID, Photo]
     log: ProblemLog
@@ -128,7 +130,9 @@ def build_plan(company: Company, source: Source) -> Plan:
     report.new_currencies = find_new_currencies(company, changed_rows)
     report.matched_photo_count = len(images.used_photos)
     report.unused_photos = images.list_unused_photos()
-    changes = CatalogChanges(
-        drafts, merger.categories.new_categories, merger.tags.new_names, report.new_currencies
+    references = NewReferences(
+        merger.categories.new_categories, merger.tags.new_names, report.new_currencies
     )
-    return Plan(groups, changes, images.used_photos, images.new_photos_by_id, log, report)
+    return Plan(
+        groups, drafts, references, images.used_photos, images.new_photos_by_id, log, report
+    )

@@ -5,9 +5,10 @@ from functools import reduce
 from uuid import UUID
 
 from samplecase.catalog.categories import load_category_tree
-from samplecase.catalog.models import Category, Tag
-from samplecase.database import db, generate_id, select_records
-from samplecase.imports.changes import NewCategory
+from samplecase.catalog.models import Category
+from samplecase.catalog.services import load_tag_names
+from samplecase.database import generate_id
+from samplecase.imports.new_references import NewCategory
 from samplecase.imports.parsing.cells import parse_category_path
 from samplecase.imports.reading.table import fold_text
 
@@ -58,9 +59,8 @@ class CategoryResolver:
 class TagResolver:
     def __init__(self, company_id: UUID) -> None:
         self.new_names: dict[UUID, str] = {}
-        tags = db.session.scalars(select_records(Tag, company_id)).all()
-        self.names_by_id = {tag.id: tag.name for tag in tags}
-        self.ids_by_name = {fold_text(tag.name): tag.id for tag in tags}
+        self.names_by_id = load_tag_names(company_id)
+        self.ids_by_name = {fold_text(name): tag_id for tag_id, name in self.names_by_id.items()}
 
     def resolve_name(self, name: str) -> UUID:
         folded_name = fold_text(name)
