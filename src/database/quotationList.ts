@@ -65,9 +65,12 @@ export async function countQuotations(db: Database, search: string): Promise<Quo
 
 /** Unlike `countQuotations`, this visits only the drafts: SQLite counts a whole table by page. */
 export async function getQuotationTotals(db: Database): Promise<QuotationTotals> {
-  const {rows} = await sql<QuotationTotals>`
-    SELECT (SELECT count(*) FROM quotations) AS totalCount,
-      (SELECT count(*) FROM quotations WHERE status = 'draft') AS draftCount
-  `.execute(db);
-  return rows[0];
+  const quotationCount = db.selectFrom('quotations').select(db.fn.countAll().as('rowCount'));
+  return db
+    .selectNoFrom([
+      quotationCount.as('totalCount'),
+      quotationCount.where('status', '=', 'draft').as('draftCount'),
+    ])
+    .$castTo<QuotationTotals>()
+    .executeTakeFirstOrThrow();
 }

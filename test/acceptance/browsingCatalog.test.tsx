@@ -113,7 +113,7 @@ describe('list', () => {
 
   test('a failed read can be retried', async () => {
     const app = await renderApp();
-    app.services.sqlite.failStatements(/sortedProducts/);
+    app.services.sqlite.failStatements(/ORDER BY sortName/);
     await pressButton(/^Catalog/);
     await screen.findByText('Something went wrong');
 
