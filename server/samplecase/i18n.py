@@ -8,7 +8,7 @@ from babel.messages.mofile import write_mo
 from babel.messages.pofile import read_po
 from babel.support import Translations
 from flask import Flask, has_request_context, request, session
-from flask_babel import Babel, Domain, get_locale
+from flask_babel import Babel, Domain, format_decimal, get_locale
 
 from samplecase.accounts.browser_sessions import find_browser_user
 from samplecase.accounts.schemas import Language
@@ -16,6 +16,12 @@ from samplecase.accounts.schemas import Language
 TRANSLATIONS_DIRECTORY = Path(__file__).parent / "translations"
 LANGUAGE_SESSION_KEY = "language"
 LANGUAGE_NAMES = {Language.ENGLISH: "English", Language.CHINESE: "中文"}
+
+
+class DigitGroupingTranslations(Translations):
+    def ungettext(self, singular: str, plural: str, num: int) -> str:
+        """Writes num with thousands separators, which %(num)d cannot."""
+        return self.ngettext(singular, plural, num).replace("%(num)d", format_decimal(num))
 
 
 @cache
@@ -26,7 +32,7 @@ def compile_translations(language: str) -> Translations:
     compiled_catalog = BytesIO()
     write_mo(compiled_catalog, read_po(source, locale=language, abort_invalid=True))
     compiled_catalog.seek(0)
-    return Translations(compiled_catalog)
+    return DigitGroupingTranslations(compiled_catalog)
 
 
 class SourceDomain(Domain):  # type: ignore[misc]

@@ -1,7 +1,7 @@
 import re
 from collections import Counter
 
-from flask_babel import force_locale, gettext
+from flask_babel import force_locale, gettext, ngettext
 
 from dev.translations import extract_messages, find_untranslated_messages, load_translated_messages
 
@@ -39,3 +39,7 @@ def test_translations_keep_their_placeholders():
 def test_code_outside_a_request_can_translate():
     with force_locale("zh"):
         assert gettext("Save") == "保存"
+
+
+def test_count_in_a_sentence_has_thousands_separators():
+    assert ngettext("%(num)d product", "%(num)d products", 20_000) == "20,000 products"
