@@ -7,5 +7,5 @@ from samplecase.cleanup.tasks import delete_unused_files
 @click.command("delete-unused-files")
 @with_appcontext
 def run_delete_unused_files() -> None:
-    """Delete unused media and expired jobs and sessions, as the Celery worker does every day."""
+    """Delete unused files and expired rows, as the Celery worker does every day."""
     delete_unused_files()
