@@ -58,13 +58,13 @@ type Props = FieldProps & {
 
 export function DateField({value, onChange, ...props}: Props) {
   const {t} = useTranslation();
-  const {formatDate} = useFormatters();
+  const {formatFieldValue} = useFormatters();
   const [isOpen, setIsOpen] = useState(false);
 
   return (
     <>
       <PickerField
-        text={isCalendarDate(value) ? formatDate(value) : value}
+        text={formatFieldValue(value)}
         placeholder={t('common.chooseDate')}
         icon="calendar-outline"
         onPress={() => setIsOpen(true)}

@@ -1,5 +1,6 @@
 import {differenceInMinutes, format, isToday, isYesterday, parseISO} from 'date-fns';
 
+import {isCalendarDate} from '../domain/calendarDate';
 import {i18n} from './i18n';
 import type {Language} from './languages';
 
@@ -9,6 +10,8 @@ type DateInput = Date | string;
 export type Formatters = {
   /** "14 April 2027" */
   formatDate: (date: DateInput) => string;
+  /** Formats a `yyyy-MM-dd` day like `formatDate`, and returns any other text unchanged. */
+  formatFieldValue: (value: string) => string;
   /** "Today", "Yesterday" or "2 Nov 2026" */
   formatDay: (date: DateInput) => string;
   /** "Today, 10:12" */
@@ -44,6 +47,10 @@ export function createFormatters(language: Language): Formatters {
   const t = i18n.getFixedT(language);
   const patterns = datePatterns[language];
 
+  function formatDate(date: DateInput): string {
+    return format(parseDate(date), patterns.long);
+  }
+
   function formatDay(input: DateInput): string {
     const date = parseDate(input);
     if (isToday(date)) {
@@ -67,7 +74,8 @@ export function createFormatters(language: Language): Formatters {
   }
 
   return {
-    formatDate: date => format(parseDate(date), patterns.long),
+    formatDate,
+    formatFieldValue: value => (isCalendarDate(value) ? formatDate(value) : value),
     formatDay,
     formatDateTime: date =>
       t('common.time.dayAndTime', {day: formatDay(date), time: format(parseDate(date), 'HH:mm')}),

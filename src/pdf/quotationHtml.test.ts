@@ -63,6 +63,13 @@ test('uses pdfLanguage while the interface is English', () => {
   expect(renderHtml({pdfLanguage: 'zh'})).toMatch(/lang="zh-Hans".*报价单.*2027年4月14日/s);
 });
 
+test('prints a date field of the client in pdfLanguage', () => {
+  const fields = [{key: 'since', label: 'Client since', value: '2023-03-14'}];
+  const clientSnapshot = {name: 'Harbor Hotel', contact: '', fields};
+
+  expect(renderHtml({clientSnapshot, pdfLanguage: 'zh'})).toContain('2023年3月14日');
+});
+
 test('prints the reason and no price for a blocked line', () => {
   const line = {
     ...buildQuoteLine({unitPrice: '77.77', lineTotal: '0.00'}),

@@ -9,7 +9,7 @@ import {formatAmount} from '../domain/money';
 import {calculateOrderTotals} from '../domain/pricing';
 import {formatQuantity} from '../domain/quantity';
 import type {LocalLine, LocalQuotation} from '../domain/quotation';
-import {createFormatters} from '../i18n/formatters';
+import {createFormatters, type Formatters} from '../i18n/formatters';
 import {i18n} from '../i18n/i18n';
 import {createThemeColors} from '../theme/createThemeColors';
 import {html, type SafeHtml} from './html';
@@ -24,7 +24,7 @@ type QuotationDocument = {
   photoDataUris: ReadonlyMap<string, string>;
 };
 
-type TemplateContext = QuotationDocument & {t: TFunction; formatDate: (date: string) => string};
+type TemplateContext = QuotationDocument & Formatters & {t: TFunction};
 
 const LANGUAGE_TAGS = {en: 'en', zh: 'zh-Hans'};
 
@@ -55,7 +55,7 @@ function renderSection(title: string, text: string): SafeHtml {
   `;
 }
 
-function renderSummary({quotation, t, formatDate}: TemplateContext): SafeHtml {
+function renderSummary({quotation, t, formatDate, formatFieldValue}: TemplateContext): SafeHtml {
   const client = quotation.clientSnapshot;
   const clientDetails =
     client &&
@@ -67,7 +67,7 @@ function renderSummary({quotation, t, formatDate}: TemplateContext): SafeHtml {
         ${client.fields.map(
           ({label, value}) =>
             html`<dt>${label}</dt>
-              <dd>${value}</dd>`,
+              <dd>${formatFieldValue(value)}</dd>`,
         )}
       </dl>
     `;
@@ -211,7 +211,7 @@ function renderSignature(context: TemplateContext): SafeHtml | null {
 export function renderQuotationHtml(document: QuotationDocument): string {
   const {quotation, company, photoDataUris} = document;
   const t = i18n.getFixedT(quotation.pdfLanguage);
-  const context = {...document, t, formatDate: createFormatters(quotation.pdfLanguage).formatDate};
+  const context = {...document, ...createFormatters(quotation.pdfLanguage), t};
   const draftLabel = quotation.status === 'draft' && t('common.status.draft');
   const styles = renderQuotationStyles({
     colors: createThemeColors('light', company),
