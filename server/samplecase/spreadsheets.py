@@ -69,8 +69,10 @@ def write_sheet(workbook: Workbook, sheet: Sheet) -> None:
         write_row(worksheets[sheet_index], row_index + 1, row, date_format)
 
 
-def write_workbook(sheets: Iterable[Sheet], output: IO[bytes]) -> None:
-    # The constant_memory option would escape a repeated text in every cell, which is much slower.
-    with Workbook(output) as workbook:
+def write_workbook(
+    sheets: Iterable[Sheet], output: IO[bytes], *, is_streamed: bool = False
+) -> None:
+    """Streaming keeps no rows in memory, but is slower: it writes each repeated text again."""
+    with Workbook(output, {"constant_memory": is_streamed}) as workbook:
         for sheet in sheets:
             write_sheet(workbook, sheet)

@@ -6,10 +6,13 @@ from flask_babel import force_locale
 
 from samplecase.database import db, matches_any
 from samplecase.exports.models import MODELS_BY_KIND, ExportJob, ExportStatus
-from samplecase.exports.sheets import build_sheets
+from samplecase.exports.sheets import build_sheets, count_sheet_rows
 from samplecase.garbage_collection import defer_garbage_collection
 from samplecase.media.storage import create_temporary_path, move_into_storage
 from samplecase.spreadsheets import write_workbook
+
+# A row takes about 3 KB.
+MAX_BUFFERED_ROWS = 150_000
 
 logger = logging.getLogger(__name__)
 
@@ -17,9 +20,13 @@ logger = logging.getLogger(__name__)
 @defer_garbage_collection()
 def store_workbook(job: ExportJob) -> None:
     selection = matches_any(MODELS_BY_KIND[job.kind].id, job.record_ids)
+    company = job.creator.company
+    is_streamed = count_sheet_rows(job.kind, company, selection) > MAX_BUFFERED_ROWS
     with force_locale(job.creator.language), create_temporary_path() as path:
         with path.open("wb") as output:
-            write_workbook(build_sheets(job.kind, job.creator.company, selection), output)
+            write_workbook(
+                build_sheets(job.kind, company, selection), output, is_streamed=is_streamed
+            )
         move_into_storage(path, job.workbook_path)
 
 

@@ -11,7 +11,7 @@ from samplecase.imports.jobs import files, services
 from samplecase.imports.jobs.tasks import run_import_step
 from samplecase.imports.models import ImportJob, ImportStatus
 from tests.api_requests import pull_tables
-from tests.factories import update_record
+from tests.factories import build_image_bytes, update_record
 from tests.imports.support import SAMPLE_TEXT
 from tests.processes import requires_redis, run_worker, wait_until
 
@@ -24,6 +24,12 @@ def job(admin):
     return update_record(job, status=ImportStatus.IMPORTING)
 
 
+def send_task(job, environment):
+    queue_name = make_url(environment["DATABASE_URL"]).database
+    with Celery(broker=os.environ["REDIS_URL"], set_as_current=False) as celery:
+        celery.send_task(run_import_step.name, [job.id], queue=queue_name)
+
+
 def read_status(job):
     services.fail_if_abandoned(job)
     db.session.commit()
@@ -33,9 +39,7 @@ def read_status(job):
 @requires_redis
 def test_killed_worker_leaves_the_catalog_and_fails_the_job(job, api, environment):
     expected = pull_tables(api)
-    queue_name = make_url(environment["DATABASE_URL"]).database
-    with Celery(broker=os.environ["REDIS_URL"], set_as_current=False) as celery:
-        celery.send_task(run_import_step.name, [job.id], queue=queue_name)
+    send_task(job, environment)
     waiting_query = text(
         "SELECT true FROM pg_locks WHERE relation = 'skus'::regclass AND NOT granted"
     )
@@ -90,3 +94,14 @@ def test_expired_job_is_deleted_with_its_files(job, admin):
     services.create_job(admin)
 
     assert (db.session.get(ImportJob, job_id), path.exists()) == (None, False)
+
+
+@requires_redis
+def test_forked_worker_prepares_photos(job, environment, importer):
+    services.attach_photo_file(job, "MG-101.png", BytesIO(build_image_bytes(size=(800, 600))))
+    send_task(job, environment)
+
+    with run_worker(environment):
+        wait_until(lambda: read_status(job) == ImportStatus.DONE)
+
+    assert len(importer.load_products()["MG-101"].image_ids) == 1

@@ -296,6 +296,10 @@
     font-size: 1rem;
   }
 
+  .import-counts dd small {
+    display: block;
+  }
+
   .column-table thead {
     display: none;
   }

@@ -59,7 +59,7 @@
         <td class="cell-value">
           {% if is_done %}<a class="row-link" href="{{ url_for('admin.products.edit_product', product_id=product.id) }}">{{ product.name }}</a>{% else %}{{ product.name }}{% endif %}
         </td>
-        <td>{{ product.category or "—" }}</td>
+        <td class="cell-value">{{ product.category or "—" }}</td>
         <td>{{ product.sku_count | number }}</td>
         <td>{% for currency, amount in product.list_prices | dictsort(reverse=true) %}{{ amount | money(currency) }}{{ " · " if not loop.last }}{% else %}—{% endfor %}</td>
       </tr>
