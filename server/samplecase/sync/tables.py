@@ -27,10 +27,10 @@ from samplecase.quotations.schemas import QuotationSchema
 from samplecase.schemas import Schema
 
 MAX_RESPONSE_ROWS = 2_000
-# About the size of 2,000 SKUs. A response exceeds it by its last row, and by the columns that
+# About the size of 2,000 products. A response exceeds it by its last row, and by the columns that
 # SyncTable.variable_size leaves out.
-TARGET_RESPONSE_BYTES = 1_000_000
-# Even the shortest quotation takes over 1 KB, so sizing more of them for a page is wasted work.
+TARGET_RESPONSE_BYTES = 2_000_000
+# About this many quotations of ten lines fill a page, so sizing more of them is wasted work.
 MAX_QUOTATION_ROWS = 500
 UUID_JSON_BYTES = 39
 

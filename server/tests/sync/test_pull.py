@@ -123,9 +123,9 @@ def test_table_that_did_not_fit_in_the_response_has_more(api, company, salespers
     }
 
 
-def test_quotation_page_ends_with_the_row_that_passes_one_megabyte(api, company, salesperson):
+def test_quotation_page_ends_with_the_row_that_passes_two_megabytes(api, company, salesperson):
     line = factories.build_quote_line(factories.create_sku(company))
-    long_line = line.model_copy(update={"note": "n" * 600_000})
+    long_line = line.model_copy(update={"note": "n" * 1_200_000})
     quotations = [factories.create_quotation(salesperson, lines=[long_line]) for _ in range(3)]
 
     first_tables = pull_tables(api)
@@ -146,19 +146,19 @@ def test_page_ends_at_the_row_limit_of_its_table(api, company, salesperson):
     assert (len(page["rows"]), page["remainingCount"]) == (1, 1)
 
 
-def test_row_above_one_megabyte_is_still_pulled(api, quotation):
-    factories.update_record(quotation, notes="n" * 1_100_000)
+def test_row_above_two_megabytes_is_still_pulled(api, quotation):
+    factories.update_record(quotation, notes="n" * 2_100_000)
 
     assert get_row_ids(pull_tables(api)["quotations"]) == [str(quotation.id)]
 
 
 def test_long_descriptions_leave_later_rows_to_the_next_response(api, company):
-    drafts = [factories.build_product_draft(description="d" * 30_000) for _ in range(40)]
+    drafts = [factories.build_product_draft(description="d" * 30_000) for _ in range(80)]
     save_products(company.id, drafts)
 
     tables = pull_tables(api)
 
-    assert (tables["products"]["remainingCount"], tables["skus"]["remainingCount"]) == (6, 40)
+    assert (tables["products"]["remainingCount"], tables["skus"]["remainingCount"]) == (13, 80)
 
 
 def test_pulled_lines_equal_those_that_the_submission_returned(api, salesperson):
