@@ -77,6 +77,7 @@ HEADING_HEADER = "Heading rows"
 
 # Best first.
 KEY_FIELDS = (Field.SKU_CODE, Field.PRODUCT_CODE, Field.BARCODE, Field.NAME)
+CATEGORY_FIELDS = {Field.CATEGORY, Field.CATEGORY_LIST, Field.SUBCATEGORY}
 PRICE_FIELDS = {Field.PRICE, Field.RANGE_PRICE}
 NUMBER_FIELDS = {*PRICE_FIELDS, Field.MIN_BATCH}
 # Several columns can have one of these targets; their values are joined in column order.

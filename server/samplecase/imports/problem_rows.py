@@ -12,7 +12,7 @@ from samplecase.imports.fields import Field, Target, format_header
 from samplecase.imports.messages import describe_problem
 from samplecase.imports.parsing.matched_tables import MatchedTable
 from samplecase.imports.planning.plan import Plan
-from samplecase.imports.reading.table import NumberText
+from samplecase.imports.reading.table import NumberText, get_displayed_text
 from samplecase.imports.rows import Row
 from samplecase.spreadsheets import CellValue, Column, Sheet
 
@@ -30,7 +30,7 @@ def collect_context_rows(plan: Plan, remedies: Remedies) -> set[Row]:
 
 
 def list_headers(table: MatchedTable) -> list[str]:
-    """Names the currency of each price, since the title or format that gave it is not copied."""
+    """Names the currency of each price, since a title that gave it is not copied."""
     has_currency_column = any(column.target == Target(Field.CURRENCY) for column in table.columns)
     return [
         format_header(column.target)
@@ -42,7 +42,7 @@ def list_headers(table: MatchedTable) -> list[str]:
 
 def build_sheet(title: str, table: MatchedTable, rows: Iterable[Row], remedies: Remedies) -> Sheet:
     def build_row(row: Row) -> list[CellValue]:
-        texts = [row.cells[column.index] for column in table.columns]
+        texts = [get_displayed_text(row.cells[column.index]) for column in table.columns]
         values = [Decimal(text) if isinstance(text, NumberText) else text for text in texts]
         return [*values, row.number, " ".join(remedies.get(row, []))]
 

@@ -9,6 +9,7 @@ from samplecase.imports.fields import Field
 from samplecase.imports.parsing.columns import Column
 from samplecase.imports.parsing.matched_tables import MatchedTable
 from samplecase.imports.problems import InvalidCellError, Parameters, Problem, ProblemCode
+from samplecase.imports.reading.table import get_displayed_text
 
 MAX_REPORTED_VALUE_LENGTH = 200
 
@@ -115,7 +116,7 @@ class ProblemLog:
         is_warning: bool,
     ) -> None:
         column = source if isinstance(source, Column) else find_column(row, source)
-        value = shorten_value(row.cells[column.index])
+        value = shorten_value(get_displayed_text(row.cells[column.index]))
         problem = Problem(
             row.number, column.label, value, code, parameters, is_warning, row.table.name
         )

@@ -118,6 +118,34 @@ def test_price_takes_the_currency_of_its_xlsx_number_format(importer, number_for
     assert importer.export_cells(f"Price {expected}") == [("9.00",)]
 
 
+def test_price_whose_number_format_shows_another_currency_is_reported(importer):
+    def write_prices(workbook, worksheet):
+        worksheet.write("B2", 9, workbook.add_format({"num_format": '"$"0.00'}))
+        worksheet.write("B3", 5, workbook.add_format({"num_format": '"€"0.00'}))
+
+    content = build_workbook([["Name", "Price"], ["Mug"], ["Bowl"]], write_prices)
+
+    [problem] = importer.import_file(content).problems
+
+    assert (problem.row_number, problem.code, problem.value) == (3, "wrong_currency", "€ 5")
+
+
+def test_currency_format_does_not_change_a_code(importer):
+    rows = [["Code", "Name"], [1001, "Mug"]]
+
+    importer.import_file(build_xls_workbook(rows, number_format="£0.00"))
+
+    assert list(importer.load_products()) == ["1001"]
+
+
+def test_dollar_format_fits_a_column_of_pesos(importer):
+    rows = [["Name", "Price CLP"], ["Mug", 1.125]]
+
+    importer.import_file(build_xls_workbook(rows, number_format='"$"0.000'))
+
+    assert importer.export_cells("Price CLP") == [("1.125",)]
+
+
 def test_price_takes_the_currency_of_its_xls_number_format(importer):
     importer.import_file(build_xls_workbook([["Name", "Price"], ["Mug", 9]], number_format="£0.00"))
 

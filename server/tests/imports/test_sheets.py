@@ -18,6 +18,14 @@ def test_each_sheet_becomes_a_category(importer):
     assert importer.export_cells("Name", "Category") == [("Mug", "Mugs"), ("Bowl", "Bowls")]
 
 
+def test_sheet_name_does_not_move_a_product_that_has_a_category(importer):
+    importer.import_file("Code,Name,Category\nA,Mug,Breakfast\nB,Bowl,")
+
+    importer.import_file(build_sheets({"Spring": MUGS, "Autumn": BOWLS}))
+
+    assert importer.export_cells("Name", "Category") == [("Mug", "Breakfast"), ("Bowl", "Autumn")]
+
+
 def test_default_sheet_name_is_not_a_category(importer):
     importer.import_file(build_sheets({"Sheet1": MUGS, "Page 2": BOWLS}))
 

@@ -5,7 +5,7 @@ from decimal import Decimal
 from functools import lru_cache
 
 from samplecase.catalog.schemas import Price, RangePrice
-from samplecase.imports.fields import Field, Target
+from samplecase.imports.fields import CATEGORY_FIELDS, Field, Target
 from samplecase.imports.parsing.cells import (
     NO_PRICE_WORDS,
     NO_QUANTITY_WORDS,
@@ -17,13 +17,14 @@ from samplecase.imports.parsing.numbers import (
     parse_amount,
     parse_quantity,
     round_amount,
+    validate_currency,
 )
 from samplecase.imports.problems import ProblemCode
+from samplecase.imports.reading.table import MoneyText
 from samplecase.imports.rows import Row
 
 # Shopify's option value for a product without variants.
 NO_OPTION_VALUE = "Default Title"
-CATEGORY_FIELDS = {Field.CATEGORY, Field.CATEGORY_LIST, Field.SUBCATEGORY}
 UNIQUE_FIELDS = {Field.SKU_CODE, Field.SKU_NAME, Field.BARCODE}
 
 # Returns the code of a warning, if any. Raises InvalidCellError.
@@ -77,7 +78,10 @@ def create_price_reader(target: Target, decimal_separator: str | None) -> CellRe
         return RangePrice(min_qty=target.min_qty, amount=amount, currency=currency), warning_code
 
     def read_price(row: Row, text: str) -> ProblemCode | None:
-        price, warning_code = parse_price(text, row.currency or target.currency, row.unit)
+        currency = row.currency or target.currency
+        if isinstance(text, MoneyText):
+            validate_currency(text.currency_mark, currency)
+        price, warning_code = parse_price(text, currency, row.unit)
         if isinstance(price, Price):
             row.prices += (price,)
         elif price:

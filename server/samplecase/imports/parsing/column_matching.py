@@ -51,7 +51,7 @@ def list_table_candidates(
     for column in filterfalse(is_contradicted_by_values, columns):
         for target, rank in list_candidates(column.header, base_currency):
             if target.field in PRICE_FIELDS:
-                first_value = fold_text(" ".join([column.currency_mark, *column.samples[:1]]))
+                first_value = fold_text(next(iter(column.samples), ""))
                 cell_currency = find_currency(first_value, currency)
                 default_currency = currency if target.min_qty else base_currency
                 currency = target.currency or cell_currency or default_currency

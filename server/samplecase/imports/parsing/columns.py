@@ -9,8 +9,10 @@ from xlsxwriter.utility import xl_col_to_name
 from samplecase.imports.fields import PRICE_FIELDS, Target
 from samplecase.imports.parsing.headers import is_cost_header, list_candidates
 from samplecase.imports.parsing.units import counts_packs
-from samplecase.imports.reading.table import SAMPLE_ROW_COUNT, Table, fold_text
+from samplecase.imports.reading.table import Table, fold_text, get_displayed_text
 
+# The number of leading rows that show what a column holds.
+SAMPLE_ROW_COUNT = 1000
 SAMPLE_COUNT = 3
 MAX_SAMPLE_LENGTH = 80
 
@@ -22,8 +24,6 @@ class Column:
     # Unique in the table: an empty or repeated header is followed by the column's letter.
     label: str
     samples: list[str]
-    # The currency sign or code in the number format of the first value.
-    currency_mark: str = ""
     target: Target | None = None
 
 
@@ -58,26 +58,19 @@ def qualifies_price(group_name: str, header: str) -> bool:
 
 def list_columns(table: Table, heading_row_numbers: Container[int]) -> list[Column]:
     """Returns the columns that have a header or a value, without targets."""
-    sample_rows = {
-        number: row
+    sample_rows = [
+        row
         for number, row in islice(table.enumerate_data_rows(), SAMPLE_ROW_COUNT)
         if number not in heading_row_numbers
-    }
-    headers = read_headers(table, max(map(len, sample_rows.values())))
+    ]
+    headers = read_headers(table, max(map(len, sample_rows)))
     columns = []
     for index, header in enumerate(headers):
-        cells = {
-            number: row[index]
-            for number, row in sample_rows.items()
-            if index < len(row) and row[index]
-        }
+        cells = [get_displayed_text(row[index]) for row in sample_rows if index < len(row)]
         is_unique = header and header not in headers[:index]
         label = header if is_unique else f"{header} [{xl_col_to_name(index)}]".lstrip()
-        currency_mark = table.currency_marks.get((min(cells, default=0), index), "")
-        if header or cells:
-            columns.append(
-                Column(index, header, label, list_samples(cells.values()), currency_mark)
-            )
+        if header or any(cells):
+            columns.append(Column(index, header, label, list_samples(filter(None, cells))))
     return columns
 
 

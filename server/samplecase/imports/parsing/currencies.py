@@ -8,10 +8,13 @@ from babel.numbers import is_currency
 
 # The currencies that each sign can mean, most common first.
 CURRENCIES_BY_SIGN = {
-    "$": ("USD", "CAD", "AUD", "NZD", "HKD", "SGD", "TWD", "MXN"),
+    "$": (
+        *("USD", "CAD", "AUD", "NZD", "HKD", "SGD", "TWD", "MXN", "ARS", "CLP", "COP", "UYU"),
+        *("DOP", "MOP", "BBD", "BND", "BSD", "BZD", "FJD", "GYD", "JMD", "NAD", "TTD", "XCD"),
+    ),
     "¥": ("CNY", "JPY"),
     "元": ("CNY", "TWD", "HKD"),
-    "kr": ("SEK", "NOK", "DKK"),
+    "kr": ("SEK", "NOK", "DKK", "ISK"),
     "£": ("GBP",),
     "₩": ("KRW",),
     "₹": ("INR",),

@@ -3,8 +3,15 @@
 import re
 from collections.abc import Sequence
 from dataclasses import dataclass, replace
+from functools import cached_property
 
-from samplecase.imports.fields import HEADING_HEADER, SHEET_HEADER, Target, format_header
+from samplecase.imports.fields import (
+    CATEGORY_FIELDS,
+    HEADING_HEADER,
+    SHEET_HEADER,
+    Target,
+    format_header,
+)
 from samplecase.imports.parsing.column_matching import (
     ColumnMapping,
     match_columns,
@@ -35,6 +42,15 @@ class MatchedTable:
     # The currency of a price column that shows none.
     default_currency: str
     columns: list[Column]
+
+    @cached_property
+    def has_category_column(self) -> bool:
+        """False when only the sheet's name or its headings give the categories."""
+        return any(
+            column.target and column.target.field in CATEGORY_FIELDS
+            for column in self.columns
+            if column.header not in (SHEET_HEADER, HEADING_HEADER)
+        )
 
     def complete_row(self, number: int, cells: list[str]) -> list[str]:
         """Returns cells with a value for every column."""

@@ -90,6 +90,12 @@ def validate_unit(word: str, row_unit: str) -> None:
         raise InvalidCellError(ProblemCode.WRONG_UNIT, unit=word)
 
 
+def validate_currency(text: str, currency: str) -> None:
+    """Refuses folded text with the sign or code of another currency."""
+    if any(resolve_currency(mark, currency) != currency for mark in CURRENCY_MARK.findall(text)):
+        raise InvalidCellError(ProblemCode.WRONG_CURRENCY, currency=currency)
+
+
 def parse_amount(
     text: str, currency: str, decimal_separator: str | None, row_unit: str = ""
 ) -> Decimal:
@@ -98,10 +104,7 @@ def parse_amount(
         amount = Decimal(text)
     else:
         text = fold_text(text).replace(currency.lower(), " ")
-        if any(
-            resolve_currency(mark, currency) != currency for mark in CURRENCY_MARK.findall(text)
-        ):
-            raise InvalidCellError(ProblemCode.WRONG_CURRENCY, currency=currency)
+        validate_currency(text, currency)
         amount = parse_number(text, decimal_separator)
         validate_unit(split_number(text)[1], row_unit)
     if amount.is_signed():

@@ -116,6 +116,9 @@ class ProductMerger:
     def resolve_value(self, field: Field, row: Row, product: ProductDraft) -> dict[str, Any]:
         """Returns the row's value for field as a field of ProductDraft."""
         match field:
+            case Field.CATEGORY if product.category_id and not row.table.has_category_column:
+                # The sheets and headings of a price list must not rearrange the catalog.
+                return {}
             case Field.CATEGORY:
                 return {"category_id": self.categories.resolve_path(row.category)}
             case Field.TAGS:

@@ -6,7 +6,7 @@ from functools import cache
 from typing import NamedTuple
 
 from samplecase.imports.parsing.currencies import CURRENCY_MARK
-from samplecase.imports.reading.table import SAMPLE_ROW_COUNT, NumberText, Table, fold_text
+from samplecase.imports.reading.table import MoneyText, NumberText, Table, fold_text
 
 PADDED_FORMAT = re.compile(r"0{2,}")
 # "[$€-407]" shows "€". "_€" shows a space of that width.
@@ -21,12 +21,20 @@ class FormattedCell(NamedTuple):
 
 
 @cache
-def extract_currency_marks(format_code: str) -> str:
-    return " ".join(CURRENCY_MARK.findall(fold_text(INVISIBLE_FORMAT_TEXT.sub("", format_code))))
+def extract_currency_mark(format_code: str) -> str:
+    marks = CURRENCY_MARK.findall(fold_text(INVISIBLE_FORMAT_TEXT.sub("", format_code)))
+    return " ".join(dict.fromkeys(marks))
+
+
+@cache
+def create_money_text(number: str, format_code: str) -> MoneyText:
+    text = MoneyText(number)
+    text.currency_mark = extract_currency_mark(format_code)
+    return text
 
 
 def is_significant_format(format_code: str) -> bool:
-    return bool(PADDED_FORMAT.fullmatch(format_code) or extract_currency_marks(format_code))
+    return bool(PADDED_FORMAT.fullmatch(format_code) or extract_currency_mark(format_code))
 
 
 def apply_number_formats(table: Table, cells: Iterable[FormattedCell]) -> None:
@@ -36,5 +44,5 @@ def apply_number_formats(table: Table, cells: Iterable[FormattedCell]) -> None:
             continue
         if PADDED_FORMAT.fullmatch(format_code) and text.isdigit():
             table.rows[row_index][column_index] = text.zfill(len(format_code))
-        elif row_index < SAMPLE_ROW_COUNT:
-            table.currency_marks[row_index + 1, column_index] = extract_currency_marks(format_code)
+        elif extract_currency_mark(format_code):
+            table.rows[row_index][column_index] = create_money_text(text, format_code)

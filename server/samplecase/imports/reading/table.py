@@ -20,8 +20,6 @@ ENCODINGS = {
 ZIP_SIGNATURE = b"PK\x03\x04"
 # XLS and encrypted XLSX.
 OLE_SIGNATURE = b"\xd0\xcf\x11\xe0"
-# The number of leading rows that show what a column holds.
-SAMPLE_ROW_COUNT = 1000
 
 TERMINAL_COLOR = r"\x1b\[[0-9;]*m"
 INVISIBLE_CHARACTER = r"[\x00-\x08\x0e-\x1f\x7f\u200b\u202a-\u202e\ufeff]"
@@ -35,6 +33,13 @@ class NumberText(str):
     """A cell that the workbook stores as a number, so that its "." is a decimal point."""
 
     __slots__ = ()
+
+
+class MoneyText(NumberText):
+    """A number whose cell format shows a currency's sign or code."""
+
+    __slots__ = ("currency_mark",)
+    currency_mark: str
 
 
 class DateText(str):
@@ -62,8 +67,6 @@ class Table:
     sheet_name: str = ""
     # Paths inside the XLSX archive, by row number.
     picture_paths: dict[int, list[str]] = field(default_factory=dict)
-    # The currency sign or code in a number's format, by row number and column index.
-    currency_marks: dict[tuple[int, int], str] = field(default_factory=dict)
 
     @property
     def title_rows(self) -> list[list[str]]:
@@ -96,6 +99,10 @@ class Spreadsheet:
 
     def count_data_rows(self) -> int:
         return sum(table.count_data_rows() for table in self.tables)
+
+
+def get_displayed_text(cell: str) -> str:
+    return f"{cell.currency_mark.upper()} {cell}" if isinstance(cell, MoneyText) else cell
 
 
 def clean_text(text: str) -> str:

@@ -6,12 +6,7 @@ from zipfile import ZipFile
 
 from xlsxwriter.utility import xl_cell_to_rowcol
 
-from samplecase.imports.reading.number_formats import (
-    PADDED_FORMAT,
-    FormattedCell,
-    is_significant_format,
-)
-from samplecase.imports.reading.table import SAMPLE_ROW_COUNT
+from samplecase.imports.reading.number_formats import FormattedCell, is_significant_format
 from samplecase.imports.reading.xlsx_parts import find_elements, find_sheet_part
 
 STYLES_PART = "xl/styles.xml"
@@ -34,15 +29,11 @@ def find_formatted_cells(archive: ZipFile, sheet_name: str) -> Iterator[Formatte
     format_codes = read_format_codes(archive)
     if not format_codes:
         return
-    # The first rows show a column's currency.
-    needs_every_row = any(map(PADDED_FORMAT.fullmatch, format_codes.values()))
     with archive.open(find_sheet_part(archive, sheet_name)) as sheet:
         for _, element in iterparse(sheet):
             format_code = format_codes.get(element.get("s", ""))
             if format_code and element.findtext("{*}v") and "r" in element.attrib:
                 row_index, column_index = xl_cell_to_rowcol(element.attrib["r"])
-                if row_index > SAMPLE_ROW_COUNT and not needs_every_row:
-                    return
                 yield FormattedCell(row_index, column_index, format_code)
             elif element.tag.endswith("}row"):
                 element.clear()
