@@ -1,5 +1,6 @@
 """Template filters. Each follows the administrator's language and the company's time zone."""
 
+import re
 from collections.abc import Callable
 from contextlib import suppress
 from datetime import UTC, date, datetime, timedelta
@@ -14,7 +15,7 @@ from flask import get_template_attribute, url_for
 from flask_babel import gettext as _
 from markupsafe import Markup
 
-from samplecase.accounts.schemas import ClientFieldType, Language
+from samplecase.accounts.schemas import Language
 from samplecase.media.schemas import MediaSize
 
 # The app's patterns, so that a date reads the same everywhere.
@@ -54,9 +55,9 @@ def format_day(value: date | datetime) -> str:
     return str(flask_babel.format_date(value, DAY_PATTERNS[flask_babel.get_locale().language]))
 
 
-def format_client_value(value: str, field_type: ClientFieldType) -> str:
-    if field_type == ClientFieldType.DATE:
-        # The API stores any text in a date field.
+def format_client_value(value: str) -> str:
+    """Recognizes a day by its form, because a quotation's client snapshot has no field types."""
+    if re.fullmatch(r"\d{4}-\d\d-\d\d", value):
         with suppress(ValueError):
             return format_day(date.fromisoformat(value))
     return value

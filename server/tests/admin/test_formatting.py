@@ -3,7 +3,6 @@ from datetime import date
 import pytest
 from flask_babel import force_locale
 
-from samplecase.accounts.schemas import ClientFieldType
 from samplecase.admin.formatting import format_client_value, format_day, format_file_size
 
 
@@ -27,6 +26,9 @@ def test_day_is_formatted_as_in_the_app(language, expected):
         assert format_day(date(2027, 1, 7)) == expected
 
 
-@pytest.mark.parametrize(("value", "expected"), [("2027-01-07", "7 Jan 2027"), ("soon", "soon")])
-def test_date_field_is_formatted_when_it_holds_a_date(value, expected):
-    assert format_client_value(value, ClientFieldType.DATE) == expected
+@pytest.mark.parametrize(
+    ("value", "expected"),
+    [("2027-01-07", "7 Jan 2027"), ("2027-13-07", "2027-13-07"), ("20270107", "20270107")],
+)
+def test_client_value_is_formatted_when_it_is_a_day(value, expected):
+    assert format_client_value(value) == expected

@@ -10,7 +10,7 @@
   {{ ui.detail(_("Contact person"), values.contact) }}
   {% for field_def in field_defs %}
     {% set label = _("%(label)s (hidden in the app)", label=field_def.label) if field_def.key in client.hidden_keys else field_def.label %}
-    {{ ui.detail(label, values.custom.get(field_def.key, "") | client_value(field_def.type)) }}
+    {{ ui.detail(label, values.custom.get(field_def.key, "") | client_value) }}
   {% endfor %}
 {% endmacro %}
 

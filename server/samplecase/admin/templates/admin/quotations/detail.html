@@ -118,7 +118,7 @@
         </a>
         <dl class="details">
           {{ ui.detail(_("Contact person"), quotation.client_snapshot.contact) }}
-          {% for field in quotation.client_snapshot.fields %}{{ ui.detail(field.label, field.value) }}{% endfor %}
+          {% for field in quotation.client_snapshot.fields %}{{ ui.detail(field.label, field.value | client_value) }}{% endfor %}
           {{ ui.detail(_("Salesperson"), quotation.owner.name) }}
         </dl>
       {% endcall %}
