@@ -10,8 +10,8 @@ export const home: typeof english = {
   loadFailed: '加载失败',
   reload: '重新加载{{title}}',
   productCount_zero: '暂无',
-  productCount_one: '{{count, number}} 件产品',
-  productCount_other: '{{count, number}} 件产品',
+  productCount_one: '{{count, number}} 款产品',
+  productCount_other: '{{count, number}} 款产品',
   emptyCart: '开始报价',
   cartSummary_one: '{{count, number}} 项 · {{total}}',
   cartSummary_other: '{{count, number}} 项 · {{total}}',
@@ -29,5 +29,5 @@ export const home: typeof english = {
   paused: '已暂停',
   recentQuotations: '最近的报价单',
   firstQuotation: '创建第一份报价单',
-  firstQuotationHint: '打开产品目录，添加一件产品。',
+  firstQuotationHint: '打开产品目录，添加一款产品。',
 };
