@@ -1,15 +1,25 @@
-import {getDocument, GlobalWorkerOptions, type PDFPageProxy} from 'pdfjs-dist';
+import {getDocument, GlobalWorkerOptions, type PageViewport, type PDFPageProxy} from 'pdfjs-dist';
 import pdfWorkerUrl from 'pdfjs-dist/build/pdf.worker.min.mjs?url';
-import {useEffect, useEffectEvent, useRef, useState, type UIEvent} from 'react';
+import {useEffect, useEffectEvent, useMemo, useRef, useState, type UIEvent} from 'react';
+import {useWindowDimensions} from 'react-native';
 
 import type {PdfViewProps} from '../../../src/services/DeviceViews';
 
 GlobalWorkerOptions.workerSrc = pdfWorkerUrl;
 
-const RENDER_SCALE = 2;
+const MAX_RENDER_SCALE = 2;
 
-async function drawPage(page: PDFPageProxy, canvas: HTMLCanvasElement): Promise<void> {
-  const viewport = page.getViewport({scale: RENDER_SCALE});
+/** The browser drops strokes of a canvas that it reduces to less than half. */
+function getRenderViewport(page: PDFPageProxy, windowWidth: number): PageViewport {
+  const pageWidth = page.getViewport({scale: 1}).width;
+  return page.getViewport({scale: Math.min(MAX_RENDER_SCALE, (2 * windowWidth) / pageWidth)});
+}
+
+async function drawPage(
+  page: PDFPageProxy,
+  viewport: PageViewport,
+  canvas: HTMLCanvasElement,
+): Promise<void> {
   await page.render({canvasContext: canvas.getContext('2d')!, viewport}).promise;
 
   // The fallback content gives the page's text to screen readers and tests.
@@ -23,7 +33,8 @@ async function drawPage(page: PDFPageProxy, canvas: HTMLCanvasElement): Promise<
 /** Draws the page when it first scrolls into view. */
 function PdfPage({page}: {page: PDFPageProxy}) {
   const canvasRef = useRef<HTMLCanvasElement>(null);
-  const {width, height} = page.getViewport({scale: RENDER_SCALE});
+  const windowWidth = useWindowDimensions().width;
+  const viewport = useMemo(() => getRenderViewport(page, windowWidth), [page, windowWidth]);
 
   useEffect(() => {
     const canvas = canvasRef.current!;
@@ -31,14 +42,16 @@ function PdfPage({page}: {page: PDFPageProxy}) {
       if (entries.some(entry => entry.isIntersecting)) {
         observer.disconnect();
         // Closing the document rejects a drawing in progress.
-        drawPage(page, canvas).catch(console.info);
+        drawPage(page, viewport, canvas).catch(console.info);
       }
     });
     observer.observe(canvas);
     return () => observer.disconnect();
-  }, [page]);
+  }, [page, viewport]);
 
-  return <canvas ref={canvasRef} width={width} height={height} />;
+  return (
+    <canvas key={windowWidth} ref={canvasRef} width={viewport.width} height={viewport.height} />
+  );
 }
 
 export function PdfView({uri, onPageChange, onError}: PdfViewProps) {
